@@ -1,0 +1,71 @@
+import moment from 'moment-timezone';
+import { Refusal } from './refusal';
+
+/** A calendar day, `YYYY-MM-DD`. Days compare correctly as text. */
+export type Day = string;
+/** A moment in ISO 8601, in UTC with milliseconds. */
+export type Instant = string;
+
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+// Some of moment's locales would write these with their own digits.
+const write = (time: moment.Moment, pattern: string = 'YYYY-MM-DD'): string =>
+  time.locale('en').format(pattern);
+
+export const isTimeZone = (name: string): boolean =>
+  moment.tz.zone(name) !== null;
+
+export const dayIn = (timeZone: string, instant: Instant): Day =>
+  write(moment.tz(Date.parse(instant), timeZone));
+
+/** The wall clock, `HH:mm:ss`. */
+export const clockTimeIn = (timeZone: string, instant: Instant): string =>
+  write(moment.tz(Date.parse(instant), timeZone), 'HH:mm:ss');
+
+export const instantAt = (
+  timeZone: string,
+  day: Day,
+  clockTime: string = '00:00',
+): Instant => moment.tz(`${day}T${clockTime}`, timeZone).toISOString();
+
+export const addDays = (day: Day, days: number): Day =>
+  write(moment.utc(day).add(days, 'days'));
+
+export const addMonths = (day: Day, months: number): Day =>
+  write(moment.utc(day).add(months, 'months'));
+
+export const daysBetween = (from: Day, to: Day): number =>
+  moment.utc(to).diff(moment.utc(from), 'days');
+
+export const daysOf = ({ from, to }: Period): Day[] =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) =>
+    addDays(from, offset),
+  );
+
+/** The Monday-to-Sunday week, or the month, that holds the day. */
+export const periodAround = (day: Day, unit: 'isoWeek' | 'month'): Period => ({
+  from: write(moment.utc(day).startOf(unit)),
+  to: write(moment.utc(day).endOf(unit)),
+});
+
+export function refuseFutureDay(
+  day: Day,
+  today: Day,
+  field: string = 'date',
+): void {
+  if (day > today) {
+    throw new Refusal('futureDate', { field });
+  }
+}
+
+/** A device's clock can run ahead: a capture time in the future becomes the time of receipt. */
+export function settleCaptureTime(
+  capturedAt: Instant,
+  receivedAt: Instant,
+): { capturedAt: Instant; isClockAhead: boolean } {
+  const isClockAhead = Date.parse(capturedAt) > Date.parse(receivedAt);
+  return { capturedAt: isClockAhead ? receivedAt : capturedAt, isClockAhead };
+}

@@ -1,0 +1,34 @@
+import Big from 'big.js';
+
+/** An exact number as text, such as "12.5". Floats never hold money, rates or quantities. */
+export type Decimal = string;
+export type Numeric = Decimal | Big;
+
+export const QUANTITY_DECIMALS = 6;
+
+export function sum(values: Iterable<Numeric>): Big {
+  let total = Big(0);
+  for (const value of values) {
+    total = total.plus(value);
+  }
+  return total;
+}
+
+export const larger = (a: Numeric, b: Numeric): Big =>
+  Big(a).gt(b) ? Big(a) : Big(b);
+
+export const smaller = (a: Numeric, b: Numeric): Big =>
+  Big(a).lt(b) ? Big(a) : Big(b);
+
+export const roundTo = (value: Numeric, decimals: number): Big =>
+  Big(value).round(decimals, Big.roundHalfUp);
+
+/** A quantity or a rate as it is stored. */
+export const toQuantity = (value: Numeric): Decimal =>
+  roundTo(value, QUANTITY_DECIMALS).toFixed();
+
+/** `part` as a percentage of `whole`, or null with nothing under the line. */
+export const percentage = (part: Numeric, whole: Numeric): Decimal | null =>
+  Big(whole).eq(0)
+    ? null
+    : roundTo(Big(part).times(100).div(whole), 2).toFixed();

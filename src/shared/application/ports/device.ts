@@ -1,0 +1,12 @@
+import type { Instant } from '../../../../core/domain/calendar';
+
+export interface Device {
+  /** Stays the same for as long as the app is installed. */
+  id(): Promise<string>;
+  /** What the list of signed-in devices calls it, such as "Pixel 8". */
+  label(): string;
+  /** A BCP 47 tag, such as "en-IN". */
+  locale(): string;
+  timeZone(): string;
+  now(): Instant;
+}

@@ -1,0 +1,21 @@
+import type { DayInput } from './dayInput';
+import type { Device } from './device';
+import type { FilePicker, FileStore, ShareSheet } from './files';
+import type { Locator } from './location';
+import type { Locks, Network } from './network';
+import type { KeyValueStore, SecretStore } from './storage';
+
+/** All that the app needs from a device. Each entry point hands in its own. */
+export interface Ports {
+  defaultServerUrl: string;
+  storage: KeyValueStore;
+  secrets: SecretStore;
+  network: Network;
+  locks: Locks;
+  device: Device;
+  locator: Locator;
+  filePicker: FilePicker;
+  fileStore: FileStore;
+  shareSheet: ShareSheet;
+  DayInput: DayInput;
+}
