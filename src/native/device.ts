@@ -1,0 +1,11 @@
+import moment from 'moment-timezone';
+import { getModel, getUniqueId } from 'react-native-device-info';
+import type { Device } from '../shared/application/ports/device';
+
+export const device: Device = {
+  id: getUniqueId,
+  label: getModel,
+  locale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  timeZone: () => moment.tz.guess(true),
+  now: () => new Date().toISOString(),
+};

@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const PLINTHBOOK_SERVER_URL: string | undefined;
+}
