@@ -1,1 +1,26 @@
-export {};
+import type * as english from '../en';
+
+export const ui: typeof english.ui = {
+  addNew: 'नया जोड़ें',
+  choose: 'चुनें',
+  chooseAll: 'सभी चुनें',
+  chooseDate: 'तारीख़ चुनें',
+  chosen: '{{number}} चुने गए',
+  clear: 'साफ़ करें',
+  none: 'कोई नहीं',
+  optional: 'वैकल्पिक',
+  noMatches: 'कुछ नहीं मिला',
+  noMatchesHint: 'वर्तनी जाँचें या कम शब्द लिखें।',
+  noOptions: 'चुनने के लिए अभी कुछ नहीं है',
+  refresh: 'ताज़ा करें',
+  loading: 'लोड हो रहा है',
+  progress: 'प्रगति',
+  reveal: 'लिखा हुआ दिखाएँ',
+  conceal: 'लिखा हुआ छिपाएँ',
+  previousDay: 'पिछला दिन',
+  nextDay: 'अगला दिन',
+  discardTitle: 'बदलाव छोड़ दें?',
+  discardText: 'आपने जो भरा है वह सहेजा नहीं गया है।',
+  discard: 'छोड़ दें',
+  keepEditing: 'भरना जारी रखें',
+};

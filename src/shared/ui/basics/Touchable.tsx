@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Platform, Pressable, type PressableProps } from 'react-native';
+
+interface Props extends Omit<PressableProps, 'onPress'> {
+  onPress?(): void;
+}
+
+/** What every control is built on: a role, a pressed look and keyboard use. */
+export function Touchable({
+  role = 'button',
+  className = '',
+  onPress,
+  ...rest
+}: Props): ReactElement {
+  // In a browser the space bar presses buttons only; choices and tabs need it too.
+  const spaceBar =
+    Platform.OS === 'web' &&
+    role !== 'button' &&
+    !rest.disabled &&
+    ({
+      onKeyDown: (event: KeyboardEvent): void => {
+        if (event.key === ' ') {
+          event.preventDefault();
+          onPress?.();
+        }
+      },
+    } as object);
+  return (
+    <Pressable
+      role={role}
+      className={`active:opacity-70 ${className}`}
+      onPress={() => onPress?.()}
+      {...spaceBar}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+export function Toast({ text }: { text: string }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-0 z-20 items-center p-4"
+      style={{ top }}
+    >
+      <View
+        role="status"
+        className="max-w-full flex-row items-center gap-2.5 rounded-xl border border-line bg-card px-4 py-3 shadow-lg"
+      >
+        <Icon icon={CircleCheck} tone="done" />
+        <Text variant="label" className="shrink">
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { DecimalBox, type DecimalLook } from '../inputs/DecimalBox';
+import type { TypedDecimal } from '../inputs/typedDecimal';
+import { useBoundField, type FieldProps } from './useBoundField';
+
+export function DecimalField({
+  name,
+  ...look
+}: FieldProps & DecimalLook): ReactElement {
+  const { value, error, change, enterKey } = useBoundField<TypedDecimal>(name);
+  return (
+    <DecimalBox
+      {...look}
+      value={value}
+      error={error}
+      onChange={change}
+      input={enterKey}
+    />
+  );
+}

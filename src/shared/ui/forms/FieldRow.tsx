@@ -1,0 +1,20 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+
+const NARROWEST_FIELD = 140;
+
+/** Fields side by side, which wrap where they would get too narrow. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      {Children.map(children, child =>
+        child ? (
+          <View className="shrink grow" style={{ flexBasis }}>
+            {child}
+          </View>
+        ) : null,
+      )}
+    </View>
+  );
+}

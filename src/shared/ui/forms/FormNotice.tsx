@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { isRetryable } from '../../application/toProblem';
+import { Notice } from '../basics/Notice';
+import { ProblemNotice } from '../states/ProblemNotice';
+import { errorAt, useFormStatus } from './formStatus';
+
+/** Says why the form did not go through, unless it is all said beside the fields. */
+export function FormNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const form = useForm();
+  const status = useFormStatus(whole => whole);
+  if (!status.submitFailed) {
+    return null;
+  }
+  const problem = status.error ? undefined : status.submitError?.problem;
+  const errors = Object.entries(status.error ?? problem?.errors ?? {});
+  if (problem && errors.length === 0) {
+    return (
+      <ProblemNotice
+        problem={problem}
+        onRetry={isRetryable(problem) ? form.submit : undefined}
+      />
+    );
+  }
+  const shownFields = form.getRegisteredFields();
+  const unplaced = new Set(
+    errors
+      .filter(([path]) => !shownFields.includes(path))
+      .map(([, message]) => message),
+  );
+  if (unplaced.size > 0) {
+    return <Notice tone="problem" text={[...unplaced].join('\n')} />;
+  }
+  // The field at fault may be scrolled out of sight.
+  return errors.some(([path]) => errorAt(path, status)) ? (
+    <Notice tone="problem" text={t('problems.invalidInput')} />
+  ) : null;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type * as z from 'zod';
+import { FormScope, type FormRules } from './FormScope';
+import { GuardedSheet, type GuardedSheetProps } from './GuardedSheet';
+
+/** A form in a sheet, which closes once the form has gone through. */
+export function FormSheet<Schema extends z.ZodType, Values extends object>({
+  schema,
+  initialValues,
+  toInput,
+  onSubmit,
+  ...sheet
+}: FormRules<Schema, Values> & GuardedSheetProps): ReactElement {
+  const submit = async (input: z.output<Schema>): Promise<void> => {
+    await onSubmit(input);
+    sheet.onClose();
+  };
+  return (
+    <FormScope
+      schema={schema}
+      initialValues={initialValues}
+      toInput={toInput}
+      onSubmit={submit}
+    >
+      <GuardedSheet {...sheet} />
+    </FormScope>
+  );
+}

@@ -1,0 +1,40 @@
+import { getIn } from 'final-form';
+import { useEffect } from 'react';
+import { useForm } from 'react-final-form';
+import { Platform, type TextInputProps } from 'react-native';
+import type { FieldLabels } from '../inputs/FieldFrame';
+import { errorAt, useFormStatus } from './formStatus';
+
+export interface FieldProps extends Omit<FieldLabels, 'error'> {
+  /** A dotted path into the form's values, such as `lines.0.qty`. */
+  name: string;
+}
+
+interface BoundField<Value> {
+  value: Value | null;
+  error: string | undefined;
+  change(value: Value | null): void;
+  /** Makes Enter submit the form. */
+  enterKey: TextInputProps;
+}
+
+/**
+ * Used in place of react-final-form's useField, which writes the initial value back
+ * whenever a field mounts, and so would revive a line that was removed.
+ */
+export function useBoundField<Value>(name: string): BoundField<Value> {
+  const form = useForm();
+  const path = name.replace(/\[(\d+)\]/g, '.$1');
+  useEffect(() => form.registerField(path, () => {}, {}), [form, path]);
+  return {
+    value: useFormStatus(
+      ({ values }) => (getIn(values, path) as Value | undefined) ?? null,
+    ),
+    error: useFormStatus(status => errorAt(path, status)),
+    change: value => form.change(path, value),
+    enterKey: {
+      onSubmitEditing: () => void form.submit(),
+      blurOnSubmit: Platform.OS !== 'web',
+    },
+  };
+}

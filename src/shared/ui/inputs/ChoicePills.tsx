@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import type { StatusTone } from '../theme/tones';
+
+const CHOSEN: Record<StatusTone | 'onAccent', string> = {
+  onAccent: 'border-primary bg-primary',
+  waiting: 'border-on-waiting bg-waiting',
+  moving: 'border-on-moving bg-moving',
+  done: 'border-on-done bg-done',
+  problem: 'border-on-problem bg-problem',
+  neutral: 'border-on-neutral bg-neutral',
+};
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  tone?: StatusTone;
+}
+
+interface Props<Value> {
+  options: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): void;
+  label: string;
+  isDisabled?: boolean;
+}
+
+export function ChoicePills<Value>({
+  options,
+  value,
+  onChange,
+  label,
+  isDisabled,
+}: Props<Value>): ReactElement {
+  // Pills are equal until a label needs more than its share.
+  const minWidth = `${Math.floor(88 / options.length)}%` as const;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row flex-wrap gap-2 ${isDisabled ? 'opacity-60' : ''}`}
+    >
+      {options.map(option => {
+        const isChosen = option.value === value;
+        const tone = option.tone ?? 'onAccent';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isChosen}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={{ minWidth }}
+            className={`min-h-11 max-w-full grow justify-center rounded-full border px-3 py-1 ${isChosen ? CHOSEN[tone] : 'border-input/50 bg-card web:hover:bg-subtle'}`}
+          >
+            <Text
+              variant="label"
+              tone={isChosen ? tone : 'muted'}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

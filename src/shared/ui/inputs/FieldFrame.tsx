@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../basics/Text';
+
+export interface FieldLabels {
+  label: string;
+  hint?: string;
+  isOptional?: boolean;
+  error?: string;
+  /** Leaves the label to screen readers, where the row around the input already says what it is. */
+  isLabelHidden?: boolean;
+}
+
+/** The classes of an input's bordered box. */
+export function inputBox(
+  error: string | undefined,
+  hasFocus?: boolean,
+): string {
+  const calm = hasFocus
+    ? 'border-focus'
+    : 'border-input web:focus-within:border-focus';
+  return `min-h-12 flex-row items-center rounded-xl border bg-card web:focus-within:ring-1 ${error ? 'border-danger web:ring-danger' : `${calm} web:ring-focus`}`;
+}
+
+interface Props extends FieldLabels {
+  noteId?: string;
+  children: ReactNode;
+}
+
+/** A label above an input, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  isOptional,
+  error,
+  isLabelHidden,
+  noteId,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1.5">
+      {!isLabelHidden && (
+        <View className="flex-row items-baseline justify-between gap-2">
+          <Text variant="label" className="shrink">
+            {label}
+          </Text>
+          {isOptional && (
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              className="flex-1 text-right"
+            >
+              {t('ui.optional')}
+            </Text>
+          )}
+        </View>
+      )}
+      {children}
+      {error ? (
+        <Text id={noteId} role="alert" aria-live="polite" tone="danger">
+          {error}
+        </Text>
+      ) : (
+        !!hint && (
+          <Text id={noteId} variant="caption" tone="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,146 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, useWindowDimensions } from 'react-native';
+import type { LoadableList } from '../../application/loadable';
+import { Text } from '../basics/Text';
+import { PageColumn } from '../layout/PageColumn';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import { ProblemNotice } from '../states/ProblemNotice';
+import { Spinner } from '../states/Spinner';
+import { useIsDesk } from '../theme/useIsDesk';
+import type { Column } from './column';
+import { ListFooter } from './ListFooter';
+import { toListLines, type ListLine } from './listLines';
+import { ListTableRow, TABLE_ROW_HEIGHT } from './ListTableRow';
+import { TableCell } from './TableCell';
+import { usePullToRefresh } from './usePullToRefresh';
+
+const ROW_GAP = 12;
+
+const idOf = (item: unknown): string => (item as { id: string }).id;
+
+interface Props<Item> {
+  source: LoadableList<Item>;
+  renderRow(item: Item): ReactNode;
+  keyOf?(item: Item): string;
+  empty: EmptyStateProps;
+  header?: ReactNode;
+  /** Give it only when every row is exactly this high. It spares measuring them. */
+  rowHeight?: number;
+  groupOf?(item: Item): string | null;
+  /** With these the list is a table at desk width. */
+  columns?: readonly Column<Item>[];
+  /** For the table's rows. A card from `renderRow` takes its own press. */
+  onRowPress?(item: Item): void;
+}
+
+export function ListFrame<Item>({
+  source,
+  renderRow,
+  keyOf = idOf,
+  empty,
+  header,
+  rowHeight = 0,
+  groupOf,
+  columns,
+  onRowPress,
+}: Props<Item>): ReactElement {
+  const { data, problem } = source;
+  const { fontScale } = useWindowDimensions();
+  const table = useIsDesk() ? columns : undefined;
+  const refreshControl = usePullToRefresh(source);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const lineHeight = table ? TABLE_ROW_HEIGHT : rowHeight + ROW_GAP;
+  const lines = useMemo(
+    () => toListLines(data ?? [], { rowHeight: lineHeight, keyOf, groupOf }),
+    [data, lineHeight, keyOf, groupOf],
+  );
+  const hasKnownHeights = rowHeight > 0 && fontScale === 1;
+
+  const renderLine = (line: ListLine<Item>): ReactNode => {
+    if ('heading' in line) {
+      return (
+        <View
+          className={`min-h-9 justify-center ${table ? 'border-x border-b border-line px-4' : 'pb-1'}`}
+        >
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="eyebrow"
+            numberOfLines={1}
+          >
+            {line.heading}
+          </Text>
+        </View>
+      );
+    }
+    return table ? (
+      <ListTableRow
+        columns={table}
+        item={line.item}
+        isLast={line === lines.at(-1)}
+        onPress={onRowPress && (() => onRowPress(line.item))}
+      />
+    ) : (
+      <View className="pb-3">{renderRow(line.item)}</View>
+    );
+  };
+
+  return (
+    <FlatList
+      className="flex-1 web:-outline-offset-2"
+      data={lines}
+      renderItem={({ item }) => <PageColumn>{renderLine(item)}</PageColumn>}
+      getItemLayout={
+        hasKnownHeights
+          ? (_, index) => ({
+              index,
+              length: lines[index]?.length ?? 0,
+              offset: headerHeight + (lines[index]?.offset ?? 0),
+            })
+          : undefined
+      }
+      ListHeaderComponent={
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setHeaderHeight(known => layout.height || known)
+          }
+        >
+          <PageColumn className="pt-4">
+            {(!!header || problem) && (
+              <View className="gap-3 pb-3">
+                {header}
+                <ProblemNotice problem={problem} onRetry={source.refresh} />
+              </View>
+            )}
+            {table && lines.length > 0 && (
+              <View className="flex-row items-center rounded-t-xl border border-line bg-subtle px-2 py-3">
+                {table.map((column, at) => (
+                  <TableCell key={at} column={column} variant="eyebrow">
+                    {column.label}
+                  </TableCell>
+                ))}
+              </View>
+            )}
+          </PageColumn>
+        </View>
+      }
+      ListEmptyComponent={
+        <View>
+          {data
+            ? !source.hasMore && <EmptyState {...empty} />
+            : !problem && <Spinner />}
+        </View>
+      }
+      ListFooterComponent={<ListFooter source={source} />}
+      refreshControl={refreshControl}
+      onEndReached={
+        source.hasMore && !problem ? () => source.loadMore?.() : undefined
+      }
+      initialNumToRender={14}
+      windowSize={7}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+export interface Column<Item> {
+  label: string;
+  cell(item: Item): ReactNode;
+  /** Its share of the width; 1 unless given. */
+  flex?: number;
+  /** Right-aligned, with digits of one width. */
+  isFigure?: boolean;
+}

@@ -1,0 +1,31 @@
+const palette = require('./src/shared/ui/theme/palette.json');
+
+const toKebabCase = name => name.replace(/[A-Z]/g, '-$&').toLowerCase();
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./{src,web}/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // Only the theme's roles exist as classes. ThemeProvider gives them their values.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(
+        Object.keys(palette.light).map(role => [
+          toKebabCase(role),
+          `rgb(var(--${role}) / <alpha-value>)`,
+        ]),
+      ),
+    },
+    extend: {
+      // One family a weight: Android finds a font by file name, iOS by PostScript name, and these are both.
+      fontFamily: {
+        sans: ['Inter-Regular', 'sans-serif'],
+        strong: ['Inter-SemiBold', 'sans-serif'],
+        heavy: ['Inter-Bold', 'sans-serif'],
+      },
+      maxWidth: { page: '1200px', narrow: '640px' },
+    },
+  },
+};

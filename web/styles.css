@@ -1,0 +1,32 @@
+@import './fonts.css';
+@import '../global.css';
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+:focus-visible {
+  outline: 2px solid rgb(var(--focus));
+  outline-offset: 2px;
+}
+
+/* A field's box shows the focus of its input, and a sheet takes focus only to hold it. */
+:is(input, textarea, [tabindex='-1']):focus-visible {
+  outline: none;
+}
+
+* {
+  scrollbar-width: thin;
+}
