@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { locks } from '../../src/native/locks';
+import { pickerDates, toDay } from '../../src/native/pickerDates';
 import { safeFileName } from '../../src/native/safeFileName';
 
 describe('the name of a saved file', () => {
@@ -40,5 +41,23 @@ describe('locks', () => {
     await expect(first).rejects.toThrow('offline');
     await Promise.all([second, other]);
     expect(steps).toEqual(['other', 'first', 'second']);
+  });
+});
+
+describe('the date picker', () => {
+  it.each([
+    ['2026-02-28', '2026-03-01'],
+    ['2026-03-08', '2026-03-08'],
+    ['2026-04-01', '2026-03-31'],
+  ])('limited to March and asked for %s opens on %s', (wanted, shown) => {
+    expect(toDay(pickerDates(wanted, '2026-03-01', '2026-03-31').value)).toBe(
+      shown,
+    );
+  });
+
+  it('gets no limits when they leave no day', () => {
+    expect(
+      Object.keys(pickerDates('2026-03-08', '2026-04-01', '2026-03-08')),
+    ).toEqual(['value']);
   });
 });

@@ -1,0 +1,26 @@
+import type { Ports } from '../shared/application/ports';
+import { DayInput } from './DayInput';
+import { device } from './device';
+import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
+import { locator } from './locator';
+import { locks } from './locks';
+import { network } from './network';
+import { secrets } from './secrets';
+import { defaultServerUrl } from './serverUrl';
+import { shareSheet } from './shareSheet';
+import { storage } from './storage';
+
+export const createNativePorts = (): Ports => ({
+  defaultServerUrl,
+  storage,
+  secrets,
+  network,
+  locks,
+  device,
+  locator,
+  filePicker,
+  fileStore,
+  shareSheet,
+  DayInput,
+});
