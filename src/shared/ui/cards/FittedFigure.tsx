@@ -32,7 +32,10 @@ export function FittedFigure({ variant, tone, text }: Props): ReactElement {
         isFigure
         variant={variant}
         tone={tone}
-        style={fitting < SIZES[variant] && { fontSize }}
+        style={[
+          fitting < SIZES[variant] && { fontSize },
+          fitting < SMALLEST_SIZE && { lineHeight: fontSize * 1.4 },
+        ]}
       >
         {text}
       </Text>

@@ -56,9 +56,10 @@ export function Sheet({
       }));
   }, [store, id]);
 
+  const isTall = isLong && !isDesk;
   const size = {
     maxWidth: isLong ? 760 : 560,
-    flexGrow: isLong && !isDesk ? 1 : 0,
+    flexGrow: isTall ? 1 : 0,
   };
   return (
     <Overlay
@@ -74,7 +75,7 @@ export function Sheet({
       <SlideIn distance={isDesk ? 12 : 160} style={size}>
         <View
           tabIndex={-1}
-          className={`shrink grow overflow-hidden bg-card ${isDesk ? 'rounded-3xl border border-line pt-3' : 'rounded-t-3xl'}`}
+          className={`shrink ${isTall ? 'grow' : ''} overflow-hidden bg-card ${isDesk ? 'rounded-3xl border border-line pt-3' : 'rounded-t-3xl'}`}
           style={!isDesk && { paddingBottom: bottom }}
         >
           {!isDesk && (
@@ -103,7 +104,7 @@ export function Sheet({
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              className="web:-outline-offset-2"
+              className={`web:-outline-offset-2 ${isTall ? '' : 'grow-0'}`}
             >
               <View className="gap-4 px-[24px] pb-6 pt-2">{children}</View>
             </ScrollView>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+import { useGutter } from '../layout/gutter';
 
 export interface ChipsProps<Value> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -17,18 +18,19 @@ export function Chips<Value>({
   onChange,
   label,
 }: ChipsProps<Value>): ReactElement {
+  const gutter = useGutter();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-m-1 shrink-0 grow-0"
+      className={`-my-1 shrink-0 grow-0 lg:-mx-1 ${gutter.bleed}`}
       contentContainerClassName="lg:w-full"
     >
       <View
         role="radiogroup"
         aria-label={label}
-        className="flex-row gap-2 p-1 lg:flex-1 lg:flex-wrap"
+        className={`flex-row gap-2 py-1 lg:flex-1 lg:flex-wrap lg:px-1 ${gutter.inset}`}
       >
         {options.map(option => {
           const isChosen = option.value === value;

@@ -34,8 +34,6 @@ export function ChoicePills<Value>({
   label,
   isDisabled,
 }: Props<Value>): ReactElement {
-  // Pills are equal until a label needs more than its share.
-  const minWidth = `${Math.floor(88 / options.length)}%` as const;
   return (
     <View
       role="radiogroup"
@@ -52,13 +50,13 @@ export function ChoicePills<Value>({
             aria-checked={isChosen}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={{ minWidth }}
-            className={`min-h-11 max-w-full grow justify-center rounded-full border px-3 py-1 ${isChosen ? CHOSEN[tone] : 'border-input/50 bg-card web:hover:bg-subtle'}`}
+
+            className={`min-h-11 max-w-full grow justify-center rounded-full border px-2.5 py-1 ${isChosen ? CHOSEN[tone] : 'border-input/50 bg-card web:hover:bg-subtle'}`}
           >
             <Text
               variant="label"
               tone={isChosen ? tone : 'muted'}
-              className="text-center"
+              className="min-w-14 text-center"
             >
               {option.label}
             </Text>

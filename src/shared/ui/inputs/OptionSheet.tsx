@@ -70,7 +70,7 @@ export function OptionSheet<Value>({
       )}
       <ScrollView
         key={search}
-        className={hasSearch ? 'h-[420px]' : ''}
+        className={hasSearch ? 'h-[420px] grow-0' : 'grow-0'}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={({

@@ -17,7 +17,7 @@ export function PageColumn({
   const gutter = useGutter();
   return (
     <View
-      className={`w-full self-center ${isNarrow ? 'max-w-narrow' : 'max-w-page'} ${gutter} ${className}`}
+      className={`w-full self-center ${isNarrow ? 'max-w-narrow' : 'max-w-page'} ${gutter.inset} ${className}`}
     >
       {children}
     </View>

@@ -33,7 +33,7 @@ export function SectionTabs<Value>({
         <View
           role="tablist"
           aria-label={label}
-          className={`flex-row gap-6 ${gutter}`}
+          className={`flex-row gap-6 ${gutter.inset}`}
         >
           {options.map((option, index) => {
             const isChosen = option.value === value;

@@ -8,12 +8,14 @@ const SMALL_PHONE_WIDTH = 360;
 export const useIsInTab = (): boolean =>
   useContext(BottomTabBarHeightContext) !== undefined;
 
-/** The class for a screen's side margins, which its header and body share. */
-export function useGutter(): string {
+/** Classes for a screen's side margins: one keeps inside them, the other reaches back over them. */
+export function useGutter(): { inset: string; bleed: string } {
   const { width } = useWindowDimensions();
   const isInTab = useIsInTab();
   if (useIsDesk()) {
-    return 'px-[32px]';
+    return { inset: 'px-[32px]', bleed: '-mx-[32px]' };
   }
-  return isInTab && width > SMALL_PHONE_WIDTH ? 'px-[24px]' : 'px-[16px]';
+  return isInTab && width > SMALL_PHONE_WIDTH
+    ? { inset: 'px-[24px]', bleed: '-mx-[24px]' }
+    : { inset: 'px-[16px]', bleed: '-mx-[16px]' };
 }

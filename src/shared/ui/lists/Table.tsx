@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
-import type { Column } from './column';
+import { narrowestWidth, type Column } from './column';
 import { TableCell } from './TableCell';
 
-const COLUMN_WIDTH = 120;
+const ROW_PADDING = 16;
 
 interface Props<Item> {
   columns: readonly Column<Item>[];
@@ -19,8 +19,7 @@ export function Table<Item>({
 }: Props<Item>): ReactElement {
   const { fontScale } = useWindowDimensions();
   const width =
-    columns.reduce((sum, { flex = 1 }) => sum + flex, 0) *
-    COLUMN_WIDTH *
+    columns.reduce((sum, column) => sum + narrowestWidth(column), ROW_PADDING) *
     fontScale;
   return (
     <ScrollView

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type TextVariant } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
-import type { Column } from './column';
+import { narrowestWidth, type Column } from './column';
 
 interface Props<Item> {
   column: Column<Item>;
@@ -14,13 +14,16 @@ interface Props<Item> {
 }
 
 export function TableCell<Item>({
-  column: { flex = 1, isFigure },
+  column,
   role,
   variant,
   lines,
   onPress,
   children,
 }: Props<Item>): ReactElement {
+  const { flex = 1, isFigure } = column;
+  // Only the cells of a Table have a role, and only a Table can scroll sideways.
+  const minWidth = role ? narrowestWidth(column) : 0;
   const content =
     typeof children === 'object' ? (
       children
@@ -38,7 +41,7 @@ export function TableCell<Item>({
     <View
       role={role}
       className={`px-2 ${isFigure ? 'items-end' : ''}`}
-      style={{ flex }}
+      style={{ flex, minWidth }}
     >
       {onPress ? (
         <Touchable onPress={onPress} className="rounded-md">

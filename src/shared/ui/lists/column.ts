@@ -8,3 +8,8 @@ export interface Column<Item> {
   /** Right-aligned, with digits of one width. */
   isFigure?: boolean;
 }
+
+export const narrowestWidth = <Item>({
+  flex = 1,
+  isFigure,
+}: Column<Item>): number => Math.min(160, flex * (isFigure ? 128 : 104));
