@@ -10,6 +10,9 @@ export interface FieldProps extends Omit<FieldLabels, 'error'> {
   name: string;
 }
 
+// final-form checks the form again as a field comes or goes only if that field has a validator.
+const RECHECKING = { getValidator: () => (): undefined => undefined };
+
 interface BoundField<Value> {
   value: Value | null;
   error: string | undefined;
@@ -25,7 +28,10 @@ interface BoundField<Value> {
 export function useBoundField<Value>(name: string): BoundField<Value> {
   const form = useForm();
   const path = name.replace(/\[(\d+)\]/g, '.$1');
-  useEffect(() => form.registerField(path, () => {}, {}), [form, path]);
+  useEffect(
+    () => form.registerField(path, () => {}, {}, RECHECKING),
+    [form, path],
+  );
   return {
     value: useFormStatus(
       ({ values }) => (getIn(values, path) as Value | undefined) ?? null,
