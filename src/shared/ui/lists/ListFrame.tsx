@@ -3,14 +3,14 @@ import { FlatList, View, useWindowDimensions } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
 import { Text } from '../basics/Text';
 import { PageColumn } from '../layout/PageColumn';
-import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import type { EmptyStateProps } from '../states/EmptyState';
 import { ProblemNotice } from '../states/ProblemNotice';
-import { Spinner } from '../states/Spinner';
 import { useIsDesk } from '../theme/useIsDesk';
 import type { Column } from './column';
 import { ListFooter } from './ListFooter';
 import { toListLines, type ListLine } from './listLines';
 import { ListTableRow, TABLE_ROW_HEIGHT } from './ListTableRow';
+import { ListWithoutRows } from './ListWithoutRows';
 import { TableCell } from './TableCell';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -19,7 +19,7 @@ const ROW_GAP = 12;
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 interface Props<Item> {
-  source: LoadableList<Item>;
+  source: LoadableList<Item> & { search?: string };
   renderRow(item: Item): ReactNode;
   keyOf?(item: Item): string;
   empty: EmptyStateProps;
@@ -126,9 +126,7 @@ export function ListFrame<Item>({
       }
       ListEmptyComponent={
         <View>
-          {data
-            ? !source.hasMore && <EmptyState {...empty} />
-            : !problem && <Spinner />}
+          <ListWithoutRows source={source} empty={empty} />
         </View>
       }
       ListFooterComponent={<ListFooter source={source} />}
