@@ -37,7 +37,7 @@ export default defineConfig(({ mode }) => {
       },
     },
     css: {
-      postcss: { plugins: [tailwind(fromHere('../tailwind.config.js'))] },
+      postcss: { plugins: [tailwind(fromHere('../tailwind.config.cjs'))] },
     },
     build: {
       outDir: '../dist/web',

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import * as z from 'zod';
-import { QUANTITY_DECIMALS, roundTo } from '../domain/decimal';
+import { NUMBER_LIMIT, QUANTITY_DECIMALS, roundTo } from '../domain/decimal';
 import type { ProblemCode } from '../locales/catalogue';
 
 /** Names the catalogue's message for a check that fails. */
@@ -34,18 +34,13 @@ export const requiredText = (maxLength: number): z.ZodString =>
 export const name = requiredText(200);
 export const reason = requiredText(1000);
 
-const LARGEST_NUMBER = '1e15';
-
 /** Any decimal in an answer. Inputs use the checked forms below. */
 export const decimal = z.string();
 
 export const signedDecimal = z
   .string()
   .regex(/^-?\d{1,40}(\.\d{1,40})?$/, { error: 'notANumber', abort: true })
-  .refine(
-    value => Big(value).abs().lt(LARGEST_NUMBER),
-    because('numberTooLarge'),
-  )
+  .refine(value => Big(value).abs().lt(NUMBER_LIMIT), because('numberTooLarge'))
   .refine(
     value => roundTo(value, QUANTITY_DECIMALS).eq(value),
     because('tooManyDecimals'),

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import type { Role } from '../domain/roles';
+import { fileAnswer, noContent } from './fields';
 
 /** A kind of business fact. A write refreshes every cached read that shares a topic with it. */
 export type Topic =
@@ -69,3 +70,17 @@ export const pathParameters = ({ path }: Operation): string[] =>
     .split('/')
     .filter(part => part.startsWith(':'))
     .map(part => part.slice(1));
+
+export function successStatus({
+  method,
+  path,
+  output,
+  status,
+}: Operation): number {
+  if (output === noContent) {
+    return 204;
+  }
+  const isCreation =
+    method === 'POST' && !path.includes(':') && output !== fileAnswer;
+  return status ?? (isCreation ? 201 : 200);
+}

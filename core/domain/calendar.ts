@@ -15,8 +15,10 @@ export interface Period {
 const write = (time: moment.Moment, pattern: string = 'YYYY-MM-DD'): string =>
   time.locale('en').format(pattern);
 
+export const timeZoneNames = (): string[] => moment.tz.names();
+
 export const isTimeZone = (name: string): boolean =>
-  moment.tz.zone(name) !== null;
+  timeZoneNames().includes(name);
 
 export const dayIn = (timeZone: string, instant: Instant): Day =>
   write(moment.tz(Date.parse(instant), timeZone));

@@ -6,6 +6,9 @@ export type Numeric = Decimal | Big;
 
 export const QUANTITY_DECIMALS = 6;
 
+/** Every number that is entered stays below this. */
+export const NUMBER_LIMIT = '1e15';
+
 export function sum(values: Iterable<Numeric>): Big {
   let total = Big(0);
   for (const value of values) {

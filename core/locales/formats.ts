@@ -21,6 +21,8 @@ export interface Formats {
 
 export interface FormatSettings {
   locale: string;
+  /** The device's own locale, whose keypad types the numbers, where it differs from the language's. */
+  numberLocale?: string;
   currency: string;
   timeZone: string;
 }
@@ -39,17 +41,19 @@ const WESTERN_SCALES = [
 
 export function createFormats({
   locale,
+  numberLocale = locale,
   currency,
   timeZone,
 }: FormatSettings): Formats {
   const isRupees = currency === 'INR';
   const region = isRupees ? `${locale.slice(0, 2)}-IN` : locale;
+  const numberRegion = isRupees ? region : numberLocale;
   const [groupMark = ',', ...marks] =
-    new Intl.NumberFormat(region).format(123456.5).match(/\D/g) ?? [];
+    new Intl.NumberFormat(numberRegion).format(123456.5).match(/\D/g) ?? [];
   const decimalMark = marks.at(-1) === ',' ? ',' : '.';
   const groups =
     marks.length > 1 ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
-  const moneyPattern = new Intl.NumberFormat(region, {
+  const moneyPattern = new Intl.NumberFormat(numberRegion, {
     style: 'currency',
     currency,
   }).format(0);

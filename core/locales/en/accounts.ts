@@ -1,1 +1,23 @@
-export {};
+export const accounts = {
+  tagline: 'Site control, from tender to close-out',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  yourName: 'Your name',
+  signIn: 'Sign in',
+  signUp: 'Create account',
+  signOut: 'Sign out',
+  toSignUp: 'New here? Create an account',
+  toSignIn: 'I already have an account',
+  welcome: 'Set up your company',
+  companyName: 'Company name',
+  currency: 'Currency',
+  currencyHint: 'It locks when you create your first project.',
+  createCompany: 'Create company',
+  problems: {
+    notAnEmail: 'Enter an e-mail address, such as name@firm.com.',
+    emailTaken: 'This address already has an account. Sign in instead.',
+    wrongCredentials: 'That address and password don’t match.',
+    unknownCurrency: 'Choose an ISO 4217 currency, such as INR.',
+  },
+};

@@ -1,1 +1,25 @@
-export {};
+export const boq = {
+  title: 'BOQ',
+  item: 'BOQ item',
+  search: 'Search items',
+  add: 'Add item',
+  edit: 'Edit item',
+  import: 'Import',
+  emptyTitle: 'Start with the bill of quantities',
+  emptyHint: 'Import it from Excel or CSV, or add the items one by one.',
+  importFile: 'Import a file',
+  section: 'Section',
+  code: 'Code',
+  plannedQty: 'Planned quantity',
+  planned: 'Planned',
+  installed: 'Installed',
+  value: 'Value',
+  progress: 'Progress',
+  installedOfPlanned: '{{installed}} of {{planned}}',
+  unpriced: 'Unpriced',
+  rateOnly: 'Rate only',
+  abovePlan: 'Above plan',
+  delete: 'Delete item',
+  deleteText:
+    'It leaves the bill for good. An item with progress or orders can’t be deleted.',
+};

@@ -27,6 +27,7 @@ export const common = {
   unit: 'Unit',
   quickActions: 'Quick actions',
   conflictTitle: 'Someone got there first',
+  notDone: 'That didn’t go through',
   roles: {
     admin: 'Admin',
     engineer: 'Site engineer',
@@ -84,8 +85,7 @@ export const validation = {
   },
   problems: {
     invalidInput: 'Some fields need another look.',
-    notANumber:
-      'Enter a plain number, such as 12.5, with no units or other marks.',
+    notANumber: 'Enter a plain number, with no units or other marks.',
     numberTooLarge: 'That number is too large. The limit is 15 digits.',
     tooManyDecimals: 'Use at most 6 decimals.',
     belowZero: 'Enter 0 or more.',

@@ -29,6 +29,7 @@ export const common: typeof english.common = {
   unit: 'इकाई',
   quickActions: 'तुरंत करें',
   conflictTitle: 'किसी और ने पहले बदल दिया',
+  notDone: 'यह पूरा नहीं हुआ',
   roles: {
     admin: 'एडमिन',
     engineer: 'साइट इंजीनियर',
@@ -83,7 +84,7 @@ export const validation: typeof english.validation = {
   },
   problems: {
     invalidInput: 'कुछ खाने दोबारा जाँचें।',
-    notANumber: 'केवल संख्या लिखें, जैसे 12.5; इकाई या दूसरे चिह्न नहीं।',
+    notANumber: 'केवल संख्या लिखें; इकाई या दूसरे चिह्न नहीं।',
     numberTooLarge: 'यह संख्या बहुत बड़ी है। सीमा 15 अंक है।',
     tooManyDecimals: 'अधिकतम 6 दशमलव अंक लिखें।',
     belowZero: '0 या उससे अधिक लिखें।',

@@ -8,6 +8,12 @@ export type ServiceToken<Service> = symbol & { readonly service?: Service };
 export const serviceToken = <Service>(name: string): ServiceToken<Service> =>
   Symbol(name);
 
+/** Registers a service that is made once, when it is first needed. */
+export type Provide = <Service>(
+  token: ServiceToken<Service>,
+  create: (get: <Needed>(needed: ServiceToken<Needed>) => Needed) => Service,
+) => void;
+
 export const PORTS = serviceToken<Ports>('ports');
 
 export const resolve = <Service>(

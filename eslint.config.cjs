@@ -6,6 +6,7 @@ const SOURCE = ['App.tsx', '{core,src,web,server,dev}/**/*.{ts,tsx}'];
 module.exports = [
   { ignores: ['android/', 'ios/', 'dist/', '.cache/', 'test-results/'] },
   ...reactNative,
+
   {
     files: ['**/*.{ts,tsx,mts}'],
     languageOptions: { parser: typescript.parser },
@@ -26,6 +27,8 @@ module.exports = [
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
       'no-void': 'off',
+      // Rows and cells are render functions that get called, never mounted.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
       'react/react-in-jsx-scope': 'off',
       'no-restricted-imports': [
         'error',

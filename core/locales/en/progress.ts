@@ -1,0 +1,38 @@
+export const progress = {
+  log: 'Log progress',
+  logged: 'Progress logged',
+  quantityInstalled: 'Quantity installed',
+  leftOfPlan: '{{left}} left of the plan',
+  goesAbovePlan:
+    'This takes the item above its planned quantity. It will be saved and flagged.',
+  method: 'How to enter it',
+  measurements: 'Measurements',
+  addLine: 'Add line',
+  removeLine: 'Remove line',
+  lineLabel: 'Where',
+  dimensions: {
+    number: 'Number',
+    length: 'Length',
+    breadth: 'Breadth',
+    depth: 'Depth',
+  },
+  deduction: 'Deduction',
+  measuredTotal: 'Measured: {{total}}',
+  history: 'History',
+  emptyTitle: 'No progress yet',
+  emptyHint: 'Log what has been installed and it appears here.',
+  correction: 'Correction',
+  correct: 'Correct entry',
+  takeBack: 'Quantity to take back',
+  takeBackHint: 'The entry stays, and a linked negative one is added.',
+  takenBack: '{{qty}} taken back',
+  problems: {
+    quantityMissing: 'Enter the quantity installed.',
+    emptyMeasurement: 'Enter at least one figure on this line.',
+    nothingMeasured: 'The deductions leave nothing to log.',
+    measurementsDisagree: 'The measurement lines add up to {{qty, quantity}}.',
+    correctionIsFinal:
+      'A correction can’t be corrected. Log the quantity again.',
+    correctionTooLarge: 'Only {{left, quantity}} is left of this entry.',
+  },
+};

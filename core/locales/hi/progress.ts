@@ -1,0 +1,38 @@
+import type * as english from '../en';
+
+export const progress: typeof english.progress = {
+  log: 'प्रगति दर्ज करें',
+  logged: 'प्रगति दर्ज हुई',
+  quantityInstalled: 'किए गए काम की मात्रा',
+  leftOfPlan: 'योजना में से {{left}} बाकी',
+  goesAbovePlan: 'इससे आइटम तय मात्रा से ऊपर जाएगा। यह निशान के साथ सहेजा जाएगा।',
+  method: 'दर्ज करने का तरीक़ा',
+  measurements: 'माप',
+  addLine: 'पंक्ति जोड़ें',
+  removeLine: 'पंक्ति हटाएँ',
+  lineLabel: 'कहाँ',
+  dimensions: {
+    number: 'संख्या',
+    length: 'लंबाई',
+    breadth: 'चौड़ाई',
+    depth: 'गहराई',
+  },
+  deduction: 'कटौती',
+  measuredTotal: 'मापा गया: {{total}}',
+  history: 'इतिहास',
+  emptyTitle: 'अभी कोई प्रगति नहीं',
+  emptyHint: 'किया गया काम दर्ज करें, वह यहाँ दिखेगा।',
+  correction: 'सुधार',
+  correct: 'एंट्री सुधारें',
+  takeBack: 'वापस ली जाने वाली मात्रा',
+  takeBackHint: 'एंट्री बनी रहती है और उससे जुड़ी एक ऋणात्मक एंट्री जुड़ती है।',
+  takenBack: '{{qty}} वापस लिया गया',
+  problems: {
+    quantityMissing: 'किए गए काम की मात्रा लिखें।',
+    emptyMeasurement: 'इस पंक्ति में कम से कम एक माप लिखें।',
+    nothingMeasured: 'कटौती के बाद दर्ज करने को कुछ नहीं बचता।',
+    measurementsDisagree: 'माप की पंक्तियों का जोड़ {{qty, quantity}} है।',
+    correctionIsFinal: 'सुधार को सुधारा नहीं जा सकता। मात्रा फिर से दर्ज करें।',
+    correctionTooLarge: 'इस एंट्री में केवल {{left, quantity}} बचा है।',
+  },
+};

@@ -1,0 +1,43 @@
+import { createClient } from './client';
+import { localDatabaseUrl, SetupError } from './localDatabase';
+import { startLocalServer } from './localServer';
+import { seedSampleOnce } from './sample';
+import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from './sample/people';
+
+const API_PORT = process.env.PORT ?? '4000';
+const WEB_PORT = Number(process.env.WEB_PORT ?? 5173);
+
+async function main(): Promise<void> {
+  const webUrl = `http://127.0.0.1:${WEB_PORT}`;
+  const databaseUrl =
+    process.env.DATABASE_URL || localDatabaseUrl('plinthbook_dev');
+  const api = await startLocalServer(databaseUrl, {
+    PORT: API_PORT,
+    PUBLIC_URL: webUrl,
+  });
+  await seedSampleOnce(createClient(api.url));
+
+  const { createServer } = await import('vite');
+  const web = await createServer({
+    configFile: 'web/vite.config.mts',
+    server: {
+      host: '127.0.0.1',
+      port: WEB_PORT,
+      strictPort: true,
+      proxy: { '^/(?!app/)': { target: api.url, ws: true } },
+    },
+  });
+  await web.listen();
+
+  console.log(
+    `\nPlinthbook   ${webUrl}/app/\nAPI          ${api.url}\n\nSample logins, all with the password ${SAMPLE_PASSWORD}`,
+  );
+  for (const [role, { email }] of Object.entries(SAMPLE_PEOPLE)) {
+    console.log(`  ${role.padEnd(12)} ${email}`);
+  }
+}
+
+main().catch(error => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+});

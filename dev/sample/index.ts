@@ -1,0 +1,33 @@
+import { accountApi } from '../../core/contracts/accounts';
+import { companyApi } from '../../core/contracts/companies';
+import type { Client } from '../client';
+import { createRandom } from '../random';
+import { addFirms } from './firms';
+import { HISTORY } from './history';
+import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from './people';
+import { addSites } from './sites';
+
+/** Makes the sample company through the API, as its people would have, unless it is there. */
+export async function seedSampleOnce(visitor: Client): Promise<void> {
+  const owner = { ...SAMPLE_PEOPLE.admin, password: SAMPLE_PASSWORD };
+  if (!(await visitor.send(accountApi.signUp, owner)).ok) {
+    return;
+  }
+  console.log('Making the sample company…');
+  const founder = visitor.as(await visitor.call(accountApi.signIn, owner));
+  const admin = visitor.as(
+    await founder.call(companyApi.create, {
+      name: 'Sahyadri Builders',
+      currency: 'INR',
+    }),
+  );
+  const sample = {
+    admin,
+    random: createRandom(1),
+    firms: await addFirms(admin),
+    sites: await addSites(admin),
+  };
+  for (const addHistory of HISTORY) {
+    await addHistory(sample);
+  }
+}

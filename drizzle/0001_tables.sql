@@ -1,0 +1,144 @@
+CREATE TABLE "credentials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"password_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "boq_items" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"section" text,
+	"code" text DEFAULT '' NOT NULL,
+	"description" text NOT NULL,
+	"unit" text DEFAULT '' NOT NULL,
+	"planned_qty" numeric,
+	"rate" numeric,
+	"installed_qty" numeric DEFAULT '0' NOT NULL,
+	CONSTRAINT "boq_items_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "boq_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "parties" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"retention_pct" numeric DEFAULT '0' NOT NULL,
+	"payout_beneficiary_id" uuid,
+	CONSTRAINT "parties_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "parties_type_check" CHECK ("parties"."type" in ('contractor', 'subcontractor', 'vendor', 'worker'))
+);
+--> statement-breakpoint
+ALTER TABLE "parties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "progress_entries" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"party_id" uuid,
+	"qty" numeric NOT NULL,
+	"date" date NOT NULL,
+	"measurements" jsonb,
+	"is_above_plan" boolean DEFAULT false NOT NULL,
+	"corrects_id" uuid,
+	"corrected_qty" numeric DEFAULT '0' NOT NULL,
+	"reason" text,
+	"created_by" uuid NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "progress_entries_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "progress_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "projects" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"start_date" date NOT NULL,
+	"planned_end" date NOT NULL,
+	"budget" numeric NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "projects_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "projects_status_check" CHECK ("projects"."status" in ('active', 'closed'))
+);
+--> statement-breakpoint
+ALTER TABLE "projects" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"route" text NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"answer" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_company_id_user_id_route_key_pk" PRIMARY KEY("company_id","user_id","route","key")
+);
+--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "members" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"party_id" uuid,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "members_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "members_role_check" CHECK ("members"."role" in ('admin', 'engineer', 'storekeeper', 'supervisor', 'contractor'))
+);
+--> statement-breakpoint
+ALTER TABLE "members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" uuid,
+	"device_label" text,
+	"salt" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
+CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
+CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "members_id_index" ON "members" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO public USING ("idempotency_keys"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "members" AS PERMISSIVE FOR ALL TO public USING ("members"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "users" AS PERMISSIVE FOR SELECT TO public USING (exists (select from members where members.id = "users"."id"));

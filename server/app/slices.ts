@@ -1,0 +1,18 @@
+import { accountsSlice } from '../features/accounts';
+import { boqSlice } from '../features/boq';
+import { companiesSlice } from '../features/companies';
+import { dashboardSlice } from '../features/dashboard';
+import { partiesSlice } from '../features/parties';
+import { progressSlice } from '../features/progress';
+import { projectsSlice } from '../features/projects';
+import type { ServerSlice } from '../shared/slice';
+
+export const SLICES: ServerSlice[] = [
+  accountsSlice,
+  boqSlice,
+  companiesSlice,
+  dashboardSlice,
+  partiesSlice,
+  progressSlice,
+  projectsSlice,
+];

@@ -1,0 +1,6 @@
+import type { ServerSlice } from '../../shared/slice';
+import { routes } from './handlers';
+
+export { parties } from './tables';
+
+export const partiesSlice: ServerSlice = { routes };

@@ -1,0 +1,46 @@
+import {
+  boolean,
+  date,
+  index,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Measurement } from '../../../core/domain/measurement';
+import {
+  companyKey,
+  companyOwned,
+  instant,
+  refersTo,
+} from '../../shared/database/columns';
+import { boqItems } from '../boq';
+import { parties } from '../parties';
+
+export const progressEntries = pgTable(
+  'progress_entries',
+  {
+    ...companyKey,
+    /** Copied from the item, so that a project's days are one index range. */
+    projectId: uuid().notNull(),
+    boqItemId: uuid().notNull(),
+    partyId: uuid(),
+    qty: numeric().notNull(),
+    date: date().notNull(),
+    measurements: jsonb().$type<Measurement[]>(),
+    isAbovePlan: boolean().notNull().default(false),
+    correctsId: uuid(),
+    correctedQty: numeric().notNull().default('0'),
+    reason: text(),
+    createdBy: uuid().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  table => [
+    ...companyOwned(table),
+    refersTo(table, table.boqItemId, boqItems),
+    refersTo(table, table.partyId, parties),
+    index().on(table.companyId, table.projectId, table.date, table.id),
+    index().on(table.companyId, table.boqItemId),
+  ],
+);

@@ -1,0 +1,60 @@
+import { projectApi, type Project } from '../../../core/contracts/projects';
+import { exactMoney } from '../../../core/domain/money';
+import { Refusal } from '../../../core/domain/refusal';
+import type { MemberContext } from '../../shared/context';
+import { readPage } from '../../shared/database/paging';
+import { one, owned, updateOwned } from '../../shared/database/records';
+import { handle, type Route } from '../../shared/http/route';
+import { findProject } from './findProject';
+import { projects, type ProjectRow } from './tables';
+
+const present = ({ role }: MemberContext, project: ProjectRow): Project =>
+  role === 'admin' ? project : { ...project, budget: null };
+
+function withDatesInOrder(project: ProjectRow): ProjectRow {
+  if (project.plannedEnd < project.startDate) {
+    throw new Refusal('endsBeforeStart', { field: 'plannedEnd' });
+  }
+  return project;
+}
+
+export const routes: Route[] = [
+  handle(projectApi.list, async (context, page) => {
+    const { items, nextCursor } = await readPage(
+      context.tx.select().from(projects),
+      {
+        where: owned(context, projects),
+        by: { status: projects.status, id: projects.id },
+        page,
+      },
+    );
+    return {
+      items: items.map(project => present(context, project)),
+      nextCursor,
+    };
+  }),
+
+  handle(projectApi.read, async (context, { id }) =>
+    present(context, await findProject(context, id)),
+  ),
+
+  handle(projectApi.create, async ({ tx, currency }, input) => {
+    const budget = exactMoney(input.budget, currency, 'budget');
+    return withDatesInOrder(
+      await one(
+        tx
+          .insert(projects)
+          .values({ ...input, budget })
+          .returning(),
+      ),
+    );
+  }),
+
+  handle(projectApi.update, async (context, { id, ...changes }) => {
+    const budget =
+      changes.budget && exactMoney(changes.budget, context.currency, 'budget');
+    return withDatesInOrder(
+      await updateOwned(context, projects, id, { ...changes, budget }),
+    );
+  }),
+];

@@ -1,0 +1,7 @@
+import type { ServerSlice } from '../../shared/slice';
+import { routes } from './handlers';
+
+export { findProject, refuseIfClosed, todayOn } from './findProject';
+export { projects } from './tables';
+
+export const projectsSlice: ServerSlice = { routes };

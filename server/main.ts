@@ -1,0 +1,23 @@
+import { startServer } from './app/startServer';
+import { httpsTransport } from './shared/http/httpsTransport';
+import { scrubError } from './shared/logging';
+import { readSettings, SettingsError } from './shared/settings';
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  const server = await startServer(settings, {
+    clock: { now: () => new Date().toISOString() },
+    transport: httpsTransport(settings),
+    webRoot: 'dist/web',
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.stop());
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(
+    error instanceof SettingsError ? error.message : scrubError(error).stack,
+  );
+  process.exit(1);
+});

@@ -1,0 +1,43 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { v7 as newId } from 'uuid';
+import type { Context } from '../context';
+
+/** Rows as a table named `given`, in one parameter. `columns` lends each field its type. */
+export function givenRows(
+  columns: Record<string, AnyPgColumn>,
+  rows: readonly object[],
+): SQL {
+  const fields = Object.entries(columns).map(
+    ([field, column]) =>
+      sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as given(${sql.join(fields, sql`, `)})`;
+}
+
+/** Many times faster than `insert().values()`. A field that only some rows give is null in the rest. */
+export async function insertMany<Table extends PgTable>(
+  { tx }: Context,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  onConflict: SQL = sql``,
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  const allColumns: Record<string, AnyPgColumn> = getTableColumns(table);
+  const complete = (rows as readonly Record<string, unknown>[]).map(row =>
+    allColumns.id && !row.id ? { ...row, id: newId() } : row,
+  );
+  const columns = Object.entries(allColumns).filter(([field]) =>
+    complete.some(row => row[field] !== undefined),
+  );
+  const names = columns.map(([, column]) =>
+    sql.identifier(toSnakeCase(column.name)),
+  );
+  await tx.execute(
+    sql`insert into ${table} (${sql.join(names, sql`, `)})
+        select * from ${givenRows(Object.fromEntries(columns), complete)} ${onConflict}`,
+  );
+}

@@ -1,0 +1,74 @@
+import { setTimeout as wait } from 'node:timers/promises';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+export type Transaction = NodePgDatabase;
+
+export interface Database {
+  pool: pg.Pool;
+  /** Commits what `work` did, or nothing. After a deadlock, `work` runs again. */
+  transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+}
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 15_000;
+const DEADLOCK = '40P01';
+const MOST_TRIES = 4;
+
+/** The PostgreSQL error behind whatever was thrown, if there is one. */
+export const databaseError = (error: unknown): pg.DatabaseError | undefined =>
+  [error, (error as Error | undefined)?.cause].find(
+    each => each instanceof pg.DatabaseError,
+  );
+
+export function connect(
+  url: string,
+  onLostConnection: (error: Error) => void,
+): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Compiling a plan costs more than any of our queries takes.
+    options: '-c jit=off -c TimeZone=UTC',
+  });
+  pool.on('error', onLostConnection);
+  pool.on('connect', client => client.on('error', onLostConnection));
+
+  async function transactOnce<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect();
+    try {
+      await client.query('begin');
+      const result = await work(drizzle({ client, casing: 'snake_case' }));
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT') {
+        throw new Error('The transaction had already failed');
+      }
+      client.release();
+      return result;
+    } catch (error) {
+      await client
+        .query('rollback')
+        .then(() => client.release(), client.release);
+      throw error;
+    }
+  }
+
+  return {
+    pool,
+    async transact(work) {
+      for (let tries = 1; ; tries++) {
+        try {
+          return await transactOnce(work);
+        } catch (error) {
+          if (tries === MOST_TRIES || databaseError(error)?.code !== DEADLOCK) {
+            throw error;
+          }
+          await wait(tries * 20);
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  json,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { ROLES } from '../../../core/domain/roles';
+import {
+  companyOwned,
+  companyWall,
+  CURRENT_COMPANY,
+  instant,
+  oneOfItsValues,
+} from './columns';
+
+export const companies = pgTable(
+  'companies',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    currency: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    pgPolicy('own_company', { using: sql`${table.id} = ${CURRENT_COMPANY}` }),
+  ],
+);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    name: text().notNull(),
+    /** When a code proved that the address is theirs. */
+    confirmedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    pgPolicy('own_company', {
+      for: 'select',
+      using: sql`exists (select from members where members.id = ${table.id})`,
+    }),
+  ],
+);
+
+/** A user's place in a company. `id` is the user's. A removed member stays, to keep their name on their work. */
+export const members = pgTable(
+  'members',
+  {
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    id: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    role: text({ enum: ROLES }).notNull(),
+    partyId: uuid(),
+    joinedAt: instant().notNull(),
+    removedAt: instant(),
+  },
+  table => [
+    ...companyOwned(table),
+    oneOfItsValues(table.role),
+    index().on(table.id),
+  ],
+);
+
+/** One sign-in on one device. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    companyId: uuid(),
+    deviceLabel: text(),
+    salt: uuid().notNull().defaultRandom(),
+    generation: integer().notNull().default(0),
+    refreshedAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [index().on(table.userId)],
+);
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    companyId: uuid().notNull(),
+    userId: uuid().notNull(),
+    route: text().notNull(),
+    key: text().notNull(),
+    fingerprint: text().notNull(),
+    answer: json().$type<{ body?: unknown }>(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({
+      columns: [table.companyId, table.userId, table.route, table.key],
+    }),
+    companyWall(table),
+  ],
+);

@@ -1,0 +1,60 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { CompanyContext, Context, Services } from '../context';
+import { one } from './records';
+import { companies } from './tables';
+
+/** An expression that confines the rest of the transaction to one company, as the restricted role. */
+export const enterCompany = (companyId: string): SQL =>
+  sql`set_config('plinthbook.company_id', ${companyId}, true) || set_config('role', session_user || '_tenant', true)`;
+
+export const inTransaction = <Result>(
+  services: Services,
+  work: (context: Context) => Promise<Result>,
+): Promise<Result> =>
+  services.database.transact(tx =>
+    work({
+      services,
+      tx,
+      now: services.ports.clock.now(),
+      t: services.translator.t,
+    }),
+  );
+
+/** A company's transaction outside a request, for jobs and streamed files. */
+export const inCompany = <Result>(
+  services: Services,
+  companyId: string,
+  work: (context: CompanyContext) => Promise<Result>,
+): Promise<Result> =>
+  inTransaction(services, async context => {
+    const { currency } = await one(
+      context.tx
+        .select({
+          currency: companies.currency,
+          entered: enterCompany(companyId),
+        })
+        .from(companies)
+        .where(eq(companies.id, companyId)),
+    );
+    return work({ ...context, companyId, currency });
+  });
+
+/** Steps outside the company's wall for account-wide tables, such as credentials. */
+export async function outsideCompany<Result>(
+  { tx, companyId }: CompanyContext,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await tx.execute(sql`set local role none`);
+  const [outcome] = await Promise.allSettled([work()]);
+  // If the work broke the transaction this fails too, and the first error is the one to report.
+  const [reentry] = await Promise.allSettled([
+    tx.execute(sql`select ${enterCompany(companyId)}`),
+  ]);
+  if (outcome.status === 'rejected') {
+    throw outcome.reason;
+  }
+  if (reentry.status === 'rejected') {
+    throw reentry.reason;
+  }
+  return outcome.value;
+}

@@ -1,0 +1,72 @@
+import type { FastifyRequest } from 'fastify';
+import type { TFunction } from 'i18next';
+import type { Operation } from '../../../core/contracts/operation';
+import {
+  checkInput,
+  invalidInput,
+  ProblemError,
+} from '../../../core/contracts/problem';
+import { Refusal } from '../../../core/domain/refusal';
+
+export const MEGABYTE = 1024 * 1024;
+
+export const tooLarge = (megabytes: number): Refusal =>
+  new Refusal('tooLarge', { status: 413, params: { megabytes } });
+
+export const malformed = (): Refusal =>
+  new Refusal('malformedRequest', { status: 400 });
+
+async function readUpload(
+  request: FastifyRequest,
+  megabytes: number,
+): Promise<Record<string, unknown>> {
+  if (Number(request.headers['content-length']) > (megabytes + 1) * MEGABYTE) {
+    throw tooLarge(megabytes);
+  }
+  const fields: Record<string, unknown> = {};
+  try {
+    const limits = {
+      fileSize: megabytes * MEGABYTE,
+      files: 1,
+      fields: 10,
+      fieldSize: MEGABYTE / 10,
+    };
+    for await (const part of request.parts({ limits })) {
+      fields[part.fieldname] =
+        part.type === 'file'
+          ? new File([await part.toBuffer()], part.filename, {
+              type: part.mimetype,
+            })
+          : part.value;
+    }
+  } catch (error) {
+    throw error instanceof
+      request.server.multipartErrors.RequestFileTooLargeError
+      ? tooLarge(megabytes)
+      : malformed();
+  }
+  return fields;
+}
+
+export async function readInput(
+  request: FastifyRequest,
+  operation: Operation,
+  t: TFunction,
+): Promise<Record<string, unknown>> {
+  const body = operation.uploadMegabytes
+    ? await readUpload(request, operation.uploadMegabytes)
+    : request.body;
+  const sent = operation.method === 'GET' ? request.query : (body ?? {});
+  if (typeof sent !== 'object' || Array.isArray(sent)) {
+    throw malformed();
+  }
+  const { value, errors } = checkInput(
+    operation.input,
+    { ...sent, ...(request.params as object) },
+    t,
+  );
+  if (errors) {
+    throw new ProblemError(invalidInput(errors, t));
+  }
+  return value;
+}

@@ -1,0 +1,31 @@
+import type {
+  Operation,
+  OutputOf,
+  ParsedInputOf,
+} from '../../../core/contracts/operation';
+import type { AccountContext, Context, MemberContext } from '../context';
+
+export interface Caller {
+  ip: string;
+}
+
+type ContextFor<Op extends Operation> = Caller &
+  (Op['access'] extends 'public'
+    ? Context
+    : Op['access'] extends 'account'
+      ? AccountContext
+      : MemberContext);
+
+export interface Route {
+  operation: Operation;
+  handler(context: never, input: never): Promise<unknown>;
+}
+
+/** The handler runs signed in, in its role, with parsed input, inside one transaction. */
+export const handle = <Op extends Operation>(
+  operation: Op,
+  handler: (
+    context: ContextFor<Op>,
+    input: ParsedInputOf<Op>,
+  ) => Promise<OutputOf<Op>>,
+): Route => ({ operation, handler });

@@ -1,0 +1,17 @@
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import type { Instant } from '../../../core/domain/calendar';
+
+export interface Clock {
+  now(): Instant;
+}
+
+/** Makes the listener, and so decides how requests may arrive. */
+export type Transport = (options: FastifyServerOptions) => FastifyInstance;
+
+/** All that the server needs from outside, PostgreSQL aside. Each entry point hands in its own. */
+export interface ServerPorts {
+  clock: Clock;
+  transport: Transport;
+  /** The folder of the built browser app. */
+  webRoot: string;
+}

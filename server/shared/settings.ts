@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+const FEWEST_DISTINCT_BYTES = 16;
+
+const required = z.string('is not set');
+
+const secret = required
+  .regex(/^[0-9a-f]{64}$/i, {
+    error: 'must be 32 random bytes in hex: openssl rand -hex 32',
+    abort: true,
+  })
+  .transform(hex => Buffer.from(hex, 'hex'))
+  .refine(
+    bytes => new Set(bytes).size >= FEWEST_DISTINCT_BYTES,
+    'is not random: openssl rand -hex 32',
+  );
+
+const settingsSchema = z.object({
+  DATABASE_URL: required,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PUBLIC_URL: z
+    .url('must be the address that people open')
+    .transform(url => url.replace(/\/$/, '')),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TRUST_PROXY: z.string().optional(),
+  TOKEN_SECRET: secret,
+  LEDGER_KEY: secret,
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export class SettingsError extends Error {}
+
+export function readSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new SettingsError(
+      error.issues
+        .map(issue => `${issue.path.join('.')} ${issue.message}`)
+        .join('\n'),
+    );
+  }
+  return data;
+}

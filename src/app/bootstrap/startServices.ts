@@ -1,0 +1,52 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { DependencyContainer } from 'tsyringe';
+import { addLanguage } from '../../../core/locales/translator';
+import { PORTS, resolve } from '../../shared/application/services';
+import { CONNECTION } from '../../shared/infrastructure/http/connection';
+import { TRANSLATOR } from '../../shared/infrastructure/i18n/translator';
+import { PREFERENCES } from '../../shared/infrastructure/preferences/preferences';
+import { QUERY_CLIENT } from '../../shared/infrastructure/query/queries';
+import { SESSION } from '../../shared/infrastructure/session/session';
+
+/** Restores what the device kept and connects the services to each other. It waits for no network. */
+export async function startServices(
+  container: DependencyContainer,
+): Promise<void> {
+  const { network } = resolve(container, PORTS);
+  const preferences = resolve(container, PREFERENCES);
+  const session = resolve(container, SESSION);
+  const translator = resolve(container, TRANSLATOR);
+
+  async function applyLanguage(): Promise<void> {
+    const { language } = preferences.getState();
+    await addLanguage(translator, language);
+    await translator.changeLanguage(language);
+  }
+
+  const watchServer = (): void =>
+    onlineManager.setEventListener(setOnline =>
+      network.watchOnline(
+        resolve(container, CONNECTION).serverUrl(),
+        setOnline,
+      ),
+    );
+
+  await Promise.all([preferences.persist.rehydrate(), session.restore()]);
+  await applyLanguage();
+  watchServer();
+  preferences.subscribe((now, before) => {
+    if (now.language !== before.language) {
+      void applyLanguage();
+    }
+    if (now.serverUrl !== before.serverUrl) {
+      watchServer();
+    }
+  });
+  session.state.subscribe(
+    ({ user }) => user || resolve(container, QUERY_CLIENT).clear(),
+  );
+  AppState.addEventListener('change', state =>
+    focusManager.setFocused(state === 'active'),
+  );
+}

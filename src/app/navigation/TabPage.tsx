@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigator } from '../../shared/application/navigation';
+import type { TabParams } from '../../shared/application/slice';
+import { useProject } from '../../shared/application/workspace';
+import { HeaderButtons } from '../../shared/slots/HeaderButtons';
+import { Screen, SectionTabs, Spinner, TabHeader } from '../../shared/ui';
+import { useSections } from './tabs';
+
+export function TabPage({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams>): ReactElement {
+  const { t } = useTranslation();
+  const project = useProject();
+  const navigator = useNavigator();
+  const sections = useSections().filter(({ tab }) => tab === route.name);
+  const section =
+    sections.find(({ key }) => key === route.params?.section) ?? sections[0];
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t(`common.tabs.${route.name}`)}
+          subtitle={project.name}
+          onSubtitlePress={() => navigator.navigate('Projects')}
+        >
+          <HeaderButtons />
+        </TabHeader>
+      }
+    >
+      {section && sections.length > 1 && (
+        <SectionTabs
+          options={sections.map(({ key, label }) => ({
+            value: key,
+            label: t(label),
+          }))}
+          value={section.key}
+          onChange={key => navigation.setParams({ section: key })}
+        />
+      )}
+      <Suspense fallback={<Spinner />}>
+        {section && <section.component key={project.id} />}
+      </Suspense>
+    </Screen>
+  );
+}

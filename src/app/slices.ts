@@ -1,0 +1,18 @@
+import { accountsSlice } from '../features/accounts';
+import { boqSlice } from '../features/boq';
+import { boqImportSlice } from '../features/boqImport';
+import { dashboardSlice } from '../features/dashboard';
+import { partiesSlice } from '../features/parties';
+import { progressSlice } from '../features/progress';
+import { projectsSlice } from '../features/projects';
+import type { AppSlice } from '../shared/application/slice';
+
+export const APP_SLICES: AppSlice[] = [
+  accountsSlice,
+  boqSlice,
+  boqImportSlice,
+  dashboardSlice,
+  partiesSlice,
+  progressSlice,
+  projectsSlice,
+];

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Logo, Screen, ScrollBody, Text } from '../../../shared/ui';
+
+export function EntranceFrame({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScrollBody isNarrow>
+        <View className="w-full max-w-md gap-6 self-center pt-10">
+          <View className="items-center gap-2">
+            <Logo />
+            <Text variant="title">{t('common.appName')}</Text>
+            <Text variant="body" tone="muted">
+              {t('accounts.tagline')}
+            </Text>
+          </View>
+          <Card title={title}>{children}</Card>
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { BoqItem } from '../../../../core/contracts/boq';
+import { isAbovePlan, itemPercent } from '../../../../core/domain/completion';
+import { useFormats } from '../../../shared/application/formats';
+import { Pill, ProgressBar, Text } from '../../../shared/ui';
+import { useBoqItemTexts } from '../hooks/useBoqItemTexts';
+
+export function ItemProgress({ item }: { item: BoqItem }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const texts = useBoqItemTexts();
+  const percent = itemPercent(item);
+  return (
+    <View className="w-full gap-1.5">
+      <ProgressBar percent={percent ?? 0} label={t('boq.progress')} isThin />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="caption" tone="muted" isFigure>
+          {texts.progress(item)}
+        </Text>
+        {isAbovePlan(item) && (
+          <Pill tone="waiting" label={t('boq.abovePlan')} />
+        )}
+        {percent !== null && (
+          <Text variant="caption" isFigure>
+            {formats.percent(percent)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

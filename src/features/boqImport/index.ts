@@ -1,0 +1,9 @@
+import type { AppSlice } from '../../shared/application/slice';
+
+declare module '../../shared/application/slice' {
+  interface Routes {
+    BoqImport: undefined;
+  }
+}
+
+export const boqImportSlice: AppSlice = {};

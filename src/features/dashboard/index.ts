@@ -1,0 +1,25 @@
+import { dashboardApi } from '../../../core/contracts/dashboard';
+import { SITE_MANAGERS } from '../../../core/domain/roles';
+import { onDemand, type AppSlice } from '../../shared/application/slice';
+
+export const dashboardSlice: AppSlice = {
+  sections: [
+    {
+      tab: 'Dashboard',
+      key: 'overview',
+      label: 'dashboard.overview',
+      order: 10,
+      roles: SITE_MANAGERS,
+      component: onDemand(
+        () => import('./screens/OverviewScreen'),
+        'OverviewScreen',
+      ),
+    },
+  ],
+  offlineReads: [
+    {
+      operation: dashboardApi.read,
+      input: ({ projectId }) => ({ id: projectId }),
+    },
+  ],
+};

@@ -1,0 +1,46 @@
+import Big from 'big.js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { InputOf } from '../../../../core/contracts/operation';
+import {
+  progressApi,
+  type ProgressEntry,
+} from '../../../../core/contracts/progress';
+import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
+
+interface CorrectionSheetProps {
+  entry: ProgressEntry;
+  unit: string;
+  onSubmit(input: InputOf<typeof progressApi.correct>): Promise<unknown>;
+  onClose(): void;
+}
+
+export function CorrectionSheet({
+  entry,
+  unit,
+  onSubmit,
+  onClose,
+}: CorrectionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormSheet
+      title={t('progress.correct')}
+      submitLabel={t('common.save')}
+      schema={progressApi.correct.input}
+      initialValues={{
+        id: entry.id,
+        qty: Big(entry.qty).minus(entry.correctedQty).toFixed(),
+      }}
+      onSubmit={onSubmit}
+      onClose={onClose}
+    >
+      <DecimalField
+        name="qty"
+        label={t('progress.takeBack')}
+        hint={t('progress.takeBackHint')}
+        unit={unit}
+      />
+      <TextField name="reason" kind="multiline" label={t('common.reason')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProgressEntry } from '../../../../core/contracts/progress';
+import {
+  dimensionsOf,
+  lineQuantity,
+  type Measurement,
+} from '../../../../core/domain/measurement';
+import { useFormats } from '../../../shared/application/formats';
+import { RowCard, Text } from '../../../shared/ui';
+
+interface ProgressRowProps {
+  entry: ProgressEntry;
+  unit: string;
+  onPress?(): void;
+}
+
+export function ProgressRow({
+  entry,
+  unit,
+  onPress,
+}: ProgressRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const workingOf = (line: Measurement): string =>
+    `${line.label ? `${line.label}: ` : ''}${dimensionsOf(line)
+      .map(size => formats.quantity(size))
+      .join(' × ')} = ${formats.quantity(lineQuantity(line).toFixed())}`;
+  const remarks = [
+    entry.correctsId && `${t('progress.correction')}: ${entry.reason}`,
+    entry.correctedQty !== '0' &&
+      t('progress.takenBack', {
+        qty: formats.quantity(entry.correctedQty, unit),
+      }),
+    entry.isAbovePlan && t('boq.abovePlan'),
+  ].filter(Boolean);
+
+  return (
+    <RowCard
+      title={formats.day(entry.date)}
+      subtitle={[
+        entry.partyName,
+        entry.createdByName ?? t('common.deletedUser'),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      amount={formats.quantity(entry.qty, unit)}
+      strip={
+        remarks.length
+          ? {
+              tone: entry.isAbovePlan ? 'waiting' : 'neutral',
+              text: remarks.join(' · '),
+            }
+          : undefined
+      }
+      onPress={onPress}
+    >
+      {entry.measurements && (
+        <Text variant="caption" tone="muted" isFigure>
+          {entry.measurements.map(workingOf).join('\n')}
+        </Text>
+      )}
+    </RowCard>
+  );
+}

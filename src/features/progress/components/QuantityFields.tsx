@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../shared/application/formats';
+import { ChoiceField, DecimalField, Notice, Text } from '../../../shared/ui';
+import { useQuantityFields } from '../hooks/useQuantityFields';
+import { MeasurementLines } from './MeasurementLines';
+
+export function QuantityFields(): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const vm = useQuantityFields();
+  return (
+    <>
+      <ChoiceField
+        name="method"
+        label={t('progress.method')}
+        options={[
+          { value: 'qty', label: t('common.quantity') },
+          { value: 'measurements', label: t('progress.measurements') },
+        ]}
+      />
+      {vm.isMeasured ? (
+        <>
+          <MeasurementLines />
+          <Text variant="cardTitle" isFigure>
+            {t('progress.measuredTotal', {
+              total: vm.qty ? formats.quantity(vm.qty, vm.unit) : '–',
+            })}
+          </Text>
+        </>
+      ) : (
+        <DecimalField
+          name="qty"
+          label={t('progress.quantityInstalled')}
+          hint={
+            vm.leftOfPlan
+              ? t('progress.leftOfPlan', {
+                  left: formats.quantity(vm.leftOfPlan, vm.unit),
+                })
+              : undefined
+          }
+          unit={vm.unit}
+          isLarge
+        />
+      )}
+      {vm.isAbovePlan && (
+        <Notice tone="waiting" text={t('progress.goesAbovePlan')} />
+      )}
+    </>
+  );
+}

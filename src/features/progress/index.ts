@@ -1,0 +1,38 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { BoqItem } from '../../../core/contracts/boq';
+import { SITE_MANAGERS } from '../../../core/domain/roles';
+import { onDemand, type AppSlice } from '../../shared/application/slice';
+
+declare module '../../shared/application/slice' {
+  interface Routes {
+    BoqItem: { id: string };
+  }
+  interface Slots {
+    boqItem: { item: BoqItem };
+  }
+}
+
+export const progressSlice: AppSlice = {
+  screens: [
+    {
+      name: 'BoqItem',
+      path: 'boq/:id',
+      roles: SITE_MANAGERS,
+      component: onDemand(
+        () => import('./screens/ItemHistoryScreen'),
+        'ItemHistoryScreen',
+      ),
+    },
+  ],
+  quickActions: [
+    {
+      label: 'progress.log',
+      icon: Ruler,
+      roles: SITE_MANAGERS,
+      Sheet: onDemand(
+        () => import('./components/LogProgressSheet'),
+        'LogProgressSheet',
+      ),
+    },
+  ],
+};

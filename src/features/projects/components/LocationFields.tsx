@@ -1,0 +1,28 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FieldRow, Notice, NumberField } from '../../../shared/ui';
+import { useLocationFields } from '../hooks/useLocationFields';
+
+export function LocationFields(): ReactElement {
+  const { t } = useTranslation();
+  const vm = useLocationFields();
+  return (
+    <>
+      <FieldRow>
+        <NumberField name="lat" label={t('projects.latitude')} isSigned />
+        <NumberField name="lng" label={t('projects.longitude')} isSigned />
+      </FieldRow>
+      <Button
+        variant="secondary"
+        icon={LocateFixed}
+        label={t('projects.useMyLocation')}
+        isBusy={vm.status === 'locating'}
+        onPress={vm.fillFromDevice}
+      />
+      {vm.status === 'unavailable' && (
+        <Notice tone="waiting" text={t('projects.noLocation')} />
+      )}
+    </>
+  );
+}

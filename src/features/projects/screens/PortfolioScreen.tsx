@@ -1,0 +1,80 @@
+import Building from 'lucide-react-native/icons/building';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Project } from '../../../../core/contracts/projects';
+import { HeaderButtons } from '../../../shared/slots/HeaderButtons';
+import {
+  DetailHeader,
+  IconButton,
+  ListFrame,
+  Screen,
+  TabHeader,
+  useDisclosure,
+} from '../../../shared/ui';
+import { PortfolioCard } from '../components/PortfolioCard';
+import { ProjectSheet } from '../components/ProjectSheet';
+import { usePortfolio } from '../hooks/usePortfolio';
+
+export function PortfolioScreen(): ReactElement {
+  const { t } = useTranslation();
+  const vm = usePortfolio();
+  const adding = useDisclosure();
+  const editing = useDisclosure<Project>();
+  const create = {
+    label: t('projects.create'),
+    icon: Plus,
+    onPress: adding.open,
+  };
+
+  return (
+    <Screen
+      header={
+        vm.currentId ? (
+          <DetailHeader title={t('projects.title')}>
+            {vm.isEditable && <IconButton {...create} />}
+          </DetailHeader>
+        ) : (
+          <TabHeader title={t('projects.title')} subtitle={vm.companyName}>
+            <HeaderButtons />
+          </TabHeader>
+        )
+      }
+    >
+      <ListFrame
+        source={vm.projects}
+        empty={
+          vm.isEditable
+            ? {
+                icon: Building,
+                title: t('projects.emptyTitle'),
+                hint: t('projects.emptyHint'),
+                action: create,
+              }
+            : {
+                icon: Building,
+                title: t('projects.noneYetTitle'),
+                hint: t('projects.noneYetHint'),
+              }
+        }
+        renderRow={project => (
+          <PortfolioCard
+            project={project}
+            isCurrent={project.id === vm.currentId}
+            onOpen={() => vm.open(project)}
+            onEdit={vm.isEditable ? () => editing.open(project) : undefined}
+          />
+        )}
+      />
+      {adding.isOpen && (
+        <ProjectSheet
+          onCreated={vm.currentId ? vm.open : undefined}
+          onClose={adding.close}
+        />
+      )}
+      {editing.value && (
+        <ProjectSheet project={editing.value} onClose={editing.close} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { useAction } from './useAction';
+export { useFileShare } from './useFileShare';
+export { usePagedList, useRead, useWholeList } from './useRead';
+export { useWrite, type Write } from './useWrite';

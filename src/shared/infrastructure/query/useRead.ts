@@ -1,0 +1,95 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Page } from '../../../../core/contracts/fields';
+import type {
+  InputOf,
+  Operation,
+  OutputOf,
+} from '../../../../core/contracts/operation';
+import type { Loadable, LoadableList } from '../../application/loadable';
+import { useService } from '../../application/services';
+import { toProblem } from '../../application/toProblem';
+import { API } from '../http/api';
+import { useUser } from '../session/session';
+import { queryKeyOf, queryOf, type Read } from './queries';
+
+type ItemOf<Op extends Operation> =
+  OutputOf<Op> extends Page<infer Item> ? Item : never;
+
+function useStatus({
+  error,
+  isRefetching,
+  refetch,
+}: Pick<UseQueryResult, 'error' | 'isRefetching'> & {
+  refetch(): unknown;
+}): Omit<Loadable<never>, 'data'> {
+  const { t } = useTranslation();
+  return {
+    problem: error && toProblem(error, t),
+    isRefreshing: isRefetching,
+    refresh: () => void refetch(),
+  };
+}
+
+function useShapedRead<Data>(
+  operation: Operation,
+  input: Read['input'] | null,
+  shape: Read['shape'],
+): Loadable<Data> {
+  const options = queryOf<Data>(useService(API), useUser(), {
+    operation,
+    input: input ?? {},
+    shape,
+  });
+  const query = useQuery({ ...options, enabled: input !== null });
+  return { ...useStatus(query), data: input ? query.data : undefined };
+}
+
+/** A cached read. With null for input it waits. */
+export const useRead = <Op extends Operation>(
+  operation: Op,
+  input: InputOf<Op> | null,
+): Loadable<OutputOf<Op>> => useShapedRead(operation, input, 'record');
+
+/** Every page of a bounded list, for pickers and for searching offline. */
+export const useWholeList = <Op extends Operation>(
+  operation: Op,
+  input: InputOf<Op> | null,
+): LoadableList<ItemOf<Op>> => useShapedRead(operation, input, 'wholeList');
+
+/** A list that grows without bound, a page at a time. */
+export function usePagedList<Op extends Operation>(
+  operation: Op,
+  input: InputOf<Op> | null,
+): LoadableList<ItemOf<Op>> {
+  const api = useService(API);
+  const query = useInfiniteQuery({
+    queryKey: queryKeyOf(useUser(), {
+      operation,
+      input: input ?? {},
+      shape: 'pages',
+    }),
+    queryFn: ({ pageParam }) =>
+      api.call<Operation>(operation, {
+        ...input,
+        cursor: pageParam,
+      }) as Promise<Page<ItemOf<Op>>>,
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    enabled: input !== null,
+  });
+  return {
+    ...useStatus(query),
+    data: useMemo(
+      () => query.data?.pages.flatMap(page => page.items),
+      [query.data],
+    ),
+    hasMore: query.hasNextPage,
+    loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from './company';
+
+export const open = (page, path = '') =>
+  page.goto(`${process.env.TEST_SERVER_URL}/app/${path}`);
+
+export const press = (within, name) =>
+  within.getByRole('button', { name, exact: true }).first().click();
+
+export const openTab = (page, name) =>
+  page.getByRole('tab', { name }).first().click();
+
+export const sheet = (page, name) => page.getByRole('dialog', { name });
+
+/** Text on the screen in front. Screens behind it keep theirs in the page. */
+export const shown = (within, text) =>
+  within.getByText(text).filter({ visible: true }).first();
+
+export async function fill(within, values) {
+  for (const [label, value] of Object.entries(values)) {
+    await within.getByRole('textbox', { name: label }).first().fill(value);
+  }
+}
+
+export async function choose(page, label, option) {
+  await page.getByRole('combobox', { name: label }).click();
+  const choices = sheet(page, label);
+  await choices.getByRole('radio').first().waitFor();
+  if (await choices.getByRole('searchbox').count()) {
+    await choices.getByRole('searchbox').fill(option);
+  }
+  await choices.getByRole('radio', { name: option }).first().click();
+}
+
+/** Fills a form sheet, submits it and waits for it to close. */
+export async function submit(page, title, values, button = 'Save') {
+  await fill(sheet(page, title), values);
+  await press(sheet(page, title), button);
+  await expect(sheet(page, title)).toBeHidden();
+}
+
+export async function signIn(page, member, path = undefined) {
+  await open(page);
+  await fill(page, { 'E-mail': member.user.email, Password: PASSWORD });
+  await press(page, 'Sign in');
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeHidden();
+  if (path) {
+    await open(page, path);
+  }
+}

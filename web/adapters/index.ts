@@ -1,0 +1,21 @@
+import type { Ports } from '../../src/shared/application/ports';
+import { DayInput } from './DayInput';
+import { device } from './device';
+import { filePicker, fileStore, shareSheet } from './files';
+import { locator } from './locator';
+import { locks, network } from './network';
+import { createStorage, secrets } from './storage';
+
+export const createWebPorts = (): Ports => ({
+  defaultServerUrl: location.origin,
+  storage: createStorage(),
+  secrets,
+  network,
+  locks,
+  device,
+  locator,
+  filePicker,
+  fileStore,
+  shareSheet,
+  DayInput,
+});

@@ -1,0 +1,5 @@
+import './styles.css';
+import { createWebPorts } from './adapters';
+import { mountApp } from './mountApp';
+
+mountApp(createWebPorts());
