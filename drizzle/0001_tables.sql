@@ -121,6 +121,22 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sheet_imports" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"sheet_hash" text NOT NULL,
+	"items_hash" text NOT NULL,
+	"items" json,
+	"item_count" integer NOT NULL,
+	"skipped_rows" integer[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"committed_at" timestamp (3) with time zone,
+	CONSTRAINT "sheet_imports_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sheet_imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -134,6 +150,7 @@ CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress
 CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "members_id_index" ON "members" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sheet_imports_company_id_target_id_index" ON "sheet_imports" USING btree ("company_id","target_id");--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -141,4 +158,5 @@ CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO public USING ("idempotency_keys"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "members" AS PERMISSIVE FOR ALL TO public USING ("members"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
-CREATE POLICY "own_company" ON "users" AS PERMISSIVE FOR SELECT TO public USING (exists (select from members where members.id = "users"."id"));
+CREATE POLICY "own_company" ON "users" AS PERMISSIVE FOR SELECT TO public USING (exists (select from members where members.id = "users"."id"));--> statement-breakpoint
+CREATE POLICY "own_company" ON "sheet_imports" AS PERMISSIVE FOR ALL TO public USING ("sheet_imports"."company_id" = current_setting('plinthbook.company_id')::uuid);

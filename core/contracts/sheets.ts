@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { because } from './fields';
+import { because, id, instant, uploadedFile } from './fields';
 
 export const IMPORT_LIMITS = {
   megabytes: 10,
@@ -31,7 +31,7 @@ export const sheetOptions = z.object({
 });
 
 /** How a file was read. */
-export const sheetLayout = z.object({
+const sheetLayout = z.object({
   /** Empty for CSV. */
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
@@ -45,7 +45,7 @@ export const sheetLayout = z.object({
   ),
 });
 
-export const rowProblem = z.object({
+const rowProblem = z.object({
   row: z.number(),
   /** A skipped row can't be imported; a doubtful one deserves a look; an ignored one is no record. */
   outcome: z.enum(['skipped', 'doubtful', 'ignored']),
@@ -55,6 +55,50 @@ export const rowProblem = z.object({
   excerpt: z.string(),
 });
 
+function fromJson(value: SheetOptions | string | undefined): unknown {
+  try {
+    return typeof value === 'string' ? JSON.parse(value || '{}') : value;
+  } catch {
+    return value;
+  }
+}
+
+/** Each import adds what the rows go into, such as `projectId`. */
+export const sheetUpload = z.object({
+  options: z.preprocess(fromJson, sheetOptions).optional(),
+  file: uploadedFile,
+});
+
+/** Each import adds `items`: its first records, in its own shape. */
+export const sheetPreview = sheetLayout.extend({
+  id,
+  itemCount: z.number(),
+  /** Skipped and doubtful rows. */
+  problems: z.array(rowProblem),
+  /** Totals, notes and the like. */
+  ignored: z.array(rowProblem),
+  /** When the same sheet, or the same rows, last went to the same place. */
+  importedAt: instant.nullable(),
+});
+
+export const sheetCommit = z.object({
+  id,
+  skipProblems: z.boolean().optional(),
+  confirmDuplicate: z.boolean().optional(),
+});
+
+export const sheetImported = z.object({
+  id,
+  itemCount: z.number(),
+  committedAt: instant,
+});
+
+export type SheetUpload = z.input<typeof sheetUpload>;
+export type SheetPreview<Item = unknown> = z.infer<typeof sheetPreview> & {
+  items: Item[];
+};
+export type SheetCommit = z.infer<typeof sheetCommit>;
+export type SheetImported = z.infer<typeof sheetImported>;
 export type SheetOptions = z.infer<typeof sheetOptions>;
 export type SheetLayout = z.infer<typeof sheetLayout>;
 export type RowProblem = z.infer<typeof rowProblem>;

@@ -1,5 +1,6 @@
 import { accountsSlice } from '../features/accounts';
 import { boqSlice } from '../features/boq';
+import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
 import { partiesSlice } from '../features/parties';
@@ -10,6 +11,7 @@ import type { ServerSlice } from '../shared/slice';
 export const SLICES: ServerSlice[] = [
   accountsSlice,
   boqSlice,
+  boqImportSlice,
   companiesSlice,
   dashboardSlice,
   partiesSlice,

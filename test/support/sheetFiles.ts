@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/node';
 
@@ -31,3 +32,11 @@ export const withCell = (file: Uint8Array, address: string, xml: string) =>
   withSheetXml(file, sheet =>
     sheet.replace(new RegExp(`<c r="${address}".*?</c>`), xml),
   );
+
+export async function chooseFile(page: Page, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await (
+    await chooser
+  ).setFiles({ name: 'Sheet', mimeType: 'application/octet-stream', buffer });
+}

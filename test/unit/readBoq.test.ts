@@ -213,3 +213,31 @@ test('takes the first of several bidders, and says so', async () => {
     findings: [],
   });
 });
+
+test('tells a heading’s total from a lump sum by the items under it', async () => {
+  const reading = await bill(
+    ',Walls,,,,500',
+    ',Plaster,m2,40,10,400',
+    ',Paint,m2,10,10,100',
+    ',Site office,,,,900',
+    ',Doors,nos,1,50,50',
+  );
+  expect(findingsOf(reading)).toEqual(['5 doubtful amountAlone']);
+});
+
+test('takes sections from a column of their own', async () => {
+  const { items } = await readBoq(
+    csv(
+      'Section,Description,Qty,Rate',
+      'Civil,Wall,1,2',
+      ',Roof,1,2',
+      'Electrical,Fan,1,2',
+    ),
+    'USD',
+  );
+  expect(items.map(({ section }) => section)).toEqual([
+    'Civil',
+    'Civil',
+    'Electrical',
+  ]);
+});

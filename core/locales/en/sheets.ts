@@ -1,5 +1,54 @@
 export const sheets = {
+  chooseFile: 'Choose a file',
+  anotherFile: 'Another file',
+  pickTitle: 'Excel or CSV, as it is',
+  sheet: 'Sheet',
+  adjust: 'Adjust columns',
+  layout: 'Header in row {{row}}',
+  noHeader: 'No header row',
+  headerRow: 'Header row',
+  headerRowHint: 'The row that holds the column titles, or 0 if there is none.',
+  notInFile: 'Not in this file',
+  addedHint: 'Choose several to add them up.',
+  decimalMark: 'Decimal mark',
+  point: 'Point: 1,234.50',
+  comma: 'Comma: 1.234,50',
+  dateOrder: 'Date order',
+  dayFirst: 'Day first: 31/12',
+  monthFirst: 'Month first: 12/31',
+  readAgain: 'Read again',
+  show: 'Rows to show',
+  views: {
+    items: 'To import',
+    skipped: 'Skipped',
+    doubtful: 'To check',
+    ignored: 'Left out',
+  },
+  row: 'Row {{row}}',
+  wholeSheet: 'This sheet',
+  firstOnly:
+    'The first {{shown, quantity}} of {{count, quantity}} are shown. All of them will be imported.',
+  nothingFound: 'Nothing to import yet',
+  nothingFoundHint: 'Choose another sheet, or say which columns to read.',
+  skipped_one: '1 row can’t be read and will be skipped.',
+  skipped_other: '{{count, quantity}} rows can’t be read and will be skipped.',
+  skipTitle: 'Import the rest?',
+  skipConfirm: 'Skip and import',
+  duplicate:
+    'This sheet was already imported on {{when}}. Importing it again adds its rows a second time.',
+  duplicateTitle: 'Import it again?',
+  duplicateConfirm: 'Import again',
+  commit_one: 'Import 1 row',
+  commit_other: 'Import {{count, quantity}} rows',
+  done_one: '1 row imported',
+  done_other: '{{count, quantity}} rows imported',
   problems: {
+    nothingToImport: 'This sheet has no rows that can be imported.',
+    importSkipsRows:
+      'Rows that can’t be read: {{rows}}. Mend them in the file, or agree to skip them.',
+    importedBefore:
+      'This sheet has already been imported. Confirm to add its rows a second time.',
+    previewCommitted: 'This import is already done. Nothing was added twice.',
     notASheet:
       'This file can’t be read as a table. Save it as an Excel workbook (.xlsx) or as CSV, and try again.',
     oldOrLockedWorkbook:
@@ -47,11 +96,14 @@ export const sheets = {
 };
 
 export const boqImport = {
+  title: 'Import BOQ',
+  hint: 'Choose the bill of quantities. You will see its items and total before anything is added to {{project}}.',
+  priced: '{{priced, quantity}} priced · {{unpriced, quantity}} with no value',
   problems: {
     rowIsNote: 'Text with no quantity or rate.',
     rowIsNoItem: 'No description, so not an item.',
     amountAlone:
-      'An amount of {{amount, quantity}} with no unit, quantity or rate, so not an item. If it is a lump sum, give it a quantity of 1 and a rate.',
+      'The amount {{amount, quantity}} has no quantity or rate, and is not the sum of the items under it. It is not in the total. If it is a lump sum, give it a quantity of 1 and a rate.',
     amountWithoutPrice:
       'The file shows an amount of {{amount, quantity}}, but the quantity or the rate is missing. The item is kept with no value.',
     amountDiffers:

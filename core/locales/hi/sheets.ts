@@ -1,7 +1,56 @@
 import type * as english from '../en';
 
 export const sheets: typeof english.sheets = {
+  chooseFile: 'फ़ाइल चुनें',
+  anotherFile: 'दूसरी फ़ाइल',
+  pickTitle: 'Excel या CSV, जैसी है वैसी',
+  sheet: 'शीट',
+  adjust: 'कॉलम बदलें',
+  layout: 'शीर्षक पंक्ति {{row}} में',
+  noHeader: 'शीर्षक पंक्ति नहीं है',
+  headerRow: 'शीर्षक पंक्ति',
+  headerRowHint: 'वह पंक्ति जिसमें कॉलम के शीर्षक हैं; न हो तो 0।',
+  notInFile: 'इस फ़ाइल में नहीं',
+  addedHint: 'जोड़ने के लिए एक से ज़्यादा चुनें।',
+  decimalMark: 'दशमलव चिह्न',
+  point: 'बिंदु: 1,234.50',
+  comma: 'कॉमा: 1.234,50',
+  dateOrder: 'तारीख़ का क्रम',
+  dayFirst: 'पहले दिन: 31/12',
+  monthFirst: 'पहले महीना: 12/31',
+  readAgain: 'फिर पढ़ें',
+  show: 'दिखाई जाने वाली पंक्तियाँ',
+  views: {
+    items: 'इम्पोर्ट होंगी',
+    skipped: 'छूटेंगी',
+    doubtful: 'जाँचें',
+    ignored: 'शामिल नहीं',
+  },
+  row: 'पंक्ति {{row}}',
+  wholeSheet: 'यह शीट',
+  firstOnly:
+    '{{count, quantity}} में से पहली {{shown, quantity}} दिख रही हैं। इम्पोर्ट सभी होंगी।',
+  nothingFound: 'अभी इम्पोर्ट करने को कुछ नहीं',
+  nothingFoundHint: 'दूसरी शीट चुनें, या बताएँ कि कौन से कॉलम पढ़ने हैं।',
+  skipped_one: '{{count, quantity}} पंक्ति पढ़ी नहीं जा सकती और छूट जाएगी।',
+  skipped_other: '{{count, quantity}} पंक्तियाँ पढ़ी नहीं जा सकतीं और छूट जाएँगी।',
+  skipTitle: 'इनके बिना इम्पोर्ट करें?',
+  skipConfirm: 'छोड़कर इम्पोर्ट करें',
+  duplicate:
+    'यह शीट {{when}} को इम्पोर्ट हो चुकी है। फिर इम्पोर्ट करने पर इसकी पंक्तियाँ दोबारा जुड़ेंगी।',
+  duplicateTitle: 'फिर इम्पोर्ट करें?',
+  duplicateConfirm: 'फिर इम्पोर्ट करें',
+  commit_one: '{{count, quantity}} पंक्ति इम्पोर्ट करें',
+  commit_other: '{{count, quantity}} पंक्तियाँ इम्पोर्ट करें',
+  done_one: '{{count, quantity}} पंक्ति इम्पोर्ट हुई',
+  done_other: '{{count, quantity}} पंक्तियाँ इम्पोर्ट हुईं',
   problems: {
+    nothingToImport: 'इस शीट में इम्पोर्ट करने लायक़ कोई पंक्ति नहीं है।',
+    importSkipsRows:
+      'न पढ़ी जा सकने वाली पंक्तियाँ: {{rows}}। उन्हें फ़ाइल में सुधारें या छोड़ने की सहमति दें।',
+    importedBefore:
+      'यह शीट पहले इम्पोर्ट हो चुकी है। पंक्तियाँ दोबारा जोड़ने के लिए पुष्टि करें।',
+    previewCommitted: 'यह इम्पोर्ट हो चुका है। कुछ भी दोबारा नहीं जोड़ा गया।',
     notASheet:
       'यह फ़ाइल तालिका की तरह नहीं पढ़ी जा सकती। इसे Excel वर्कबुक (.xlsx) या CSV में सहेजकर फिर कोशिश करें।',
     oldOrLockedWorkbook:
@@ -47,11 +96,14 @@ export const sheets: typeof english.sheets = {
 };
 
 export const boqImport: typeof english.boqImport = {
+  title: 'BOQ इम्पोर्ट करें',
+  hint: 'मात्रा का बिल चुनें। {{project}} में कुछ भी जुड़ने से पहले आपको उसकी मदें और योग दिखेंगे।',
+  priced: '{{priced, quantity}} मूल्य सहित · {{unpriced, quantity}} बिना मूल्य',
   problems: {
     rowIsNote: 'बिना मात्रा या दर का पाठ।',
     rowIsNoItem: 'विवरण नहीं है, इसलिए यह मद नहीं है।',
     amountAlone:
-      '{{amount, quantity}} की राशि के साथ इकाई, मात्रा या दर नहीं है, इसलिए यह मद नहीं है। एकमुश्त हो तो मात्रा 1 और दर लिखें।',
+      '{{amount, quantity}} की राशि के साथ मात्रा या दर नहीं है, और यह नीचे की मदों का जोड़ भी नहीं है। यह योग में शामिल नहीं है। एकमुश्त हो तो मात्रा 1 और दर लिखें।',
     amountWithoutPrice:
       'फ़ाइल में राशि {{amount, quantity}} है, पर मात्रा या दर नहीं है। मद बिना मूल्य के रखी गई है।',
     amountDiffers:

@@ -1,7 +1,12 @@
 import { HEADER_WORDS, UNITS } from '../../shared/sheets/headerWords';
 import type { TableRow, TableSpec } from '../../shared/sheets/tableSpec';
 
-export const LONGEST = { code: 50, description: 4000, unit: 50, section: 200 };
+export const LONGEST = {
+  code: 100,
+  description: 4000,
+  unit: 100,
+  section: 500,
+};
 
 export const RATE_ONLY = /^(q?r[./]? ?o\.?|(quote )?rate[ -]only)$/i;
 
@@ -46,6 +51,19 @@ export const BOQ_TABLE = {
     quantity: { ...figure, headers: [...HEADER_WORDS.quantity, 'planned qty'] },
     rate: { ...figure, headers: HEADER_WORDS.rate, parts },
     amount: { ...figure, headers: HEADER_WORDS.amount, parts, isSigned: true },
+    section: {
+      kind: 'text',
+      headers: [
+        'section',
+        'category',
+        'trade',
+        'sub head',
+        'chapter',
+        'capítulo',
+        'खंड',
+      ],
+      maxLength: Infinity,
+    },
   },
   product: ['quantity', 'rate', 'amount'],
 } as const satisfies TableSpec;

@@ -1,6 +1,6 @@
-import Big from 'big.js';
+import type { ImportedItem } from '../../../core/contracts/boqImport';
 import type { SheetLayout, SheetOptions } from '../../../core/contracts/sheets';
-import { larger, type Decimal } from '../../../core/domain/decimal';
+import type { Decimal } from '../../../core/domain/decimal';
 import { lineAmount, totalOf } from '../../../core/domain/money';
 import { shorten } from '../../shared/sheets/grid';
 import { readTable } from '../../shared/sheets/readTable';
@@ -10,6 +10,7 @@ import {
   type Finding,
 } from '../../shared/sheets/tableSpec';
 import { BOQ_TABLE, LONGEST, type BoqRow } from './boqTable';
+import { amountDoubt, amountsAlone, isLumpSum, wordingDoubt } from './doubts';
 import {
   contextOf,
   followOutline,
@@ -19,15 +20,6 @@ import {
   type Outline,
 } from './outline';
 import { isRateOnly, kindOf, unlessZero, wordingOf } from './rowKind';
-
-export interface ImportedItem {
-  code: string;
-  description: string;
-  unit: string;
-  section: string | null;
-  plannedQty: Decimal | null;
-  rate: Decimal | null;
-}
 
 interface Bill {
   items: ImportedItem[];
@@ -57,58 +49,6 @@ function toItem(row: BoqRow, outline: Outline): ImportedItem {
   };
 }
 
-function amountDoubt(
-  { values, faults }: BoqRow,
-  { plannedQty, rate }: ImportedItem,
-): Fault | undefined {
-  const amount = unlessZero(values.amount);
-  if (!amount) {
-    return faults.amount;
-  }
-  if (!plannedQty || !rate) {
-    return { code: 'amountWithoutPrice', params: { amount } };
-  }
-  const product = Big(plannedQty).times(rate);
-  // Bills round their lines to whole units, and print rates shorter than they hold them.
-  const isClose = product
-    .minus(amount)
-    .abs()
-    .lte(larger('1', product.times('0.001')));
-  return isClose
-    ? undefined
-    : {
-        code: 'amountDiffers',
-        params: { amount, product: product.round(3).toFixed() },
-      };
-}
-
-function wordingDoubt({ values }: BoqRow): Fault | undefined {
-  if (!values.description) {
-    return { code: 'descriptionBorrowed' };
-  }
-  const key = (['description', 'code'] as const).find(
-    each => (values[each]?.length ?? 0) > LONGEST[each],
-  );
-  return key && { code: 'textShortened', params: { limit: LONGEST[key] } };
-}
-
-/** An amount beside bare text may be a lump sum, which would be missing from the total. */
-function unusedText(row: BoqRow): Finding {
-  const amount = unlessZero(row.values.amount);
-  return amount
-    ? findingAt(row, 'doubtful', { code: 'amountAlone', params: { amount } })
-    : findingAt(row, 'ignored', { code: 'rowIsNote' });
-}
-
-const shapeOfCode = ({ texts }: BoqRow): string =>
-  texts.code.replace(/\d+/g, '0').replace(/\p{L}+/gu, 'a');
-
-/** A heading may carry its section's total; a lump sum is numbered like the item after it. */
-const isLumpSum = (row: BoqRow, next: BoqRow): boolean =>
-  unlessZero(row.values.amount) !== null &&
-  row.texts.code !== '' &&
-  shapeOfCode(row) === shapeOfCode(next);
-
 function readBill(rows: readonly BoqRow[], layout: SheetLayout): Bill {
   const items: ImportedItem[] = [];
   const findings: Finding[] = [];
@@ -126,6 +66,9 @@ function readBill(rows: readonly BoqRow[], layout: SheetLayout): Bill {
     [...followed.headings, ...contextOf(outline)].forEach(each =>
       unused.delete(each),
     );
+    if (row.values.section) {
+      outline = { ...outline, chapter: row.values.section, topic: '' };
+    }
     const item = toItem(row, outline);
     const { quantity, rate, description, unit, code } = row.faults;
     const blank: Fault = {
@@ -164,7 +107,15 @@ function readBill(rows: readonly BoqRow[], layout: SheetLayout): Bill {
       findings.push(findingAt(row, 'ignored', { code: 'rowIsNoItem' }));
     }
   }
-  return { items, findings: [...findings, ...[...unused].map(unusedText)] };
+  for (const row of amountsAlone(rows)) {
+    unused.delete(row);
+    const params = { amount: row.values.amount ?? '' };
+    findings.push(findingAt(row, 'doubtful', { code: 'amountAlone', params }));
+  }
+  for (const row of unused) {
+    findings.push(findingAt(row, 'ignored', { code: 'rowIsNote' }));
+  }
+  return { items, findings };
 }
 
 export async function readBoq(

@@ -26,7 +26,9 @@ export function kindOf(row: BoqRow): RowKind {
   const hasFault = Boolean(faults.quantity ?? faults.rate);
   const isPriced = hasQuantity && hasRate;
   const hasBothFigures = Boolean(
-    text && (hasQuantity || faults.quantity) && (hasRate || faults.rate),
+    (text || texts.code) &&
+    (hasQuantity || faults.quantity) &&
+    (hasRate || faults.rate),
   );
 
   if (ONLY_TOTAL.test(text) && !(hasUnit && isPriced)) {

@@ -1,4 +1,5 @@
-import type { AppSlice } from '../../shared/application/slice';
+import { SITE_MANAGERS } from '../../../core/domain/roles';
+import { onDemand, type AppSlice } from '../../shared/application/slice';
 
 declare module '../../shared/application/slice' {
   interface Routes {
@@ -6,4 +7,16 @@ declare module '../../shared/application/slice' {
   }
 }
 
-export const boqImportSlice: AppSlice = {};
+export const boqImportSlice: AppSlice = {
+  screens: [
+    {
+      name: 'BoqImport',
+      path: 'boq-import',
+      roles: SITE_MANAGERS,
+      component: onDemand(
+        () => import('./screens/BoqImportScreen'),
+        'BoqImportScreen',
+      ),
+    },
+  ],
+};

@@ -1,0 +1,2 @@
+export { SheetImportScreen } from './SheetImportScreen';
+export { useSheetImport, type SheetImport } from './useSheetImport';
