@@ -1,4 +1,5 @@
 import { startServer, type RunningServer } from '../server/app/startServer';
+import { databasePhotoStorage } from '../server/features/photos';
 import type { ServerPorts } from '../server/shared/ports';
 import { readSettings } from '../server/shared/settings';
 import { ensureDatabase, explainSetupFault } from './localDatabase';
@@ -18,6 +19,7 @@ export async function startLocalServer(
   });
   return startServer(settings, {
     ...timeTravelPorts(),
+    photoStorage: databasePhotoStorage,
     webRoot: 'dist/web',
     ...ports,
   }).catch(explainSetupFault);

@@ -32,6 +32,26 @@ CREATE TABLE "parties" (
 );
 --> statement-breakpoint
 ALTER TABLE "parties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "photo_files" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"full" "bytea" NOT NULL,
+	CONSTRAINT "photo_files_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "photo_files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "photos" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"record_kind" text,
+	"record_id" uuid,
+	CONSTRAINT "photos_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "progress_entries" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -146,6 +166,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_id_users_id_fk" FOREIGN KEY ("id")
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
 CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("uploaded_at") WHERE "photos"."record_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "members_id_index" ON "members" USING btree ("id");--> statement-breakpoint
@@ -153,6 +174,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sheet_imports_company_id_target_id_index" ON "sheet_imports" USING btree ("company_id","target_id");--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USING ("photo_files"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { startServer } from './app/startServer';
+import { databasePhotoStorage } from './features/photos';
 import { httpsTransport } from './shared/http/httpsTransport';
 import { scrubError } from './shared/logging';
 import { readSettings, SettingsError } from './shared/settings';
@@ -8,6 +9,7 @@ async function main(): Promise<void> {
   const server = await startServer(settings, {
     clock: { now: () => new Date().toISOString() },
     transport: httpsTransport(settings),
+    photoStorage: databasePhotoStorage,
     webRoot: 'dist/web',
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -4,6 +4,7 @@ import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
 import { partiesSlice } from '../features/parties';
+import { photosSlice } from '../features/photos';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import type { ServerSlice } from '../shared/slice';
@@ -15,6 +16,7 @@ export const SLICES: ServerSlice[] = [
   companiesSlice,
   dashboardSlice,
   partiesSlice,
+  photosSlice,
   progressSlice,
   projectsSlice,
 ];

@@ -5,16 +5,11 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
 import type { FileStore } from '../shared/application/ports/files';
+import { toDataUri } from '../shared/application/toDataUri';
 import { safeFileName } from './safeFileName';
 
-const toBase64 = (content: Blob): Promise<string> =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onerror = () => reject(reader.error);
-    reader.onload = () =>
-      resolve(String(reader.result).replace(/^data:.*?base64,/, ''));
-    reader.readAsDataURL(content);
-  });
+const toBase64 = async (content: Blob): Promise<string> =>
+  (await toDataUri(content)).replace(/^data:.*?base64,/, '');
 
 export const fileStore: FileStore = {
   async save(wantedName, mediaType, content) {

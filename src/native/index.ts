@@ -6,6 +6,8 @@ import { fileStore } from './fileStore';
 import { locator } from './locator';
 import { locks } from './locks';
 import { network } from './network';
+import { photoPicker } from './photoPicker';
+import { photoStore } from './photoStore';
 import { secrets } from './secrets';
 import { defaultServerUrl } from './serverUrl';
 import { shareSheet } from './shareSheet';
@@ -21,6 +23,8 @@ export const createNativePorts = (): Ports => ({
   locator,
   filePicker,
   fileStore,
+  photoPicker,
+  photoStore,
   shareSheet,
   DayInput,
 });

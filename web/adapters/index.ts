@@ -4,6 +4,7 @@ import { device } from './device';
 import { filePicker, fileStore, shareSheet } from './files';
 import { locator } from './locator';
 import { locks, network } from './network';
+import { createPhotoStore, photoPicker } from './photos';
 import { createStorage, secrets } from './storage';
 
 export const createWebPorts = (): Ports => ({
@@ -16,6 +17,8 @@ export const createWebPorts = (): Ports => ({
   locator,
   filePicker,
   fileStore,
+  photoPicker,
+  photoStore: createPhotoStore(),
   shareSheet,
   DayInput,
 });

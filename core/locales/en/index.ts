@@ -3,6 +3,7 @@ export * from './boq';
 export * from './common';
 export * from './dashboard';
 export * from './parties';
+export * from './photos';
 export * from './progress';
 export * from './projects';
 export * from './sheets';

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Instant } from '../../../core/domain/calendar';
+import type { PhotoStorage } from './photoStorage';
 
 export interface Clock {
   now(): Instant;
@@ -12,6 +13,7 @@ export type Transport = (options: FastifyServerOptions) => FastifyInstance;
 export interface ServerPorts {
   clock: Clock;
   transport: Transport;
+  photoStorage: PhotoStorage;
   /** The folder of the built browser app. */
   webRoot: string;
 }

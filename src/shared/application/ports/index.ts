@@ -3,6 +3,7 @@ import type { Device } from './device';
 import type { FilePicker, FileStore, ShareSheet } from './files';
 import type { Locator } from './location';
 import type { Locks, Network } from './network';
+import type { PhotoPicker, PhotoStore } from './photos';
 import type { KeyValueStore, SecretStore } from './storage';
 
 /** All that the app needs from a device. Each entry point hands in its own. */
@@ -16,6 +17,8 @@ export interface Ports {
   locator: Locator;
   filePicker: FilePicker;
   fileStore: FileStore;
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
   shareSheet: ShareSheet;
   DayInput: DayInput;
 }

@@ -1,0 +1,3 @@
+export { PhotoField } from './PhotoField';
+export { PhotoStrip } from './PhotoStrip';
+export { useWithPhotos } from './useWithPhotos';
