@@ -47,7 +47,7 @@ export function DayInput({
         aria-label={label}
         aria-valuetext={text}
         onPress={open}
-        className="min-h-11 grow flex-row items-center gap-2 px-3"
+        className="min-h-11 grow flex-row items-center gap-2 px-[14px]"
       >
         <Text
           variant="input"

@@ -1,0 +1,12 @@
+import { AppRegistry } from 'react-native';
+import { createPhoneApp } from '../../App';
+import { name } from '../../app.json';
+import { createNativePorts } from '../../src/native';
+
+// The iOS simulator shares the computer's loopback; Android reaches it through `adb reverse`.
+const App = createPhoneApp({
+  ...createNativePorts(),
+  defaultServerUrl: 'http://localhost:4000',
+});
+
+AppRegistry.registerComponent(name, () => App);
