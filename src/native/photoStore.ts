@@ -17,7 +17,8 @@ const pathOf = (id: string): string => `${FOLDER}/${id}${EXTENSION}`;
 export const photoStore: PhotoStore = {
   async keep(id, photo) {
     await mkdir(FOLDER);
-    await copyFile((photo as { uri: string }).uri, pathOf(id));
+    // The picker gives an encoded address, and the file system takes a plain one.
+    await copyFile(decodeURI((photo as { uri: string }).uri), pathOf(id));
   },
 
   read: async id =>

@@ -30,6 +30,7 @@ import {
   createSession,
   SESSION,
 } from '../../shared/infrastructure/session/session';
+import { createPhotos, PHOTOS } from '../../shared/photos/photos';
 
 export function createContainer(
   ports: Ports,
@@ -57,6 +58,7 @@ export function createContainer(
   );
   provide(SESSION, get => createSession(ports, get(CONNECTION)));
   provide(API, get => createApi(get(CONNECTION), get(SESSION)));
+  provide(PHOTOS, get => createPhotos(ports, get(API)));
   slices.forEach(slice => slice.register?.(provide));
   return container;
 }
