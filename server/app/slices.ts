@@ -1,4 +1,5 @@
 import { accountsSlice } from '../features/accounts';
+import { attendanceSlice } from '../features/attendance';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
@@ -7,10 +8,12 @@ import { partiesSlice } from '../features/parties';
 import { photosSlice } from '../features/photos';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
+import { workersSlice } from '../features/workers';
 import type { ServerSlice } from '../shared/slice';
 
 export const SLICES: ServerSlice[] = [
   accountsSlice,
+  attendanceSlice,
   boqSlice,
   boqImportSlice,
   companiesSlice,
@@ -19,4 +22,5 @@ export const SLICES: ServerSlice[] = [
   photosSlice,
   progressSlice,
   projectsSlice,
+  workersSlice,
 ];

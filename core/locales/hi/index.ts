@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './attendance';
 export * from './boq';
 export * from './common';
 export * from './dashboard';
@@ -8,3 +9,4 @@ export * from './progress';
 export * from './projects';
 export * from './sheets';
 export * from './ui';
+export * from './workers';

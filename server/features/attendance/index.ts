@@ -1,0 +1,13 @@
+import { on } from '../../shared/events';
+import type { ServerSlice } from '../../shared/slice';
+import { stintsChanged } from '../workers';
+import { routes } from './handlers';
+import { refuseStrandedMarks } from './refuseStrandedMarks';
+
+export { marksEdited } from './markAttendance';
+export { attendance, tallyColumns } from './tables';
+
+export const attendanceSlice: ServerSlice = {
+  routes,
+  listeners: [on(stintsChanged, refuseStrandedMarks)],
+};
