@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { createClient, type Client } from './client';
 import { localEnvironment } from './localEnvironment';
+import { startMailbox } from './mailbox';
 
 export interface BuiltServer {
   process: ChildProcess;
@@ -16,10 +17,11 @@ export async function startBuiltServer(
   databaseUrl: string,
   environment: Record<string, string> = {},
 ): Promise<BuiltServer> {
+  const mailbox = await startMailbox();
   const child = spawn(process.execPath, ['dist/server/main.mjs'], {
     env: {
       ...process.env,
-      ...localEnvironment(databaseUrl),
+      ...localEnvironment(databaseUrl, mailbox.smtpUrl),
       TRUST_PROXY: '127.0.0.1',
       LOG_LEVEL: 'info',
       ...environment,
@@ -44,6 +46,7 @@ export async function startBuiltServer(
     async stop() {
       child.kill();
       await exited;
+      await mailbox.stop();
     },
   };
 }

@@ -30,7 +30,7 @@ async function main(): Promise<void> {
   await web.listen();
 
   console.log(
-    `\nPlinthbook   ${webUrl}/app/\nAPI          ${api.url}\n\nSample logins, all with the password ${SAMPLE_PASSWORD}`,
+    `\nPlinthbook   ${webUrl}/app/\nAPI          ${api.url}\nMail inbox   ${api.url}/inbox\n\nSample logins, all with the password ${SAMPLE_PASSWORD}`,
   );
   for (const [role, { email }] of Object.entries(SAMPLE_PEOPLE)) {
     console.log(`  ${role.padEnd(12)} ${email}`);

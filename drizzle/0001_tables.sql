@@ -1,6 +1,21 @@
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"password_hash" text
+	"password_hash" text,
+	"pin_hash" text,
+	"wrong_pins" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"address_digest" text PRIMARY KEY NOT NULL,
+	"code_digest" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "attendance" (
@@ -43,6 +58,29 @@ CREATE TABLE "boq_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "boq_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "letters" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"address_digest" text NOT NULL,
+	"sealed" text NOT NULL,
+	"queued_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "letters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invites" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"party_id" uuid,
+	"code_digest" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invites_one_per_address" UNIQUE("email","company_id"),
+	CONSTRAINT "invites_role_check" CHECK ("invites"."role" in ('admin', 'engineer', 'storekeeper', 'supervisor', 'contractor'))
+);
+--> statement-breakpoint
+ALTER TABLE "invites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "parties" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -143,11 +181,31 @@ CREATE TABLE "workers" (
 );
 --> statement-breakpoint
 ALTER TABLE "workers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "activity" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"subject_id" uuid,
+	"before" text,
+	"after" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "activity_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "activity" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"currency" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"overtime_factor" numeric DEFAULT '1.5' NOT NULL,
+	"day_hours" numeric DEFAULT '8' NOT NULL,
+	"recovery_cap_pct" numeric DEFAULT '100' NOT NULL,
+	"tax_name" text,
+	"withholding_name" text,
+	"payout_fee" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -180,6 +238,7 @@ CREATE TABLE "sessions" (
 	"user_id" uuid NOT NULL,
 	"company_id" uuid,
 	"device_label" text,
+	"device_secret_digest" text,
 	"salt" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"refreshed_at" timestamp (3) with time zone NOT NULL,
@@ -190,6 +249,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"name" text NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
 	"confirmed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
@@ -215,6 +275,7 @@ ALTER TABLE "sheet_imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_terms" ADD CONSTRAINT "pay_terms_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -226,17 +287,22 @@ ALTER TABLE "members" ADD CONSTRAINT "members_id_users_id_fk" FOREIGN KEY ("id")
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
+CREATE INDEX "letters_address_digest_index" ON "letters" USING btree ("address_digest");--> statement-breakpoint
+CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("uploaded_at") WHERE "photos"."record_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "pay_terms_company_id_worker_id_index" ON "pay_terms" USING btree ("company_id","worker_id");--> statement-breakpoint
 CREATE INDEX "workers_company_id_project_id_index" ON "workers" USING btree ("company_id","project_id");--> statement-breakpoint
+CREATE INDEX "activity_company_id_at_id_index" ON "activity" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "members_id_index" ON "members" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sheet_imports_company_id_target_id_index" ON "sheet_imports" USING btree ("company_id","target_id");--> statement-breakpoint
 CREATE POLICY "own_company" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "post_only" ON "letters" AS PERMISSIVE FOR INSERT TO public WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "own_company" ON "invites" AS PERMISSIVE FOR ALL TO public USING ("invites"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USING ("photo_files"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -244,6 +310,7 @@ CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pay_terms" AS PERMISSIVE FOR ALL TO public USING ("pay_terms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "workers" AS PERMISSIVE FOR ALL TO public USING ("workers"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "activity" AS PERMISSIVE FOR ALL TO public USING ("activity"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO public USING ("idempotency_keys"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "members" AS PERMISSIVE FOR ALL TO public USING ("members"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -3,11 +3,13 @@ import { databasePhotoStorage } from './features/photos';
 import { httpsTransport } from './shared/http/httpsTransport';
 import { scrubError } from './shared/logging';
 import { readSettings, SettingsError } from './shared/settings';
+import { smtpMailer } from './shared/smtpMailer';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const server = await startServer(settings, {
     clock: { now: () => new Date().toISOString() },
+    mailer: smtpMailer(settings),
     transport: httpsTransport(settings),
     photoStorage: databasePhotoStorage,
     webRoot: 'dist/web',

@@ -1,22 +1,48 @@
 import * as z from 'zod';
 import { ROLES } from '../domain/roles';
+import { LANGUAGES } from '../locales/catalogue';
 import { because, id, name, noContent, nothing, text } from './fields';
 import { defineOperation } from './operation';
 
-const email = z
+export const email = z
   .string()
   .trim()
   .toLowerCase()
   .min(1)
   .max(254)
   .check(z.email(because('notAnEmail')));
-const newPassword = z.string().min(8).max(200);
-const deviceLabel = text(100).optional();
+export const newPassword = z.string().min(8).max(200);
+export const code = z.string().trim().min(1).max(40);
+export const pin = z.string().regex(/^\d{6}$/, because('notSixDigits'));
 
-const userSchema = z.object({
+const language = z.enum(LANGUAGES);
+const device = {
+  deviceLabel: text(100).optional(),
+  /** The language of the user's mail from now on. */
+  language: language.optional(),
+};
+
+/** How people show that an account is theirs: its password, or a code mailed to its address. */
+export const proofSchema = z
+  .object({
+    password: z.string().min(1).max(200).nullish(),
+    code: code.nullish(),
+  })
+  .refine(
+    proof => proof.password || proof.code,
+    because('proofMissing', 'password'),
+  );
+export type Proof = z.infer<typeof proofSchema>;
+
+export const userSchema = z.object({
   id,
   email: z.string(),
   name: z.string(),
+  language,
+  isConfirmed: z.boolean(),
+  hasPassword: z.boolean(),
+  hasPin: z.boolean(),
+  isPinLocked: z.boolean(),
   companyId: id.nullable(),
   role: z.enum(ROLES).nullable(),
   partyId: id.nullable(),
@@ -32,12 +58,26 @@ export const tokensSchema = z.object({
 export type Tokens = z.infer<typeof tokensSchema>;
 
 export const accountApi = {
+  requestCode: defineOperation({
+    summary: 'Mail a one-time code, whether or not the address has an account',
+    method: 'POST',
+    path: '/auth/code',
+    access: 'public',
+    status: 202,
+    input: z.object({ email }),
+    output: nothing,
+  }),
   signUp: defineOperation({
     summary: 'Create an account',
     method: 'POST',
     path: '/auth/signup',
     access: 'public',
-    input: z.object({ email, name, password: newPassword, deviceLabel }),
+    input: proofSchema.safeExtend({
+      email,
+      name,
+      password: newPassword.nullish(),
+      ...device,
+    }),
     output: tokensSchema,
   }),
   signIn: defineOperation({
@@ -46,11 +86,16 @@ export const accountApi = {
     path: '/auth/signin',
     access: 'public',
     status: 200,
-    input: z.object({
-      email,
-      password: z.string().min(1).max(200),
-      deviceLabel,
-    }),
+    input: proofSchema.safeExtend({ email, ...device }),
+    output: tokensSchema,
+  }),
+  resetPassword: defineOperation({
+    summary: 'Replace a forgotten password, and end every other sign-in',
+    method: 'POST',
+    path: '/auth/password-reset',
+    access: 'public',
+    status: 200,
+    input: z.object({ email, code, newPassword, ...device }),
     output: tokensSchema,
   }),
   refresh: defineOperation({
@@ -78,5 +123,22 @@ export const accountApi = {
     input: nothing,
     output: userSchema,
     reads: ['account', 'company'],
+  }),
+  update: defineOperation({
+    summary: 'Change one’s own name or language',
+    method: 'PATCH',
+    path: '/me',
+    access: 'account',
+    input: z.object({ name, language }).partial(),
+    output: userSchema,
+    changes: ['account', 'members'],
+  }),
+  erase: defineOperation({
+    summary: 'Delete My Data',
+    method: 'DELETE',
+    path: '/me',
+    access: 'account',
+    input: proofSchema,
+    output: noContent,
   }),
 };

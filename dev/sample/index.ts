@@ -1,10 +1,11 @@
 import { accountApi } from '../../core/contracts/accounts';
 import { companyApi } from '../../core/contracts/companies';
 import type { Client } from '../client';
+import { confirmAddress } from '../mail';
 import { createRandom } from '../random';
 import { addFirms } from './firms';
 import { HISTORY } from './history';
-import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from './people';
+import { joinByInvite, SAMPLE_PASSWORD, SAMPLE_PEOPLE } from './people';
 import { addSites } from './sites';
 
 /** Makes the sample company through the API, as its people would have, unless it is there. */
@@ -21,10 +22,22 @@ export async function seedSampleOnce(visitor: Client): Promise<void> {
       currency: 'INR',
     }),
   );
+  const firms = await addFirms(admin);
+  const [engineer, storekeeper, supervisor, contractor] = await Promise.all([
+    joinByInvite(admin, 'engineer'),
+    joinByInvite(admin, 'storekeeper'),
+    joinByInvite(admin, 'supervisor'),
+    joinByInvite(admin, 'contractor', firms.civil.id),
+    confirmAddress(admin, owner.email),
+  ]);
   const sample = {
     admin,
+    engineer,
+    storekeeper,
+    supervisor,
+    contractor,
     random: createRandom(1),
-    firms: await addFirms(admin),
+    firms,
     sites: await addSites(admin),
   };
   for (const addHistory of HISTORY) {

@@ -7,6 +7,7 @@ import {
   type Day,
   type Instant,
 } from '../../core/domain/calendar';
+import type { Role } from '../../core/domain/roles';
 import type { Client } from '../client';
 import type { Random } from '../random';
 
@@ -25,8 +26,8 @@ export interface SampleSite {
   pace: number;
 }
 
-export interface Sample {
-  admin: Client;
+/** A signed-in client for each role. The contractor's party is `firms.civil`. */
+export interface Sample extends Record<Role, Client> {
   random: Random;
   firms: Record<SampleFirm, Party>;
   sites: SampleSite[];

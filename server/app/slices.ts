@@ -1,9 +1,13 @@
 import { accountsSlice } from '../features/accounts';
+import { activitySlice } from '../features/activity';
 import { attendanceSlice } from '../features/attendance';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
+import { erasureSlice } from '../features/erasure';
+import { mailSlice } from '../features/mail';
+import { membersSlice } from '../features/members';
 import { partiesSlice } from '../features/parties';
 import { photosSlice } from '../features/photos';
 import { progressSlice } from '../features/progress';
@@ -13,11 +17,15 @@ import type { ServerSlice } from '../shared/slice';
 
 export const SLICES: ServerSlice[] = [
   accountsSlice,
+  activitySlice,
   attendanceSlice,
   boqSlice,
   boqImportSlice,
   companiesSlice,
   dashboardSlice,
+  erasureSlice,
+  mailSlice,
+  membersSlice,
   partiesSlice,
   photosSlice,
   progressSlice,

@@ -27,6 +27,12 @@ const settingsSchema = z.object({
   TRUST_PROXY: z.string().optional(),
   TOKEN_SECRET: secret,
   LEDGER_KEY: secret,
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must name the mail server, such as smtps://user:password@host',
+  }),
+  MAIL_FROM: required.includes('@', 'must be the address that mail comes from'),
+  AUTH_RATE_LIMIT: z.coerce.number().int().min(1).default(60),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { accountApi } from '../../core/contracts/accounts';
 import { boqApi } from '../../core/contracts/boq';
 import { companyApi } from '../../core/contracts/companies';
+import { inviteApi } from '../../core/contracts/members';
 import { partyApi } from '../../core/contracts/parties';
 import { projectApi } from '../../core/contracts/projects';
 import { addDays, dayIn } from '../../core/domain/calendar';
 import { createClient } from '../../dev/client';
-import { runSql } from './database';
 
 export const PASSWORD = 'a long test password';
 export const TIME_ZONE = 'Asia/Kolkata';
@@ -76,17 +76,13 @@ export async function newCompany({
         ...fields,
       }),
     async addMember(role, partyId = undefined) {
-      const { user, refreshToken } = await signUp(`The ${role}`, client);
-      await runSql('insert into members values ($1, $2, $3, $4, now())', [
-        project.companyId,
-        user.id,
+      const newcomer = await signUp(`The ${role}`, client);
+      const { code } = await admin.call(inviteApi.create, {
+        email: newcomer.user.email,
         role,
         partyId,
-      ]);
-      return signedIn(
-        client,
-        await client.call(accountApi.refresh, { refreshToken }),
-      );
+      });
+      return signedIn(client, await newcomer.call(inviteApi.accept, { code }));
     },
   };
 }

@@ -1,11 +1,11 @@
 import { SetupError } from '../../dev/localDatabase';
 import { startLocalServer } from '../../dev/localServer';
 
-const [databaseUrl, webRoot] = process.argv.slice(2);
+const [databaseUrl, webRoot, environment] = process.argv.slice(2);
 
 process.once('disconnect', () => process.exit());
 
-startLocalServer(databaseUrl, {}, { webRoot }).then(
+startLocalServer(databaseUrl, JSON.parse(environment), { webRoot }).then(
   ({ stop: _, ...addresses }) => process.send(addresses),
   error => {
     console.error(error instanceof SetupError ? error.message : error);

@@ -9,10 +9,12 @@ export const newDatabaseUrl = () =>
   localDatabaseUrl(`plinthbook_test_${randomBytes(6).toString('hex')}`);
 
 /** The real server, in a process of its own. */
-export async function forkServer(databaseUrl) {
+export async function forkServer(databaseUrl, environment = {}) {
+  // Any process may run a mail job, so all of them send to the first one's mailbox.
+  const settings = { SMTP_URL: process.env.TEST_SMTP_URL, ...environment };
   const child = fork(
     'test/support/serverProcess.ts',
-    [databaseUrl, TEST_WEB_ROOT],
+    [databaseUrl, TEST_WEB_ROOT, JSON.stringify(settings)],
     { execArgv: ['--import', 'tsx'] },
   );
   const exited = once(child, 'exit');
@@ -38,6 +40,7 @@ export async function startSharedServer() {
   const server = await forkServer(databaseUrl);
   process.env.TEST_DATABASE_URL = databaseUrl;
   process.env.TEST_SERVER_URL = server.url;
+  process.env.TEST_SMTP_URL = server.smtpUrl;
   return async () => {
     await server.kill();
     await dropDatabase(databaseUrl);

@@ -1,59 +1,94 @@
-import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
-import { accountApi } from '../../../core/contracts/accounts';
-import { Refusal } from '../../../core/domain/refusal';
-import { users } from '../../shared/database/tables';
+import { and, eq } from 'drizzle-orm';
+import { accountApi, type User } from '../../../core/contracts/accounts';
+import { securityApi } from '../../../core/contracts/security';
+import type { AccountContext } from '../../shared/context';
+import { readPage } from '../../shared/database/paging';
+import { one } from '../../shared/database/records';
+import { sessions } from '../../shared/database/tables';
 import { handle, type Route } from '../../shared/http/route';
-import { readUser } from './readUser';
-import { endSession, refreshSession, startSession } from './sessions';
-import { credentials } from './tables';
+import { sendCode } from './codes';
+import { resetPassword, signIn, signUp } from './entrance';
+import { setPassword } from './passwords';
+import { enrolDevice, setPin } from './pin';
+import { proveOwner } from './proveOwner';
+import { endSession, endSessionsOf, refreshSession } from './sessions';
+import { readUser, updateUser } from './users';
+
+const readCaller = (context: AccountContext): Promise<User> =>
+  readUser(context, context.userId, context.companyId);
 
 export const routes: Route[] = [
-  handle(
-    accountApi.signUp,
-    async (context, { email, name, password, deviceLabel }) => {
-      const { tx, now } = context;
-      const [user] = await tx
-        .insert(users)
-        .values({ email, name, createdAt: now })
-        .onConflictDoNothing()
-        .returning();
-      if (!user) {
-        throw new Refusal('emailTaken', { field: 'email' });
-      }
-      await tx
-        .insert(credentials)
-        .values({ userId: user.id, passwordHash: await hash(password) });
-      return startSession(context, user.id, deviceLabel);
-    },
-  ),
+  handle(accountApi.requestCode, async (context, { email }) => {
+    await sendCode(context, email);
+    return {};
+  }),
 
-  handle(
-    accountApi.signIn,
-    async (context, { email, password, deviceLabel }) => {
-      const [account] = await context.tx
-        .select({ id: users.id, passwordHash: credentials.passwordHash })
-        .from(users)
-        .innerJoin(credentials, eq(credentials.userId, users.id))
-        .where(eq(users.email, email));
-      // An unknown address costs one hash too, so that timing tells nothing.
-      const isRight = account?.passwordHash
-        ? await verify(account.passwordHash, password)
-        : !(await hash(password));
-      if (!account || !isRight) {
-        throw new Refusal('wrongCredentials', { status: 401 });
-      }
-      return startSession(context, account.id, deviceLabel);
-    },
-  ),
+  handle(accountApi.signUp, signUp),
+  handle(accountApi.signIn, signIn),
+  handle(accountApi.resetPassword, resetPassword),
 
   handle(accountApi.refresh, (context, { refreshToken }) =>
     refreshSession(context, refreshToken),
   ),
 
   handle(accountApi.signOut, context => endSession(context, context.sessionId)),
+  handle(accountApi.me, readCaller),
 
-  handle(accountApi.me, context =>
-    readUser(context, context.userId, context.companyId),
+  handle(accountApi.update, async (context, changes) => {
+    await updateUser(context, context.userId, changes);
+    return readCaller(context);
+  }),
+
+  handle(securityApi.confirmAddress, async (context, proof) => {
+    await proveOwner(context, proof);
+    return readCaller(context);
+  }),
+
+  handle(
+    securityApi.setPassword,
+    async (context, { newPassword, ...proof }) => {
+      await setPassword(context, await proveOwner(context, proof), newPassword);
+      await endSessionsOf(context, context.userId, context.sessionId);
+      return readCaller(context);
+    },
   ),
+
+  handle(securityApi.setPin, async (context, { pin, ...proof }) => {
+    await proveOwner(context, proof);
+    await setPin(context, pin);
+    return readCaller(context);
+  }),
+
+  handle(securityApi.enrolDevice, async (context, { pin }) => ({
+    deviceSecret: await enrolDevice(context, pin),
+  })),
+
+  handle(securityApi.listDevices, ({ tx, userId, sessionId }, page) =>
+    readPage(
+      tx
+        .select({
+          id: sessions.id,
+          label: sessions.deviceLabel,
+          isCurrent: eq(sessions.id, sessionId).mapWith(Boolean),
+          signedInAt: sessions.createdAt,
+          lastSeenAt: sessions.refreshedAt,
+        })
+        .from(sessions),
+      {
+        where: eq(sessions.userId, userId),
+        by: { signedInAt: sessions.createdAt, id: sessions.id },
+        isDescending: true,
+        page,
+      },
+    ),
+  ),
+
+  handle(securityApi.signOutDevice, async ({ tx, userId }, { id }) => {
+    await one(
+      tx
+        .delete(sessions)
+        .where(and(eq(sessions.id, id), eq(sessions.userId, userId)))
+        .returning(),
+    );
+  }),
 ];

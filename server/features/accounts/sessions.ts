@@ -1,12 +1,13 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Tokens } from '../../../core/contracts/accounts';
 import { notSignedIn, Refusal } from '../../../core/domain/refusal';
+import type { Language } from '../../../core/locales/catalogue';
 import type { AccountContext, Context } from '../../shared/context';
 import { one } from '../../shared/database/records';
 import { sessions } from '../../shared/database/tables';
 import { signAccessToken } from '../../shared/http/accessTokens';
-import { readUser } from './readUser';
+import { readUser, updateUser } from './users';
 
 type Session = typeof sessions.$inferSelect;
 
@@ -55,9 +56,10 @@ const lockSession = ({ tx }: Context, id: string): Promise<Session[]> =>
 export async function startSession(
   context: Context,
   userId: string,
-  deviceLabel?: string,
+  { deviceLabel, language }: { deviceLabel?: string; language?: Language },
 ): Promise<Tokens> {
   const { tx, now } = context;
+  await updateUser(context, userId, { language });
   const session = await one(
     tx
       .insert(sessions)
@@ -80,6 +82,21 @@ export async function moveSession(
 
 export async function endSession({ tx }: Context, id: string): Promise<void> {
   await tx.delete(sessions).where(eq(sessions.id, id));
+}
+
+export async function endSessionsOf(
+  { tx }: Context,
+  userId: string,
+  keptId?: string,
+): Promise<void> {
+  await tx
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        keptId ? ne(sessions.id, keptId) : undefined,
+      ),
+    );
 }
 
 /** Each token works once. An old one means a copy is about, so the sign-in ends, unless its answer was just lost. */

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { boqApi, type BoqItem } from '../../../core/contracts/boq';
 import { SITE_MANAGERS } from '../../../core/domain/roles';
+import { recordActivity } from '../../shared/activity/recordActivity';
 import type { MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import {
@@ -61,7 +62,13 @@ export const routes: Route[] = [
 
   handle(boqApi.update, async (context, { id, ...changes }) => {
     const item = await findOwned(context, boqItems, id, 'lock');
-    const { section = item.section } = changes;
+    const { section = item.section, rate = item.rate } = changes;
+    await recordActivity(context, {
+      kind: 'boqRate',
+      subjectId: id,
+      before: item.rate,
+      after: rate,
+    });
     const position =
       section === item.section
         ? item.position

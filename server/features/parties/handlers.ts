@@ -2,6 +2,7 @@ import { eq, ne } from 'drizzle-orm';
 import { partyApi, type Party } from '../../../core/contracts/parties';
 import { toQuantity } from '../../../core/domain/decimal';
 import { notAllowed, Refusal } from '../../../core/domain/refusal';
+import { recordActivity } from '../../shared/activity/recordActivity';
 import type { MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import {
@@ -75,13 +76,20 @@ export const routes: Route[] = [
     if (party.type === 'worker') {
       throw new Refusal('partyIsWorker');
     }
-    return updateOwned(context, parties, id, {
+    const changed = await updateOwned(context, parties, id, {
       ...changes,
       retentionPct:
         retentionPct === undefined
           ? undefined
           : toQuantity(retentionPct ?? '0'),
     });
+    await recordActivity(context, {
+      kind: 'retention',
+      subjectId: id,
+      before: party.retentionPct,
+      after: changed.retentionPct,
+    });
+    return changed;
   }),
 
   handle(partyApi.remove, async (context, { id }) => {

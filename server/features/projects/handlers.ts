@@ -1,9 +1,17 @@
+import { eq } from 'drizzle-orm';
 import { projectApi, type Project } from '../../../core/contracts/projects';
 import { exactMoney } from '../../../core/domain/money';
 import { Refusal } from '../../../core/domain/refusal';
+import { recordActivity } from '../../shared/activity/recordActivity';
 import type { MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
-import { one, owned, updateOwned } from '../../shared/database/records';
+import {
+  findOwned,
+  one,
+  owned,
+  updateOwned,
+} from '../../shared/database/records';
+import { companies } from '../../shared/database/tables';
 import { handle, type Route } from '../../shared/http/route';
 import { findProject } from './findProject';
 import { projects, type ProjectRow } from './tables';
@@ -38,7 +46,15 @@ export const routes: Route[] = [
     present(context, await findProject(context, id)),
   ),
 
-  handle(projectApi.create, async ({ tx, currency }, input) => {
+  handle(projectApi.create, async ({ tx, companyId }, input) => {
+    // The first project locks the currency, so a change of it must not slip past.
+    const { currency } = await one(
+      tx
+        .select()
+        .from(companies)
+        .where(eq(companies.id, companyId))
+        .for('share'),
+    );
     const budget = exactMoney(input.budget, currency, 'budget');
     return withDatesInOrder(
       await one(
@@ -53,8 +69,17 @@ export const routes: Route[] = [
   handle(projectApi.update, async (context, { id, ...changes }) => {
     const budget =
       changes.budget && exactMoney(changes.budget, context.currency, 'budget');
-    return withDatesInOrder(
-      await updateOwned(context, projects, id, { ...changes, budget }),
-    );
+    const was = await findOwned(context, projects, id, 'lock');
+    const project = await updateOwned(context, projects, id, {
+      ...changes,
+      budget,
+    });
+    await recordActivity(context, {
+      kind: 'budget',
+      subjectId: id,
+      before: was.budget,
+      after: project.budget,
+    });
+    return withDatesInOrder(project);
   }),
 ];

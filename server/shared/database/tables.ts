@@ -3,13 +3,16 @@ import {
   index,
   integer,
   json,
+  numeric,
   pgPolicy,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { PayoutFee } from '../../../core/contracts/companies';
 import { ROLES } from '../../../core/domain/roles';
+import type { Language } from '../../../core/locales/catalogue';
 import {
   companyOwned,
   companyWall,
@@ -24,7 +27,14 @@ export const companies = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
     currency: text().notNull(),
+    overtimeFactor: numeric().notNull().default('1.5'),
+    dayHours: numeric().notNull().default('8'),
+    recoveryCapPct: numeric().notNull().default('100'),
+    taxName: text(),
+    withholdingName: text(),
+    payoutFee: json().$type<PayoutFee>(),
     createdAt: instant().notNull(),
+    closedAt: instant(),
   },
   table => [
     pgPolicy('own_company', { using: sql`${table.id} = ${CURRENT_COMPANY}` }),
@@ -37,6 +47,7 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique(),
     name: text().notNull(),
+    language: text().$type<Language>().notNull().default('en'),
     /** When a code proved that the address is theirs. */
     confirmedAt: instant(),
     createdAt: instant().notNull(),
@@ -81,6 +92,8 @@ export const sessions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     companyId: uuid(),
     deviceLabel: text(),
+    /** Of the secret that the device's biometrics unlock, in place of the PIN. */
+    deviceSecretDigest: text(),
     salt: uuid().notNull().defaultRandom(),
     generation: integer().notNull().default(0),
     refreshedAt: instant().notNull(),
@@ -97,7 +110,7 @@ export const idempotencyKeys = pgTable(
     route: text().notNull(),
     key: text().notNull(),
     fingerprint: text().notNull(),
-    answer: json().$type<{ body?: unknown }>(),
+    answer: json().$type<{ body?: unknown; isErased?: boolean }>(),
     createdAt: instant().notNull(),
   },
   table => [

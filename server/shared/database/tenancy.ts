@@ -20,24 +20,41 @@ export const inTransaction = <Result>(
     }),
   );
 
+async function confine(
+  context: Context,
+  companyId: string,
+): Promise<CompanyContext> {
+  const { currency } = await one(
+    context.tx
+      .select({
+        currency: companies.currency,
+        entered: enterCompany(companyId),
+      })
+      .from(companies)
+      .where(eq(companies.id, companyId)),
+  );
+  return { ...context, companyId, currency };
+}
+
 /** A company's transaction outside a request, for jobs and streamed files. */
 export const inCompany = <Result>(
   services: Services,
   companyId: string,
   work: (context: CompanyContext) => Promise<Result>,
 ): Promise<Result> =>
-  inTransaction(services, async context => {
-    const { currency } = await one(
-      context.tx
-        .select({
-          currency: companies.currency,
-          entered: enterCompany(companyId),
-        })
-        .from(companies)
-        .where(eq(companies.id, companyId)),
-    );
-    return work({ ...context, companyId, currency });
-  });
+  inTransaction(services, async context =>
+    work(await confine(context, companyId)),
+  );
+
+/** Steps inside one company's wall, from a transaction that is about an account. */
+export async function insideCompany(
+  context: Context,
+  companyId: string,
+  work: (context: CompanyContext) => Promise<void>,
+): Promise<void> {
+  await work(await confine(context, companyId));
+  await context.tx.execute(sql`set local role none`);
+}
 
 /** Steps outside the company's wall for account-wide tables, such as credentials. */
 export async function outsideCompany<Result>(

@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
 import canonicalize from 'canonicalize';
-import { eq, lt, sql } from 'drizzle-orm';
+import { eq, lt, or, sql } from 'drizzle-orm';
 import type { Operation } from '../../../core/contracts/operation';
 import { Refusal } from '../../../core/domain/refusal';
-import type { MemberContext } from '../context';
+import type { CompanyContext, MemberContext } from '../context';
 import { one, owned } from '../database/records';
 import { idempotencyKeys } from '../database/tables';
 import { inTransaction } from '../database/tenancy';
@@ -62,6 +62,9 @@ export async function onceForKey(
     if (first.fingerprint !== claim.fingerprint) {
       throw new Refusal('keyReused');
     }
+    if (first.answer?.isErased) {
+      throw new Refusal('answerErased');
+    }
     // A refusal that committed leaves a claim with no answer, and may be tried again.
     if (first.answer) {
       return first.answer.body;
@@ -74,6 +77,21 @@ export async function onceForKey(
   const body = await work();
   await tx.update(idempotencyKeys).set({ answer: { body } }).where(isThisKey);
   return body;
+}
+
+/** Blanks stored answers that hold one of these values. Their keys stay, so that a repeat still does nothing. */
+export async function eraseAnswersMentioning(
+  context: CompanyContext,
+  values: string[],
+): Promise<void> {
+  const mentions = values.map(
+    value =>
+      sql`strpos(${idempotencyKeys.answer}::text, ${JSON.stringify(value)}) > 0`,
+  );
+  await context.tx
+    .update(idempotencyKeys)
+    .set({ answer: { isErased: true } })
+    .where(owned(context, idempotencyKeys, or(...mentions)));
 }
 
 export const expireIdempotencyKeys: Job<unknown> = {

@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Instant } from '../../../core/domain/calendar';
 import type { PhotoStorage } from './photoStorage';
+import type { Mailer } from './mailer';
 
 export interface Clock {
   now(): Instant;
@@ -12,6 +13,7 @@ export type Transport = (options: FastifyServerOptions) => FastifyInstance;
 /** All that the server needs from outside, PostgreSQL aside. Each entry point hands in its own. */
 export interface ServerPorts {
   clock: Clock;
+  mailer: Mailer;
   transport: Transport;
   photoStorage: PhotoStorage;
   /** The folder of the built browser app. */

@@ -1,0 +1,5 @@
+import type * as english from '../en';
+
+export const settings: typeof english.settings = {
+  title: 'सेटिंग',
+};

@@ -1,0 +1,4 @@
+import type { ServerSlice } from '../../shared/slice';
+import { routes } from './handlers';
+
+export const activitySlice: ServerSlice = { routes };
