@@ -5,6 +5,7 @@ export * from './boq';
 export * from './common';
 export * from './companies';
 export * from './dashboard';
+export * from './map';
 export * from './members';
 export * from './parties';
 export * from './photos';

@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldRow, Notice, NumberField } from '../../../shared/ui';
+import { SiteMap } from '../../map';
 import { useLocationFields } from '../hooks/useLocationFields';
 
 export function LocationFields(): ReactElement {
@@ -22,6 +23,9 @@ export function LocationFields(): ReactElement {
       />
       {vm.status === 'unavailable' && (
         <Notice tone="waiting" text={t('projects.noLocation')} />
+      )}
+      {vm.point && (
+        <SiteMap key={`${vm.point.lat},${vm.point.lng}`} site={vm.point} />
       )}
     </>
   );
