@@ -18,6 +18,37 @@ CREATE TABLE "one_time_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "advance_recoveries" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"advance_id" uuid NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"recovered" numeric NOT NULL,
+	"falls_due" numeric NOT NULL,
+	CONSTRAINT "advance_recoveries_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "advance_recoveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "advances" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	"date" date NOT NULL,
+	"recovery_pct" numeric,
+	"recovered" numeric NOT NULL,
+	"not_yet_due" numeric NOT NULL,
+	"is_offset" boolean DEFAULT false NOT NULL,
+	"note" text,
+	"ledger_entry_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "advances_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "advances" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -58,6 +89,76 @@ CREATE TABLE "boq_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "boq_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "debit_notes" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	"reason" text NOT NULL,
+	"offset_amount" numeric NOT NULL,
+	"ledger_entry_id" uuid,
+	"state" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"approved_by" uuid,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "debit_notes_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "debit_notes_state_check" CHECK ("debit_notes"."state" in ('draft', 'verified', 'approved', 'posted', 'rejected', 'offset'))
+);
+--> statement-breakpoint
+ALTER TABLE "debit_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ledger_balances" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"balance" numeric NOT NULL,
+	"retention_held" numeric NOT NULL,
+	"advance_not_yet_due" numeric NOT NULL,
+	CONSTRAINT "ledger_balances_company_id_party_id_project_id_pk" PRIMARY KEY("company_id","party_id","project_id")
+);
+--> statement-breakpoint
+ALTER TABLE "ledger_balances" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"purpose" text,
+	"amount" numeric NOT NULL,
+	"ref_id" uuid,
+	"reverses_id" uuid,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"prev_hash" text NOT NULL,
+	"hash" text NOT NULL,
+	"source" text,
+	"posting_id" uuid,
+	"posted_by" uuid,
+	CONSTRAINT "ledger_entries_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "ledger_entries_kind_check" CHECK ("ledger_entries"."kind" in ('bill', 'changeOrder', 'payroll', 'debitNote', 'penalty', 'advance', 'retention', 'payout'))
+);
+--> statement-breakpoint
+ALTER TABLE "ledger_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ledger_heads" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"seq" integer DEFAULT 0 NOT NULL,
+	"hash" text DEFAULT '0000000000000000000000000000000000000000000000000000000000000000' NOT NULL,
+	"signature" text,
+	CONSTRAINT "ledger_heads_company_id_pk" PRIMARY KEY("company_id")
+);
+--> statement-breakpoint
+ALTER TABLE "ledger_heads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ledger_reasons" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "ledger_reasons_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "ledger_reasons" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "letters" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"address_digest" text NOT NULL,
@@ -273,8 +374,15 @@ CREATE TABLE "sheet_imports" (
 --> statement-breakpoint
 ALTER TABLE "sheet_imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advance_recoveries" ADD CONSTRAINT "advance_recoveries_advance_id_fk" FOREIGN KEY ("company_id","advance_id") REFERENCES "public"."advances"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advances" ADD CONSTRAINT "advances_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advances" ADD CONSTRAINT "advances_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -285,8 +393,17 @@ ALTER TABLE "workers" ADD CONSTRAINT "workers_contractor_id_fk" FOREIGN KEY ("co
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "advance_recoveries_company_id_ref_id_party_id_index" ON "advance_recoveries" USING btree ("company_id","ref_id","party_id");--> statement-breakpoint
+CREATE INDEX "advances_company_id_project_id_date_id_index" ON "advances" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
+CREATE INDEX "advances_company_id_party_id_index" ON "advances" USING btree ("company_id","party_id");--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
+CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_company_id_seq_index" ON "ledger_entries" USING btree ("company_id","seq");--> statement-breakpoint
+CREATE INDEX "ledger_entries_company_id_party_id_seq_index" ON "ledger_entries" USING btree ("company_id","party_id","seq");--> statement-breakpoint
+CREATE INDEX "ledger_entries_company_id_project_id_seq_index" ON "ledger_entries" USING btree ("company_id","project_id","seq");--> statement-breakpoint
+CREATE INDEX "ledger_entries_company_id_ref_id_party_id_index" ON "ledger_entries" USING btree ("company_id","ref_id","party_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_company_id_reverses_id_index" ON "ledger_entries" USING btree ("company_id","reverses_id") WHERE "ledger_entries"."reverses_id" is not null;--> statement-breakpoint
 CREATE INDEX "letters_address_digest_index" ON "letters" USING btree ("address_digest");--> statement-breakpoint
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
@@ -299,8 +416,15 @@ CREATE INDEX "activity_company_id_at_id_index" ON "activity" USING btree ("compa
 CREATE INDEX "members_id_index" ON "members" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sheet_imports_company_id_target_id_index" ON "sheet_imports" USING btree ("company_id","target_id");--> statement-breakpoint
+CREATE POLICY "own_company" ON "advance_recoveries" AS PERMISSIVE FOR ALL TO public USING ("advance_recoveries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "advances" AS PERMISSIVE FOR ALL TO public USING ("advances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "ledger_balances" AS PERMISSIVE FOR ALL TO public USING ("ledger_balances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "ledger_heads" AS PERMISSIVE FOR ALL TO public USING ("ledger_heads"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "ledger_reasons" AS PERMISSIVE FOR ALL TO public USING ("ledger_reasons"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "post_only" ON "letters" AS PERMISSIVE FOR INSERT TO public WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "own_company" ON "invites" AS PERMISSIVE FOR ALL TO public USING ("invites"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

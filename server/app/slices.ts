@@ -1,11 +1,14 @@
 import { accountsSlice } from '../features/accounts';
 import { activitySlice } from '../features/activity';
+import { advancesSlice } from '../features/advances';
 import { attendanceSlice } from '../features/attendance';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
+import { debitNotesSlice } from '../features/debitNotes';
 import { erasureSlice } from '../features/erasure';
+import { ledgerSlice } from '../features/ledger';
 import { mailSlice } from '../features/mail';
 import { membersSlice } from '../features/members';
 import { partiesSlice } from '../features/parties';
@@ -18,12 +21,15 @@ import type { ServerSlice } from '../shared/slice';
 export const SLICES: ServerSlice[] = [
   accountsSlice,
   activitySlice,
+  advancesSlice,
   attendanceSlice,
   boqSlice,
   boqImportSlice,
   companiesSlice,
   dashboardSlice,
+  debitNotesSlice,
   erasureSlice,
+  ledgerSlice,
   mailSlice,
   membersSlice,
   partiesSlice,

@@ -16,16 +16,12 @@ export function givenRows(
   return sql`json_to_recordset(${JSON.stringify(rows)}) as given(${sql.join(fields, sql`, `)})`;
 }
 
-/** Many times faster than `insert().values()`. A field that only some rows give is null in the rest. */
-export async function insertMany<Table extends PgTable>(
-  { tx }: Context,
+/** The statement of `insertMany`, to be joined with others. It needs at least one row. */
+export function insertStatement<Table extends PgTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
   onConflict: SQL = sql``,
-): Promise<void> {
-  if (rows.length === 0) {
-    return;
-  }
+): SQL {
   const allColumns: Record<string, AnyPgColumn> = getTableColumns(table);
   const complete = (rows as readonly Record<string, unknown>[]).map(row =>
     allColumns.id && !row.id ? { ...row, id: newId() } : row,
@@ -36,8 +32,19 @@ export async function insertMany<Table extends PgTable>(
   const names = columns.map(([, column]) =>
     sql.identifier(toSnakeCase(column.name)),
   );
-  await tx.execute(
-    sql`insert into ${table} (${sql.join(names, sql`, `)})
-        select * from ${givenRows(Object.fromEntries(columns), complete)} ${onConflict}`,
-  );
+  return sql`insert into ${table} (${sql.join(names, sql`, `)})
+        select * from ${givenRows(Object.fromEntries(columns), complete)} ${onConflict}`;
+}
+
+/** Many times faster than `insert().values()`. A field that only some rows give is null in the rest. */
+export async function insertMany<Table extends PgTable>(
+  { tx }: Context,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  onConflict: SQL = sql``,
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  await tx.execute(insertStatement(table, rows, onConflict));
 }

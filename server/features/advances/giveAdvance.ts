@@ -1,0 +1,82 @@
+import Big from 'big.js';
+import { v7 as newId } from 'uuid';
+import type { Advance, advanceApi } from '../../../core/contracts/advances';
+import type { ParsedInputOf } from '../../../core/contracts/operation';
+import { refuseFutureDay } from '../../../core/domain/calendar';
+import { exactMoney, toMoney } from '../../../core/domain/money';
+import { notAllowed } from '../../../core/domain/refusal';
+import type { MemberContext } from '../../shared/context';
+import { findOwned, one } from '../../shared/database/records';
+import { postEntries, type NewEntry } from '../ledger';
+import { parties } from '../parties';
+import { findProject, refuseIfClosed, todayOn } from '../projects';
+import { present, withNames } from './queries';
+import { advances } from './tables';
+import { timingEntry } from './timing';
+
+type AdvanceInput = ParsedInputOf<typeof advanceApi.give>;
+
+/** Stores an advance, and gives the entries that the caller must post. Its id is their `refId`. */
+export async function recordAdvance(
+  context: MemberContext,
+  input: AdvanceInput & { id?: string },
+  { source, purpose }: Pick<NewEntry, 'source' | 'purpose'>,
+): Promise<{ advance: Advance; entries: NewEntry[] }> {
+  const amount = exactMoney(input.amount, context.currency);
+  const zero = toMoney('0', context.currency);
+  const row = await one(
+    context.tx
+      .insert(advances)
+      .values({
+        ...input,
+        amount,
+        recovered: zero,
+        notYetDue: input.recoveryPct ? amount : zero,
+        ledgerEntryId: newId(),
+        createdBy: context.userId,
+        createdAt: context.now,
+      })
+      .returning(withNames),
+  );
+  const origin = {
+    projectId: row.projectId,
+    partyId: row.partyId,
+    source,
+    refId: row.id,
+  };
+  return {
+    advance: present(context, row),
+    entries: [
+      {
+        ...origin,
+        id: row.ledgerEntryId,
+        kind: 'advance',
+        purpose,
+        amount,
+        reason: row.note,
+      },
+      timingEntry(origin, Big(row.notYetDue).neg().toFixed()),
+    ],
+  };
+}
+
+export async function giveAdvance(
+  context: MemberContext,
+  input: AdvanceInput,
+): Promise<Advance> {
+  const party = await findOwned(context, parties, input.partyId);
+  if (
+    context.role !== 'admin' &&
+    (party.type !== 'worker' || input.recoveryPct)
+  ) {
+    throw notAllowed();
+  }
+  const project = await findProject(context, input.projectId);
+  refuseIfClosed(project, context.now);
+  refuseFutureDay(input.date, todayOn(context, project));
+  const { advance, entries } = await recordAdvance(context, input, {
+    source: 'advance',
+  });
+  await postEntries(context, entries);
+  return advance;
+}

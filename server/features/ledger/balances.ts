@@ -1,0 +1,197 @@
+import Big from 'big.js';
+import {
+  and,
+  eq,
+  isNotNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { Page } from '../../../core/contracts/fields';
+import type {
+  ledgerApi,
+  LedgerTotals,
+  PartyBalance,
+} from '../../../core/contracts/ledger';
+import type { ParsedInputOf } from '../../../core/contracts/operation';
+import type { Decimal } from '../../../core/domain/decimal';
+import { availableOf } from '../../../core/domain/ledger';
+import { toMoney } from '../../../core/domain/money';
+import type { CompanyContext } from '../../shared/context';
+import { readPage } from '../../shared/database/paging';
+import {
+  amongIds,
+  containsText,
+  eqIfGiven,
+  one,
+  owned,
+} from '../../shared/database/records';
+import { defineEvent, emit } from '../../shared/events';
+import { parties } from '../parties';
+import { ledgerBalances } from './tables';
+
+interface Scope {
+  partyIds: readonly string[];
+  /** Left out, the whole company. */
+  projectId?: string;
+}
+
+/** Asks what is promised to these parties and not yet posted, which is not available again. */
+export const reservationsWanted = defineEvent<
+  Scope,
+  { partyId: string; amount: Decimal }[],
+  CompanyContext
+>('reservationsWanted');
+
+const moneySum = (
+  { currency }: CompanyContext,
+  figure: SQLWrapper,
+): SQL<Decimal> => sql`coalesce(sum(${figure}), ${toMoney('0', currency)})`;
+
+async function withAvailable(
+  context: CompanyContext,
+  rows: Omit<PartyBalance, 'available'>[],
+  projectId: string | undefined,
+): Promise<PartyBalance[]> {
+  const answers = await emit(context, reservationsWanted, {
+    partyIds: rows.map(row => row.id),
+    projectId,
+  });
+  const reserved = new Map<string, Big>();
+  for (const { partyId, amount } of answers.flat()) {
+    reserved.set(partyId, Big(amount).plus(reserved.get(partyId) ?? 0));
+  }
+  return rows.map(row => ({
+    ...row,
+    available: availableOf(
+      row.balance,
+      reserved.get(row.id) ?? '0',
+      context.currency,
+    ),
+  }));
+}
+
+async function readBalancePage(
+  context: CompanyContext,
+  projectId: string | undefined,
+  condition: SQL | undefined,
+  page: { limit: number; cursor?: string },
+): Promise<Page<PartyBalance>> {
+  const { items, nextCursor } = await readPage(
+    context.tx
+      .select({
+        id: parties.id,
+        name: parties.name,
+        type: parties.type,
+        balance: moneySum(context, ledgerBalances.balance),
+        retentionHeld: moneySum(context, ledgerBalances.retentionHeld),
+        advanceNotYetDue: moneySum(context, ledgerBalances.advanceNotYetDue),
+      })
+      .from(parties)
+      .leftJoin(
+        ledgerBalances,
+        owned(
+          context,
+          ledgerBalances,
+          eq(ledgerBalances.partyId, parties.id),
+          eqIfGiven(ledgerBalances.projectId, projectId),
+        ),
+      )
+      .groupBy(parties.name, parties.id, parties.companyId),
+    {
+      where: owned(context, parties, condition),
+      by: { name: parties.name, id: parties.id },
+      page,
+    },
+  );
+  return { items: await withAvailable(context, items, projectId), nextCursor };
+}
+
+/** One row for each of the parties that exists, by name. */
+export async function readBalances(
+  context: CompanyContext,
+  { partyIds, projectId }: Scope,
+): Promise<PartyBalance[]> {
+  const { items } = await readBalancePage(
+    context,
+    projectId,
+    amongIds(parties.id, partyIds),
+    { limit: partyIds.length },
+  );
+  return items;
+}
+
+export const readBalance = (
+  context: CompanyContext,
+  partyId: string,
+  projectId?: string,
+): Promise<PartyBalance> =>
+  one(readBalances(context, { partyIds: [partyId], projectId }));
+
+// Firms serve every project; a worker belongs in a project's list once they have an entry there.
+const isOnProject = or(
+  ne(parties.type, 'worker'),
+  isNotNull(ledgerBalances.partyId),
+);
+
+export const listBalances = (
+  context: CompanyContext,
+  {
+    projectId,
+    type,
+    search,
+    ...page
+  }: ParsedInputOf<typeof ledgerApi.balances>,
+): Promise<Page<PartyBalance>> =>
+  readBalancePage(
+    context,
+    projectId,
+    and(
+      eqIfGiven(parties.type, type),
+      containsText(search, parties.name),
+      projectId ? isOnProject : undefined,
+    ),
+    page,
+  );
+
+export function readTotals(
+  context: CompanyContext,
+  { projectId }: ParsedInputOf<typeof ledgerApi.totals>,
+): Promise<LedgerTotals> {
+  const byParty = context.tx
+    .select({
+      balance: moneySum(context, ledgerBalances.balance).as('balance'),
+      held: moneySum(context, ledgerBalances.retentionHeld).as('held'),
+      notYetDue: moneySum(context, ledgerBalances.advanceNotYetDue).as(
+        'not_yet_due',
+      ),
+    })
+    .from(ledgerBalances)
+    .where(
+      owned(
+        context,
+        ledgerBalances,
+        eqIfGiven(ledgerBalances.projectId, projectId),
+      ),
+    )
+    .groupBy(ledgerBalances.partyId)
+    .as('by_party');
+  return one(
+    context.tx
+      .select({
+        owedToParties: moneySum(
+          context,
+          sql`nullif(greatest(${byParty.balance}, 0), 0)`,
+        ),
+        owedByParties: moneySum(
+          context,
+          sql`nullif(greatest(-${byParty.balance}, 0), 0)`,
+        ),
+        retentionHeld: moneySum(context, byParty.held),
+        advanceNotYetDue: moneySum(context, byParty.notYetDue),
+      })
+      .from(byParty),
+  );
+}

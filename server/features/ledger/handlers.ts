@@ -1,0 +1,24 @@
+import { ledgerApi } from '../../../core/contracts/ledger';
+import { notFound } from '../../../core/domain/refusal';
+import { handle, type Route } from '../../shared/http/route';
+import { findProject } from '../projects';
+import { listBalances, readBalance, readTotals } from './balances';
+import { listEntries, readEntryDetail } from './entries';
+import { offsetEntry } from './offsetEntry';
+
+export const routes: Route[] = [
+  handle(ledgerApi.balance, async (context, { id, projectId }) => {
+    if (context.role === 'contractor' && context.partyId !== id) {
+      throw notFound();
+    }
+    if (projectId) {
+      await findProject(context, projectId);
+    }
+    return readBalance(context, id, projectId);
+  }),
+  handle(ledgerApi.balances, listBalances),
+  handle(ledgerApi.totals, readTotals),
+  handle(ledgerApi.entries, listEntries),
+  handle(ledgerApi.entry, readEntryDetail),
+  handle(ledgerApi.offset, offsetEntry),
+];
