@@ -229,6 +229,8 @@ CREATE TABLE "progress_entries" (
 	"corrected_qty" numeric DEFAULT '0' NOT NULL,
 	"reason" text,
 	"created_by" uuid NOT NULL,
+	"captured_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"is_clock_ahead" boolean DEFAULT false NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "progress_entries_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
@@ -251,6 +253,20 @@ CREATE TABLE "projects" (
 );
 --> statement-breakpoint
 ALTER TABLE "projects" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sync_receipts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"revision" integer,
+	"sent_by" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"record_id" uuid,
+	"problem" jsonb,
+	CONSTRAINT "sync_receipts_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sync_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "pay_terms" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -432,6 +448,7 @@ CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USI
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "sync_receipts" AS PERMISSIVE FOR ALL TO public USING ("sync_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pay_terms" AS PERMISSIVE FOR ALL TO public USING ("pay_terms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "workers" AS PERMISSIVE FOR ALL TO public USING ("workers"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "activity" AS PERMISSIVE FOR ALL TO public USING ("activity"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -14,6 +14,7 @@ import {
   text,
 } from './fields';
 import { defineOperation } from './operation';
+import { defineSyncKind } from './sync';
 
 const dimension = aboveZero.nullish();
 
@@ -48,6 +49,9 @@ const progressEntrySchema = z.object({
   reason: z.string().nullable(),
   createdBy: id,
   createdByName: z.string().nullable(),
+  capturedAt: instant,
+  /** The device claimed a later time than the server's, which stands in for it. */
+  isClockAhead: z.boolean(),
   receivedAt: instant,
 });
 export type ProgressEntry = z.infer<typeof progressEntrySchema>;
@@ -105,3 +109,5 @@ export const progressApi = {
     changes: ['progress'],
   }),
 };
+
+export const progressKind = defineSyncKind('progress', progressApi.log);

@@ -15,10 +15,11 @@ import { partiesSlice } from '../features/parties';
 import { photosSlice } from '../features/photos';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
+import { withSync } from '../features/sync';
 import { workersSlice } from '../features/workers';
 import type { ServerSlice } from '../shared/slice';
 
-export const SLICES: ServerSlice[] = [
+export const SLICES: ServerSlice[] = withSync([
   accountsSlice,
   activitySlice,
   advancesSlice,
@@ -37,4 +38,4 @@ export const SLICES: ServerSlice[] = [
   progressSlice,
   projectsSlice,
   workersSlice,
-];
+]);

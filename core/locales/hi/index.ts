@@ -16,5 +16,6 @@ export * from './progress';
 export * from './projects';
 export * from './settings';
 export * from './sheets';
+export * from './sync';
 export * from './ui';
 export * from './workers';

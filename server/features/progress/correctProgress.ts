@@ -53,6 +53,7 @@ export async function correctProgress(
         qty: toQuantity(Big(qty).neg()),
         correctsId: id,
         createdBy: context.userId,
+        capturedAt: context.now,
         receivedAt: context.now,
       })
       .returning(),

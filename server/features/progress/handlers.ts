@@ -1,12 +1,17 @@
-import { progressApi } from '../../../core/contracts/progress';
+import { progressApi, progressKind } from '../../../core/contracts/progress';
+import { handleQueued } from '../../shared/http/queuedRoute';
 import { handle, type Route } from '../../shared/http/route';
 import { correctProgress } from './correctProgress';
 import { logProgress } from './logProgress';
-import { listProgress, readProgressEntry } from './queries';
+import {
+  listProgress,
+  readProgressEntries,
+  readProgressEntry,
+} from './queries';
 
 export const routes: Route[] = [
   handle(progressApi.list, listProgress),
   handle(progressApi.read, (context, { id }) => readProgressEntry(context, id)),
-  handle(progressApi.log, logProgress),
+  handleQueued(progressKind, { apply: logProgress, read: readProgressEntries }),
   handle(progressApi.correct, correctProgress),
 ];

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { ParsedInputOf } from '../../../core/contracts/operation';
+import { eq, sql } from 'drizzle-orm';
 import type {
   progressApi,
   ProgressEntry,
@@ -8,37 +8,71 @@ import { refuseFutureDay } from '../../../core/domain/calendar';
 import { isAbovePlan } from '../../../core/domain/completion';
 import { toQuantity } from '../../../core/domain/decimal';
 import { loggedQuantity } from '../../../core/domain/measurement';
+import { notFound, type Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
-import { findOwned, one, updateOwned } from '../../shared/database/records';
+import { givenRows, insertMany } from '../../shared/database/bulk';
+import { owned } from '../../shared/database/records';
+import {
+  orRefusal,
+  withoutRefusals,
+  withRecords,
+  type Captured,
+} from '../../shared/http/queuedRoute';
 import { boqItems } from '../boq';
-import { findProject, refuseIfClosed, todayOn } from '../projects';
-import { readProgressEntry } from './queries';
+import { refuseIfClosed } from '../projects';
+import { lockTargets, type Target } from './lockTargets';
+import { readProgressEntries } from './queries';
 import { progressEntries } from './tables';
+
+type Logged = Captured<typeof progressApi.log>;
+type NewEntry = typeof progressEntries.$inferInsert & { id: string };
+
+/** Also raises the target's installed quantity, which the next entry then sees. */
+function accept(
+  { userId, now }: MemberContext,
+  { input, id, capturedAt, isClockAhead }: Logged,
+  target: Target | undefined,
+): NewEntry {
+  if (!target) {
+    throw notFound();
+  }
+  refuseIfClosed(target, capturedAt);
+  refuseFutureDay(input.date, target.today);
+  const qty = loggedQuantity(input);
+  target.installedQty = toQuantity(Big(target.installedQty).plus(qty));
+  return {
+    ...input,
+    id,
+    qty,
+    capturedAt,
+    isClockAhead,
+    projectId: target.projectId,
+    isAbovePlan: isAbovePlan(target),
+    createdBy: userId,
+    receivedAt: now,
+  };
+}
 
 export async function logProgress(
   context: MemberContext,
-  input: ParsedInputOf<typeof progressApi.log>,
-): Promise<ProgressEntry> {
-  const item = await findOwned(context, boqItems, input.boqItemId, 'lock');
-  const project = await findProject(context, item.projectId);
-  refuseIfClosed(project, context.now);
-  refuseFutureDay(input.date, todayOn(context, project));
-
-  const qty = loggedQuantity(input);
-  const installedQty = toQuantity(Big(item.installedQty).plus(qty));
-  await updateOwned(context, boqItems, item.id, { installedQty });
-  const { id } = await one(
-    context.tx
-      .insert(progressEntries)
-      .values({
-        ...input,
-        qty,
-        projectId: project.id,
-        isAbovePlan: isAbovePlan({ ...item, installedQty }),
-        createdBy: context.userId,
-        receivedAt: context.now,
-      })
-      .returning(),
+  items: Logged[],
+): Promise<(ProgressEntry | Refusal)[]> {
+  const targets = await lockTargets(
+    context,
+    items.map(({ input }) => input.boqItemId),
   );
-  return readProgressEntry(context, id);
+  const outcomes = items.map(item =>
+    orRefusal(() => accept(context, item, targets.get(item.input.boqItemId))),
+  );
+  await insertMany(context, progressEntries, withoutRefusals(outcomes));
+  await context.tx
+    .update(boqItems)
+    .set({ installedQty: sql`given."installedQty"` })
+    .from(
+      givenRows({ id: boqItems.id, installedQty: boqItems.installedQty }, [
+        ...targets.values(),
+      ]),
+    )
+    .where(owned(context, boqItems, eq(boqItems.id, sql`given.id`)));
+  return withRecords(outcomes, ids => readProgressEntries(context, ids));
 }

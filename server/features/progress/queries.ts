@@ -8,6 +8,7 @@ import type {
 import type { MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import {
+  amongIds,
   eqIfGiven,
   lookUp,
   one,
@@ -34,6 +35,15 @@ export const readProgressEntry = (
       .from(progressEntries)
       .where(ownedById(context, progressEntries, id)),
   );
+
+export const readProgressEntries = (
+  context: MemberContext,
+  ids: string[],
+): Promise<ProgressEntry[]> =>
+  context.tx
+    .select(withNames)
+    .from(progressEntries)
+    .where(owned(context, progressEntries, amongIds(progressEntries.id, ids)));
 
 export const listProgress = (
   context: MemberContext,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -34,6 +35,10 @@ export const progressEntries = pgTable(
     correctedQty: numeric().notNull().default('0'),
     reason: text(),
     createdBy: uuid().notNull(),
+    capturedAt: instant()
+      .notNull()
+      .default(sql`now()`),
+    isClockAhead: boolean().notNull().default(false),
     receivedAt: instant().notNull(),
   },
   table => [

@@ -21,6 +21,9 @@ export const databaseError = (error: unknown): pg.DatabaseError | undefined =>
     each => each instanceof pg.DatabaseError,
   );
 
+export const isDeadlock = (error: unknown): boolean =>
+  databaseError(error)?.code === DEADLOCK;
+
 export function connect(
   url: string,
   onLostConnection: (error: Error) => void,
@@ -63,7 +66,7 @@ export function connect(
         try {
           return await transactOnce(work);
         } catch (error) {
-          if (tries === MOST_TRIES || databaseError(error)?.code !== DEADLOCK) {
+          if (tries === MOST_TRIES || !isDeadlock(error)) {
             throw error;
           }
           await wait(tries * 20);

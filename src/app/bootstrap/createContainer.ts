@@ -18,6 +18,7 @@ import {
   createConnection,
 } from '../../shared/infrastructure/http/connection';
 import { TRANSLATOR } from '../../shared/infrastructure/i18n/translator';
+import { provideOffline } from '../../shared/infrastructure/outbox/provideOffline';
 import {
   createPreferences,
   PREFERENCES,
@@ -59,6 +60,7 @@ export function createContainer(
   provide(SESSION, get => createSession(ports, get(CONNECTION)));
   provide(API, get => createApi(get(CONNECTION), get(SESSION)));
   provide(PHOTOS, get => createPhotos(ports, get(API)));
+  provideOffline(provide);
   slices.forEach(slice => slice.register?.(provide));
   return container;
 }

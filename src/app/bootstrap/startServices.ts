@@ -5,8 +5,10 @@ import { addLanguage } from '../../../core/locales/translator';
 import { PORTS, resolve } from '../../shared/application/services';
 import { CONNECTION } from '../../shared/infrastructure/http/connection';
 import { TRANSLATOR } from '../../shared/infrastructure/i18n/translator';
+import { OUTBOX } from '../../shared/infrastructure/outbox/outbox';
+import { SENDER } from '../../shared/infrastructure/outbox/sender';
+import { startOffline } from '../../shared/infrastructure/outbox/startOffline';
 import { PREFERENCES } from '../../shared/infrastructure/preferences/preferences';
-import { QUERY_CLIENT } from '../../shared/infrastructure/query/queries';
 import { SESSION } from '../../shared/infrastructure/session/session';
 
 /** Restores what the device kept and connects the services to each other. It waits for no network. */
@@ -35,6 +37,7 @@ export async function startServices(
   await Promise.all([preferences.persist.rehydrate(), session.restore()]);
   await applyLanguage();
   watchServer();
+  await startOffline(container);
   preferences.subscribe((now, before) => {
     if (now.language !== before.language) {
       void applyLanguage();
@@ -43,8 +46,12 @@ export async function startServices(
       watchServer();
     }
   });
-  session.state.subscribe(
-    ({ user }) => user || resolve(container, QUERY_CLIENT).clear(),
+  const outbox = resolve(container, OUTBOX);
+  const { hurry } = resolve(container, SENDER);
+  onlineManager.subscribe(hurry);
+  focusManager.subscribe(
+    isFocused =>
+      isFocused && outbox.load(outbox.state.getState().owner).then(hurry),
   );
   AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),

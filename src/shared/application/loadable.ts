@@ -5,6 +5,8 @@ import { notFound } from '../../../core/domain/refusal';
 /** Server data as a screen sees it. Cached data and a problem can be there together. */
 export interface Loadable<Data> {
   data: Data | undefined;
+  /** When the server gave `data`, in milliseconds. */
+  readAt?: number;
   problem: Problem | null;
   isRefreshing: boolean;
   refresh(): void;

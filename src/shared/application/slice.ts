@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { lazy, type ComponentType } from 'react';
 import type { Operation } from '../../../core/contracts/operation';
 import type { Role } from '../../../core/domain/roles';
+import type { QueuedKind } from './queuedKinds';
 import { serviceToken, useService, type Provide } from './services';
 
 export const TABS = [
@@ -71,6 +72,8 @@ export interface OfflineRead {
   operation: Operation;
   input(site: { projectId: string; today: string }): Record<string, unknown>;
   isWholeList?: boolean;
+  /** Keeps the first page of a list that is read a page at a time. */
+  isPaged?: boolean;
 }
 
 /** What a feature adds to the app. */
@@ -88,6 +91,7 @@ export interface AppSlice {
     })[];
   };
   offlineReads?: OfflineRead[];
+  queuedKinds?: QueuedKind[];
   register?(provide: Provide): void;
 }
 

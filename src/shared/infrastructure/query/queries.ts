@@ -1,6 +1,7 @@
 import {
+  CancelledError,
   QueryClient,
-  type FetchQueryOptions,
+  type QueryFunctionContext,
   type QueryKey,
 } from '@tanstack/react-query';
 import type { User } from '../../../../core/contracts/accounts';
@@ -8,10 +9,10 @@ import { LARGEST_PAGE, type Page } from '../../../../core/contracts/fields';
 import type { Operation, Topic } from '../../../../core/contracts/operation';
 import { serviceToken } from '../../application/services';
 import type { Api } from '../http/api';
+import type { Sender } from '../outbox/sender';
 import { ownerKey } from '../session/session';
 
 const FRESH_FOR_MS = 15_000;
-const KEPT_FOR_MS = 3_600_000;
 
 export const QUERY_CLIENT = serviceToken<QueryClient>('queryClient');
 
@@ -23,7 +24,6 @@ export const createQueryClient = (): QueryClient =>
         networkMode: 'offlineFirst',
         retry: false,
         staleTime: FRESH_FOR_MS,
-        gcTime: KEPT_FOR_MS,
       },
     },
   });
@@ -35,7 +35,7 @@ export interface Read {
 }
 
 /** Answers differ by user, company and role, so none is ever served to another. */
-export const queryKeyOf = (
+const queryKeyOf = (
   user: User | null,
   { operation, input, shape }: Read,
 ): QueryKey => [
@@ -46,41 +46,76 @@ export const queryKeyOf = (
   input,
 ];
 
-async function fetchWholeList(
-  api: Api,
-  { operation, input }: Read,
-): Promise<unknown[]> {
+/** Who reads, and through what. */
+export interface Reader {
+  api: Api;
+  sender: Sender;
+  user: User | null;
+}
+
+type Call = (more?: Read['input']) => Promise<unknown>;
+
+async function fetchWholeList(call: Call): Promise<unknown[]> {
   const items: unknown[] = [];
   let cursor: string | null = null;
   do {
-    const page = (await api.call(operation, {
-      ...input,
-      limit: LARGEST_PAGE,
-      cursor,
-    })) as Page<unknown>;
+    const page = (await call({ limit: LARGEST_PAGE, cursor })) as Page<unknown>;
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
   return items;
 }
 
-export const queryOf = <Data>(
-  api: Api,
-  user: User | null,
-  read: Read,
-): FetchQueryOptions<Data> => ({
-  queryKey: queryKeyOf(user, read),
-  queryFn: () =>
-    (read.shape === 'wholeList'
-      ? fetchWholeList(api, read)
-      : api.call(read.operation, read.input)) as Promise<Data>,
-});
+interface ReadQuery<Data> {
+  queryKey: QueryKey;
+  queryFn(
+    context: Pick<QueryFunctionContext, 'client' | 'signal' | 'pageParam'>,
+  ): Promise<Data>;
+  gcTime: number;
+  meta: { isKept: boolean };
+}
 
-export const refreshTopics = (
+export function queryOf<Data>(
+  { api, sender, user }: Reader,
+  read: Read,
+): ReadQuery<Data> {
+  const { operation, input, shape } = read;
+  const queryKey = queryKeyOf(user, read);
+  return {
+    queryKey,
+    // Kept reads are let go by size, not by age: a site can be without signal for days.
+    gcTime: Infinity,
+    meta: { isKept: true },
+    queryFn({ client, signal, pageParam }) {
+      const call: Call = more =>
+        signal.aborted
+          ? Promise.reject(new CancelledError())
+          : api.call(operation, { ...input, ...more });
+      return sender.readBetweenSends(
+        operation.reads ?? [],
+        () =>
+          (shape === 'wholeList'
+            ? fetchWholeList(call)
+            : call(pageParam ? { cursor: pageParam } : {})) as Promise<Data>,
+        client.getQueryData(queryKey) !== undefined,
+      );
+    },
+  };
+}
+
+export const BY_CURSOR = {
+  initialPageParam: null as string | null,
+  getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
+};
+
+export const readsAnyOf =
+  (changed: readonly Topic[]) =>
+  ({ queryKey: [, topics] }: { queryKey: QueryKey }): boolean =>
+    Array.isArray(topics) && changed.some(topic => topics.includes(topic));
+
+export async function refreshTopics(
   client: QueryClient,
   changed: readonly Topic[],
-): Promise<void> =>
-  client.invalidateQueries({
-    predicate: ({ queryKey: [, topics] }) =>
-      Array.isArray(topics) && changed.some(topic => topics.includes(topic)),
-  });
+): Promise<void> {
+  await client.invalidateQueries({ predicate: readsAnyOf(changed) });
+}

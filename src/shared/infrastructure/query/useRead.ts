@@ -15,21 +15,30 @@ import type { Loadable, LoadableList } from '../../application/loadable';
 import { useService } from '../../application/services';
 import { toProblem } from '../../application/toProblem';
 import { API } from '../http/api';
+import { SENDER } from '../outbox/sender';
 import { useUser } from '../session/session';
-import { queryKeyOf, queryOf, type Read } from './queries';
+import { BY_CURSOR, queryOf, type Read, type Reader } from './queries';
 
 type ItemOf<Op extends Operation> =
   OutputOf<Op> extends Page<infer Item> ? Item : never;
 
+export const useReader = (): Reader => ({
+  api: useService(API),
+  sender: useService(SENDER),
+  user: useUser(),
+});
+
 function useStatus({
+  dataUpdatedAt,
   error,
   isRefetching,
   refetch,
-}: Pick<UseQueryResult, 'error' | 'isRefetching'> & {
+}: Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'isRefetching'> & {
   refetch(): unknown;
 }): Omit<Loadable<never>, 'data'> {
   const { t } = useTranslation();
   return {
+    readAt: dataUpdatedAt,
     problem: error && toProblem(error, t),
     isRefreshing: isRefetching,
     refresh: () => void refetch(),
@@ -41,7 +50,7 @@ function useShapedRead<Data>(
   input: Read['input'] | null,
   shape: Read['shape'],
 ): Loadable<Data> {
-  const options = queryOf<Data>(useService(API), useUser(), {
+  const options = queryOf<Data>(useReader(), {
     operation,
     input: input ?? {},
     shape,
@@ -67,20 +76,13 @@ export function usePagedList<Op extends Operation>(
   operation: Op,
   input: InputOf<Op> | null,
 ): LoadableList<ItemOf<Op>> {
-  const api = useService(API);
   const query = useInfiniteQuery({
-    queryKey: queryKeyOf(useUser(), {
+    ...queryOf<Page<ItemOf<Op>>>(useReader(), {
       operation,
       input: input ?? {},
       shape: 'pages',
     }),
-    queryFn: ({ pageParam }) =>
-      api.call<Operation>(operation, {
-        ...input,
-        cursor: pageParam,
-      }) as Promise<Page<ItemOf<Op>>>,
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...BY_CURSOR,
     enabled: input !== null,
   });
   return {

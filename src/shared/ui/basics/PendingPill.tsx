@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill, type PillProps } from './Pill';
+
+export const usePendingPill = (): PillProps => ({
+  label: useTranslation().t('sync.pending'),
+  tone: 'waiting',
+});
+
+export const PendingPill = (): ReactElement => <Pill {...usePendingPill()} />;
