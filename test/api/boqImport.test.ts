@@ -1,5 +1,8 @@
 import { boqApi } from '../../core/contracts/boq';
 import { boqImportApi } from '../../core/contracts/boqImport';
+import { createTranslator } from '../../core/locales/translator';
+import { connect } from '../../server/shared/database/connect';
+import { expirePreviews } from '../../server/shared/sheets/previews';
 import { newCompany } from '../support/company';
 import { runSql } from '../support/database';
 import { csv, workbook } from '../support/sheetFiles';
@@ -195,4 +198,31 @@ test('only the company’s own admins and engineers import', async () => {
   expect(await engineer.call(boqImportApi.commit, { id })).toMatchObject({
     itemCount: 2,
   });
+});
+
+test('a preview expires after a day, and the trace of an import stays', async () => {
+  const [committed, stale, fresh] = [
+    await preview(BILL),
+    await preview(BILL),
+    await preview(BILL),
+  ];
+  await admin.call(boqImportApi.commit, { id: committed.id });
+  await runSql(
+    `update sheet_imports set created_at = now() - interval '25 hours' where id = any($1)`,
+    [[committed.id, stale.id]],
+  );
+  const database = connect(process.env.TEST_DATABASE_URL, () => {});
+  await expirePreviews.run({
+    database,
+    translator: createTranslator(),
+    ports: { clock: { now: () => new Date().toISOString() } },
+  });
+  await database.pool.end();
+
+  expect(
+    await admin.refused(boqImportApi.commit, { id: stale.id }),
+  ).toMatchObject({ status: 404 });
+  expect(
+    await admin.refused(boqImportApi.commit, { id: fresh.id }),
+  ).toMatchObject({ code: 'importedBefore' });
 });

@@ -62,6 +62,12 @@ test('makes sections of headings, completes sub-items and leaves totals out', as
     ['WATER SUPPLY', 'Total station survey'],
     ['WATER SUPPLY › Taps', 'Bib cock'],
   ]);
+  expect(reading.items.map(({ code }) => code)).toEqual([
+    '1 a)',
+    '1 b)',
+    '2',
+    '3.1',
+  ]);
   expect(reading.total).toBe('2480.00');
   expect(findingsOf(reading)).toEqual([
     '5 ignored rowIsNote',
@@ -241,3 +247,20 @@ test('takes sections from a column of their own', async () => {
     'Electrical',
   ]);
 });
+
+test.each([
+  ['Qty,Sup rate,Inst rate,Total', '2,30,5,70', 'B', 'C+D', []],
+  ['East,West,Total,Rate', '2,3,5,10', 'D', 'E', []],
+  ['East qty,West qty,Rate,Amount', '2,3,10,50', 'B+C', 'D', []],
+  ['East qty,West qty,Rate', '2,3,10', 'B', 'D', ['1 doubtful columnRepeated']],
+])(
+  'chooses among the columns %s',
+  async (titles, figures, quantity, rate, findings) => {
+    const reading = await readBoq(
+      csv(`Description,${titles}`, `Duct,${figures}`, `Particulars,${titles}`),
+      'USD',
+    );
+    expect(reading.layout.columns).toMatchObject({ quantity, rate });
+    expect(findingsOf(reading)).toEqual(findings);
+  },
+);

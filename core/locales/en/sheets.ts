@@ -72,7 +72,7 @@ export const sheets = {
     columnGuessed:
       'Column {{column}} was chosen by what it holds, not by its title. Check the columns.',
     columnRepeated:
-      'Several columns are titled “{{title}}”. Column {{column}} was used.',
+      'Several columns have a title like “{{title}}”. Column {{column}} was used.',
     decimalMarkGuessed:
       '“{{value}}” can be read two ways, and was read as {{reading}}. If that is wrong, change the decimal mark.',
     cellError: 'Column {{column}} holds the spreadsheet error {{value}}',

@@ -73,7 +73,7 @@ export const sheets: typeof english.sheets = {
     columnGuessed:
       'कॉलम {{column}} शीर्षक से नहीं, उसमें लिखी चीज़ों से चुना गया है। कॉलम जाँच लें।',
     columnRepeated:
-      'कई कॉलम का शीर्षक “{{title}}” है। कॉलम {{column}} लिया गया है।',
+      'कई कॉलम का शीर्षक “{{title}}” जैसा है। कॉलम {{column}} लिया गया है।',
     decimalMarkGuessed:
       '“{{value}}” दो तरह से पढ़ा जा सकता है और इसे {{reading}} पढ़ा गया है। यह ग़लत हो तो दशमलव चिह्न बदलें।',
     cellError: 'कॉलम {{column}} में स्प्रेडशीट की त्रुटि {{value}} है।',

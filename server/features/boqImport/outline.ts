@@ -95,3 +95,7 @@ export function followOutline(
 /** The lines that an item's own words leave unsaid. */
 export const contextOf = ({ parent, leads }: Outline): BoqRow[] =>
   parent ? [parent, ...leads] : leads;
+
+/** "a)" under item 6 is "6 a)". */
+export const fullCode = (code: string, { parent }: Outline): string =>
+  parent && LETTERED.test(code) ? `${parent.texts.code} ${code}` : code;

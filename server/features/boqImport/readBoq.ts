@@ -14,6 +14,7 @@ import { amountDoubt, amountsAlone, isLumpSum, wordingDoubt } from './doubts';
 import {
   contextOf,
   followOutline,
+  fullCode,
   NO_OUTLINE,
   sectionOf,
   withoutContext,
@@ -40,7 +41,7 @@ function toItem(row: BoqRow, outline: Outline): ImportedItem {
     .join(' ');
   const wording = [description, context].filter(Boolean).join(' — ');
   return {
-    code: shorten(code ?? '', LONGEST.code),
+    code: shorten(fullCode(code ?? '', outline), LONGEST.code),
     description: shorten(wording || (code ?? ''), LONGEST.description),
     unit: unit ?? '',
     section: shorten(sectionOf(outline), LONGEST.section) || null,

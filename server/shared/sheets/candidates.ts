@@ -2,7 +2,7 @@ import { SEARCHED_COLUMNS, type Header } from './findHeader';
 import { filledCells, textOf, widthOf, type Cell, type Row } from './grid';
 import { isNumber } from './numbers';
 import type { ColumnSpec } from './tableSpec';
-import { EXACT_MATCH, toWords } from './titles';
+import { NEARLY_EXACT, toWords } from './titles';
 
 /** Columns of the sheet that might hold one key. */
 export interface Candidate {
@@ -15,8 +15,6 @@ export interface Evidence {
   /** Some of the rows under the header. */
   sample: readonly Row[];
 }
-
-const NEARLY_EXACT = EXACT_MATCH - 0.2;
 
 export const hasWord = (cell: Cell): boolean =>
   /[\p{L}\p{M}]{3}/u.test(textOf(cell));
@@ -74,6 +72,13 @@ export function candidatesFor(
         ) ?? [],
   );
   const added = [...new Set(parts)].sort((a, b) => a - b);
+  // Neighbours with like titles, such as one for each floor, are added only if the amounts say so.
+  const alike = titled.flatMap(({ places, score }) =>
+    score < NEARLY_EXACT ? places : [],
+  );
+  const isRun =
+    alike.length > 1 &&
+    alike.slice(1).every(place => alike.includes(place - 1));
   const untitled = placesIn(evidence)
     .filter(
       place =>
@@ -85,6 +90,7 @@ export function candidatesFor(
   return [
     ...titled,
     ...untitled,
+    ...(isRun ? [{ places: alike, score: 0 }] : []),
     ...(added.length > 1 ? [{ places: added, score: NEARLY_EXACT }] : []),
   ]
     .map(({ places, score }) => ({

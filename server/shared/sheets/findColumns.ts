@@ -67,7 +67,11 @@ export function findColumns(
     const column = spec.columns[key];
     return column ? candidatesFor(key, column, evidence).filter(isFree) : [];
   };
-  const take = (key: string, candidate: Candidate | undefined): void => {
+  const take = (
+    key: string,
+    candidate: Candidate | undefined,
+    isProven: boolean = false,
+  ): void => {
     const [place] = candidate?.places ?? [];
     if (map[key] || !candidate || place === undefined) {
       return;
@@ -80,9 +84,16 @@ export function findColumns(
       column: candidate.places.map(letterOf).join('+'),
       title: titles[place] ?? '',
     };
+    const hasRival = freeFor(key).some(
+      ({ places: [other = 0], score }) =>
+        titles[other] === params.title ||
+        (!isProven &&
+          spec.columns[key]?.kind === 'decimal' &&
+          score > candidate.score * 0.7),
+    );
     if (!matches[place]?.has(key)) {
       doubts.push({ code: 'columnGuessed', params });
-    } else if (titles.filter(title => title === params.title).length > 1) {
+    } else if (hasRival) {
       doubts.push({ code: 'columnRepeated', params });
     }
   };
@@ -98,7 +109,7 @@ export function findColumns(
           );
     });
     const trio = findProduct(choices, evidence);
-    spec.product.forEach((key, index) => take(key, trio?.[index]));
+    spec.product.forEach((key, index) => take(key, trio?.[index], true));
   }
   const keys = Object.keys(spec.columns);
   const required = keys.filter(key => spec.columns[key]?.isRequired);

@@ -1,9 +1,10 @@
 import { IMPORT_LIMITS } from '../../../core/contracts/sheets';
 import { isBlankRow, textOf, widthOf, type Row } from './grid';
+import { ONLY_TOTAL } from './headerWords';
 import { isNumber } from './numbers';
 import { isErrorText } from './readCell';
 import type { TableSpec } from './tableSpec';
-import { createTitleMatcher, type TitleMatcher } from './titles';
+import { createTitleMatcher, NEARLY_EXACT, type TitleMatcher } from './titles';
 
 /** Columns farther right are read only when the user names them. */
 export const SEARCHED_COLUMNS = 100;
@@ -91,13 +92,29 @@ function headerRowByShape(rows: readonly Row[]): number {
   );
 }
 
+/** A bare "Total" to the left of the rates adds up quantities, not amounts. */
+function withTotalQuantity(header: Header, { product }: TableSpec): Header {
+  if (!product) {
+    return header;
+  }
+  const [quantity, rate] = product;
+  const firstRate = header.matches.findIndex(keys => keys.has(rate));
+  const matches = header.matches.map((keys, place) =>
+    place < firstRate && ONLY_TOTAL.test(header.titles[place] ?? '')
+      ? new Map([[quantity, NEARLY_EXACT]])
+      : keys,
+  );
+  return { ...header, matches };
+}
+
 export function findHeader(
   rows: readonly Row[],
   spec: TableSpec,
   givenRow?: number | null,
 ): Header {
   const match = createTitleMatcher(spec);
-  const at = (row: number): Header => headerAt(rows, row, spec, match);
+  const at = (row: number): Header =>
+    withTotalQuantity(headerAt(rows, row, spec, match), spec);
   if (typeof givenRow === 'number') {
     return at(givenRow);
   }
@@ -115,3 +132,14 @@ export function findHeader(
     .sort((a, b) => Math.round(b.score) - Math.round(a.score));
   return best ?? at(headerRowByShape(top));
 }
+
+/** A bill prints its header again for each part, and not always with the very same words. */
+export const repeatsTitles = (row: Row, { titles }: Header): boolean =>
+  titles.filter((title, place) => {
+    const cell = row[place];
+    return (
+      typeof cell === 'string' &&
+      cell.length > 2 &&
+      title.toLowerCase().startsWith(cell.toLowerCase())
+    );
+  }).length > 2 && !row.slice(0, titles.length).some(isNumber);

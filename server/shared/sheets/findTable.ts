@@ -2,7 +2,7 @@ import type { SheetOptions } from '../../../core/contracts/sheets';
 import { Refusal } from '../../../core/domain/refusal';
 import type { Evidence } from './candidates';
 import { findColumns, type ColumnsFound } from './findColumns';
-import { findHeader } from './findHeader';
+import { findHeader, repeatsTitles } from './findHeader';
 import { filledCells, isBlankRow, type Grid } from './grid';
 import type { TableSpec } from './tableSpec';
 
@@ -17,7 +17,9 @@ function findIn(
   options: SheetOptions,
 ): TableFound {
   const header = findHeader(grid.rows, spec, options.headerRow);
-  const body = grid.rows.slice(header.lastRow).filter(row => !isBlankRow(row));
+  const body = grid.rows
+    .slice(header.lastRow)
+    .filter(row => !isBlankRow(row) && !repeatsTitles(row, header));
   const step = Math.max(1, body.length / SAMPLE_ROWS);
   const sample = body.filter((_, index) => index < 20 || index % step < 1);
   const evidence = { header, sample };
@@ -25,12 +27,18 @@ function findIn(
 }
 
 /** Summaries and blank forms have titles too, but leave the columns under them empty. */
-const filledColumns = ({ map, sample, header }: TableFound): number =>
+const filledColumns = (
+  { map, sample, header }: TableFound,
+  spec: TableSpec,
+): number =>
   Object.entries(map)
     .filter(([, places]) => filledCells(sample, places).some(Boolean))
     .reduce(
       (sum, [key, [place = 0]]) =>
-        sum + (header.matches[place]?.has(key) ? 1 : 0.9),
+        sum +
+        (header.matches[place]?.has(key) || spec.columns[key]?.typicalValues
+          ? 1
+          : 0.6),
       0,
     );
 
@@ -52,8 +60,8 @@ function chooseGrid(
   }
   const scores = grids
     .slice(0, SEARCHED_SHEETS)
-    .map(grid => filledColumns(findIn(grid, spec, {})));
-  return grids[scores.findIndex(score => score > Math.max(...scores) - 0.15)];
+    .map(grid => filledColumns(findIn(grid, spec, {}), spec));
+  return grids[scores.findIndex(score => score > Math.max(...scores) - 0.1)];
 }
 
 export function findTable(

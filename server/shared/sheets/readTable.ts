@@ -7,6 +7,7 @@ import { Refusal } from '../../../core/domain/refusal';
 import { placesIn } from './candidates';
 import { findDateOrder } from './days';
 import { findDecimalMark, type MarkFound } from './findDecimalMark';
+import { repeatsTitles } from './findHeader';
 import { findTable, type TableFound } from './findTable';
 import {
   filledCells,
@@ -29,7 +30,6 @@ import {
   type TableRow,
   type TableSpec,
 } from './tableSpec';
-import { createTitleMatcher } from './titles';
 
 interface Line {
   row: number;
@@ -49,17 +49,12 @@ const excerptOf = (cells: Row, length: number = 100): string =>
   );
 
 /** The rows under the header, without blank ones, repeated headers and "1 2 3 4" column numbers. */
-function linesOf({ grid, header, map }: TableFound, spec: TableSpec): Line[] {
-  const match = createTitleMatcher(spec);
+function linesOf({ grid, header }: TableFound): Line[] {
   const headerRows = grid.rows
     .slice(Math.max(header.row - 1, 0), header.lastRow)
     .map(row => excerptOf(row));
   const isHeader = ({ cells, excerpt }: Line): boolean =>
-    headerRows.includes(excerpt) ||
-    Object.entries(map).every(
-      ([key, [place = 0]], _, all) =>
-        all.length > 2 && match(textOf(cells[place])).has(key),
-    );
+    headerRows.includes(excerpt) || repeatsTitles(cells, header);
   const isNumbering = ({ row, excerpt }: Line): boolean =>
     row === header.lastRow + 1 &&
     excerpt.replace(/[()]/g, '').startsWith('1 · 2 · 3');
@@ -151,7 +146,7 @@ export async function readTable<Of extends Columns>(
   if (!isUsable && grids.every(({ rows }) => widthOf(rows) < 2)) {
     throw new Refusal('notASheet');
   }
-  const lines = isUsable ? linesOf(found, spec) : [];
+  const lines = isUsable ? linesOf(found) : [];
   if (lines.length > IMPORT_LIMITS.rows) {
     throw tooManyRows();
   }

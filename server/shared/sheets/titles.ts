@@ -1,6 +1,7 @@
 import type { TableSpec } from './tableSpec';
 
-export const EXACT_MATCH = 3;
+const EXACT_MATCH = 3;
+export const NEARLY_EXACT = EXACT_MATCH - 0.2;
 const LONGEST_TITLE = 120;
 
 /** Lower-case words without accents or punctuation, with a space at each end. */

@@ -70,7 +70,7 @@ export function PreviewList<Item>({
       ? itemCount
       : problems.filter(({ outcome }) => outcome === view).length;
   const [view, setView] = useState<Outcome | 'items'>(
-    countOf('skipped') ? 'skipped' : 'items',
+    (['skipped', 'doubtful'] as const).find(countOf) ?? 'items',
   );
   const lines = useMemo(
     (): Line<Item>[] =>
