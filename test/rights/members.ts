@@ -1,0 +1,33 @@
+import { inviteApi, memberApi } from '../../core/contracts/members';
+import { newEmail } from '../support/company';
+import { right } from '../support/rights/right';
+
+const invite = ({ admin }, email = newEmail()) =>
+  admin.call(inviteApi.create, { email, role: 'engineer' });
+
+export const rights = [
+  right(memberApi.list, ['admin']),
+  right(memberApi.update, ['admin'], async ({ addMember, partyId }) => ({
+    id: (await addMember('engineer')).user.id,
+    role: 'contractor',
+    partyId,
+  })),
+  right(memberApi.remove, ['admin'], async ({ addMember }) => ({
+    id: (await addMember('engineer')).user.id,
+  })),
+  right(inviteApi.list, ['admin'], async world => {
+    await invite(world);
+    return {};
+  }),
+  right(inviteApi.create, ['admin'], ({ partyId }) => ({
+    email: newEmail(),
+    role: 'contractor',
+    partyId,
+  })),
+  right(inviteApi.revoke, ['admin'], async world => ({
+    id: (await invite(world)).id,
+  })),
+  right(inviteApi.accept, 'signedIn', async world => ({
+    code: (await invite(world, world.caller.user.email)).code,
+  })),
+];
