@@ -109,6 +109,54 @@ CREATE TABLE "debit_notes" (
 );
 --> statement-breakpoint
 ALTER TABLE "debit_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "field_notes" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"text" text NOT NULL,
+	"photos" uuid[] NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"is_clock_ahead" boolean NOT NULL,
+	"party_id" uuid,
+	"penalty" numeric,
+	"due_date" date,
+	"alerted_due_date" date,
+	"state" text DEFAULT 'open' NOT NULL,
+	"claim" text,
+	"resolved_at" timestamp (3) with time zone,
+	"outcome" text,
+	"ledger_entry_id" uuid,
+	"offset_amount" numeric DEFAULT '0' NOT NULL,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "field_notes_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "field_notes_type_check" CHECK ("field_notes"."type" in ('quality', 'safety', 'workmanship')),
+	CONSTRAINT "field_notes_state_check" CHECK ("field_notes"."state" in ('open', 'assigned', 'resolved', 'closed')),
+	CONSTRAINT "field_notes_claim_check" CHECK ("field_notes"."claim" in ('disputed', 'fixReported')),
+	CONSTRAINT "field_notes_outcome_check" CHECK ("field_notes"."outcome" in ('charged', 'fixed', 'waived'))
+);
+--> statement-breakpoint
+ALTER TABLE "field_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "note_events" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"note_id" uuid NOT NULL,
+	"party_id" uuid,
+	"kind" text NOT NULL,
+	"text" text,
+	"photos" uuid[] NOT NULL,
+	"amount" numeric,
+	"changed_fields" text[] DEFAULT '{}' NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "note_events_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "note_events_kind_check" CHECK ("note_events"."kind" in ('edited', 'assigned', 'resolved', 'reopened', 'closed', 'charged', 'offset', 'replied', 'disputed', 'fixReported'))
+);
+--> statement-breakpoint
+ALTER TABLE "note_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "ledger_balances" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"party_id" uuid NOT NULL,
@@ -397,6 +445,10 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_events" ADD CONSTRAINT "note_events_note_id_fk" FOREIGN KEY ("company_id","note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_events" ADD CONSTRAINT "note_events_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -415,6 +467,10 @@ CREATE INDEX "advances_company_id_party_id_index" ON "advances" USING btree ("co
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
 CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "field_notes_company_id_project_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","project_id","captured_at","id");--> statement-breakpoint
+CREATE INDEX "field_notes_company_id_party_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","party_id","captured_at","id");--> statement-breakpoint
+CREATE INDEX "field_notes_unresolved_index" ON "field_notes" USING btree ("due_date") WHERE "field_notes"."state" in ('open', 'assigned');--> statement-breakpoint
+CREATE INDEX "note_events_company_id_note_id_id_index" ON "note_events" USING btree ("company_id","note_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_company_id_seq_index" ON "ledger_entries" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_party_id_seq_index" ON "ledger_entries" USING btree ("company_id","party_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_project_id_seq_index" ON "ledger_entries" USING btree ("company_id","project_id","seq");--> statement-breakpoint
@@ -437,6 +493,8 @@ CREATE POLICY "own_company" ON "advances" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "field_notes" AS PERMISSIVE FOR ALL TO public USING ("field_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "note_events" AS PERMISSIVE FOR ALL TO public USING ("note_events"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_balances" AS PERMISSIVE FOR ALL TO public USING ("ledger_balances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_heads" AS PERMISSIVE FOR ALL TO public USING ("ledger_heads"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

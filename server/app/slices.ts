@@ -8,6 +8,7 @@ import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
 import { erasureSlice } from '../features/erasure';
+import { fieldNotesSlice } from '../features/fieldNotes';
 import { ledgerSlice } from '../features/ledger';
 import { mailSlice } from '../features/mail';
 import { membersSlice } from '../features/members';
@@ -30,6 +31,7 @@ export const SLICES: ServerSlice[] = withSync([
   dashboardSlice,
   debitNotesSlice,
   erasureSlice,
+  fieldNotesSlice,
   ledgerSlice,
   mailSlice,
   membersSlice,

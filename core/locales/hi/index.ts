@@ -7,6 +7,7 @@ export * from './boq';
 export * from './common';
 export * from './companies';
 export * from './dashboard';
+export * from './fieldNotes';
 export * from './ledger';
 export * from './map';
 export * from './members';

@@ -1,7 +1,9 @@
 import { photosApi } from '../../../core/contracts/photos';
+import { on } from '../../shared/events';
 import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
-import { clearUnattachedPhotos } from './clearUnattached';
+import { companyClosed } from '../erasure';
+import { clearUnattachedPhotos, erasePhotos } from './erasePhotos';
 import { readPhoto } from './readPhoto';
 import { uploadPhoto } from './uploadPhoto';
 
@@ -14,5 +16,6 @@ export const photosSlice: ServerSlice = {
     handle(photosApi.upload, uploadPhoto),
     handle(photosApi.read, readPhoto),
   ],
+  listeners: [on(companyClosed, context => erasePhotos(context))],
   jobs: [clearUnattachedPhotos],
 };
