@@ -26,5 +26,23 @@ module.exports = {
       displayName: 'api',
       roots: ['<rootDir>/test/api', '<rootDir>/test/features'],
     },
+    {
+      // React Native's preset needs CommonJS, so `npm run test:screens` runs this one apart.
+      ...withServer,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/test/screens'],
+      transform: {
+        '\\.(m?js|tsx?)$': [
+          'babel-jest',
+          { plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
+      },
+      transformIgnorePatterns: [
+        'node_modules/(?![^/]*react-native|@react-navigation|nativewind|standard-navigation|uuid|d3-|internmap)',
+        'test/support/jest(Setup|Teardown)',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],
+    },
   ],
 };

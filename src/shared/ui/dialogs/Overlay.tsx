@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '../theme/ThemeScope';
 
@@ -29,7 +35,8 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      aria-hidden={isCovered}
+      // On a phone the overlay above is a child of this one, and the system hides what it covers.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={close}
     >
       <ThemeScope>

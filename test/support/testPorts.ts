@@ -1,0 +1,97 @@
+import { createElement } from 'react';
+import { TextInput } from 'react-native';
+import { locks } from '../../src/native/locks';
+import type { Ports } from '../../src/shared/application/ports';
+import { TIME_ZONE } from './company';
+
+function memoryStorage(): Ports['storage'] {
+  const values = new Map();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async key => void values.delete(key),
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+/** Reaches the real test server until `setOnline(false)`. */
+function switchableNetwork() {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  return {
+    fetch: (url, init) =>
+      isOnline
+        ? fetch(url, init)
+        : Promise.reject(new TypeError('Network request failed')),
+    watchOnline(_serverUrl, listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+    setOnline(isNowOnline) {
+      isOnline = isNowOnline;
+      listeners.forEach(listener => listener(isOnline));
+    },
+  };
+}
+
+/** A phone in memory. `shared` collects what reached its share sheet. */
+export function createTestPorts(overrides: Partial<Ports> = {}) {
+  const keychain = memoryStorage();
+  const photos = new Map();
+  const shared = [];
+  const ports = {
+    defaultServerUrl: process.env.TEST_SERVER_URL,
+    storage: memoryStorage(),
+    secrets: {
+      read: keychain.getItem,
+      write: keychain.setItem,
+      erase: keychain.removeItem,
+    },
+    network: switchableNetwork(),
+    locks,
+    device: {
+      id: async () => 'test-phone',
+      label: () => 'Test phone',
+      locale: () => 'en-IN',
+      timeZone: () => TIME_ZONE,
+      now: () => new Date().toISOString(),
+    },
+    locator: { locate: async () => ({ lat: 18.52, lng: 73.85 }) },
+    filePicker: { pick: async () => null },
+    fileStore: {
+      save: async (fileName, mediaType, content) => ({
+        uri: `memory:${fileName}`,
+        fileName,
+        mediaType,
+        content,
+      }),
+    },
+    photoPicker: { pick: async () => [] },
+    photoStore: {
+      keep: async (id, photo) => void photos.set(id, photo),
+      read: async id => photos.get(id) ?? null,
+      remove: async id => void photos.delete(id),
+      ids: async () => [...photos.keys()],
+    },
+    shareSheet: {
+      shareFile: async file => void shared.push(file),
+      async shareText(text) {
+        shared.push(text);
+        return 'shared' as const;
+      },
+    },
+    DayInput: ({ label, value, onChange }) =>
+      createElement(TextInput, {
+        'aria-label': label,
+        value: value ?? '',
+        onChangeText: day => onChange(day || null),
+      }),
+  } satisfies Ports;
+  return { ...ports, ...overrides, shared };
+}
