@@ -157,6 +157,47 @@ CREATE TABLE "note_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "note_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "indent_fills" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"line_id" uuid NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	CONSTRAINT "indent_fills_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "indent_fills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "indent_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"indent_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	CONSTRAINT "indent_lines_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "indent_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "indents" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"state" text DEFAULT 'draft' NOT NULL,
+	"needed_by" date NOT NULL,
+	"remarks" text,
+	"requested_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"fulfilled_at" timestamp (3) with time zone,
+	"is_closed_short" boolean DEFAULT false NOT NULL,
+	"reason" text,
+	CONSTRAINT "indents_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "indents_state_check" CHECK ("indents"."state" in ('draft', 'submitted', 'approved', 'rejected', 'fulfilled'))
+);
+--> statement-breakpoint
+ALTER TABLE "indents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "ledger_balances" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"party_id" uuid NOT NULL,
@@ -301,6 +342,127 @@ CREATE TABLE "projects" (
 );
 --> statement-breakpoint
 ALTER TABLE "projects" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "excess_charges" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"debit_note_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	CONSTRAINT "excess_charges_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "excess_charges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "item_checks" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"outcome" text NOT NULL,
+	"remarks" text,
+	"field_note_id" uuid,
+	"checked_by" uuid NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "item_checks_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "item_checks_stage_check" CHECK ("item_checks"."stage" in ('installation', 'handover')),
+	CONSTRAINT "item_checks_outcome_check" CHECK ("item_checks"."outcome" in ('passed', 'failed'))
+);
+--> statement-breakpoint
+ALTER TABLE "item_checks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "norms" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"qty_per_unit" numeric NOT NULL,
+	"allowed_waste_pct" numeric NOT NULL,
+	CONSTRAINT "norms_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "norms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "materials" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"unit" text NOT NULL,
+	"reorder_level" numeric NOT NULL,
+	"on_hand" numeric DEFAULT '0' NOT NULL,
+	"stock_value" numeric DEFAULT '0' NOT NULL,
+	"average_rate" numeric DEFAULT '0' NOT NULL,
+	"issued_qty" numeric DEFAULT '0' NOT NULL,
+	"returned_qty" numeric DEFAULT '0' NOT NULL,
+	"wasted_qty" numeric DEFAULT '0' NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_moved_on" date,
+	"is_alert_raised" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "materials_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "materials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_count_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"count_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"counted_qty" numeric NOT NULL,
+	"book_qty" numeric,
+	CONSTRAINT "stock_count_lines_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_count_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_counts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"state" text DEFAULT 'submitted' NOT NULL,
+	"counted_by" uuid NOT NULL,
+	"counted_at" timestamp (3) with time zone NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"rejection_reason" text,
+	CONSTRAINT "stock_counts_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "stock_counts_state_check" CHECK ("stock_counts"."state" in ('submitted', 'approved', 'rejected'))
+);
+--> statement-breakpoint
+ALTER TABLE "stock_counts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_transactions" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"kind" text NOT NULL,
+	"purpose" text,
+	"qty" numeric NOT NULL,
+	"date" date NOT NULL,
+	"rate" numeric,
+	"value" numeric NOT NULL,
+	"cost_adjustment" numeric DEFAULT '0' NOT NULL,
+	"vendor_id" uuid,
+	"quality_grade" text,
+	"delivery_note" text,
+	"to_party_id" uuid,
+	"boq_item_id" uuid,
+	"remarks" text,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"corrects_id" uuid,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancelled_by" uuid,
+	"cancel_reason" text,
+	"created_by" uuid NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"is_clock_ahead" boolean DEFAULT false NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_transactions_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "stock_transactions_kind_check" CHECK ("stock_transactions"."kind" in ('receive', 'issue', 'return', 'wastage')),
+	CONSTRAINT "stock_transactions_purpose_check" CHECK ("stock_transactions"."purpose" in ('opening', 'count', 'siteWastage')),
+	CONSTRAINT "stock_transactions_quality_grade_check" CHECK ("stock_transactions"."quality_grade" in ('A', 'B', 'reject'))
+);
+--> statement-breakpoint
+ALTER TABLE "stock_transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sync_receipts" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -449,11 +611,30 @@ ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_project_id_fk" FOREIGN KEY
 ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_events" ADD CONSTRAINT "note_events_note_id_fk" FOREIGN KEY ("company_id","note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_events" ADD CONSTRAINT "note_events_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indent_fills" ADD CONSTRAINT "indent_fills_line_id_fk" FOREIGN KEY ("company_id","line_id") REFERENCES "public"."indent_lines"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indent_fills" ADD CONSTRAINT "indent_fills_receipt_id_fk" FOREIGN KEY ("company_id","receipt_id") REFERENCES "public"."stock_transactions"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indent_lines" ADD CONSTRAINT "indent_lines_indent_id_fk" FOREIGN KEY ("company_id","indent_id") REFERENCES "public"."indents"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indent_lines" ADD CONSTRAINT "indent_lines_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indents" ADD CONSTRAINT "indents_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "excess_charges" ADD CONSTRAINT "excess_charges_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "excess_charges" ADD CONSTRAINT "excess_charges_debit_note_id_fk" FOREIGN KEY ("company_id","debit_note_id") REFERENCES "public"."debit_notes"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_field_note_id_fk" FOREIGN KEY ("company_id","field_note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "norms" ADD CONSTRAINT "norms_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "norms" ADD CONSTRAINT "norms_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_count_lines" ADD CONSTRAINT "stock_count_lines_count_id_fk" FOREIGN KEY ("company_id","count_id") REFERENCES "public"."stock_counts"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_count_lines" ADD CONSTRAINT "stock_count_lines_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_counts" ADD CONSTRAINT "stock_counts_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_vendor_id_fk" FOREIGN KEY ("company_id","vendor_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_to_party_id_fk" FOREIGN KEY ("company_id","to_party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_terms" ADD CONSTRAINT "pay_terms_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -471,6 +652,11 @@ CREATE INDEX "field_notes_company_id_project_id_captured_at_id_index" ON "field_
 CREATE INDEX "field_notes_company_id_party_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","party_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_unresolved_index" ON "field_notes" USING btree ("due_date") WHERE "field_notes"."state" in ('open', 'assigned');--> statement-breakpoint
 CREATE INDEX "note_events_company_id_note_id_id_index" ON "note_events" USING btree ("company_id","note_id","id");--> statement-breakpoint
+CREATE INDEX "indent_fills_company_id_line_id_index" ON "indent_fills" USING btree ("company_id","line_id");--> statement-breakpoint
+CREATE INDEX "indent_fills_company_id_receipt_id_index" ON "indent_fills" USING btree ("company_id","receipt_id");--> statement-breakpoint
+CREATE INDEX "indent_lines_company_id_indent_id_index" ON "indent_lines" USING btree ("company_id","indent_id");--> statement-breakpoint
+CREATE INDEX "indent_lines_company_id_material_id_index" ON "indent_lines" USING btree ("company_id","material_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "indents_company_id_project_id_number_index" ON "indents" USING btree ("company_id","project_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_company_id_seq_index" ON "ledger_entries" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_party_id_seq_index" ON "ledger_entries" USING btree ("company_id","party_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_project_id_seq_index" ON "ledger_entries" USING btree ("company_id","project_id","seq");--> statement-breakpoint
@@ -482,6 +668,19 @@ CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("compa
 CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("uploaded_at") WHERE "photos"."record_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "excess_charges_company_id_debit_note_id_index" ON "excess_charges" USING btree ("company_id","debit_note_id");--> statement-breakpoint
+CREATE INDEX "item_checks_company_id_boq_item_id_index" ON "item_checks" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "item_checks_company_id_project_id_checked_at_index" ON "item_checks" USING btree ("company_id","project_id","checked_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "norms_company_id_boq_item_id_material_id_index" ON "norms" USING btree ("company_id","boq_item_id","material_id");--> statement-breakpoint
+CREATE INDEX "norms_company_id_project_id_index" ON "norms" USING btree ("company_id","project_id");--> statement-breakpoint
+CREATE INDEX "materials_company_id_project_id_name_id_index" ON "materials" USING btree ("company_id","project_id","name","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stock_count_lines_company_id_count_id_material_id_index" ON "stock_count_lines" USING btree ("company_id","count_id","material_id");--> statement-breakpoint
+CREATE INDEX "stock_count_lines_company_id_material_id_index" ON "stock_count_lines" USING btree ("company_id","material_id");--> statement-breakpoint
+CREATE INDEX "stock_counts_company_id_project_id_date_id_index" ON "stock_counts" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
+CREATE INDEX "stock_transactions_company_id_project_id_date_id_index" ON "stock_transactions" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
+CREATE INDEX "stock_transactions_company_id_material_id_date_id_index" ON "stock_transactions" USING btree ("company_id","material_id","date","id");--> statement-breakpoint
+CREATE INDEX "stock_transactions_company_id_boq_item_id_index" ON "stock_transactions" USING btree ("company_id","boq_item_id") WHERE "stock_transactions"."boq_item_id" is not null;--> statement-breakpoint
+CREATE INDEX "stock_transactions_company_id_vendor_id_index" ON "stock_transactions" USING btree ("company_id","vendor_id") WHERE "stock_transactions"."vendor_id" is not null;--> statement-breakpoint
 CREATE INDEX "pay_terms_company_id_worker_id_index" ON "pay_terms" USING btree ("company_id","worker_id");--> statement-breakpoint
 CREATE INDEX "workers_company_id_project_id_index" ON "workers" USING btree ("company_id","project_id");--> statement-breakpoint
 CREATE INDEX "activity_company_id_at_id_index" ON "activity" USING btree ("company_id","at","id");--> statement-breakpoint
@@ -495,6 +694,9 @@ CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "field_notes" AS PERMISSIVE FOR ALL TO public USING ("field_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "note_events" AS PERMISSIVE FOR ALL TO public USING ("note_events"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "indent_fills" AS PERMISSIVE FOR ALL TO public USING ("indent_fills"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "indent_lines" AS PERMISSIVE FOR ALL TO public USING ("indent_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "indents" AS PERMISSIVE FOR ALL TO public USING ("indents"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_balances" AS PERMISSIVE FOR ALL TO public USING ("ledger_balances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_heads" AS PERMISSIVE FOR ALL TO public USING ("ledger_heads"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -506,6 +708,13 @@ CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USI
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "excess_charges" AS PERMISSIVE FOR ALL TO public USING ("excess_charges"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "item_checks" AS PERMISSIVE FOR ALL TO public USING ("item_checks"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "norms" AS PERMISSIVE FOR ALL TO public USING ("norms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "materials" AS PERMISSIVE FOR ALL TO public USING ("materials"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "stock_count_lines" AS PERMISSIVE FOR ALL TO public USING ("stock_count_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "stock_counts" AS PERMISSIVE FOR ALL TO public USING ("stock_counts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "stock_transactions" AS PERMISSIVE FOR ALL TO public USING ("stock_transactions"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "sync_receipts" AS PERMISSIVE FOR ALL TO public USING ("sync_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pay_terms" AS PERMISSIVE FOR ALL TO public USING ("pay_terms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "workers" AS PERMISSIVE FOR ALL TO public USING ("workers"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -9,6 +9,7 @@ import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
 import { erasureSlice } from '../features/erasure';
 import { fieldNotesSlice } from '../features/fieldNotes';
+import { indentsSlice } from '../features/indents';
 import { ledgerSlice } from '../features/ledger';
 import { mailSlice } from '../features/mail';
 import { membersSlice } from '../features/members';
@@ -16,6 +17,8 @@ import { partiesSlice } from '../features/parties';
 import { photosSlice } from '../features/photos';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
+import { reconciliationSlice } from '../features/reconciliation';
+import { stockSlice } from '../features/stock';
 import { withSync } from '../features/sync';
 import { workersSlice } from '../features/workers';
 import type { ServerSlice } from '../shared/slice';
@@ -32,6 +35,7 @@ export const SLICES: ServerSlice[] = withSync([
   debitNotesSlice,
   erasureSlice,
   fieldNotesSlice,
+  indentsSlice,
   ledgerSlice,
   mailSlice,
   membersSlice,
@@ -39,5 +43,7 @@ export const SLICES: ServerSlice[] = withSync([
   photosSlice,
   progressSlice,
   projectsSlice,
+  reconciliationSlice,
+  stockSlice,
   workersSlice,
 ]);

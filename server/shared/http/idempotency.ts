@@ -1,5 +1,4 @@
 import { createHmac } from 'node:crypto';
-import canonicalize from 'canonicalize';
 import { eq, lt, or, sql } from 'drizzle-orm';
 import type { Operation } from '../../../core/contracts/operation';
 import { Refusal } from '../../../core/domain/refusal';
@@ -37,6 +36,8 @@ export async function onceForKey(
     input.file instanceof Blob
       ? Buffer.from(await input.file.arrayBuffer())
       : '';
+  // Loaded here because drizzle-kit, which reaches this file from the tables, can't require it.
+  const { default: canonicalize } = await import('canonicalize');
   const claim = {
     route: `${operation.method} ${operation.path}`,
     key: digest(key),

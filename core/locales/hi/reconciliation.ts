@@ -1,0 +1,62 @@
+import type * as english from '../en';
+
+export const reconciliation: typeof english.reconciliation = {
+  title: 'मिलान',
+  lost: 'बर्बादी की लागत',
+  lostHint: 'मानक से ज़्यादा खपत, स्टोर की बर्बादी और गिनती में न मिला माल',
+  emptyTitle: 'अभी मिलान के लिए कुछ नहीं',
+  emptyHint:
+    'सामग्री प्राप्त और जारी करें, और BOQ मदों पर मानक तय करें। तब खपत की तुलना प्रगति से होगी।',
+  book: 'माल कहाँ गया',
+  received: 'प्राप्त',
+  issued: 'जारी',
+  wastedInStore: 'स्टोर में बर्बाद',
+  unexplained: 'हिसाब नहीं',
+  againstNorm: 'मानक से तुलना',
+  expected: 'प्रगति के अनुसार अपेक्षित',
+  expectedShort: 'अपेक्षित',
+  allowedWaste: 'मान्य बर्बादी',
+  outsideNorms: 'बिना मानक की मदों को जारी',
+  excess: 'मानक से ज़्यादा',
+  overBy: 'मानक से {{pct}} ज़्यादा',
+  withinNorm: 'मानक के भीतर',
+  noNormedWork: 'मानक वाला काम नहीं',
+  summary: 'जारी {{issued}} · अपेक्षित {{expected}}',
+  cost: 'लागत',
+  contractors: 'ठेकेदार के अनुसार',
+  unusedHint:
+    'जारी हुआ पर अभी न लगा माल भी मानक से ज़्यादा दिखता है। वसूली से पहले प्रगति और वापसी दर्ज करें।',
+  charge: '{{amount}} का डेबिट नोट बनाएँ',
+  charged: '{{qty}} पहले से डेबिट नोट में है',
+  drafted: 'डेबिट नोट बना, एडमिन की मंज़ूरी बाकी है',
+  debitReason: '{{material}} की मानक से ज़्यादा खपत: {{qty, quantity}} {{unit}}',
+  use: {
+    title: 'खपत',
+    groups: {
+      vendor: 'विक्रेता',
+      contractor: 'ठेकेदार',
+      boqItem: 'BOQ मदें',
+    },
+    allMaterials: 'सारी सामग्री',
+    rejection: 'अस्वीकृत',
+    rejected: '{{pct}} अस्वीकृत',
+    at: 'औसतन {{rate}}',
+    emptyTitle: 'अभी तुलना के लिए कुछ नहीं',
+    emptyHint: 'सामग्री प्राप्त और जारी करें, फिर देखें कौन देता है और कौन लगाता है।',
+  },
+  norms: {
+    title: 'सामग्री के मानक',
+    add: 'मानक जोड़ें',
+    edit: 'मानक बदलें',
+    delete: 'मानक हटाएँ',
+    deleteText: 'इस मद पर {{name}} की खपत की तुलना अब प्रगति से नहीं होगी।',
+    empty:
+      'बताएँ कि इस मद की एक इकाई में कितनी सामग्री लगती है। उससे ज़्यादा खपत रकम में दिखेगी।',
+    qtyPerUnit: '1 {{unit}} के लिए मात्रा',
+    anyUnit: 'इकाई',
+    line: '1 {{unit}} के लिए · {{pct}} बर्बादी मान्य',
+  },
+  problems: {
+    noExcessToCharge: 'वसूली के लिए मानक से ज़्यादा कोई खपत बाकी नहीं है।',
+  },
+};

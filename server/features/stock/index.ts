@@ -1,0 +1,35 @@
+import { STORE_ROLES } from '../../../core/domain/stock';
+import type { ServerSlice } from '../../shared/slice';
+import { showPhotosOf } from '../photos';
+import { countRoutes } from './countHandlers';
+import { importRoutes } from './importMaterials';
+import { materialRoutes } from './materialHandlers';
+import { movementRoutes } from './movementHandlers';
+
+export {
+  isAcceptedDelivery,
+  isStanding,
+  movementCost,
+  movementTotals,
+} from './conditions';
+export {
+  deliveriesAccepted,
+  receiptCancelled,
+  type AcceptedDelivery,
+} from './events';
+export { readStock, withFigures } from './materialFigures';
+export { refuseForeignMaterials } from './materialNames';
+export { readMovements } from './movementQueries';
+export { materials, stockCounts, stockTransactions } from './tables';
+
+export const stockSlice: ServerSlice = {
+  routes: [
+    ...materialRoutes,
+    ...movementRoutes,
+    ...countRoutes,
+    ...importRoutes,
+  ],
+  listeners: [
+    showPhotosOf('stockTxn', async ({ role }) => STORE_ROLES.includes(role)),
+  ],
+};

@@ -1,0 +1,93 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Instant } from '../../../core/domain/calendar';
+import { isLowStock } from '../../../core/domain/stock';
+import type { MemberContext } from '../../shared/context';
+import { givenRows } from '../../shared/database/bulk';
+import { amongIds, lookUp, owned } from '../../shared/database/records';
+import { projects } from '../projects';
+import { materials, type MaterialRow } from './tables';
+
+export interface LockedMaterial extends MaterialRow {
+  timeZone: string;
+  closedAt: Instant | null;
+  /** How often it has fallen to its reorder level since it was locked. */
+  falls: number;
+}
+
+const {
+  id,
+  onHand,
+  stockValue,
+  averageRate,
+  issuedQty,
+  returnedQty,
+  wastedQty,
+  lastSeq,
+  lastMovedOn,
+  isAlertRaised,
+} = materials;
+const RUNNING_FIGURES = {
+  onHand,
+  stockValue,
+  averageRate,
+  issuedQty,
+  returnedQty,
+  wastedQty,
+  lastSeq,
+  lastMovedOn,
+  isAlertRaised,
+};
+const FROM_GIVEN = Object.fromEntries(
+  Object.keys(RUNNING_FIGURES).map(field => [
+    field,
+    sql`given.${sql.identifier(field)}`,
+  ]),
+);
+
+const withProject = {
+  ...getTableColumns(materials),
+  timeZone: lookUp(projects.timeZone, materials.projectId),
+  closedAt: lookUp(projects.closedAt, materials.projectId),
+};
+
+/** Always in the order of their ids, so that two writers can't each wait for the other. */
+export async function lockMaterials(
+  context: MemberContext,
+  ids: readonly string[],
+): Promise<LockedMaterial[]> {
+  const rows = await context.tx
+    .select(withProject)
+    .from(materials)
+    .where(owned(context, materials, amongIds(id, ids)))
+    .orderBy(id)
+    .for('no key update');
+  return rows.map(row => ({ ...row, falls: 0 }));
+}
+
+/** One alert for each fall: the next comes only after the stock has been above the level. */
+export function watchLevel(material: LockedMaterial): void {
+  const isLow = isLowStock(material);
+  material.falls += isLow && !material.isAlertRaised ? 1 : 0;
+  material.isAlertRaised = isLow;
+}
+
+export async function saveMaterials(
+  context: MemberContext,
+  changed: readonly LockedMaterial[],
+): Promise<void> {
+  await context.tx
+    .update(materials)
+    .set(FROM_GIVEN)
+    .from(givenRows({ id, ...RUNNING_FIGURES }, changed))
+    .where(
+      owned(
+        context,
+        materials,
+        eq(id, sql`given.id`),
+        amongIds(
+          id,
+          changed.map(material => material.id),
+        ),
+      ),
+    );
+}

@@ -1,0 +1,42 @@
+import { eq } from 'drizzle-orm';
+import { notFound } from '../../../core/domain/refusal';
+import type { CompanyContext } from '../../shared/context';
+import { amongIds, owned } from '../../shared/database/records';
+import { materials, type MaterialRow } from './tables';
+
+/** Two materials of one name and unit would split one pile's stock between them. */
+export const identityOf = ({
+  name,
+  unit,
+}: Pick<MaterialRow, 'name' | 'unit'>): string =>
+  `${name}/${unit}`.normalize().toLowerCase().replace(/\s+/g, ' ');
+
+export async function knownMaterials(
+  context: CompanyContext,
+  projectId: string,
+): Promise<Set<string>> {
+  const rows = await context.tx
+    .select({ name: materials.name, unit: materials.unit })
+    .from(materials)
+    .where(owned(context, materials, eq(materials.projectId, projectId)));
+  return new Set(rows.map(identityOf));
+}
+
+/** The lines must each name a different material. */
+export async function refuseForeignMaterials(
+  context: CompanyContext,
+  projectId: string,
+  lines: readonly { materialId: string }[],
+): Promise<void> {
+  const isListed = amongIds(
+    materials.id,
+    lines.map(line => line.materialId),
+  );
+  const found = await context.tx.$count(
+    materials,
+    owned(context, materials, eq(materials.projectId, projectId), isListed),
+  );
+  if (found < lines.length) {
+    throw notFound();
+  }
+}
