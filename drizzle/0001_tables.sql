@@ -313,6 +313,7 @@ CREATE TABLE "progress_entries" (
 	"qty" numeric NOT NULL,
 	"date" date NOT NULL,
 	"measurements" jsonb,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"is_above_plan" boolean DEFAULT false NOT NULL,
 	"corrects_id" uuid,
 	"corrected_qty" numeric DEFAULT '0' NOT NULL,

@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import tailwind from 'tailwindcss';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import palette from '../src/shared/ui/theme/palette.json' with { type: 'json' };
 
 const fromHere = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -10,6 +12,28 @@ const fromHere = (path: string): string =>
 const extensions = ['.web', ''].flatMap(platform =>
   ['.mjs', '.js', '.ts', '.tsx', '.json'].map(type => platform + type),
 );
+
+/** Keeps every screen's code. A new release takes over once the old one's tabs are closed, so no open form is reloaded. */
+const serviceWorker = (): Plugin[] =>
+  VitePWA({
+    injectRegister: 'script-defer',
+    workbox: {
+      globPatterns: ['**/*.{html,js,css,woff2,svg}'],
+      maximumFileSizeToCacheInBytes: 8_000_000,
+      clientsClaim: true,
+    },
+    manifest: {
+      name: 'Plinthbook',
+      short_name: 'Plinthbook',
+      theme_color: palette.light.primary,
+      background_color: palette.light.page,
+      icons: [
+        { src: 'icon-192.png', sizes: '192x192' },
+        { src: 'icon-512.png', sizes: '512x512' },
+        { src: 'icon-maskable-512.png', sizes: '512x512', purpose: 'maskable' },
+      ],
+    },
+  });
 
 export default defineConfig(({ mode }) => {
   const define = {
@@ -22,7 +46,7 @@ export default defineConfig(({ mode }) => {
     root: fromHere('.'),
     base: '/app/',
     cacheDir: '../.cache/vite',
-    plugins: [react({ jsxImportSource: 'nativewind' })],
+    plugins: [react({ jsxImportSource: 'nativewind' }), serviceWorker()],
     define,
     resolve: {
       alias: { 'react-native': 'react-native-web' },

@@ -13,7 +13,8 @@ import {
   reason,
   text,
 } from './fields';
-import { defineOperation } from './operation';
+import { defineOperation, type InputOf } from './operation';
+import { photoIds } from './photos';
 import { defineSyncKind } from './sync';
 
 const dimension = aboveZero.nullish();
@@ -42,6 +43,9 @@ const progressEntrySchema = z.object({
   qty: decimal,
   date: day,
   measurements: z.array(measurementSchema).nullable(),
+  photoIds: z.array(id),
+  /** Where the first of them is served. */
+  photoUrl: z.string().nullable(),
   isAbovePlan: z.boolean(),
   correctsId: id.nullable(),
   /** How much of this entry later corrections took back. */
@@ -91,6 +95,7 @@ export const progressApi = {
         measurements: z.array(measurementSchema).min(1).max(200).nullish(),
         date: day,
         partyId: id.nullish(),
+        photoIds,
       })
       .refine(
         entry => entry.qty || entry.measurements,
@@ -109,5 +114,7 @@ export const progressApi = {
     changes: ['progress'],
   }),
 };
+
+export type ProgressInput = InputOf<typeof progressApi.log>;
 
 export const progressKind = defineSyncKind('progress', progressApi.log);

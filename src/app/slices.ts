@@ -6,6 +6,7 @@ import { dashboardSlice } from '../features/dashboard';
 import { partiesSlice } from '../features/parties';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
+import { syncSlice } from '../features/sync';
 import { workersSlice } from '../features/workers';
 import type { AppSlice } from '../shared/application/slice';
 
@@ -18,5 +19,6 @@ export const APP_SLICES: AppSlice[] = [
   partiesSlice,
   progressSlice,
   projectsSlice,
+  syncSlice,
   workersSlice,
 ];

@@ -23,8 +23,13 @@ export async function fill(within, values) {
 }
 
 export async function choose(page, label, option) {
-  await page.getByRole('combobox', { name: label }).click();
+  const select = page.getByRole('combobox', { name: label });
   const choices = sheet(page, label);
+  // Some pickers open by themselves.
+  await select.or(choices.getByRole('radiogroup')).first().waitFor();
+  if (await select.count()) {
+    await select.click();
+  }
   await choices.getByRole('radio').first().waitFor();
   if (await choices.getByRole('searchbox').count()) {
     await choices.getByRole('searchbox').fill(option);

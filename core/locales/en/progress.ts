@@ -1,4 +1,5 @@
 export const progress = {
+  entry: 'Progress entry',
   log: 'Log progress',
   logged: 'Progress logged',
   quantityInstalled: 'Quantity installed',

@@ -11,6 +11,8 @@ export const sync = {
   siteData: 'Site data from',
   dataFrom: 'data from {{time}}',
   notFetched: 'Not downloaded yet',
+  entry: 'Entry',
+  refreshed: 'Site data is up to date',
   syncNow: 'Sync now',
   needsYou: 'Needs your attention',
   needsYouCount_one: '{{count}} entry was not accepted',

@@ -1,6 +1,7 @@
 import type * as english from '../en';
 
 export const progress: typeof english.progress = {
+  entry: 'प्रगति की एंट्री',
   log: 'प्रगति दर्ज करें',
   logged: 'प्रगति दर्ज हुई',
   quantityInstalled: 'किए गए काम की मात्रा',

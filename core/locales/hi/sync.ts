@@ -13,6 +13,8 @@ export const sync: typeof english.sync = {
   siteData: 'साइट का डेटा कब का है',
   dataFrom: 'डेटा {{time}} का',
   notFetched: 'अभी डाउनलोड नहीं हुआ',
+  entry: 'एंट्री',
+  refreshed: 'साइट का डेटा ताज़ा है',
   syncNow: 'अभी सिंक करें',
   needsYou: 'आपका ध्यान चाहिए',
   needsYouCount_one: '{{count}} एंट्री स्वीकार नहीं हुई',

@@ -19,6 +19,7 @@ import {
   type Captured,
 } from '../../shared/http/queuedRoute';
 import { boqItems } from '../boq';
+import { attachPhotos } from '../photos';
 import { refuseIfClosed } from '../projects';
 import { lockTargets, type Target } from './lockTargets';
 import { readProgressEntries } from './queries';
@@ -46,6 +47,7 @@ function accept(
     qty,
     capturedAt,
     isClockAhead,
+    photoIds: input.photoIds ?? [],
     projectId: target.projectId,
     isAbovePlan: isAbovePlan(target),
     createdBy: userId,
@@ -64,7 +66,9 @@ export async function logProgress(
   const outcomes = items.map(item =>
     orRefusal(() => accept(context, item, targets.get(item.input.boqItemId))),
   );
-  await insertMany(context, progressEntries, withoutRefusals(outcomes));
+  const entries = withoutRefusals(outcomes);
+  await insertMany(context, progressEntries, entries);
+  await attachPhotos(context, 'progress', entries);
   await context.tx
     .update(boqItems)
     .set({ installedQty: sql`given."installedQty"` })

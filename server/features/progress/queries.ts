@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { Page } from '../../../core/contracts/fields';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type {
@@ -21,6 +21,7 @@ import { progressEntries } from './tables';
 
 const withNames = {
   ...getTableColumns(progressEntries),
+  photoUrl: sql<string | null>`'/photos/' || ${progressEntries.photoIds}[1]`,
   partyName: lookUp(parties.name, progressEntries.partyId),
   createdByName: lookUp(users.name, progressEntries.createdBy),
 };

@@ -30,6 +30,7 @@ export const progressEntries = pgTable(
     qty: numeric().notNull(),
     date: date().notNull(),
     measurements: jsonb().$type<Measurement[]>(),
+    photoIds: uuid().array().notNull().default([]),
     isAbovePlan: boolean().notNull().default(false),
     correctsId: uuid(),
     correctedQty: numeric().notNull().default('0'),

@@ -23,6 +23,7 @@ import {
   useIsDark,
   useIsDesk,
 } from '../../shared/ui';
+import { Companions } from './Companions';
 import { SideBar } from './SideBar';
 import { TabNavigator } from './TabNavigator';
 import { useOpenScreens } from './useOpenScreens';
@@ -94,6 +95,7 @@ const frame =
         />
       )}
       <View className="flex-1">{children}</View>
+      <Companions />
     </View>
   );
 

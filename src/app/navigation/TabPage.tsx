@@ -5,6 +5,7 @@ import { useNavigator } from '../../shared/application/navigation';
 import type { TabParams } from '../../shared/application/slice';
 import { useProject } from '../../shared/application/workspace';
 import { HeaderButtons } from '../../shared/slots/HeaderButtons';
+import { Slot } from '../../shared/slots/Slot';
 import { Screen, SectionTabs, Spinner, TabHeader } from '../../shared/ui';
 import { useSections } from './tabs';
 
@@ -31,6 +32,7 @@ export function TabPage({
         </TabHeader>
       }
     >
+      <Slot name="underTabHeader" props={{}} />
       {section && sections.length > 1 && (
         <SectionTabs
           options={sections.map(({ key, label }) => ({

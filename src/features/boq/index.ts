@@ -3,6 +3,7 @@ import { SITE_MANAGERS } from '../../../core/domain/roles';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
 export { BoqItemField } from './components/BoqItemField';
+export { BoqItemPicker } from './components/BoqItemPicker';
 export { BoqItemSheet } from './components/BoqItemSheet';
 export { BoqItemSummary } from './components/BoqItemSummary';
 export { useBoqItem, useBoqItems } from './hooks/useBoqItems';

@@ -1,6 +1,8 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { BoqItem } from '../../../core/contracts/boq';
+import { progressKind } from '../../../core/contracts/progress';
 import { SITE_MANAGERS } from '../../../core/domain/roles';
+import { showQueued } from '../../shared/application/queuedKinds';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
 declare module '../../shared/application/slice' {
@@ -30,9 +32,22 @@ export const progressSlice: AppSlice = {
       icon: Ruler,
       roles: SITE_MANAGERS,
       Sheet: onDemand(
+        () => import('./components/QuickLogSheet'),
+        'QuickLogSheet',
+      ),
+    },
+  ],
+  queuedKinds: [
+    showQueued(progressKind, {
+      label: 'progress.entry',
+      Summary: onDemand(
+        () => import('./components/QueuedProgress'),
+        'QueuedProgress',
+      ),
+      MendSheet: onDemand(
         () => import('./components/LogProgressSheet'),
         'LogProgressSheet',
       ),
-    },
+    }),
   ],
 };

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import { lazy, type ComponentType } from 'react';
+import { lazy, type ComponentType, type FunctionComponent } from 'react';
 import type { Operation } from '../../../core/contracts/operation';
 import type { Role } from '../../../core/domain/roles';
 import type { QueuedKind } from './queuedKinds';
@@ -23,7 +23,9 @@ export interface Routes {
 }
 
 /** Places on one slice's screen that slices built on top of it can fill, each with its props. */
-export interface Slots {}
+export interface Slots {
+  underTabHeader: object;
+}
 
 interface ForRoles {
   /** Left out, anyone. */
@@ -106,7 +108,7 @@ export const isForRole = ({ roles }: ForRoles, role: Role | null): boolean =>
 export const onDemand = <Name extends string, Props extends object>(
   load: () => Promise<Record<Name, ComponentType<Props>>>,
   name: Name,
-): ComponentType<Props> =>
+): FunctionComponent<Props> =>
   lazy(async () => ({
     default: (await load())[name],
-  })) as unknown as ComponentType<Props>;
+  })) as unknown as FunctionComponent<Props>;

@@ -46,7 +46,7 @@ export { ChoicePills } from './inputs/ChoicePills';
 export { DayPicker } from './inputs/DayPicker';
 export { DecimalInput } from './inputs/DecimalInput';
 export { FieldFrame } from './inputs/FieldFrame';
-export type { SelectOption } from './inputs/OptionSheet';
+export { OptionSheet, type SelectOption } from './inputs/OptionSheet';
 export { SearchField } from './inputs/SearchField';
 export { Select } from './inputs/Select';
 export { DetailHeader } from './layout/DetailHeader';

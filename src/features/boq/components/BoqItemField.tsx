@@ -1,7 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../shared/ui';
-import { useBoqItems } from '../hooks/useBoqItems';
+import { useBoqOptions } from '../hooks/useBoqOptions';
 
 export function BoqItemField({
   name,
@@ -11,21 +11,11 @@ export function BoqItemField({
   isOptional?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const { data: items } = useBoqItems();
-  const options = useMemo(
-    () =>
-      (items ?? []).map(({ id, code, description, section }) => ({
-        value: id,
-        label: `${code} ${description}`.trim(),
-        hint: section ?? undefined,
-      })),
-    [items],
-  );
   return (
     <SelectField
       name={name}
       label={t('boq.item')}
-      options={options}
+      options={useBoqOptions()}
       isOptional={isOptional}
     />
   );

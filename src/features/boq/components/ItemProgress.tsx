@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BoqItem } from '../../../../core/contracts/boq';
 import { isAbovePlan, itemPercent } from '../../../../core/domain/completion';
 import { useFormats } from '../../../shared/application/formats';
 import { Pill, ProgressBar, Text } from '../../../shared/ui';
+import { PendingPill } from '../../../shared/ui/basics/PendingPill';
+import type { ShownBoqItem } from '../hooks/useBoqItems';
 import { useBoqItemTexts } from '../hooks/useBoqItemTexts';
 
-export function ItemProgress({ item }: { item: BoqItem }): ReactElement {
+export function ItemProgress({ item }: { item: ShownBoqItem }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const texts = useBoqItemTexts();
@@ -19,6 +20,7 @@ export function ItemProgress({ item }: { item: BoqItem }): ReactElement {
         <Text variant="caption" tone="muted" isFigure>
           {texts.progress(item)}
         </Text>
+        {item.hasPendingProgress && <PendingPill />}
         {isAbovePlan(item) && (
           <Pill tone="waiting" label={t('boq.abovePlan')} />
         )}

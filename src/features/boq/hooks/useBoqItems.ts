@@ -1,16 +1,66 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { boqApi, type BoqItem } from '../../../../core/contracts/boq';
+import {
+  progressKind,
+  type progressApi,
+} from '../../../../core/contracts/progress';
+import { sum, toQuantity } from '../../../../core/domain/decimal';
 import {
   pickById,
   type Loadable,
   type LoadableList,
 } from '../../../shared/application/loadable';
 import { useProject } from '../../../shared/application/workspace';
+import {
+  usePendingItems,
+  type PendingItem,
+} from '../../../shared/infrastructure/outbox';
 import { useWholeList } from '../../../shared/infrastructure/query';
 
-/** The current project's whole bill, also offline. */
-export const useBoqItems = (): LoadableList<BoqItem> =>
+export type ShownBoqItem = BoqItem & { hasPendingProgress?: boolean };
+type QueuedEntry = PendingItem<typeof progressApi.log>;
+
+const withQueued = (
+  item: BoqItem,
+  entries: QueuedEntry[] = [],
+): ShownBoqItem =>
+  entries.length === 0
+    ? item
+    : {
+        ...item,
+        installedQty: toQuantity(
+          sum([
+            item.installedQty,
+            ...entries.map(({ input }) => input.qty ?? '0'),
+          ]),
+        ),
+        hasPendingProgress: entries.some(({ isPending }) => isPending),
+      };
+
+const useServerItems = (): LoadableList<BoqItem> =>
   useWholeList(boqApi.list, { projectId: useProject().id });
 
-export const useBoqItem = (id: string | null | undefined): Loadable<BoqItem> =>
-  pickById(useBoqItems(), id, useTranslation().t);
+/** The current project's whole bill with this device's queued progress added, also offline. */
+export function useBoqItems(): LoadableList<ShownBoqItem> {
+  const list = useServerItems();
+  const queued = usePendingItems(progressKind, list);
+  const data = useMemo(() => {
+    const byItem: Record<string, QueuedEntry[]> = {};
+    queued.forEach(entry => (byItem[entry.input.boqItemId] ??= []).push(entry));
+    return queued.length === 0
+      ? list.data
+      : list.data?.map(item => withQueued(item, byItem[item.id]));
+  }, [list.data, queued]);
+  return { ...list, data };
+}
+
+export function useBoqItem(
+  id: string | null | undefined,
+): Loadable<ShownBoqItem> {
+  const found = pickById(useServerItems(), id, useTranslation().t);
+  const entries = usePendingItems(progressKind, found).filter(
+    ({ input }) => input.boqItemId === id,
+  );
+  return { ...found, data: found.data && withQueued(found.data, entries) };
+}

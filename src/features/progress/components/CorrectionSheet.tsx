@@ -2,14 +2,12 @@ import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
-import {
-  progressApi,
-  type ProgressEntry,
-} from '../../../../core/contracts/progress';
+import { progressApi } from '../../../../core/contracts/progress';
 import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
+import type { ShownEntry } from '../hooks/useEntries';
 
 interface CorrectionSheetProps {
-  entry: ProgressEntry;
+  entry: ShownEntry;
   unit: string;
   onSubmit(input: InputOf<typeof progressApi.correct>): Promise<unknown>;
   onClose(): void;
@@ -29,7 +27,9 @@ export function CorrectionSheet({
       schema={progressApi.correct.input}
       initialValues={{
         id: entry.id,
-        qty: Big(entry.qty).minus(entry.correctedQty).toFixed(),
+        qty: Big(entry.qty)
+          .minus(entry.correctedQty ?? 0)
+          .toFixed(),
       }}
       onSubmit={onSubmit}
       onClose={onClose}

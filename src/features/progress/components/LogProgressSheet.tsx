@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { progressApi } from '../../../../core/contracts/progress';
+import {
+  progressApi,
+  type ProgressInput,
+} from '../../../../core/contracts/progress';
+import { PhotoField } from '../../../shared/photos';
 import { DateField, FormSheet } from '../../../shared/ui';
 import { BoqItemField } from '../../boq';
 import { PartyField } from '../../parties';
@@ -9,13 +13,16 @@ import { QuantityFields } from './QuantityFields';
 
 export function LogProgressSheet({
   boqItemId,
+  input,
   onClose,
 }: {
   boqItemId?: string;
+  /** A refused entry, to mend. */
+  input?: ProgressInput;
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const vm = useLogProgress(boqItemId);
+  const vm = useLogProgress(input ?? { boqItemId });
   return (
     <FormSheet
       title={t('progress.log')}
@@ -30,6 +37,7 @@ export function LogProgressSheet({
       <QuantityFields />
       <DateField name="date" label={t('common.date')} latest={vm.today} />
       <PartyField name="partyId" isOptional />
+      <PhotoField name="photoIds" />
     </FormSheet>
   );
 }

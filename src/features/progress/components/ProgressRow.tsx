@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProgressEntry } from '../../../../core/contracts/progress';
 import {
   dimensionsOf,
   lineQuantity,
   type Measurement,
 } from '../../../../core/domain/measurement';
 import { useFormats } from '../../../shared/application/formats';
+import { PhotoStrip } from '../../../shared/photos';
 import { RowCard, Text } from '../../../shared/ui';
+import { usePendingPill } from '../../../shared/ui/basics/PendingPill';
+import type { ShownEntry } from '../hooks/useEntries';
 
 interface ProgressRowProps {
-  entry: ProgressEntry;
+  entry: ShownEntry;
   unit: string;
   onPress?(): void;
 }
@@ -22,15 +24,17 @@ export function ProgressRow({
 }: ProgressRowProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const pendingPill = usePendingPill();
+  const { correctedQty = '0', photoIds = [] } = entry;
   const workingOf = (line: Measurement): string =>
     `${line.label ? `${line.label}: ` : ''}${dimensionsOf(line)
       .map(size => formats.quantity(size))
       .join(' × ')} = ${formats.quantity(lineQuantity(line).toFixed())}`;
   const remarks = [
     entry.correctsId && `${t('progress.correction')}: ${entry.reason}`,
-    entry.correctedQty !== '0' &&
+    correctedQty !== '0' &&
       t('progress.takenBack', {
-        qty: formats.quantity(entry.correctedQty, unit),
+        qty: formats.quantity(correctedQty, unit),
       }),
     entry.isAbovePlan && t('boq.abovePlan'),
   ].filter(Boolean);
@@ -45,6 +49,7 @@ export function ProgressRow({
         .filter(Boolean)
         .join(' · ')}
       amount={formats.quantity(entry.qty, unit)}
+      pill={entry.isPending ? pendingPill : undefined}
       strip={
         remarks.length
           ? {
@@ -60,6 +65,7 @@ export function ProgressRow({
           {entry.measurements.map(workingOf).join('\n')}
         </Text>
       )}
+      <PhotoStrip ids={photoIds} />
     </RowCard>
   );
 }

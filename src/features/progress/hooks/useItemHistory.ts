@@ -1,25 +1,19 @@
 import Big from 'big.js';
 import type { BoqItem } from '../../../../core/contracts/boq';
-import {
-  progressApi,
-  type ProgressEntry,
-} from '../../../../core/contracts/progress';
+import { progressApi } from '../../../../core/contracts/progress';
 import type {
   Loadable,
   LoadableList,
 } from '../../../shared/application/loadable';
 import { useParams } from '../../../shared/application/navigation';
-import {
-  usePagedList,
-  useWrite,
-  type Write,
-} from '../../../shared/infrastructure/query';
+import { useWrite, type Write } from '../../../shared/infrastructure/query';
 import { useBoqItem } from '../../boq';
+import { useEntries, type ShownEntry } from './useEntries';
 
 interface ItemHistoryViewModel {
   item: Loadable<BoqItem>;
-  entries: LoadableList<ProgressEntry>;
-  isCorrectable(entry: ProgressEntry): boolean;
+  entries: LoadableList<ShownEntry>;
+  isCorrectable(entry: ShownEntry): boolean;
   correct: Write<typeof progressApi.correct>;
 }
 
@@ -27,8 +21,9 @@ export function useItemHistory(): ItemHistoryViewModel {
   const { id } = useParams<'BoqItem'>();
   return {
     item: useBoqItem(id),
-    entries: usePagedList(progressApi.list, { boqItemId: id }),
-    isCorrectable: entry => Big(entry.qty).gt(entry.correctedQty),
+    entries: useEntries(id),
+    isCorrectable: ({ isPending, qty, correctedQty = '0' }) =>
+      !isPending && Big(qty).gt(correctedQty),
     correct: useWrite(progressApi.correct),
   };
 }

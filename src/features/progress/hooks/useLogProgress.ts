@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import type { InputOf } from '../../../../core/contracts/operation';
-import { progressApi } from '../../../../core/contracts/progress';
-import type { Day } from '../../../../core/domain/calendar';
+import {
+  progressKind,
+  type ProgressInput,
+} from '../../../../core/contracts/progress';
+import { refuseFutureDay, type Day } from '../../../../core/domain/calendar';
+import { loggedQuantity } from '../../../../core/domain/measurement';
+import { Refusal } from '../../../../core/domain/refusal';
 import { useWorkspace } from '../../../shared/application/workspace';
-import { useWrite } from '../../../shared/infrastructure/query';
+import { useQueuedWrite } from '../../../shared/infrastructure/outbox';
 import { useDialogs } from '../../../shared/ui';
 
 type FormValues = Record<string, unknown>;
@@ -12,30 +16,34 @@ interface LogProgressViewModel {
   today: Day;
   initialValues: FormValues;
   toInput(values: FormValues): FormValues;
-  save(input: InputOf<typeof progressApi.log>): Promise<void>;
+  save(input: ProgressInput): Promise<void>;
 }
 
 export function useLogProgress(
-  boqItemId: string | undefined,
+  given: Partial<ProgressInput>,
 ): LogProgressViewModel {
   const { t } = useTranslation();
-  const { today } = useWorkspace();
+  const { project, today } = useWorkspace();
   const dialogs = useDialogs();
-  const log = useWrite(progressApi.log);
+  const log = useQueuedWrite(progressKind);
   return {
     today,
     initialValues: {
-      boqItemId,
       date: today,
-      method: 'qty',
-      measurements: [{}],
+      ...given,
+      method: given.measurements ? 'measurements' : 'qty',
+      measurements: given.measurements ?? [{}],
     },
     toInput: values => ({
       ...values,
       [values.method === 'qty' ? 'measurements' : 'qty']: null,
     }),
     async save(input) {
-      await log(input);
+      if (project?.status === 'closed') {
+        throw new Refusal('projectClosed');
+      }
+      refuseFutureDay(input.date, today);
+      await log({ ...input, qty: loggedQuantity(input) });
       dialogs.toast(t('progress.logged'));
     },
   };

@@ -2,7 +2,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ProgressEntry } from '../../../../core/contracts/progress';
 import { Slot } from '../../../shared/slots/Slot';
 import {
   Button,
@@ -17,6 +16,7 @@ import { BoqItemSheet, BoqItemSummary } from '../../boq';
 import { CorrectionSheet } from '../components/CorrectionSheet';
 import { LogProgressSheet } from '../components/LogProgressSheet';
 import { ProgressRow } from '../components/ProgressRow';
+import type { ShownEntry } from '../hooks/useEntries';
 import { useItemHistory } from '../hooks/useItemHistory';
 
 export function ItemHistoryScreen(): ReactElement {
@@ -24,7 +24,7 @@ export function ItemHistoryScreen(): ReactElement {
   const vm = useItemHistory();
   const editing = useDisclosure();
   const logging = useDisclosure();
-  const correcting = useDisclosure<ProgressEntry>();
+  const correcting = useDisclosure<ShownEntry>();
 
   return (
     <Screen

@@ -48,3 +48,6 @@ export const isMissingFrom = (
   { verdict }: OutboxItem,
 ): boolean =>
   !verdict || (verdict.status === 'applied' && verdict.answeredAt >= readAt);
+
+export const isUntold = (item: OutboxItem): boolean =>
+  isSetAside(item) && !item.verdict?.isTold;

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { Refusal } from '../../../../core/domain/refusal';
 import type { Ports } from '../../application/ports';
 import { serviceToken } from '../../application/services';
-import { ITEM_FORMAT, photosOf, type OutboxItem } from './items';
+import { ITEM_FORMAT, isUntold, photosOf, type OutboxItem } from './items';
 import { ownersOf, readItems, removeItems, writeItems } from './itemStorage';
 
 const POSITIONS_A_MILLISECOND = 1000;
@@ -28,6 +28,7 @@ export interface Outbox {
   ): Promise<string[]>;
   /** Puts refused items back in their places in the queue. */
   requeue(items: OutboxItem[]): Promise<void>;
+  markTold(): Promise<void>;
   save(owner: string, items: OutboxItem[]): Promise<void>;
   /** Frees their photos too. */
   remove(owner: string, items: OutboxItem[]): Promise<void>;
@@ -142,6 +143,16 @@ export function createOutbox({
       return items.map(({ id }) => id);
     },
     requeue: items => save(state.getState().owner, items.map(backInQueue)),
+    markTold() {
+      const { owner, items } = state.getState();
+      return save(
+        owner,
+        items.filter(isUntold).map(({ verdict, ...item }) => ({
+          ...item,
+          verdict: verdict && { ...verdict, isTold: true },
+        })),
+      );
+    },
     async erase(userId) {
       for (const owner of await ownersOf(storage, userId)) {
         await remove(owner, await readItems(storage, owner));

@@ -2,3 +2,4 @@ export { useAction } from './useAction';
 export { useFileShare } from './useFileShare';
 export { usePagedList, useRead, useWholeList } from './useRead';
 export { useWrite, type Write } from './useWrite';
+export { useIsOnline } from './useIsOnline';

@@ -15,31 +15,38 @@ import type { Loadable, LoadableList } from '../../application/loadable';
 import { useService } from '../../application/services';
 import { toProblem } from '../../application/toProblem';
 import { API } from '../http/api';
+import { hasStatus } from '../http/connection';
 import { SENDER } from '../outbox/sender';
 import { useUser } from '../session/session';
 import { BY_CURSOR, queryOf, type Read, type Reader } from './queries';
+import { useIsOnline } from './useIsOnline';
 
 type ItemOf<Op extends Operation> =
   OutputOf<Op> extends Page<infer Item> ? Item : never;
 
-export const useReader = (): Reader => ({
-  api: useService(API),
-  sender: useService(SENDER),
-  user: useUser(),
-});
+export function useReader(): Reader {
+  const api = useService(API);
+  const sender = useService(SENDER);
+  const user = useUser();
+  return useMemo(() => ({ api, sender, user }), [api, sender, user]);
+}
 
 function useStatus({
+  data,
   dataUpdatedAt,
   error,
   isRefetching,
   refetch,
-}: Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'isRefetching'> & {
+}: Pick<UseQueryResult, 'data' | 'dataUpdatedAt' | 'error' | 'isRefetching'> & {
   refetch(): unknown;
 }): Omit<Loadable<never>, 'data'> {
   const { t } = useTranslation();
+  // The header already says that the app is offline.
+  const isExpected =
+    !useIsOnline() && data !== undefined && hasStatus(error, 0);
   return {
     readAt: dataUpdatedAt,
-    problem: error && toProblem(error, t),
+    problem: error && !isExpected ? toProblem(error, t) : null,
     isRefreshing: isRefetching,
     refresh: () => void refetch(),
   };

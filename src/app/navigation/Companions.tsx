@@ -1,0 +1,18 @@
+import { Suspense, useContext, type ReactElement } from 'react';
+import { useSlices } from '../../shared/application/slice';
+import { WorkspaceContext } from '../../shared/application/workspace';
+import { ownerKey } from '../../shared/infrastructure/session/session';
+
+export function Companions(): ReactElement | null {
+  const workspace = useContext(WorkspaceContext);
+  const companions = useSlices().flatMap(slice => slice.companions ?? []);
+  return (
+    workspace && (
+      <Suspense key={ownerKey(workspace.user)}>
+        {companions.map((Companion, index) => (
+          <Companion key={index} />
+        ))}
+      </Suspense>
+    )
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '../../../shared/ui';
+import { useBoqOptions } from '../hooks/useBoqOptions';
+
+export function BoqItemPicker(props: {
+  onPick(id: string): void;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OptionSheet
+      {...props}
+      role="radio"
+      title={t('boq.item')}
+      options={useBoqOptions()}
+      chosen={[]}
+    />
+  );
+}

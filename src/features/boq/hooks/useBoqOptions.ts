@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import type { SelectOption } from '../../../shared/ui';
+import { useBoqItems } from './useBoqItems';
+
+export function useBoqOptions(): SelectOption[] {
+  const { data: items } = useBoqItems();
+  return useMemo(
+    () =>
+      (items ?? []).map(({ id, code, description, section }) => ({
+        value: id,
+        label: `${code} ${description}`.trim(),
+        hint: section ?? undefined,
+      })),
+    [items],
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormats } from '../../../shared/application/formats';
+import { useProject } from '../../../shared/application/workspace';
+import { Button, Notice, RowCard } from '../../../shared/ui';
+import { usePendingPill } from '../../../shared/ui/basics/PendingPill';
+import type { SyncRow } from '../hooks/useSyncScreen';
+
+interface SyncCardProps {
+  row: SyncRow;
+  onMend(): void;
+  onSendAgain(): void;
+  onDiscard(): void;
+}
+
+export function SyncCard({
+  row: { item, look },
+  onMend,
+  onSendAgain,
+  onDiscard,
+}: SyncCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const project = useProject();
+  const pendingPill = usePendingPill();
+  const problem = item.verdict?.problem;
+  const isConflict = item.verdict?.status === 'conflict';
+  const reasons = new Set([
+    problem?.detail,
+    ...Object.values(problem?.errors ?? {}),
+  ]);
+  return (
+    <RowCard
+      title={t(look?.label ?? 'sync.entry')}
+      subtitle={`${formats.dayAndTime(item.createdAt)} · ${project.name}`}
+      pill={
+        problem
+          ? {
+              tone: 'problem',
+              label: t(isConflict ? 'sync.conflict' : 'sync.refused'),
+            }
+          : pendingPill
+      }
+      strip={
+        !problem && item.attempts > 0
+          ? {
+              tone: 'neutral',
+              text: t('sync.attempts', { count: item.attempts }),
+            }
+          : undefined
+      }
+    >
+      {look && (
+        <View className="gap-1">
+          <look.Summary
+            input={item.op.payload}
+            serverCopy={item.verdict?.record ?? null}
+          />
+        </View>
+      )}
+      {problem && (
+        <>
+          <Notice tone="problem" text={[...reasons].join(' ')} />
+          <View className="flex-row flex-wrap gap-2">
+            {!isConflict && look?.MendSheet && (
+              <Button label={t('common.edit')} onPress={onMend} />
+            )}
+            {!isConflict && (
+              <Button
+                variant="secondary"
+                label={t('sync.sendAgain')}
+                onPress={onSendAgain}
+              />
+            )}
+            <Button
+              variant="secondary"
+              label={t(isConflict ? 'sync.dismiss' : 'sync.discard')}
+              onPress={onDiscard}
+            />
+          </View>
+        </>
+      )}
+    </RowCard>
+  );
+}
