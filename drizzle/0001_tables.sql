@@ -49,6 +49,33 @@ CREATE TABLE "advances" (
 );
 --> statement-breakpoint
 ALTER TABLE "advances" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alert_choices" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"without_push" text[] NOT NULL,
+	"without_mail" text[] NOT NULL,
+	CONSTRAINT "alert_choices_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_choices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"project_id" uuid,
+	"params" json NOT NULL,
+	"to_roles" text[] NOT NULL,
+	"to_user_ids" uuid[] NOT NULL,
+	"to_party_id" uuid,
+	"read_by" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"mailed_at" timestamp (3) with time zone,
+	CONSTRAINT "alerts_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "alerts_cause" UNIQUE("company_id","ref_id","kind")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -604,6 +631,8 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "advance_recoveries" ADD CONSTRAINT "advance_recoveries_advance_id_fk" FOREIGN KEY ("company_id","advance_id") REFERENCES "public"."advances"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advances" ADD CONSTRAINT "advances_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advances" ADD CONSTRAINT "advances_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_choices" ADD CONSTRAINT "alert_choices_id_fk" FOREIGN KEY ("company_id","id") REFERENCES "public"."members"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -646,6 +675,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "advance_recoveries_company_id_ref_id_party_id_index" ON "advance_recoveries" USING btree ("company_id","ref_id","party_id");--> statement-breakpoint
 CREATE INDEX "advances_company_id_project_id_date_id_index" ON "advances" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "advances_company_id_party_id_index" ON "advances" USING btree ("company_id","party_id");--> statement-breakpoint
+CREATE INDEX "alerts_company_id_created_at_id_index" ON "alerts" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_unmailed" ON "alerts" USING btree ("created_at") WHERE "alerts"."mailed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
 CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
@@ -690,6 +721,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sheet_imports_company_id_target_id_index" ON "sheet_imports" USING btree ("company_id","target_id");--> statement-breakpoint
 CREATE POLICY "own_company" ON "advance_recoveries" AS PERMISSIVE FOR ALL TO public USING ("advance_recoveries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "advances" AS PERMISSIVE FOR ALL TO public USING ("advances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "alert_choices" AS PERMISSIVE FOR ALL TO public USING ("alert_choices"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "alerts" AS PERMISSIVE FOR ALL TO public USING ("alerts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './activity';
 export * from './advances';
+export * from './alertKinds';
 export * from './approvals';
 export * from './attendance';
 export * from './boq';

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import { lazy, type ComponentType, type FunctionComponent } from 'react';
+import type { AlertKind } from '../../../core/contracts/alertKinds';
 import type { Operation } from '../../../core/contracts/operation';
 import type { Role } from '../../../core/domain/roles';
 import type { QueuedKind } from './queuedKinds';
@@ -91,6 +92,10 @@ export interface AppSlice {
     [Name in keyof Slots]?: (ForRoles & {
       component: ComponentType<Slots[Name]>;
     })[];
+  };
+  /** What an alert opens: a screen, which gets the record's id as `id`, or a tab's section. */
+  alertLinks?: {
+    [Kind in AlertKind]?: keyof Routes | { tab: Tab; section: string };
   };
   offlineReads?: OfflineRead[];
   queuedKinds?: QueuedKind[];

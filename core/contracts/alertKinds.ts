@@ -1,0 +1,48 @@
+import { ADMINS, type Role } from '../domain/roles';
+import type { Topic } from './operation';
+
+/** What a user switches on and off in their notification choices. */
+export const ALERT_GROUPS = [
+  'stock',
+  'approvals',
+  'notes',
+  'payments',
+] as const;
+export type AlertGroup = (typeof ALERT_GROUPS)[number];
+
+interface KindRules {
+  /** Nobody can switch off `security`. */
+  group: AlertGroup | 'security';
+  /** Other roles never see it, even if it names the user or they once had one of these. */
+  roles: readonly Role[];
+  /** What the app reads again when one arrives. */
+  topic: Topic;
+}
+
+const NOTE_READERS: readonly Role[] = ['admin', 'engineer', 'contractor'];
+
+/** Each kind has a `title` and a `text` in the catalogues, under `alertKinds`. */
+export const ALERT_KINDS = {
+  lowStock: { group: 'stock', roles: ['admin', 'storekeeper'], topic: 'stock' },
+  indentToApprove: { group: 'approvals', roles: ADMINS, topic: 'indents' },
+  debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
+  noteAssigned: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
+  noteOverdue: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
+  payoutPaid: {
+    group: 'payments',
+    roles: ['admin', 'contractor'],
+    topic: 'ledger',
+  },
+  sumOpenAfterErasure: { group: 'payments', roles: ADMINS, topic: 'parties' },
+  auditFailed: { group: 'security', roles: ADMINS, topic: 'ledger' },
+  bankDetailsChanged: { group: 'security', roles: ADMINS, topic: 'parties' },
+} as const satisfies Record<string, KindRules>;
+
+export type AlertKind = keyof typeof ALERT_KINDS;
+
+export const ALERT_KIND_NAMES = Object.keys(ALERT_KINDS) as AlertKind[];
+
+export const kindsFor = (role: Role): AlertKind[] =>
+  ALERT_KIND_NAMES.filter(kind =>
+    ALERT_KINDS[kind].roles.some(each => each === role),
+  );

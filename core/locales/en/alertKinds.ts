@@ -1,0 +1,38 @@
+export const alertKinds = {
+  lowStock: {
+    title: 'Low stock: {{material}}',
+    text: '{{qty, quantity}} {{unit}} left. The reorder level is {{level, quantity}}.',
+  },
+  indentToApprove: {
+    title: 'Indent to approve',
+    text: '{{person}} needs material by {{date, day}}.',
+  },
+  debitNoteToApprove: {
+    title: 'Debit note to approve',
+    text: '{{amount, money}} against {{party}}.',
+  },
+  noteAssigned: {
+    title: 'Field note assigned',
+    text: '{{party}} has something to put right on site.',
+  },
+  noteOverdue: {
+    title: 'Field note overdue',
+    text: 'It was due on {{date, day}} and is not resolved.',
+  },
+  payoutPaid: {
+    title: 'Payout paid',
+    text: '{{amount, money}} was paid to {{party}}.',
+  },
+  sumOpenAfterErasure: {
+    title: 'A deleted account has a sum open',
+    text: '{{amount, money}} is still to be settled with {{party}}.',
+  },
+  auditFailed: {
+    title: 'The ledger audit failed',
+    text: 'A posted entry was changed or removed. Check it before you pay anyone.',
+  },
+  bankDetailsChanged: {
+    title: 'Bank details changed',
+    text: '{{person}} changed the bank details of {{party}}.',
+  },
+};

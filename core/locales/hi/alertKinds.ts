@@ -1,0 +1,40 @@
+import type * as english from '../en';
+
+export const alertKinds: typeof english.alertKinds = {
+  lowStock: {
+    title: 'स्टॉक कम है: {{material}}',
+    text: '{{qty, quantity}} {{unit}} बचा है। दोबारा मँगाने का स्तर {{level, quantity}} है।',
+  },
+  indentToApprove: {
+    title: 'मांग-पत्र पर मंज़ूरी चाहिए',
+    text: '{{person}} को {{date, day}} तक सामग्री चाहिए।',
+  },
+  debitNoteToApprove: {
+    title: 'डेबिट नोट पर मंज़ूरी चाहिए',
+    text: '{{party}} के नाम {{amount, money}}।',
+  },
+  noteAssigned: {
+    title: 'फ़ील्ड नोट सौंपा गया',
+    text: '{{party}} को साइट पर एक कमी ठीक करनी है।',
+  },
+  noteOverdue: {
+    title: 'फ़ील्ड नोट की तारीख़ निकल गई',
+    text: 'इसे {{date, day}} तक ठीक होना था, पर अभी बाकी है।',
+  },
+  payoutPaid: {
+    title: 'भुगतान हो गया',
+    text: '{{party}} को {{amount, money}} का भुगतान हुआ।',
+  },
+  sumOpenAfterErasure: {
+    title: 'मिटाए गए खाते का हिसाब बाकी है',
+    text: '{{party}} के साथ {{amount, money}} का हिसाब बाकी है।',
+  },
+  auditFailed: {
+    title: 'खाता-बही की जाँच में गड़बड़ी मिली',
+    text: 'कोई दर्ज प्रविष्टि बदली या हटाई गई है। किसी को भुगतान करने से पहले इसे जाँचें।',
+  },
+  bankDetailsChanged: {
+    title: 'बैंक विवरण बदला गया',
+    text: '{{person}} ने {{party}} का बैंक विवरण बदला।',
+  },
+};

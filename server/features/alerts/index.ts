@@ -1,0 +1,1 @@
+export { raiseAlert, withdrawAlert, type NewAlert } from './raiseAlert';
