@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import * as z from 'zod';
 import { ATTENDANCE_STATUSES, MARK_FLAGS } from '../domain/attendance';
+import { ADMINS } from '../domain/roles';
 import {
   because,
   byId,
@@ -10,12 +11,14 @@ import {
   instant,
   latitude,
   longitude,
+  nothing,
   pageInput,
   pageOf,
   sentInstant,
   zeroOrMore,
 } from './fields';
 import { defineOperation } from './operation';
+import { defineSyncKind } from './sync';
 import { MUSTER_KEEPERS, MUSTER_READERS } from './workers';
 
 const status = z.enum(ATTENDANCE_STATUSES);
@@ -44,6 +47,28 @@ const markSchema = z.object({
   flags: z.array(z.enum(MARK_FLAGS)),
 });
 export type Mark = z.infer<typeof markSchema>;
+
+const dayFigures = z.object({
+  onRoll: z.number(),
+  /** Marked present or half. */
+  headcount: z.number(),
+  otHours: decimal,
+  /** Daily wages and overtime that the company pays. */
+  wageCost: decimal,
+  /** Given to workers. */
+  advances: decimal,
+});
+
+const siteToday = dayFigures.extend({
+  projectId: id,
+  projectName: z.string(),
+  date: day,
+  present: z.number(),
+  half: z.number(),
+  absent: z.number(),
+  unmarked: z.number(),
+});
+export type SiteToday = z.infer<typeof siteToday>;
 
 export const attendanceApi = {
   list: defineOperation({
@@ -102,4 +127,20 @@ export const attendanceApi = {
     output: markSchema,
     changes: ['attendance'],
   }),
+  today: defineOperation({
+    summary:
+      'Read today’s headcount, overtime, advances and wage cost on every active site',
+    method: 'GET',
+    path: '/workforce/today',
+    access: ADMINS,
+    input: nothing,
+    output: z.object({
+      asOf: instant,
+      total: dayFigures,
+      sites: z.array(siteToday),
+    }),
+    reads: ['attendance', 'workers', 'advances', 'projects', 'company'],
+  }),
 };
+
+export const attendanceKind = defineSyncKind('attendance', attendanceApi.mark);

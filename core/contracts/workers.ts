@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Role } from '../domain/roles';
+import { ADMINS, type Role } from '../domain/roles';
 import { PAYERS, WORKER_KINDS } from '../domain/wages';
 import {
   aboveZero,
@@ -43,6 +43,21 @@ const workerSchema = stint.extend({
   isErased: z.boolean(),
 });
 export type Worker = z.infer<typeof workerSchema>;
+
+/** What a list shows of a worker, who may not have been added yet. */
+export const workerFactsSchema = workerSchema.pick({
+  name: true,
+  phone: true,
+  trade: true,
+  contractorName: true,
+  kind: true,
+  paidBy: true,
+  dailyWage: true,
+  pieceRate: true,
+  joinedAt: true,
+  leftAt: true,
+});
+export type WorkerFacts = z.infer<typeof workerFactsSchema>;
 
 const workerFields = z.object({
   name,
@@ -111,6 +126,23 @@ export const workerApi = {
     method: 'POST',
     path: '/workers/:id/rejoin',
     input: z.object({ id, joinedAt: day }),
+  }),
+  erase: defineOperation({
+    summary: 'Erase a worker’s personal data, keeping their days and ledger',
+    method: 'POST',
+    path: '/workers/:id/erase',
+    access: ADMINS,
+    input: byId,
+    output: workerSchema,
+    changes: [
+      'workers',
+      'parties',
+      'attendance',
+      'payroll',
+      'advances',
+      'ledger',
+      'payouts',
+    ],
   }),
   remove: defineOperation({
     ...changesWorker,

@@ -56,6 +56,13 @@ export const withTerms = (
     .sort((a, b) => ((a.startsOn ?? '') < (b.startsOn ?? '') ? -1 : 1))
     .filter((terms, index, all) => !areSameTerms(terms, all[index - 1]));
 
+/** What the company pays for that kind of work on these terms, if anything. */
+export const companyRate = (
+  terms: PayTerms,
+  kind: PayTerms['kind'],
+): Decimal | null =>
+  terms.kind === kind && terms.paidBy === 'company' ? terms.rate : null;
+
 export function tallyOf(days: readonly DayWorked[]): Tally {
   const counts = { present: 0, half: 0, absent: 0 };
   for (const { status } of days) {
@@ -67,10 +74,10 @@ export function tallyOf(days: readonly DayWorked[]): Tally {
 /** What the company owes for days worked on the same terms. Unrounded: the line that it joins is rounded once. */
 export function priceDays(
   { present, half, otHours }: Omit<Tally, 'absent'>,
-  { kind, rate, paidBy }: PayTerms,
+  terms: PayTerms,
   { overtimeFactor, dayHours }: OvertimeSettings,
 ): { wages: Big; overtime: Big; total: Big } {
-  const wage = Big(kind === 'muster' && paidBy === 'company' ? rate : 0);
+  const wage = Big(companyRate(terms, 'muster') ?? 0);
   const wages = wage.times(Big(half).times('0.5').plus(present));
   const overtime = wage.times(otHours).times(overtimeFactor).div(dayHours);
   return { wages, overtime, total: wages.plus(overtime) };

@@ -1,5 +1,9 @@
 import { addProgress } from './progress';
 import type { Sample } from './sample';
+import { addWorkforce } from './workforce';
 
 /** In order: each step may build on those before it. */
-export const HISTORY: ((sample: Sample) => Promise<void>)[] = [addProgress];
+export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
+  addProgress,
+  addWorkforce,
+];

@@ -1,34 +1,21 @@
 import { gte, lte } from 'drizzle-orm';
-import { v7 as newId } from 'uuid';
-import { attendanceApi } from '../../../core/contracts/attendance';
-import { Refusal } from '../../../core/domain/refusal';
-import type { MemberContext } from '../../shared/context';
+import {
+  attendanceApi,
+  attendanceKind,
+} from '../../../core/contracts/attendance';
 import { readPage } from '../../shared/database/paging';
 import {
+  amongIds,
   eqIfGiven,
   findOwned,
-  one,
   owned,
 } from '../../shared/database/records';
+import { handleQueued } from '../../shared/http/queuedRoute';
 import { handle, type Route } from '../../shared/http/route';
-import type { SentMark } from './judgeMark';
+import { editMark } from './editMark';
 import { markAttendance } from './markAttendance';
-import { attendance, type MarkRow } from './tables';
-
-async function markNow(
-  context: MemberContext,
-  input: SentMark['input'],
-): Promise<MarkRow> {
-  const outcome = await one(
-    markAttendance(context, [
-      { id: newId(), input, capturedAt: context.now, isQueued: false },
-    ]),
-  );
-  if (outcome instanceof Refusal) {
-    throw outcome;
-  }
-  return outcome;
-}
+import { readSitesToday } from './sitesToday';
+import { attendance } from './tables';
 
 export const routes: Route[] = [
   handle(
@@ -54,17 +41,15 @@ export const routes: Route[] = [
     findOwned(context, attendance, id),
   ),
 
-  handle(attendanceApi.mark, markNow),
-
-  handle(attendanceApi.edit, async (context, { id, ...changes }) => {
-    const mark = await findOwned(context, attendance, id);
-    const status = changes.status ?? mark.status;
-    return markNow(context, {
-      workerId: mark.workerId,
-      date: mark.date,
-      status,
-      otHours: changes.otHours ?? (status === 'absent' ? '0' : mark.otHours),
-      replaces: changes.replaces ?? mark.version,
-    });
+  handleQueued(attendanceKind, {
+    apply: markAttendance,
+    read: (context, ids) =>
+      context.tx
+        .select()
+        .from(attendance)
+        .where(owned(context, attendance, amongIds(attendance.id, ids))),
   }),
+
+  handle(attendanceApi.edit, editMark),
+  handle(attendanceApi.today, readSitesToday),
 ];

@@ -1,6 +1,7 @@
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
-import { stintsChanged } from '../workers';
+import { stintsChanged, workerErased } from '../workers';
+import { forgetPlaces } from './forgetPlaces';
 import { routes } from './handlers';
 import { refuseStrandedMarks } from './refuseStrandedMarks';
 
@@ -9,5 +10,8 @@ export { attendance, tallyColumns } from './tables';
 
 export const attendanceSlice: ServerSlice = {
   routes,
-  listeners: [on(stintsChanged, refuseStrandedMarks)],
+  listeners: [
+    on(stintsChanged, refuseStrandedMarks),
+    on(workerErased, forgetPlaces),
+  ],
 };

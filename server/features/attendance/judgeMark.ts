@@ -1,5 +1,4 @@
 import type { attendanceApi } from '../../../core/contracts/attendance';
-import type { ParsedInputOf } from '../../../core/contracts/operation';
 import {
   isWithinEditWindow,
   MARK_FLAGS,
@@ -10,22 +9,17 @@ import {
 import {
   refuseFutureDay,
   settleCaptureTime,
-  type Instant,
 } from '../../../core/domain/calendar';
 import { toQuantity } from '../../../core/domain/decimal';
 import { conflict, Refusal } from '../../../core/domain/refusal';
 import { isFarFromSite, type SiteDay } from '../../../core/domain/siteDay';
 import { isOnRoll, type Employment } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
+import type { Captured } from '../../shared/http/queuedRoute';
 import { refuseIfClosed, type projects } from '../projects';
 import type { MarkRow } from './tables';
 
-export interface SentMark {
-  id: string;
-  input: ParsedInputOf<typeof attendanceApi.mark>;
-  capturedAt: Instant;
-  isQueued: boolean;
-}
+export type SentMark = Captured<typeof attendanceApi.mark>;
 
 interface Circumstances {
   project: typeof projects.$inferSelect;
@@ -50,10 +44,9 @@ export function judgeMark(
   if (current && current.version !== input.replaces) {
     throw conflict(current, input.replaces ? 'markChanged' : 'alreadyMarked');
   }
-  const { capturedAt, isClockAhead } = settleCaptureTime(
-    input.markedAt ?? sent.capturedAt,
-    now,
-  );
+  const { capturedAt, isClockAhead } = input.markedAt
+    ? settleCaptureTime(input.markedAt, now)
+    : sent;
   // Only the outbox is believed about when something was done.
   const judgedAt = isQueued ? capturedAt : now;
   refuseIfClosed(project, judgedAt);

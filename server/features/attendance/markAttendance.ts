@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { notFound, Refusal } from '../../../core/domain/refusal';
+import { notFound, type Refusal } from '../../../core/domain/refusal';
 import { siteDayOf, type SiteDay } from '../../../core/domain/siteDay';
 import type { MemberContext } from '../../shared/context';
 import { givenRows, insertMany } from '../../shared/database/bulk';
 import { amongIds, owned } from '../../shared/database/records';
 import { defineEvent, emit } from '../../shared/events';
+import { orRefusal } from '../../shared/http/queuedRoute';
 import { projects } from '../projects';
 import { workers, type WorkerRow } from '../workers';
 import { judgeMark, type SentMark } from './judgeMark';
@@ -89,7 +90,7 @@ export async function markAttendance(
       return notFound();
     }
     const key = dayKey(sent.input);
-    try {
+    return orRefusal(() => {
       const mark = judgeMark(context, sent, {
         project,
         worker,
@@ -102,12 +103,7 @@ export async function markAttendance(
       });
       written.set(key, mark);
       return mark;
-    } catch (error) {
-      if (error instanceof Refusal) {
-        return error;
-      }
-      throw error;
-    }
+    });
   });
 
   const edits = [...stored].flatMap(([key, before]) => {

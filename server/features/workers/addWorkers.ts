@@ -1,16 +1,11 @@
 import { v7 as newId } from 'uuid';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { workerApi } from '../../../core/contracts/workers';
-import { refuseTangledStints } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { parties } from '../parties';
-import { findProject, refuseIfClosed } from '../projects';
-import {
-  askedTerms,
-  refusePayerMissing,
-  refuseUnlessContractor,
-} from './checks';
+import { findProject, refuseIfClosed, todayOn } from '../projects';
+import { checkNewWorker, refuseUnlessContractor } from './checks';
 import { payTerms, workers } from './tables';
 
 export type NewWorker = Omit<
@@ -23,19 +18,18 @@ export async function addWorkers(
   projectId: string,
   given: readonly NewWorker[],
 ): Promise<void> {
-  refuseIfClosed(await findProject(context, projectId), context.now);
+  const project = await findProject(context, projectId);
+  const today = todayOn(context, project);
+  refuseIfClosed(project, context.now);
   for (const contractorId of new Set(
     given.flatMap(worker => worker.contractorId ?? []),
   )) {
     await refuseUnlessContractor(context, contractorId);
   }
   const added = given.map(worker => {
-    const terms = askedTerms(worker);
-    refusePayerMissing(terms, worker.contractorId);
-    refuseTangledStints({
-      ...worker,
-      leftAt: worker.leftAt ?? null,
-      pastStints: [],
+    const terms = checkNewWorker(worker, {
+      today,
+      isInGang: !!worker.contractorId,
     });
     return { ...worker, terms, projectId, partyId: newId() };
   });

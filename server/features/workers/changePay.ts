@@ -2,7 +2,14 @@ import { eq } from 'drizzle-orm';
 import type { Worker } from '../../../core/contracts/workers';
 import type { Day } from '../../../core/domain/calendar';
 import { firstJoined } from '../../../core/domain/stints';
-import { areSameTerms, termsOn, withTerms } from '../../../core/domain/wages';
+import {
+  areSameTerms,
+  companyRate,
+  termsOn,
+  withTerms,
+  WORKER_KINDS,
+} from '../../../core/domain/wages';
+import { recordActivity } from '../../shared/activity/recordActivity';
 import type { MemberContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { owned } from '../../shared/database/records';
@@ -23,7 +30,7 @@ export async function changePay(
 ): Promise<void> {
   const before = termsOn(worker.terms, startsOn);
   const after = askedTerms(fields, before);
-  refusePayerMissing(after, worker.contractorId);
+  refusePayerMissing(after, !!worker.contractorId);
   if (areSameTerms(before, after)) {
     return;
   }
@@ -43,5 +50,13 @@ export async function changePay(
       endsBefore: history[index + 1]?.startsOn,
     })),
   );
+  for (const kind of WORKER_KINDS) {
+    await recordActivity(context, {
+      kind: kind === 'muster' ? 'dailyWage' : 'pieceRate',
+      subjectId: worker.partyId,
+      before: companyRate(before, kind),
+      after: companyRate(after, kind),
+    });
+  }
   await emit(context, payChanged, { worker, startsOn });
 }

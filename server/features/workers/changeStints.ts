@@ -1,14 +1,11 @@
-import { refuseFutureDay, type Day } from '../../../core/domain/calendar';
+import type { Day } from '../../../core/domain/calendar';
 import { conflict, Refusal } from '../../../core/domain/refusal';
-import {
-  refuseTangledStints,
-  stintsOf,
-  type Employment,
-} from '../../../core/domain/stints';
+import { stintsOf, type Employment } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
 import { findOwned, updateOwned } from '../../shared/database/records';
 import { defineEvent, emit } from '../../shared/events';
 import { findProject, refuseIfClosed, todayOn } from '../projects';
+import { refuseImpossibleDays } from './checks';
 import { readWorker } from './queries';
 import { workers, type WorkerRow } from './tables';
 
@@ -24,11 +21,10 @@ export async function changeStints(
   changes: Partial<Employment>,
 ): Promise<void> {
   const after = await updateOwned(context, workers, before.id, changes);
-  refuseTangledStints(after);
-  if (after.leftAt) {
-    const project = await findProject(context, after.projectId);
-    refuseFutureDay(after.leftAt, todayOn(context, project), 'leftAt');
-  }
+  refuseImpossibleDays(
+    after,
+    todayOn(context, await findProject(context, after.projectId)),
+  );
   await emit(context, stintsChanged, after);
   if (after.leftAt && !before.leftAt) {
     await emit(context, workerLeft, after);

@@ -1,5 +1,10 @@
+import { refuseFutureDay, type Day } from '../../../core/domain/calendar';
 import { toQuantity, type Decimal } from '../../../core/domain/decimal';
 import { Refusal } from '../../../core/domain/refusal';
+import {
+  refuseTangledStints,
+  type Employment,
+} from '../../../core/domain/stints';
 import type { PayTerms } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
 import { findOwned } from '../../shared/database/records';
@@ -8,6 +13,20 @@ import { parties } from '../parties';
 export interface PayFields extends Partial<Omit<PayTerms, 'rate'>> {
   dailyWage?: Decimal | null;
   pieceRate?: Decimal | null;
+}
+
+export function payFieldsOf({
+  kind,
+  paidBy,
+  rate,
+}: PayTerms): Required<PayFields> {
+  const knownRate = rate === '0' ? null : rate;
+  return {
+    kind,
+    paidBy,
+    dailyWage: kind === 'muster' ? knownRate : null,
+    pieceRate: kind === 'piece' ? knownRate : null,
+  };
 }
 
 /** The terms that a request asks for. What it leaves out stays as in `before`. */
@@ -29,11 +48,31 @@ export function askedTerms(fields: PayFields, before?: PayTerms): PayTerms {
 
 export function refusePayerMissing(
   { paidBy }: PayTerms,
-  contractorId: string | null | undefined,
+  isInGang: boolean,
 ): void {
-  if (paidBy === 'contractor' && !contractorId) {
+  if (paidBy === 'contractor' && !isInGang) {
     throw new Refusal('payingContractorMissing', { field: 'contractorId' });
   }
+}
+
+export function refuseImpossibleDays(worker: Employment, today: Day): void {
+  refuseTangledStints(worker);
+  refuseFutureDay(worker.leftAt ?? today, today, 'leftAt');
+}
+
+/** Holds a typed or imported worker to every rule, and gives their first terms. */
+export function checkNewWorker(
+  {
+    joinedAt,
+    leftAt = null,
+    ...pay
+  }: PayFields & { joinedAt: Day; leftAt?: Day | null },
+  { today, isInGang }: { today: Day; isInGang: boolean },
+): PayTerms {
+  const terms = askedTerms(pay);
+  refusePayerMissing(terms, isInGang);
+  refuseImpossibleDays({ joinedAt, leftAt, pastStints: [] }, today);
+  return terms;
 }
 
 export async function refuseUnlessContractor(

@@ -1,10 +1,13 @@
 import { v7 as newId } from 'uuid';
+import { workerImportApi } from '../../../core/contracts/workerImport';
 import { workerApi } from '../../../core/contracts/workers';
 import { deleteOwned, findOwned } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
 import { parties } from '../parties';
 import { addWorkers } from './addWorkers';
 import { leave, rejoin } from './changeStints';
+import { eraseWorker } from './eraseWorker';
+import { commitImport, previewImport } from './importWorkers';
 import { listWorkers, readWorker } from './queries';
 import { workers } from './tables';
 import { updateWorker } from './updateWorker';
@@ -34,9 +37,17 @@ export const routes: Route[] = [
     return readWorker(context, id);
   }),
 
+  handle(workerApi.erase, async (context, { id }) => {
+    await eraseWorker(context, id);
+    return readWorker(context, id);
+  }),
+
   handle(workerApi.remove, async (context, { id }) => {
     const { partyId } = await findOwned(context, workers, id);
     await deleteOwned(context, workers, id);
     await deleteOwned(context, parties, partyId);
   }),
+
+  handle(workerImportApi.preview, previewImport),
+  handle(workerImportApi.commit, commitImport),
 ];

@@ -1,9 +1,16 @@
+import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
+import { partyAnonymised } from '../erasure';
+import { forgetWorker } from './eraseWorker';
 import { routes } from './handlers';
 
 export { payChanged } from './changePay';
 export { stintsChanged, workerLeft } from './changeStints';
+export { workerErased } from './eraseWorker';
 export { readWorker } from './queries';
 export { payTerms, termsFor, workers, type WorkerRow } from './tables';
 
-export const workersSlice: ServerSlice = { routes };
+export const workersSlice: ServerSlice = {
+  routes,
+  listeners: [on(partyAnonymised, forgetWorker)],
+};

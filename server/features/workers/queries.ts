@@ -10,6 +10,7 @@ import { readPage } from '../../shared/database/paging';
 import { eqIfGiven, lookUp, one, owned } from '../../shared/database/records';
 import { parties } from '../parties';
 import { projects } from '../projects';
+import { payFieldsOf } from './checks';
 import { payTerms, workers } from './tables';
 
 const ownParty = alias(parties, 'own_party');
@@ -26,20 +27,6 @@ const withDetails = {
     ) order by ${payTerms.startsOn} nulls first)
     from ${payTerms} where ${payTerms.workerId} = ${workers.id})`,
 };
-
-function payOn(
-  history: DatedPayTerms[],
-  day: Day,
-): Pick<Worker, 'kind' | 'paidBy' | 'dailyWage' | 'pieceRate'> {
-  const { kind, paidBy, rate } = termsOn(history, day);
-  const knownRate = rate === '0' ? null : rate;
-  return {
-    kind,
-    paidBy,
-    dailyWage: kind === 'muster' ? knownRate : null,
-    pieceRate: kind === 'piece' ? knownRate : null,
-  };
-}
 
 export async function listWorkers(
   context: CompanyContext,
@@ -69,7 +56,12 @@ export async function listWorkers(
   return {
     items: items.map(({ timeZone, ...row }) => ({
       ...row,
-      ...payOn(row.terms, (todayIn[timeZone] ??= dayIn(timeZone, context.now))),
+      ...payFieldsOf(
+        termsOn(
+          row.terms,
+          (todayIn[timeZone] ??= dayIn(timeZone, context.now)),
+        ),
+      ),
     })),
     nextCursor,
   };

@@ -1,0 +1,140 @@
+import { eq, inArray, isNull } from 'drizzle-orm';
+import { v7 as newId } from 'uuid';
+import type { ParsedInputOf } from '../../../core/contracts/operation';
+import type {
+  SheetCommit,
+  SheetImported,
+  SheetPreview,
+} from '../../../core/contracts/sheets';
+import type { workerImportApi } from '../../../core/contracts/workerImport';
+import type { WorkerFacts } from '../../../core/contracts/workers';
+import type { CompanyContext, MemberContext } from '../../shared/context';
+import { insertMany } from '../../shared/database/bulk';
+import { lookUp, owned } from '../../shared/database/records';
+import { previewStore } from '../../shared/sheets/previews';
+import { sheetImports } from '../../shared/sheets/tables';
+import { findingAt } from '../../shared/sheets/tableSpec';
+import { toWords } from '../../shared/sheets/titles';
+import { parties } from '../parties';
+import { findProject, refuseIfClosed, todayOn } from '../projects';
+import { addWorkers } from './addWorkers';
+import { readWorkerSheet } from './readWorkerSheet';
+import { workers } from './tables';
+
+const IMPORT_KIND = 'workers';
+const previews = previewStore<WorkerFacts>(IMPORT_KIND);
+
+/** Each contractor's id by name, with case and punctuation set aside. */
+async function readContractors(
+  context: MemberContext,
+): Promise<Map<string, string>> {
+  const rows = await context.tx
+    .select()
+    .from(parties)
+    .where(
+      owned(
+        context,
+        parties,
+        inArray(parties.type, ['contractor', 'subcontractor']),
+      ),
+    );
+  return new Map(rows.map(({ id, name }) => [toWords(name), id]));
+}
+
+async function readNamesOnSite(
+  context: MemberContext,
+  projectId: string,
+): Promise<Set<string>> {
+  const rows = await context.tx
+    .select({ name: lookUp(parties.name, workers.partyId) })
+    .from(workers)
+    .where(owned(context, workers, eq(workers.projectId, projectId)));
+  return new Set(rows.map(({ name }) => toWords(name)));
+}
+
+export async function previewImport(
+  context: MemberContext,
+  { projectId, file, options }: ParsedInputOf<typeof workerImportApi.preview>,
+): Promise<SheetPreview<WorkerFacts>> {
+  const project = await findProject(context, projectId);
+  refuseIfClosed(project, context.now);
+  const bytes = await file.bytes();
+  const days = {
+    startDate: project.startDate,
+    today: todayOn(context, project),
+  };
+  const { layout, rows, findings } = await readWorkerSheet(
+    bytes,
+    days,
+    options,
+  );
+  const names = await readNamesOnSite(context, projectId);
+  const contractors = new Set((await readContractors(context)).keys());
+  for (const row of rows) {
+    const { name, contractorName } = row.worker;
+    if (names.has(toWords(name))) {
+      findings.push(
+        findingAt(row, 'doubtful', {
+          code: 'workerNameRepeated',
+          params: { name },
+        }),
+      );
+    }
+    names.add(toWords(name));
+    if (contractorName && !contractors.has(toWords(contractorName))) {
+      findings.push(
+        findingAt(row, 'doubtful', {
+          code: 'contractorIsNew',
+          params: { name: contractorName },
+        }),
+      );
+      contractors.add(toWords(contractorName));
+    }
+  }
+  return previews.save(context, {
+    targetId: projectId,
+    bytes,
+    layout,
+    findings,
+    items: rows.map(row => row.worker),
+  });
+}
+
+export const commitImport = (
+  context: MemberContext,
+  input: SheetCommit,
+): Promise<SheetImported> =>
+  previews.commit(context, input, async (projectId, items) => {
+    const contractors = await readContractors(context);
+    const newContractors: (typeof parties.$inferInsert)[] = [];
+    const given = items.map(({ contractorName: name, ...worker }) => {
+      if (name && !contractors.has(toWords(name))) {
+        const id = newId();
+        contractors.set(toWords(name), id);
+        newContractors.push({ id, type: 'contractor', name });
+      }
+      return {
+        ...worker,
+        id: newId(),
+        contractorId: name && contractors.get(toWords(name)),
+      };
+    });
+    await insertMany(context, parties, newContractors);
+    await addWorkers(context, projectId, given);
+  });
+
+/** A preview that was never committed still holds its names. */
+export async function discardOpenPreviews(
+  context: CompanyContext,
+): Promise<void> {
+  await context.tx
+    .delete(sheetImports)
+    .where(
+      owned(
+        context,
+        sheetImports,
+        eq(sheetImports.kind, IMPORT_KIND),
+        isNull(sheetImports.committedAt),
+      ),
+    );
+}

@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormats } from '../../../shared/application/formats';
+import { Text, Touchable } from '../../../shared/ui';
+import {
+  OvertimeButton,
+  RemarkPill,
+  StatusChoice,
+  type RowProps,
+} from './RowParts';
+
+/** The same marked or not, so the list never moves under a thumb. */
+export const CARD_HEIGHTS = { marking: 126, reading: 74 };
+
+export const MusterCard = memo((row: RowProps): ReactElement => {
+  const formats = useFormats();
+  const { worker, mark, onStatus, onOpen } = row;
+  const caption = [mark && formats.time(mark.markedAt), worker.trade]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View className="gap-2 rounded-xl border border-line bg-card p-3">
+      <View className="min-h-12 flex-row items-center gap-2">
+        <Touchable
+          onPress={() => onOpen({ worker, mark })}
+          className="min-h-12 flex-1 justify-center rounded-md pl-1"
+        >
+          <Text variant="rowTitle" numberOfLines={1}>
+            {worker.name}
+          </Text>
+          <View className="flex-row items-center gap-2">
+            {!!caption && (
+              <Text tone="muted" numberOfLines={1} className="shrink py-0.5">
+                {caption}
+              </Text>
+            )}
+            <RemarkPill mark={mark} />
+          </View>
+        </Touchable>
+        <OvertimeButton {...row} />
+        {!onStatus && <StatusChoice {...row} />}
+      </View>
+      {onStatus && <StatusChoice {...row} />}
+    </View>
+  );
+});

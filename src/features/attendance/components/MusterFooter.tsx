@@ -1,0 +1,36 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Notice, PageColumn } from '../../../shared/ui';
+import type { MusterViewModel } from '../hooks/useMuster';
+import { TallyBar } from './TallyBar';
+
+export function MusterFooter({ vm }: { vm: MusterViewModel }): ReactElement {
+  const { t } = useTranslation();
+  const { isAllowed, fix } = vm.marking;
+  const isUnfinished = isAllowed && vm.unmarkedCount > 0;
+  return (
+    <View className="border-t border-line bg-card py-2">
+      <PageColumn className="gap-2 lg:flex-row lg:items-center lg:gap-6">
+        <View className="lg:flex-1">
+          <TallyBar tally={vm.tally} unmarkedCount={vm.unmarkedCount} />
+        </View>
+        {isUnfinished && fix.isUnavailable && (
+          <Notice
+            tone="waiting"
+            text={t('attendance.noLocation')}
+            action={{ label: t('common.retry'), onPress: fix.retry }}
+          />
+        )}
+        {isUnfinished && (
+          <Button
+            icon={CheckCheck}
+            label={t('attendance.markRest')}
+            onPress={vm.markRestPresent}
+          />
+        )}
+      </PageColumn>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ATTENDANCE_STATUSES } from '../../../../core/domain/attendance';
+import type { Tally } from '../../../../core/domain/wages';
+import { useFormats } from '../../../shared/application/formats';
+import { Text } from '../../../shared/ui';
+import { STATUS_TONES } from '../hooks/useMarkTexts';
+
+interface Props {
+  tally: Tally;
+  unmarkedCount?: number;
+}
+
+export function TallyBar({ tally, unmarkedCount }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const counts = [
+    ...ATTENDANCE_STATUSES.map(status => ({
+      label: t(`attendance.statuses.${status}`),
+      value: tally[status],
+      tone: STATUS_TONES[status],
+    })),
+    {
+      label: t('attendance.overtimeShort'),
+      value: tally.otHours,
+      tone: 'accent',
+    },
+    { label: t('attendance.unmarked'), value: unmarkedCount, tone: 'default' },
+  ] as const;
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {counts.map(
+        ({ label, value, tone }) =>
+          value !== undefined && (
+            <View
+              key={label}
+              role="group"
+              aria-label={label}
+              className="grow items-center"
+            >
+              <Text isFigure variant="cardTitle" tone={tone}>
+                {formats.quantity(String(value))}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
