@@ -29,7 +29,7 @@ export const proofSchema = z
     code: code.nullish(),
   })
   .refine(
-    proof => proof.password || proof.code,
+    proof => typeof (proof.password ?? proof.code) === 'string',
     because('proofMissing', 'password'),
   );
 export type Proof = z.infer<typeof proofSchema>;

@@ -7,6 +7,7 @@ import { createNativePorts } from '../../src/native';
 const App = createPhoneApp({
   ...createNativePorts(),
   defaultServerUrl: 'http://localhost:4000',
+  serverSchemes: ['https', 'http'],
 });
 
 AppRegistry.registerComponent(name, () => App);

@@ -15,6 +15,7 @@ import { storage } from './storage';
 
 export const createNativePorts = (): Ports => ({
   defaultServerUrl,
+  serverSchemes: ['https'],
   storage,
   secrets,
   network,

@@ -8,6 +8,8 @@ export const activity = {
   what: 'What',
   subject: 'Of',
   change: 'Change',
+  fromTo: 'From {{before}} to {{after}}',
+  nothing: 'none',
   kinds: {
     invited: 'Invite sent',
     inviteRevoked: 'Invite revoked',

@@ -9,6 +9,8 @@ export const activity: typeof english.activity = {
   what: 'क्या',
   subject: 'किसका',
   change: 'बदलाव',
+  fromTo: '{{before}} से {{after}}',
+  nothing: 'कुछ नहीं',
   kinds: {
     invited: 'आमंत्रण भेजा',
     inviteRevoked: 'आमंत्रण रद्द किया',

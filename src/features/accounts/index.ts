@@ -1,13 +1,24 @@
-import type { AppSlice } from '../../shared/application/slice';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { onDemand, type AppSlice } from '../../shared/application/slice';
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
-import { WelcomeScreen } from './screens/WelcomeScreen';
+
+export { EntranceFrame } from './components/EntranceFrame';
+export { LanguageChoice } from './components/LanguageChoice';
+export { PinSheet } from './components/PinSheet';
+export { UnconfirmedNotice } from './components/UnconfirmedNotice';
+export { useSignOut } from './hooks/useSignOut';
 
 declare module '../../shared/application/slice' {
   interface Routes {
     SignIn: undefined;
     SignUp: undefined;
-    Welcome: undefined;
+    ResetPassword: undefined;
+    OwnProfile: undefined;
+    Devices: undefined;
+    DeleteMyData: undefined;
   }
 }
 
@@ -26,10 +37,51 @@ export const accountsSlice: AppSlice = {
       component: SignUpScreen,
     },
     {
-      name: 'Welcome',
-      path: 'welcome',
-      when: 'noCompany',
-      component: WelcomeScreen,
+      name: 'ResetPassword',
+      path: 'new-password',
+      when: 'signedOut',
+      component: ResetPasswordScreen,
+    },
+    {
+      name: 'OwnProfile',
+      path: 'settings/profile',
+      when: 'signedIn',
+      component: onDemand(
+        () => import('./screens/ProfileScreen'),
+        'ProfileScreen',
+      ),
+    },
+    {
+      name: 'Devices',
+      path: 'settings/devices',
+      when: 'signedIn',
+      component: onDemand(
+        () => import('./screens/DevicesScreen'),
+        'DevicesScreen',
+      ),
+    },
+    {
+      name: 'DeleteMyData',
+      path: 'settings/delete-my-data',
+      when: 'signedIn',
+      component: onDemand(
+        () => import('./screens/DeleteMyDataScreen'),
+        'DeleteMyDataScreen',
+      ),
+    },
+  ],
+  settingsRows: [
+    {
+      group: 'account',
+      label: 'accounts.profile',
+      icon: ShieldCheck,
+      screen: 'OwnProfile',
+    },
+    {
+      group: 'account',
+      label: 'accounts.devices.title',
+      icon: MonitorSmartphone,
+      screen: 'Devices',
     },
   ],
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { accountApi } from '../../../../core/contracts/accounts';
 import { Button, Form, TextField } from '../../../shared/ui';
 import { EntranceFrame } from '../components/EntranceFrame';
+import { ProofFields } from '../components/ProofFields';
 import { useEntrance } from '../hooks/useEntrance';
 
 export function SignUpScreen(): ReactElement {
@@ -18,12 +19,14 @@ export function SignUpScreen(): ReactElement {
       >
         <TextField name="name" label={t('accounts.yourName')} />
         <TextField name="email" kind="email" label={t('accounts.email')} />
-        <TextField
-          name="password"
-          kind="newPassword"
-          label={t('accounts.password')}
-          hint={t('accounts.passwordHint')}
-        />
+        <ProofFields>
+          <TextField
+            name="password"
+            kind="newPassword"
+            label={t('accounts.password')}
+            hint={t('accounts.passwordHint')}
+          />
+        </ProofFields>
       </Form>
       <Button
         variant="plain"

@@ -9,6 +9,8 @@ import type { KeyValueStore, SecretStore } from './storage';
 /** All that the app needs from a device. Each entry point hands in its own. */
 export interface Ports {
   defaultServerUrl: string;
+  /** What an address typed at sign-in may start with. Left out, the server can't be changed. */
+  serverSchemes?: readonly ('https' | 'http')[];
   storage: KeyValueStore;
   secrets: SecretStore;
   network: Network;

@@ -1,0 +1,61 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, TextField } from '../../../shared/ui';
+import { useCodeSender } from '../hooks/useCodeSender';
+
+/** Fills in a form's `code`, or its `password` if a field for one is given as the child. */
+export function ProofFields({
+  children: passwordField,
+}: {
+  children?: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm();
+  const { sentTo, isBusy, send } = useCodeSender();
+  const [isByCode, setIsByCode] = useState(!passwordField);
+
+  const choose = (way: 'code' | 'password'): void => {
+    form.change('password', undefined);
+    form.change('code', way === 'code' ? '' : undefined);
+    setIsByCode(way === 'code');
+  };
+  const sendButton = (label: string): ReactElement => (
+    <Button
+      variant="secondary"
+      icon={Mail}
+      label={label}
+      isBusy={isBusy}
+      onPress={() => send(() => choose('code'))}
+    />
+  );
+
+  if (!isByCode) {
+    return (
+      <>
+        {passwordField}
+        {sendButton(t('accounts.useCode'))}
+      </>
+    );
+  }
+  return (
+    <>
+      {!!sentTo && (
+        <Notice
+          tone="moving"
+          text={t('accounts.codeSent', { email: sentTo })}
+        />
+      )}
+      {sendButton(t(sentTo ? 'accounts.sendAgain' : 'accounts.sendCode'))}
+      <TextField name="code" kind="code" label={t('accounts.code')} />
+      {!!passwordField && (
+        <Button
+          variant="plain"
+          label={t('accounts.usePassword')}
+          onPress={() => choose('password')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../shared/ui';
+
+export function InviteCodeField({ email }: { email?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="code"
+      kind="reference"
+      label={t('companies.inviteCode')}
+      hint={t('companies.inviteHint', { email })}
+    />
+  );
+}

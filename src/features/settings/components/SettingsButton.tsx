@@ -1,0 +1,17 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigator } from '../../../shared/application/navigation';
+import { IconButton } from '../../../shared/ui';
+
+export function SettingsButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <IconButton
+      icon={Settings}
+      label={t('settings.title')}
+      onPress={() => navigator.navigate('Settings')}
+    />
+  );
+}
