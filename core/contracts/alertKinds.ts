@@ -1,3 +1,4 @@
+import { NOTE_READERS } from '../domain/fieldNotes';
 import { ADMINS, type Role } from '../domain/roles';
 import type { Topic } from './operation';
 
@@ -19,14 +20,16 @@ interface KindRules {
   topic: Topic;
 }
 
-const NOTE_READERS: readonly Role[] = ['admin', 'engineer', 'contractor'];
-
 /** Each kind has a `title` and a `text` in the catalogues, under `alertKinds`. */
 export const ALERT_KINDS = {
   lowStock: { group: 'stock', roles: ['admin', 'storekeeper'], topic: 'stock' },
   indentToApprove: { group: 'approvals', roles: ADMINS, topic: 'indents' },
   debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
   noteAssigned: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
+  noteCharged: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
+  noteDisputed: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
+  noteFixReported: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
+  noteReplied: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
   noteOverdue: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
   payoutPaid: {
     group: 'payments',

@@ -47,6 +47,9 @@ export const isOverdue = (
 ): boolean =>
   UNRESOLVED_STATES.includes(state) && dueDate !== null && dueDate < today;
 
+export const isChargeable = ({ state, ledgerEntryId }: Standing): boolean =>
+  state !== 'closed' && !ledgerEntryId;
+
 /** What the party still bears, after any offsets. */
 export const standingCharge = ({
   ledgerEntryId,
@@ -55,14 +58,20 @@ export const standingCharge = ({
 }: Standing): Big =>
   ledgerEntryId && penalty ? Big(penalty).minus(offsetAmount) : Big(0);
 
+export function evidentOutcome(note: Standing): NoteOutcome | null {
+  if (standingCharge(note).gt(0)) {
+    return 'charged';
+  }
+  return note.state === 'resolved' ? 'fixed' : null;
+}
+
 /** The outcome must agree with the ledger, since closing moves no money. Left out, it follows from the note. */
 export function closingOutcome(
   note: Standing,
   chosen: { outcome?: NoteOutcome | null; reason?: string | null },
 ): NoteOutcome | null {
-  const isCharged = standingCharge(note).gt(0);
-  const ifUncharged = note.state === 'resolved' ? 'fixed' : null;
-  const outcome = chosen.outcome ?? (isCharged ? 'charged' : ifUncharged);
+  const isCharged = evidentOutcome(note) === 'charged';
+  const outcome = chosen.outcome ?? evidentOutcome(note);
   if (isCharged !== (outcome === 'charged')) {
     throw new Refusal(isCharged ? 'chargeStands' : 'noteNotCharged', {
       field: 'outcome',

@@ -1,3 +1,4 @@
+import { addFieldNotes } from './fieldNotes';
 import { addProgress } from './progress';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
@@ -5,5 +6,6 @@ import { addWorkforce } from './workforce';
 /** In order: each step may build on those before it. */
 export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addProgress,
+  addFieldNotes,
   addWorkforce,
 ];

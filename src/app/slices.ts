@@ -5,6 +5,7 @@ import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
+import { fieldNotesSlice } from '../features/fieldNotes';
 import { membersSlice } from '../features/members';
 import { partiesSlice } from '../features/parties';
 import { progressSlice } from '../features/progress';
@@ -18,6 +19,7 @@ import type { AppSlice } from '../shared/application/slice';
 export const APP_SLICES: AppSlice[] = [
   accountsSlice,
   companiesSlice,
+  fieldNotesSlice,
   membersSlice,
   activitySlice,
   settingsSlice,

@@ -15,6 +15,22 @@ export const alertKinds = {
     title: 'Field note assigned',
     text: '{{party}} has something to put right on site.',
   },
+  noteCharged: {
+    title: 'Penalty charged',
+    text: '{{amount, money}} was charged to your ledger for a field note.',
+  },
+  noteDisputed: {
+    title: 'Field note disputed',
+    text: '{{party}} disagrees with a note.',
+  },
+  noteFixReported: {
+    title: 'Fix ready to check',
+    text: '{{party}} says that a fault is put right.',
+  },
+  noteReplied: {
+    title: 'Reply to a field note',
+    text: '{{person}} wrote a reply.',
+  },
   noteOverdue: {
     title: 'Field note overdue',
     text: 'It was due on {{date, day}} and is not resolved.',

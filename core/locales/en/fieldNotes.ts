@@ -85,7 +85,7 @@ export const fieldNotes = {
   },
   send: 'Send',
   timeline: 'Timeline',
-  timelineOffline: 'Later steps will show when the server can be reached.',
+  penaltyCharged: 'Penalty charged',
   details: 'Details',
   nobody: 'Nobody yet',
   due: 'Due {{day}}',

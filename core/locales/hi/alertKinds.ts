@@ -17,6 +17,19 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'फ़ील्ड नोट सौंपा गया',
     text: '{{party}} को साइट पर एक कमी ठीक करनी है।',
   },
+  noteCharged: {
+    title: 'जुर्माना चार्ज हुआ',
+    text: 'एक फ़ील्ड नोट के लिए आपके खाते में {{amount, money}} चार्ज हुए।',
+  },
+  noteDisputed: {
+    title: 'फ़ील्ड नोट पर आपत्ति',
+    text: '{{party}} ने एक नोट पर आपत्ति की है।',
+  },
+  noteFixReported: {
+    title: 'सुधार जाँच के लिए तैयार',
+    text: '{{party}} के अनुसार कमी ठीक हो गई है।',
+  },
+  noteReplied: { title: 'फ़ील्ड नोट पर जवाब', text: '{{person}} ने जवाब लिखा है।' },
   noteOverdue: {
     title: 'फ़ील्ड नोट की तारीख़ निकल गई',
     text: 'इसे {{date, day}} तक ठीक होना था, पर अभी बाकी है।',

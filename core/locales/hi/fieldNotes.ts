@@ -86,7 +86,7 @@ export const fieldNotes: typeof english.fieldNotes = {
   },
   send: 'भेजें',
   timeline: 'घटनाक्रम',
-  timelineOffline: 'आगे के चरण सर्वर से जुड़ने पर दिखेंगे।',
+  penaltyCharged: 'चार्ज किया जुर्माना',
   details: 'ब्योरा',
   nobody: 'अभी कोई नहीं',
   due: '{{day}} तक',

@@ -4,7 +4,7 @@ import type {
   fieldNoteApi,
 } from '../../../core/contracts/fieldNotes';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
-import { toPenalty } from '../../../core/domain/fieldNotes';
+import { isChargeable, toPenalty } from '../../../core/domain/fieldNotes';
 import { totalOf } from '../../../core/domain/money';
 import { conflict, Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
@@ -19,7 +19,7 @@ export async function chargeNote(
 ): Promise<FieldNote> {
   await lockLedger(context);
   const note = await lockNote(context, id);
-  if (note.ledgerEntryId || note.state === 'closed') {
+  if (!isChargeable(note)) {
     throw conflict(note, note.ledgerEntryId ? 'noteCharged' : 'noteClosed');
   }
   const partyId = confirmed.partyId ?? note.partyId;
@@ -48,7 +48,7 @@ export async function chargeNote(
   ]);
   return changeNote(
     context,
-    id,
+    note,
     {
       partyId,
       penalty,
@@ -66,10 +66,11 @@ export async function showOffsetOnNote(
   if (source !== 'fieldNote') {
     return;
   }
-  const { offsetAmount, claim } = await lockNote(context, refId);
+  const note = await lockNote(context, refId);
+  const { offsetAmount, claim } = note;
   await changeNote(
     context,
-    refId,
+    note,
     {
       offsetAmount: totalOf([offsetAmount, amount], context.currency),
       claim: claim === 'disputed' ? null : claim,

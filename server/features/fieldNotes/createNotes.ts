@@ -16,6 +16,7 @@ import {
   type Captured,
 } from '../../shared/http/queuedRoute';
 import { attachPhotos } from '../photos';
+import { alertResponsible } from './noteAlerts';
 import { readNotes } from './queries';
 import { fieldNotes } from './tables';
 
@@ -43,6 +44,7 @@ function toRow(
 
 async function store(context: MemberContext, rows: NewRow[]): Promise<void> {
   await insertMany(context, fieldNotes, rows);
+  await alertResponsible(context, rows);
   await attachPhotos(
     context,
     'fieldNote',

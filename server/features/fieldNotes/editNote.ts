@@ -51,7 +51,7 @@ export async function editNote(
   );
   return changeNote(
     context,
-    id,
+    note,
     {
       ...given,
       penalty,

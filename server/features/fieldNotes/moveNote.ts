@@ -44,7 +44,7 @@ export async function assignNote(
   }
   return changeNote(
     context,
-    id,
+    note,
     { state, partyId, dueDate, claim: null },
     { kind: 'assigned', text, photoIds },
   );
@@ -54,30 +54,22 @@ export const resolveNote: RemarkHandler = async (
   context,
   { id, ...remark },
 ) => {
-  const state = nextState(
-    NOTE_WORKFLOW,
-    await lockNote(context, id),
-    'resolve',
-    context.role,
-  );
+  const note = await lockNote(context, id);
+  const state = nextState(NOTE_WORKFLOW, note, 'resolve', context.role);
   return changeNote(
     context,
-    id,
+    note,
     { state, claim: null, resolvedAt: context.now },
     { kind: 'resolved', ...remark },
   );
 };
 
 export const reopenNote: RemarkHandler = async (context, { id, ...remark }) => {
-  const state = nextState(
-    NOTE_WORKFLOW,
-    await lockNote(context, id),
-    'reopen',
-    context.role,
-  );
+  const note = await lockNote(context, id);
+  const state = nextState(NOTE_WORKFLOW, note, 'reopen', context.role);
   return changeNote(
     context,
-    id,
+    note,
     { state, claim: null, resolvedAt: null },
     { kind: 'reopened', ...remark },
   );
@@ -94,7 +86,7 @@ export async function closeNote(
     note.resolvedAt ?? (outcome === 'fixed' ? context.now : null);
   return changeNote(
     context,
-    id,
+    note,
     { state, outcome, resolvedAt, claim: null },
     { kind: 'closed', text: chosen.reason },
   );
@@ -110,7 +102,7 @@ export const answerNote =
     }
     return changeNote(
       context,
-      id,
+      note,
       { claim },
       { kind: claim ?? 'replied', ...remark },
     );

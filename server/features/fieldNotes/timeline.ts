@@ -18,6 +18,7 @@ import {
 import { users } from '../../shared/database/tables';
 import { parties } from '../parties';
 import { attachPhotos } from '../photos';
+import { alertOfChange } from './noteAlerts';
 import { readNote } from './queries';
 import { fieldNotes, noteEvents, type NoteRow } from './tables';
 
@@ -31,10 +32,11 @@ type Happening = Pick<
 /** Every change to a note comes through here, so its timeline misses none. */
 export async function changeNote(
   context: MemberContext,
-  noteId: string,
+  before: FieldNote,
   changes: Partial<NoteRow>,
   { photoIds, ...event }: Happening,
 ): Promise<FieldNote> {
+  const noteId = before.id;
   const { partyId } = await updateOwned(context, fieldNotes, noteId, changes);
   const id = newId();
   await context.tx.insert(noteEvents).values({
@@ -47,7 +49,9 @@ export async function changeNote(
     createdAt: context.now,
   });
   await attachPhotos(context, 'noteEvent', [{ id, photoIds }]);
-  return readNote(context, noteId);
+  const note = await readNote(context, noteId);
+  await alertOfChange(context, before, note, event.kind);
+  return note;
 }
 
 export async function listEvents(

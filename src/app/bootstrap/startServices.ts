@@ -10,6 +10,7 @@ import { SENDER } from '../../shared/infrastructure/outbox/sender';
 import { startOffline } from '../../shared/infrastructure/outbox/startOffline';
 import { PREFERENCES } from '../../shared/infrastructure/preferences/preferences';
 import { SESSION } from '../../shared/infrastructure/session/session';
+import { forgetAbandonedPhotos } from '../../shared/photos/forgetAbandoned';
 
 /** Restores what the device kept and connects the services to each other. It waits for no network. */
 export async function startServices(
@@ -53,6 +54,7 @@ export async function startServices(
     isFocused =>
       isFocused && outbox.load(outbox.state.getState().owner).then(hurry),
   );
+  forgetAbandonedPhotos(resolve(container, PORTS)).catch(console.warn);
   AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   );

@@ -12,10 +12,16 @@ const RINGS: Record<StatusTone, string> = {
   neutral: 'border-on-neutral bg-neutral',
 };
 
-export function PinDot({ tone }: { tone: StatusTone }): ReactElement {
+export function PinDot({
+  tone,
+  isSmall,
+}: {
+  tone: StatusTone;
+  isSmall?: boolean;
+}): ReactElement {
   return (
     <View
-      className={`h-[22px] w-[22px] rounded-full border-[3px] ${RINGS[tone]}`}
+      className={`rounded-full ${isSmall ? 'h-3.5 w-3.5 border-2' : 'h-6 w-6 border-[3px]'} ${RINGS[tone]}`}
     />
   );
 }
