@@ -275,6 +275,19 @@ CREATE TABLE "ledger_reasons" (
 );
 --> statement-breakpoint
 ALTER TABLE "ledger_reasons" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ledger_audits" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"is_nightly" boolean NOT NULL,
+	"kept_head" jsonb,
+	"total" integer NOT NULL,
+	"checked" integer DEFAULT 0 NOT NULL,
+	"findings" jsonb,
+	CONSTRAINT "ledger_audits_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "ledger_audits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "letters" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"address_digest" text NOT NULL,
@@ -298,6 +311,27 @@ CREATE TABLE "invites" (
 );
 --> statement-breakpoint
 ALTER TABLE "invites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "opening_balances" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"owed" numeric NOT NULL,
+	"retention_held" numeric NOT NULL,
+	"advance" numeric NOT NULL,
+	"recovery_pct" numeric,
+	"note" text,
+	"state" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"approved_by" uuid,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "opening_balances_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "opening_balances_state_check" CHECK ("opening_balances"."state" in ('draft', 'verified', 'approved', 'posted', 'rejected', 'offset'))
+);
+--> statement-breakpoint
+ALTER TABLE "opening_balances" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "parties" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -649,6 +683,8 @@ ALTER TABLE "indents" ADD CONSTRAINT "indents_project_id_fk" FOREIGN KEY ("compa
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "excess_charges" ADD CONSTRAINT "excess_charges_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -696,6 +732,7 @@ CREATE INDEX "ledger_entries_company_id_ref_id_party_id_index" ON "ledger_entrie
 CREATE INDEX "ledger_entries_company_id_reverses_id_index" ON "ledger_entries" USING btree ("company_id","reverses_id") WHERE "ledger_entries"."reverses_id" is not null;--> statement-breakpoint
 CREATE INDEX "letters_address_digest_index" ON "letters" USING btree ("address_digest");--> statement-breakpoint
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "opening_balances_by_project" ON "opening_balances" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("uploaded_at") WHERE "photos"."record_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
@@ -735,8 +772,10 @@ CREATE POLICY "own_company" ON "ledger_balances" AS PERMISSIVE FOR ALL TO public
 CREATE POLICY "own_company" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_heads" AS PERMISSIVE FOR ALL TO public USING ("ledger_heads"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "ledger_reasons" AS PERMISSIVE FOR ALL TO public USING ("ledger_reasons"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "ledger_audits" AS PERMISSIVE FOR ALL TO public USING ("ledger_audits"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "post_only" ON "letters" AS PERMISSIVE FOR INSERT TO public WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "own_company" ON "invites" AS PERMISSIVE FOR ALL TO public USING ("invites"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "opening_balances" AS PERMISSIVE FOR ALL TO public USING ("opening_balances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USING ("photo_files"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

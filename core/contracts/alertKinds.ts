@@ -25,6 +25,12 @@ export const ALERT_KINDS = {
   lowStock: { group: 'stock', roles: ['admin', 'storekeeper'], topic: 'stock' },
   indentToApprove: { group: 'approvals', roles: ADMINS, topic: 'indents' },
   debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
+  openingToVerify: {
+    group: 'approvals',
+    roles: ['admin', 'engineer'],
+    topic: 'ledger',
+  },
+  openingToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
   noteAssigned: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
   noteCharged: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
   noteDisputed: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },

@@ -26,6 +26,7 @@ const debitNoteSchema = approvalSchema.extend({
   projectId: id,
   partyId: id,
   partyName: z.string(),
+  projectName: z.string(),
   amount: decimal,
   reason: z.string(),
   offsetAmount: decimal,

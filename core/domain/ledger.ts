@@ -87,6 +87,12 @@ export function standingOf(
   };
 }
 
+/** What would be owed if retention were released and every advance fell due today. */
+export const finalAccountOf = (standing: Standing): Big =>
+  Big(standing.balance)
+    .plus(standing.retentionHeld)
+    .minus(standing.advanceNotYetDue);
+
 export const isSameStanding = (a: Standing, b: Standing): boolean =>
   a.balance === b.balance &&
   a.retentionHeld === b.retentionHeld &&

@@ -11,13 +11,16 @@ import { erasureSlice } from '../features/erasure';
 import { fieldNotesSlice } from '../features/fieldNotes';
 import { indentsSlice } from '../features/indents';
 import { ledgerSlice } from '../features/ledger';
+import { ledgerAuditSlice } from '../features/ledgerAudit';
 import { mailSlice } from '../features/mail';
 import { membersSlice } from '../features/members';
+import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
 import { photosSlice } from '../features/photos';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
+import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
 import { withSync } from '../features/sync';
 import { workersSlice } from '../features/workers';
@@ -37,13 +40,16 @@ export const SLICES: ServerSlice[] = withSync([
   fieldNotesSlice,
   indentsSlice,
   ledgerSlice,
+  ledgerAuditSlice,
   mailSlice,
   membersSlice,
+  openingBalancesSlice,
   partiesSlice,
   photosSlice,
   progressSlice,
   projectsSlice,
   reconciliationSlice,
+  statementsSlice,
   stockSlice,
   workersSlice,
 ]);

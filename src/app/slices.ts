@@ -1,16 +1,23 @@
 import { accountsSlice } from '../features/accounts';
 import { activitySlice } from '../features/activity';
+import { adjustmentsSlice } from '../features/adjustments';
+import { advancesSlice } from '../features/advances';
 import { attendanceSlice } from '../features/attendance';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
+import { debitNotesSlice } from '../features/debitNotes';
 import { fieldNotesSlice } from '../features/fieldNotes';
+import { ledgerSlice } from '../features/ledger';
+import { ledgerAuditSlice } from '../features/ledgerAudit';
 import { membersSlice } from '../features/members';
+import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { settingsSlice } from '../features/settings';
+import { statementsSlice } from '../features/statements';
 import { syncSlice } from '../features/sync';
 import { workersSlice } from '../features/workers';
 import type { AppSlice } from '../shared/application/slice';
@@ -18,10 +25,16 @@ import type { AppSlice } from '../shared/application/slice';
 /** Settings lists their rows in this order. */
 export const APP_SLICES: AppSlice[] = [
   accountsSlice,
+  adjustmentsSlice,
+  advancesSlice,
   companiesSlice,
+  debitNotesSlice,
   fieldNotesSlice,
+  ledgerSlice,
+  ledgerAuditSlice,
   membersSlice,
   activitySlice,
+  openingBalancesSlice,
   settingsSlice,
   attendanceSlice,
   boqSlice,
@@ -30,6 +43,7 @@ export const APP_SLICES: AppSlice[] = [
   partiesSlice,
   progressSlice,
   projectsSlice,
+  statementsSlice,
   syncSlice,
   workersSlice,
 ];

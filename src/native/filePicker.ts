@@ -1,3 +1,4 @@
+import { readFile } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -53,4 +54,6 @@ export const filePicker: FilePicker = {
       throw error;
     }
   },
+  readText: ({ part }) =>
+    readFile(decodeURI((part as { uri: string }).uri), 'utf8'),
 };

@@ -63,7 +63,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
       now: () => new Date().toISOString(),
     },
     locator: { locate: async () => ({ lat: 18.52, lng: 73.85 }) },
-    filePicker: { pick: async () => null },
+    filePicker: { pick: async () => null, readText: ({ part }) => part.text() },
     fileStore: {
       save: async (fileName, mediaType, content) => ({
         uri: `memory:${fileName}`,

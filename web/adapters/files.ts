@@ -26,6 +26,7 @@ export const filePicker: FilePicker = {
     const [file] = await chooseFiles({ accept: ACCEPTED[kind] });
     return file ? { name: file.name, bytes: file.size, part: file } : null;
   },
+  readText: ({ part }) => (part as Blob).text(),
 };
 
 export const fileStore: FileStore = {

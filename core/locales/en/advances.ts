@@ -22,4 +22,8 @@ export const advances = {
   emptyTitle: 'No advances yet',
   emptyHint:
     'Record money given ahead of work. It comes off the next bills or pay by itself.',
+  problems: {
+    advanceToOtherSite:
+      'This worker is on another project. Give the advance there, so that their pay can recover it.',
+  },
 };

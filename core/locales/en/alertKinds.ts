@@ -11,6 +11,14 @@ export const alertKinds = {
     title: 'Debit note to approve',
     text: '{{amount, money}} against {{party}}.',
   },
+  openingToVerify: {
+    title: 'Opening balance to verify',
+    text: 'Check what {{party}} was owed at the start.',
+  },
+  openingToApprove: {
+    title: 'Opening balance to approve',
+    text: 'The starting figures for {{party}} are ready to post.',
+  },
   noteAssigned: {
     title: 'Field note assigned',
     text: '{{party}} has something to put right on site.',

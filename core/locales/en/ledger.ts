@@ -1,5 +1,8 @@
 export const ledger = {
   title: 'Ledger',
+  adjustments: 'Adjustments',
+  allEntries: 'All entries',
+  seeEntry: 'See the entry',
   thisProject: 'This project',
   allProjects: 'All projects',
   scope: 'Projects counted',
@@ -79,7 +82,9 @@ export const ledger = {
   offsetTitle: 'Offset this entry',
   offsetSubmit: 'Post offset',
   offsetLeft: 'Left to offset',
-  offsetAlso: 'Also offset: {{entry}}',
+  offsetAllHint:
+    'These were posted together, so all of them are offset. They stay on the ledger, and new entries take them back. This can’t be undone.',
+  reasonHint: 'The party sees this in their ledger.',
   offsetHint:
     'The entry stays on the ledger, and a new one takes it back. This can’t be undone.',
   problems: {

@@ -23,4 +23,8 @@ export const advances: typeof english.advances = {
   emptyTitle: 'अभी कोई एडवांस नहीं',
   emptyHint:
     'काम से पहले दिया गया पैसा दर्ज करें। यह अगले बिल या वेतन से अपने आप कट जाता है।',
+  problems: {
+    advanceToOtherSite:
+      'यह मज़दूर दूसरे प्रोजेक्ट पर है। एडवांस वहीं दें, ताकि वेतन से वसूल हो सके।',
+  },
 };

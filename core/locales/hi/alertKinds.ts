@@ -13,6 +13,14 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'डेबिट नोट पर मंज़ूरी चाहिए',
     text: '{{party}} के नाम {{amount, money}}।',
   },
+  openingToVerify: {
+    title: 'शुरुआती बकाया सत्यापित करें',
+    text: 'जाँचें कि शुरू में {{party}} का कितना बकाया था।',
+  },
+  openingToApprove: {
+    title: 'शुरुआती बकाया पर मंज़ूरी चाहिए',
+    text: '{{party}} के शुरुआती आँकड़े दर्ज होने को तैयार हैं।',
+  },
   noteAssigned: {
     title: 'फ़ील्ड नोट सौंपा गया',
     text: '{{party}} को साइट पर एक कमी ठीक करनी है।',

@@ -2,6 +2,9 @@ import type * as english from '../en';
 
 export const ledger: typeof english.ledger = {
   title: 'खाता',
+  adjustments: 'समायोजन',
+  allEntries: 'सभी एंट्री',
+  seeEntry: 'एंट्री देखें',
   thisProject: 'यह प्रोजेक्ट',
   allProjects: 'सभी प्रोजेक्ट',
   scope: 'गिने गए प्रोजेक्ट',
@@ -80,7 +83,9 @@ export const ledger: typeof english.ledger = {
   offsetTitle: 'यह एंट्री उलटें',
   offsetSubmit: 'उलटी एंट्री दर्ज करें',
   offsetLeft: 'उलटने को बाकी',
-  offsetAlso: 'यह भी उलटेगी: {{entry}}',
+  offsetAllHint:
+    'ये एक साथ दर्ज हुई थीं, इसलिए सभी उलटेंगी। ये खाते में बनी रहती हैं और नई एंट्री इन्हें उलटती हैं। इसे वापस नहीं लिया जा सकता।',
+  reasonHint: 'पार्टी इसे अपने खाते में देखेगी।',
   offsetHint:
     'एंट्री खाते में बनी रहती है और एक नई एंट्री उसे उलटती है। इसे वापस नहीं लिया जा सकता।',
   problems: {

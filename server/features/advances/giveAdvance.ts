@@ -1,15 +1,17 @@
 import Big from 'big.js';
+import { eq, ne } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { Advance, advanceApi } from '../../../core/contracts/advances';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import { refuseFutureDay } from '../../../core/domain/calendar';
 import { exactMoney, toMoney } from '../../../core/domain/money';
-import { notAllowed } from '../../../core/domain/refusal';
+import { notAllowed, Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
-import { findOwned, one } from '../../shared/database/records';
+import { findOwned, one, owned } from '../../shared/database/records';
 import { postEntries, type NewEntry } from '../ledger';
 import { parties } from '../parties';
 import { findProject, refuseIfClosed, todayOn } from '../projects';
+import { workers } from '../workers';
 import { present, withNames } from './queries';
 import { advances } from './tables';
 import { timingEntry } from './timing';
@@ -72,6 +74,19 @@ export async function giveAdvance(
     throw notAllowed();
   }
   const project = await findProject(context, input.projectId);
+  // Only this project's payroll would recover it.
+  const isOnOtherSite = owned(
+    context,
+    workers,
+    eq(workers.partyId, party.id),
+    ne(workers.projectId, project.id),
+  );
+  if (
+    party.type === 'worker' &&
+    (await context.tx.$count(workers, isOnOtherSite))
+  ) {
+    throw new Refusal('advanceToOtherSite', { field: 'partyId' });
+  }
   refuseIfClosed(project, context.now);
   refuseFutureDay(input.date, todayOn(context, project));
   const { advance, entries } = await recordAdvance(context, input, {

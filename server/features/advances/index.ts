@@ -1,7 +1,12 @@
+import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
+import { companyClosed } from '../erasure';
 import { entriesOffset } from '../ledger';
+import { workerLeft } from '../workers';
 import { routes } from './handlers';
+import { callInAdvances } from './recovery';
+import { advances } from './tables';
 import { undoOnOffset } from './undoOnOffset';
 
 export { recordAdvance } from './giveAdvance';
@@ -14,5 +19,16 @@ export { advances } from './tables';
 
 export const advancesSlice: ServerSlice = {
   routes,
-  listeners: [on(entriesOffset, undoOnOffset)],
+  listeners: [
+    on(entriesOffset, undoOnOffset),
+    on(workerLeft, (context, { projectId, partyId }) =>
+      callInAdvances(context, projectId, partyId),
+    ),
+    on(companyClosed, async context => {
+      await context.tx
+        .update(advances)
+        .set({ note: null })
+        .where(owned(context, advances));
+    }),
+  ],
 };

@@ -1,3 +1,4 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { jsonb, text, uuid } from 'drizzle-orm/pg-core';
 import {
   APPROVAL_STATES,
@@ -24,3 +25,8 @@ export interface ApprovalFields {
   approvedBy: string | null;
   steps: ApprovalStep[];
 }
+
+/** The `steps` column with people's words erased. */
+export const stepsWithoutReasons: SQL = sql`(
+  select jsonb_agg(step || '{"reason": null}' order by place)
+  from jsonb_array_elements(steps) with ordinality as listed(step, place))`;

@@ -1,49 +1,21 @@
 import { inArray, isNull, ne } from 'drizzle-orm';
 import type { Decision } from '../../../core/contracts/approvals';
-import type {
-  ApprovalAction,
-  ApprovalWorkflow,
-} from '../../../core/domain/approval';
+import type { ApprovalAction } from '../../../core/domain/approval';
 import { conflict, Refusal } from '../../../core/domain/refusal';
 import { SITE_MANAGERS } from '../../../core/domain/roles';
 import { nextState } from '../../../core/domain/workflow';
 import type { MemberContext } from '../../shared/context';
-import type { CompanyTable } from '../../shared/database/columns';
-import { findOwned, owned, updateOwned } from '../../shared/database/records';
+import { owned, updateOwned } from '../../shared/database/records';
 import { members } from '../../shared/database/tables';
 import { lockLedger } from '../ledger';
 import type { ApprovalFields } from './columns';
+import {
+  lockAndRead,
+  readAndAlert,
+  type Approvable,
+  type ApprovalSubject,
+} from './subject';
 import { stepOf } from './timeline';
-
-export interface Approvable extends ApprovalFields {
-  id: string;
-  projectId: string;
-}
-
-/** A sort of record that goes through approval. */
-export interface ApprovalSubject<Item extends Approvable> {
-  /** A table with `approvalColumns`. */
-  table: CompanyTable;
-  workflowOf(record: Item): ApprovalWorkflow;
-  /** The record as its operations answer it. */
-  read(context: MemberContext, id: string): Promise<Item>;
-  /** Runs with the record locked, and refuses by throwing. */
-  onVerify?(context: MemberContext, record: Item): Promise<void>;
-  /** Runs with the ledger and the record locked. Says whether anything was posted. */
-  onApprove(
-    context: MemberContext,
-    record: Item,
-  ): Promise<'posted' | 'approved'>;
-}
-
-export async function lockAndRead<Item extends Approvable>(
-  context: MemberContext,
-  subject: ApprovalSubject<Item>,
-  id: string,
-): Promise<Item> {
-  await findOwned(context, subject.table, id, 'lock');
-  return subject.read(context, id);
-}
 
 async function refusalOfOwnVerification(
   context: MemberContext,
@@ -121,5 +93,5 @@ export const decide =
       ...changes,
       steps: [...record.steps, ...changes.steps],
     });
-    return subject.read(context, id);
+    return readAndAlert(context, subject, id);
   };

@@ -1,9 +1,10 @@
-export { approvalColumns } from './columns';
-export { decide, lockAndRead, type ApprovalSubject } from './decide';
+export { approvalColumns, stepsWithoutReasons } from './columns';
+export { decide } from './decide';
+export { partyRecords } from './partyRecords';
+export { lockAndRead, readAndAlert, type ApprovalSubject } from './subject';
 export {
   afterEdit,
   afterOffset,
   asNewDraft,
   refuseIfDecided,
-  withTimelines,
 } from './timeline';

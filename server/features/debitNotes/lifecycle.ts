@@ -12,6 +12,7 @@ import {
   afterOffset,
   asNewDraft,
   lockAndRead,
+  readAndAlert,
   type ApprovalSubject,
 } from '../approvals';
 import { postEntries, type Offset } from '../ledger';
@@ -22,6 +23,8 @@ export const debitNoteApproval: ApprovalSubject<DebitNote & DebitNoteRow> = {
   table: debitNotes,
   workflowOf: () => ADMIN_APPROVAL,
   read: readDebitNote,
+  alertKinds: { approve: 'debitNoteToApprove' },
+  alertParamsOf: ({ partyId, amount }) => ({ partyId, amount }),
   async onApprove(context, { id, projectId, partyId, amount, reason }) {
     const [entry] = await postEntries(context, [
       {
@@ -62,7 +65,7 @@ export async function draftDebitNote(
       })
       .returning(),
   );
-  return readDebitNote(context, id);
+  return readAndAlert(context, debitNoteApproval, id);
 }
 
 export async function editDebitNote(
@@ -75,7 +78,7 @@ export async function editDebitNote(
     ...changes,
     amount: amount && exactMoney(amount, context.currency),
   });
-  return readDebitNote(context, id);
+  return readAndAlert(context, debitNoteApproval, id);
 }
 
 export async function recordOffset(

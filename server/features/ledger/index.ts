@@ -1,9 +1,14 @@
 import type { ServerSlice } from '../../shared/slice';
+import { listeners } from './erasure';
 import { routes } from './handlers';
 
+export { accountKey, groupByAccount } from './accounts';
 export { readBalance, readBalances, reservationsWanted } from './balances';
 export { entriesOffset, type Offset } from './offsetEntry';
 export { lockLedger, postEntries, type NewEntry } from './postEntries';
+export { readChain } from './readChain';
+export { isGenuineHead, publicKeyOf, signText } from './signing';
+export { readHead, readSnapshot, type Snapshot } from './snapshot';
 export { ledgerEntries, ledgerReasons, type EntryRow } from './tables';
 
-export const ledgerSlice: ServerSlice = { routes };
+export const ledgerSlice: ServerSlice = { routes, listeners };

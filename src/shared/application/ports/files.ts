@@ -9,6 +9,7 @@ export interface PickedFile {
 export interface FilePicker {
   /** Null when the user cancels. */
   pick(kind: 'sheet' | 'json'): Promise<PickedFile | null>;
+  readText(file: PickedFile): Promise<string>;
 }
 
 export interface SavedFile {

@@ -1,0 +1,52 @@
+import { lte, sql } from 'drizzle-orm';
+import type { ChainBreak } from '../../../core/contracts/ledgerAudit';
+import type { Decimal } from '../../../core/domain/decimal';
+import { isSameStanding, standingOf } from '../../../core/domain/ledger';
+import type { CompanyContext } from '../../shared/context';
+import { owned } from '../../shared/database/records';
+import {
+  accountKey,
+  groupByAccount,
+  ledgerEntries,
+  type Snapshot,
+} from '../ledger';
+
+/** Finds the stored balances that are not what their entries add up to. */
+export async function checkBalances(
+  context: CompanyContext,
+  { balances, lastSeq }: Snapshot,
+): Promise<ChainBreak[]> {
+  const { partyId, projectId, kind, purpose, amount, seq } = ledgerEntries;
+  // PostgreSQL's numbers include NaN and infinities, which the chain's check names and nothing can add.
+  const isFinite = sql`${amount} - ${amount} = 0`;
+  const sums = groupByAccount(
+    await context.tx
+      .select({
+        partyId,
+        projectId,
+        kind,
+        purpose,
+        amount: sql<Decimal>`sum(${amount})`,
+      })
+      .from(ledgerEntries)
+      .where(owned(context, ledgerEntries, lte(seq, lastSeq), isFinite))
+      .groupBy(partyId, projectId, kind, purpose),
+  );
+  const storedKeys = new Set(balances.map(accountKey));
+  const wrong = balances.filter(
+    stored =>
+      !isSameStanding(
+        stored,
+        standingOf(sums.get(accountKey(stored))?.items ?? [], context.currency),
+      ),
+  );
+  const missing = [...sums]
+    .filter(([key]) => !storedKeys.has(key))
+    .map(([, { account }]) => account);
+  return [...wrong, ...missing].map(account => ({
+    reason: 'balanceDiffers',
+    seq: null,
+    entryId: null,
+    partyId: account.partyId,
+  }));
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type {
+  ApprovalEvent,
+  ApprovalState,
+} from '../../../../core/domain/approval';
+import type { StatusTone } from '../../../shared/ui';
+
+type Stage = ApprovalState | ApprovalEvent;
+
+const TONES: Record<Stage, StatusTone> = {
+  draft: 'neutral',
+  created: 'neutral',
+  edited: 'neutral',
+  verified: 'moving',
+  approved: 'moving',
+  posted: 'done',
+  rejected: 'problem',
+  offset: 'neutral',
+};
+
+export function useApprovalPill(): (stage: Stage) => {
+  label: string;
+  tone: StatusTone;
+} {
+  const { t } = useTranslation();
+  return stage => ({
+    label: t(`approvals.states.${stage}`),
+    tone: TONES[stage],
+  });
+}

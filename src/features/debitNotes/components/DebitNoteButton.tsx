@@ -1,0 +1,19 @@
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Slots } from '../../../shared/application/slice';
+import { PartyAction } from '../../ledger';
+import { DebitNoteSheet } from './DebitNoteSheet';
+
+export function DebitNoteButton({ party }: Slots['partyLedger']): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PartyAction
+      icon={FileMinus}
+      label={t('debitNotes.one')}
+      renderSheet={onClose => (
+        <DebitNoteSheet partyId={party.id} onClose={onClose} />
+      )}
+    />
+  );
+}

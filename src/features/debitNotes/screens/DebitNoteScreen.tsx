@@ -1,0 +1,82 @@
+import Big from 'big.js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { debitNoteApi } from '../../../../core/contracts/debitNotes';
+import { ADMIN_APPROVAL } from '../../../../core/domain/approval';
+import { useFormats } from '../../../shared/application/formats';
+import {
+  DetailCard,
+  DetailHeader,
+  HeroBanner,
+  Loaded,
+  Pill,
+  Screen,
+  ScrollBody,
+  useDisclosure,
+} from '../../../shared/ui';
+import {
+  ApprovalButtons,
+  ApprovalTimeline,
+  useApprovalPill,
+} from '../../approvals';
+import { DebitNoteSheet } from '../components/DebitNoteSheet';
+import { useDebitNote } from '../hooks/useDebitNote';
+
+export function DebitNoteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const pillOf = useApprovalPill();
+  const vm = useDebitNote();
+  const editing = useDisclosure();
+  return (
+    <Screen
+      header={
+        <DetailHeader
+          title={t('debitNotes.one')}
+          onEdit={vm.isEditable ? editing.open : undefined}
+        />
+      }
+    >
+      <ScrollBody isNarrow>
+        <Loaded source={vm.note}>
+          {note => (
+            <>
+              <HeroBanner
+                eyebrow={note.partyName}
+                figure={formats.money(note.amount)}
+                caption={note.reason}
+              />
+              <DetailCard
+                rows={[
+                  {
+                    label: t('approvals.status'),
+                    value: <Pill {...pillOf(note.state)} />,
+                  },
+                  { label: t('ledger.project'), value: note.projectName },
+                  Big(note.offsetAmount).gt(0) && {
+                    label: t('approvals.states.offset'),
+                    value: formats.money(note.offsetAmount),
+                  },
+                  vm.entryLink,
+                ]}
+              />
+              <ApprovalButtons
+                record={note}
+                workflow={ADMIN_APPROVAL}
+                operations={debitNoteApi}
+                approveText={t('debitNotes.approveText', {
+                  amount: formats.money(note.amount),
+                  name: note.partyName,
+                })}
+              />
+              <ApprovalTimeline record={note} />
+              {editing.isOpen && (
+                <DebitNoteSheet note={note} onClose={editing.close} />
+              )}
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}
