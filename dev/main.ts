@@ -1,3 +1,4 @@
+import { devBrowserApp } from './browserApp';
 import { createClient } from './client';
 import { localDatabaseUrl, SetupError } from './localDatabase';
 import { startLocalServer } from './localServer';
@@ -18,15 +19,7 @@ async function main(): Promise<void> {
   await seedSampleOnce(createClient(api.url));
 
   const { createServer } = await import('vite');
-  const web = await createServer({
-    configFile: 'web/vite.config.mts',
-    server: {
-      host: '127.0.0.1',
-      port: WEB_PORT,
-      strictPort: true,
-      proxy: { '^/(?!app/)': { target: api.url, ws: true } },
-    },
-  });
+  const web = await createServer(devBrowserApp(api.url, WEB_PORT));
   await web.listen();
 
   console.log(

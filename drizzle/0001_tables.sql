@@ -71,8 +71,8 @@ CREATE TABLE "alerts" (
 	"read_by" uuid[] NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"mailed_at" timestamp (3) with time zone,
-	CONSTRAINT "alerts_company_id_id_pk" PRIMARY KEY("company_id","id"),
-	CONSTRAINT "alerts_cause" UNIQUE("company_id","ref_id","kind")
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "alerts_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -711,6 +711,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "advance_recoveries_company_id_ref_id_party_id_index" ON "advance_recoveries" USING btree ("company_id","ref_id","party_id");--> statement-breakpoint
 CREATE INDEX "advances_company_id_project_id_date_id_index" ON "advances" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "advances_company_id_party_id_index" ON "advances" USING btree ("company_id","party_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_open_cause" ON "alerts" USING btree ("company_id","ref_id","kind") WHERE "alerts"."settled_at" is null;--> statement-breakpoint
+CREATE INDEX "alerts_company_id_ref_id_index" ON "alerts" USING btree ("company_id","ref_id");--> statement-breakpoint
 CREATE INDEX "alerts_company_id_created_at_id_index" ON "alerts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unmailed" ON "alerts" USING btree ("created_at") WHERE "alerts"."mailed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { accountsSlice } from '../features/accounts';
 import { activitySlice } from '../features/activity';
 import { advancesSlice } from '../features/advances';
+import { alertsSlice } from '../features/alerts';
 import { attendanceSlice } from '../features/attendance';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
@@ -30,6 +31,7 @@ export const SLICES: ServerSlice[] = withSync([
   accountsSlice,
   activitySlice,
   advancesSlice,
+  alertsSlice,
   attendanceSlice,
   boqSlice,
   boqImportSlice,

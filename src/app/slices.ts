@@ -2,6 +2,7 @@ import { accountsSlice } from '../features/accounts';
 import { activitySlice } from '../features/activity';
 import { adjustmentsSlice } from '../features/adjustments';
 import { advancesSlice } from '../features/advances';
+import { alertsSlice } from '../features/alerts';
 import { attendanceSlice } from '../features/attendance';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
@@ -36,6 +37,7 @@ export const APP_SLICES: AppSlice[] = [
   activitySlice,
   openingBalancesSlice,
   settingsSlice,
+  alertsSlice,
   attendanceSlice,
   boqSlice,
   boqImportSlice,

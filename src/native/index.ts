@@ -1,4 +1,5 @@
 import type { Ports } from '../shared/application/ports';
+import { createSocketGateway } from '../shared/infrastructure/push/socketGateway';
 import { DayInput } from './DayInput';
 import { device } from './device';
 import { filePicker } from './filePicker';
@@ -6,6 +7,7 @@ import { fileStore } from './fileStore';
 import { locator } from './locator';
 import { locks } from './locks';
 import { network } from './network';
+import { createNotifier } from './notifier';
 import { photoPicker } from './photoPicker';
 import { photoStore } from './photoStore';
 import { secrets } from './secrets';
@@ -27,5 +29,7 @@ export const createNativePorts = (): Ports => ({
   photoPicker,
   photoStore,
   shareSheet,
+  createPushGateway: createSocketGateway,
+  notifier: createNotifier(),
   DayInput,
 });

@@ -86,6 +86,14 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
         return 'shared' as const;
       },
     },
+    createPushGateway: () => ({ register() {}, onMessage() {} }),
+    notifier: {
+      permission: async () => 'blocked' as const,
+      askPermission: async () => 'blocked' as const,
+      async show() {},
+      async dismiss() {},
+      onPress: () => () => {},
+    },
     DayInput: ({ label, value, onChange }) =>
       createElement(TextInput, {
         'aria-label': label,

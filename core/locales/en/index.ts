@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './activity';
 export * from './advances';
 export * from './alertKinds';
+export * from './alerts';
 export * from './approvals';
 export * from './attendance';
 export * from './boq';

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { and, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AlertKind } from '../../../core/contracts/alertKinds';
 import type { Role } from '../../../core/domain/roles';
 import type { CompanyContext } from '../../shared/context';
@@ -24,12 +24,12 @@ export interface NewAlert {
 }
 
 const REPLACE_EARLIER = sql`
-  on conflict (company_id, ref_id, kind) do update set
+  on conflict (company_id, ref_id, kind) where settled_at is null do update set
     id = excluded.id, project_id = excluded.project_id, params = excluded.params,
     to_roles = excluded.to_roles, to_user_ids = excluded.to_user_ids, to_party_id = excluded.to_party_id,
     read_by = excluded.read_by, created_at = excluded.created_at, mailed_at = null`;
 
-/** A record has one alert of a kind at most: a new one takes the place of the last, and is unread again. */
+/** A record has one unsettled alert of a kind at most: a new one takes the place of the last, and is unread again. */
 export async function raiseAlert(
   context: CompanyContext,
   raised: NewAlert | readonly NewAlert[],
@@ -58,23 +58,52 @@ export async function raiseAlert(
   }
 }
 
-/** Takes alerts out of every inbox once their cause is gone. */
-export async function withdrawAlert(
+type Kinds = AlertKind | readonly AlertKind[];
+type RefIds = string | readonly string[];
+
+const causedBy = (
   context: CompanyContext,
-  kinds: AlertKind | readonly AlertKind[],
-  refIds: string | readonly string[],
-): Promise<void> {
-  if (refIds.length === 0) {
-    return;
-  }
-  const isWithdrawn = owned(
+  kinds: Kinds,
+  refIds: RefIds,
+): SQL | undefined =>
+  owned(
     context,
     alerts,
     amongIds(alerts.refId, [refIds].flat()),
     inArray(alerts.kind, [kinds].flat()),
   );
-  await writeAndAnnounce(
-    context,
-    context.tx.delete(alerts).where(isWithdrawn).getSQL(),
-  );
+
+/** Takes alerts out of every inbox once their cause is gone. */
+export async function withdrawAlert(
+  context: CompanyContext,
+  kinds: Kinds,
+  refIds: RefIds,
+): Promise<void> {
+  if (refIds.length > 0) {
+    await writeAndAnnounce(
+      context,
+      context.tx
+        .delete(alerts)
+        .where(causedBy(context, kinds, refIds))
+        .getSQL(),
+    );
+  }
+}
+
+/** Like withdrawing, but they stay in the inbox as history, read by all. */
+export async function settleAlert(
+  context: CompanyContext,
+  kinds: Kinds,
+  refIds: RefIds,
+): Promise<void> {
+  if (refIds.length > 0) {
+    await writeAndAnnounce(
+      context,
+      context.tx
+        .update(alerts)
+        .set({ settledAt: context.now })
+        .where(and(causedBy(context, kinds, refIds), isNull(alerts.settledAt)))
+        .getSQL(),
+    );
+  }
 }

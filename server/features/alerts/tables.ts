@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  json,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { AlertGroup, AlertKind } from '../../../core/contracts/alertKinds';
 import type { Role } from '../../../core/domain/roles';
 import {
@@ -27,17 +34,21 @@ export const alerts = pgTable(
     refId: uuid().notNull(),
     projectId: uuid(),
     params: json().$type<AlertParams>().notNull(),
-    toRoles: text().$type<Role>().array().notNull(),
+    toRoles: text().array().$type<Role[]>().notNull(),
     toUserIds: uuid().array().notNull(),
     toPartyId: uuid(),
     readBy: uuid().array().notNull(),
     createdAt: instant().notNull(),
     mailedAt: instant(),
+    settledAt: instant(),
   },
   table => [
     ...companyOwned(table),
     refersTo(table, table.projectId, projects).onDelete('cascade'),
-    unique('alerts_cause').on(table.companyId, table.refId, table.kind),
+    uniqueIndex('alerts_open_cause')
+      .on(table.companyId, table.refId, table.kind)
+      .where(sql`${table.settledAt} is null`),
+    index().on(table.companyId, table.refId),
     index().on(table.companyId, table.createdAt, table.id),
     index('alerts_unmailed')
       .on(table.createdAt)
@@ -50,8 +61,8 @@ export const alertChoices = pgTable(
   'alert_choices',
   {
     ...companyKey,
-    withoutPush: text().$type<AlertGroup>().array().notNull(),
-    withoutMail: text().$type<AlertGroup>().array().notNull(),
+    withoutPush: text().array().$type<AlertGroup[]>().notNull(),
+    withoutMail: text().array().$type<AlertGroup[]>().notNull(),
   },
   table => [
     ...companyOwned(table),

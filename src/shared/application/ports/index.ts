@@ -3,7 +3,9 @@ import type { Device } from './device';
 import type { FilePicker, FileStore, ShareSheet } from './files';
 import type { Locator } from './location';
 import type { Locks, Network } from './network';
+import type { Notifier } from './notifier';
 import type { PhotoPicker, PhotoStore } from './photos';
+import type { CreatePushGateway } from './push';
 import type { KeyValueStore, SecretStore } from './storage';
 
 /** All that the app needs from a device. Each entry point hands in its own. */
@@ -22,5 +24,7 @@ export interface Ports {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   shareSheet: ShareSheet;
+  createPushGateway: CreatePushGateway;
+  notifier: Notifier;
   DayInput: DayInput;
 }

@@ -1,0 +1,6 @@
+import { useSystemNotifications } from '../hooks/useSystemNotifications';
+
+export function AlertsCompanion(): null {
+  useSystemNotifications();
+  return null;
+}
