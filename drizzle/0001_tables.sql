@@ -408,6 +408,7 @@ CREATE TABLE "excess_charges" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"material_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
 	"debit_note_id" uuid NOT NULL,
 	"qty" numeric NOT NULL,
 	CONSTRAINT "excess_charges_company_id_id_pk" PRIMARY KEY("company_id","id")
@@ -690,7 +691,7 @@ ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOR
 ALTER TABLE "excess_charges" ADD CONSTRAINT "excess_charges_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "excess_charges" ADD CONSTRAINT "excess_charges_debit_note_id_fk" FOREIGN KEY ("company_id","debit_note_id") REFERENCES "public"."debit_notes"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_field_note_id_fk" FOREIGN KEY ("company_id","field_note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_field_note_id_fk" FOREIGN KEY ("company_id","field_note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "norms" ADD CONSTRAINT "norms_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "norms" ADD CONSTRAINT "norms_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { NOTE_READERS } from '../domain/fieldNotes';
 import { ADMINS, type Role } from '../domain/roles';
+import { STORE_ROLES } from '../domain/stock';
 import type { Topic } from './operation';
 
 /** What a user switches on and off in their notification choices. */
@@ -24,6 +25,8 @@ interface KindRules {
 export const ALERT_KINDS = {
   lowStock: { group: 'stock', roles: ['admin', 'storekeeper'], topic: 'stock' },
   indentToApprove: { group: 'approvals', roles: ADMINS, topic: 'indents' },
+  indentRejected: { group: 'stock', roles: STORE_ROLES, topic: 'indents' },
+  countToApprove: { group: 'approvals', roles: ADMINS, topic: 'stock' },
   debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
   openingToVerify: {
     group: 'approvals',

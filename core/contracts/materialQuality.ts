@@ -1,7 +1,11 @@
 import * as z from 'zod';
 import { CHECK_OUTCOMES, CHECK_STAGES } from '../domain/reconciliation';
 import { SITE_MANAGERS } from '../domain/roles';
-import { QUALITY_GRADES, STORE_ROLES } from '../domain/stock';
+import {
+  MOVEMENT_PURPOSES,
+  QUALITY_GRADES,
+  STORE_ROLES,
+} from '../domain/stock';
 import {
   because,
   byId,
@@ -22,6 +26,7 @@ const deliverySchema = namedMaterial.extend({
   receiptId: id,
   date: day,
   vendorName: z.string().nullable(),
+  purpose: z.enum(MOVEMENT_PURPOSES).nullable(),
   deliveryNote: z.string().nullable(),
   qualityGrade: z.enum(QUALITY_GRADES).nullable(),
   qty: decimal,

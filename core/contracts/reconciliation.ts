@@ -89,7 +89,7 @@ export const reconciliationApi = {
       materials: z.array(reconciledMaterial),
       lossCost: decimal,
     }),
-    reads: ['stock', 'progress', 'parties', 'ledger', 'bills'],
+    reads: ['stock', 'progress', 'parties', 'ledger'],
   }),
   chargeExcess: defineOperation({
     summary:
@@ -99,7 +99,7 @@ export const reconciliationApi = {
     access: SITE_MANAGERS,
     input: z.object({ materialId: id, partyId: id }),
     output: z.object({ id, debitNoteId: id, qty: decimal, amount: decimal }),
-    changes: ['stock', 'ledger', 'bills'],
+    changes: ['stock', 'ledger'],
   }),
 };
 

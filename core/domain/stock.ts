@@ -189,6 +189,9 @@ export function refuseAbove(
   }
 }
 
+export const onSiteQty = ({ issuedQty, returnedQty }: Quantities): Decimal =>
+  toQuantity(Big(issuedQty).minus(returnedQty));
+
 /** What a device can tell from totals alone. The server also checks each date and place. */
 export function refuseBeyondTotals(
   material: Quantities & { unit: string },
@@ -196,9 +199,8 @@ export function refuseBeyondTotals(
 ): void {
   const [first = entry] = movementsOf(entry);
   if (first.kind !== 'receive') {
-    const onSite = Big(material.issuedQty).minus(material.returnedQty);
     refuseAbove(
-      first.kind === 'return' ? onSite : material.onHand,
+      first.kind === 'return' ? onSiteQty(material) : material.onHand,
       first,
       material.unit,
     );

@@ -14,12 +14,15 @@ import {
   directionOf,
   isBetweenStoreAndSite,
   isWithin,
+  movementsOf,
+  onSiteQty,
   quantitiesAfter,
   refuseAbove,
   spareInStore,
   spareOnSite,
   type Movement,
   type Quantities,
+  type StockEntry,
 } from './stock';
 
 export interface CostedMovement extends Movement {
@@ -30,7 +33,7 @@ interface Holding extends Quantities {
   stockValue: Decimal;
   /** The moving average. It keeps its last value while the store is empty. */
   averageRate: Decimal;
-  lastMovedOn: Day | null;
+  lastMovedOn?: Day | null;
 }
 
 /** One material's account, which `enter` writes in. */
@@ -43,7 +46,7 @@ export interface StockBook<Material extends Holding = Holding> {
 
 const BEFORE_ANY_DAY = '';
 
-export const NOTHING_HELD: Readonly<Holding> = {
+const NOTHING_HELD: Readonly<Holding> = {
   onHand: '0',
   issuedQty: '0',
   returnedQty: '0',
@@ -191,4 +194,23 @@ export function rewrite<Each extends Movement>(
   }
   refuseShortfalls(book);
   return costs;
+}
+
+/** How a material will stand once queued entries are accepted. A device prices returns at the average. */
+export function foresee<Material extends StockBook['material']>(
+  known: Material,
+  entries: readonly StockEntry[],
+  currency: string,
+): Material {
+  const qty = onSiteQty(known);
+  const issued = { qty, cost: lineAmount(qty, known.averageRate, currency) };
+  const book: StockBook<Material> = {
+    material: { ...known },
+    history: [{ ...issued, kind: 'issue', date: BEFORE_ANY_DAY }],
+    currency,
+  };
+  for (const movement of entries.flatMap(movementsOf)) {
+    write(book, { ...movement, toPartyId: null, boqItemId: null });
+  }
+  return book.material;
 }

@@ -12,13 +12,16 @@ import { debitNotesSlice } from '../features/debitNotes';
 import { fieldNotesSlice } from '../features/fieldNotes';
 import { ledgerSlice } from '../features/ledger';
 import { ledgerAuditSlice } from '../features/ledgerAudit';
+import { indentsSlice } from '../features/indents';
 import { membersSlice } from '../features/members';
 import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
+import { reconciliationSlice } from '../features/reconciliation';
 import { settingsSlice } from '../features/settings';
 import { statementsSlice } from '../features/statements';
+import { stockSlice } from '../features/stock';
 import { syncSlice } from '../features/sync';
 import { workersSlice } from '../features/workers';
 import type { AppSlice } from '../shared/application/slice';
@@ -46,6 +49,9 @@ export const APP_SLICES: AppSlice[] = [
   progressSlice,
   projectsSlice,
   statementsSlice,
+  stockSlice,
+  indentsSlice,
+  reconciliationSlice,
   syncSlice,
   workersSlice,
 ];

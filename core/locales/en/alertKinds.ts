@@ -7,6 +7,14 @@ export const alertKinds = {
     title: 'Indent to approve',
     text: '{{person}} needs material by {{date, day}}.',
   },
+  indentRejected: {
+    title: 'Indent {{number}} was rejected',
+    text: 'Open it to see why. You can edit it and submit it again.',
+  },
+  countToApprove: {
+    title: 'Stock count to approve',
+    text: '{{person}} counted the store on {{date, day}}.',
+  },
   debitNoteToApprove: {
     title: 'Debit note to approve',
     text: '{{amount, money}} against {{party}}.',

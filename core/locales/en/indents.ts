@@ -1,5 +1,6 @@
 export const indents = {
   title: 'Indents',
+  one: 'Indent',
   numbered: 'Indent {{number}}',
   add: 'New indent',
   edit: 'Edit indent',
@@ -31,5 +32,4 @@ export const indents = {
   deleteText: 'This draft will be deleted.',
   reorder: 'Draft indent',
   nothingOnOrder: 'Stock is low, and no indent asks for more.',
-  onOrder: 'On order',
 };

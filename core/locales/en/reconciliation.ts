@@ -9,6 +9,7 @@ export const reconciliation = {
   book: 'Where it went',
   received: 'Received',
   issued: 'Issued',
+  wasted: 'Wasted',
   wastedInStore: 'Wasted in the store',
   unexplained: 'Unexplained',
   againstNorm: 'Against the norm',
@@ -20,8 +21,6 @@ export const reconciliation = {
   overBy: '{{pct}} over norm',
   withinNorm: 'Within norm',
   noNormedWork: 'No work with a norm',
-  summary: 'Issued {{issued}} · Expected {{expected}}',
-  cost: 'What it cost',
   contractors: 'By contractor',
   unusedHint:
     'Material that is issued but not yet built in also shows as over norm. Log progress and returns before you charge.',

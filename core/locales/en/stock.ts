@@ -33,6 +33,8 @@ export const stock = {
   nothingIssued: 'Nothing issued yet',
   movements: 'Movements',
   movement: 'Stock movement',
+  kind: 'Movement',
+  place: 'From or to',
   noMovementsTitle: 'No movements yet',
   noMovementsHint: 'Receive a delivery and it appears here.',
   verbs: {
@@ -66,11 +68,11 @@ export const stock = {
   },
   rejectHint:
     'A rejected delivery stays out of stock and counts against the vendor.',
+  acceptedQty: 'Quantity accepted',
   rejectedQty: 'Part sent back',
   rejectedQtyHint: 'Rejected from the same load, on top of the quantity above.',
   deliveryNote: 'Delivery note no.',
   remarks: 'Remarks',
-  issueHint: 'Issue to a contractor, a BOQ item or both.',
   wastedWhere: 'Where it was wasted',
   inStore: 'In the store',
   onSite: 'After issue',

@@ -6,8 +6,16 @@ export const alertKinds: typeof english.alertKinds = {
     text: '{{qty, quantity}} {{unit}} बचा है। दोबारा मँगाने का स्तर {{level, quantity}} है।',
   },
   indentToApprove: {
-    title: 'मांग-पत्र पर मंज़ूरी चाहिए',
+    title: 'इंडेंट पर मंज़ूरी चाहिए',
     text: '{{person}} को {{date, day}} तक सामग्री चाहिए।',
+  },
+  indentRejected: {
+    title: 'इंडेंट {{number}} अस्वीकार हुआ',
+    text: 'कारण देखने के लिए खोलें। इसे बदलकर दोबारा भेज सकते हैं।',
+  },
+  countToApprove: {
+    title: 'स्टॉक की गिनती पर मंज़ूरी चाहिए',
+    text: '{{person}} ने {{date, day}} को स्टोर की गिनती की।',
   },
   debitNoteToApprove: {
     title: 'डेबिट नोट पर मंज़ूरी चाहिए',

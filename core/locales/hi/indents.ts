@@ -2,6 +2,7 @@ import type * as english from '../en';
 
 export const indents: typeof english.indents = {
   title: 'इंडेंट',
+  one: 'इंडेंट',
   numbered: 'इंडेंट {{number}}',
   add: 'नया इंडेंट',
   edit: 'इंडेंट बदलें',
@@ -32,5 +33,4 @@ export const indents: typeof english.indents = {
   deleteText: 'यह ड्राफ़्ट हट जाएगा।',
   reorder: 'इंडेंट बनाएँ',
   nothingOnOrder: 'स्टॉक कम है और किसी इंडेंट में यह माँगा नहीं गया है।',
-  onOrder: 'मँगाया गया',
 };

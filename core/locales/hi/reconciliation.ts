@@ -10,6 +10,7 @@ export const reconciliation: typeof english.reconciliation = {
   book: 'माल कहाँ गया',
   received: 'प्राप्त',
   issued: 'जारी',
+  wasted: 'बर्बाद',
   wastedInStore: 'स्टोर में बर्बाद',
   unexplained: 'हिसाब नहीं',
   againstNorm: 'मानक से तुलना',
@@ -21,8 +22,6 @@ export const reconciliation: typeof english.reconciliation = {
   overBy: 'मानक से {{pct}} ज़्यादा',
   withinNorm: 'मानक के भीतर',
   noNormedWork: 'मानक वाला काम नहीं',
-  summary: 'जारी {{issued}} · अपेक्षित {{expected}}',
-  cost: 'लागत',
   contractors: 'ठेकेदार के अनुसार',
   unusedHint:
     'जारी हुआ पर अभी न लगा माल भी मानक से ज़्यादा दिखता है। वसूली से पहले प्रगति और वापसी दर्ज करें।',

@@ -1,8 +1,11 @@
+import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
+import { companyClosed } from '../erasure';
 import { deliveriesAccepted, receiptCancelled } from '../stock';
 import { fillIndents, unfillIndents } from './fillIndents';
 import { routes } from './handlers';
+import { indents } from './tables';
 
 export { indents } from './tables';
 
@@ -11,5 +14,11 @@ export const indentsSlice: ServerSlice = {
   listeners: [
     on(deliveriesAccepted, fillIndents),
     on(receiptCancelled, unfillIndents),
+    on(companyClosed, async context => {
+      await context.tx
+        .update(indents)
+        .set({ remarks: null, reason: null })
+        .where(owned(context, indents));
+    }),
   ],
 };

@@ -6,8 +6,36 @@ import {
 import { nextState } from '../../../core/domain/workflow';
 import type { MemberContext } from '../../shared/context';
 import { findOwned, updateOwned } from '../../shared/database/records';
+import { raiseAlert, withdrawAlert } from '../alerts';
 import { readIndent } from './queries';
 import { indents } from './tables';
+
+/** Admins hear that it waits for them, and its author that it was turned down. */
+async function alertWhoIsNext(
+  context: MemberContext,
+  { id, projectId, state, number, requestedBy, neededBy }: Indent,
+): Promise<void> {
+  const about = {
+    refId: id,
+    projectId,
+    seenBy: context.userId,
+    params: { number, userId: requestedBy, date: neededBy },
+  };
+  await withdrawAlert(context, ['indentToApprove', 'indentRejected'], id);
+  if (state === 'submitted') {
+    await raiseAlert(context, {
+      ...about,
+      kind: 'indentToApprove',
+      to: { roles: ['admin'] },
+    });
+  } else if (state === 'rejected') {
+    await raiseAlert(context, {
+      ...about,
+      kind: 'indentRejected',
+      to: { userIds: [requestedBy] },
+    });
+  }
+}
 
 export async function moveIndent(
   context: MemberContext,
@@ -19,5 +47,7 @@ export async function moveIndent(
   const before = await readIndent(context, id);
   const state = nextState(INDENT_WORKFLOW, before, action, context.role);
   await updateOwned(context, indents, id, { ...changes, state });
-  return readIndent(context, id);
+  const after = await readIndent(context, id);
+  await alertWhoIsNext(context, after);
+  return after;
 }

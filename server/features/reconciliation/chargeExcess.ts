@@ -46,7 +46,7 @@ export async function chargeExcess(
   const charge = await one(
     context.tx
       .insert(excessCharges)
-      .values({ materialId, qty, debitNoteId: debitNote.id })
+      .values({ materialId, partyId, qty, debitNoteId: debitNote.id })
       .returning(),
   );
   return { ...charge, amount };

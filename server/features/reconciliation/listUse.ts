@@ -34,7 +34,7 @@ const GROUPS = {
   contractor: { column: toPartyId, name: lookUp(parties.name, toPartyId) },
   boqItem: {
     column: boqItemId,
-    name: sql`ltrim(${lookUp(boqItems.code, boqItemId)} || ' ' || ${lookUp(boqItems.description, boqItemId)})`,
+    name: sql`ltrim(${lookUp(boqItems.code, boqItemId)} || ' ' || left(${lookUp(boqItems.description, boqItemId)}, 200))`,
   },
 };
 

@@ -77,7 +77,7 @@ export async function reconcile(
   const charges = await tx
     .select({
       materialId: excessCharges.materialId,
-      partyId: debitNotes.partyId,
+      partyId: excessCharges.partyId,
       qty: excessCharges.qty,
     })
     .from(excessCharges)

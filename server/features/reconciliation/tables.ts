@@ -47,6 +47,8 @@ export const excessCharges = pgTable(
   {
     ...companyKey,
     materialId: uuid().notNull(),
+    /** Whose excess it was, even if the note is then made out to another. */
+    partyId: uuid().notNull(),
     debitNoteId: uuid().notNull(),
     qty: numeric().notNull(),
   },
@@ -75,7 +77,7 @@ export const itemChecks = pgTable(
   table => [
     ...companyOwned(table),
     refersTo(table, table.boqItemId, boqItems),
-    refersTo(table, table.fieldNoteId, fieldNotes),
+    refersTo(table, table.fieldNoteId, fieldNotes).onDelete('cascade'),
     oneOfItsValues(table.stage),
     oneOfItsValues(table.outcome),
     index().on(table.companyId, table.boqItemId),

@@ -26,6 +26,7 @@ import {
   updateOwned,
 } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
+import { raiseAlert, withdrawAlert } from '../alerts';
 import { findProject, refuseIfClosed, todayOn } from '../projects';
 import { countWithNames, readCount, withLines } from './countQueries';
 import { lockMaterials } from './lockMaterials';
@@ -101,6 +102,14 @@ async function submitCount(
       countedQty: toQuantity(line.countedQty),
     })),
   );
+  await raiseAlert(context, {
+    kind: 'countToApprove',
+    refId: id,
+    projectId,
+    to: { roles: ['admin'] },
+    params: { userId: context.userId, date },
+    seenBy: context.userId,
+  });
   return readCount(context, id);
 }
 
@@ -156,6 +165,7 @@ async function decideCount(
     decidedBy: context.userId,
     decidedAt: context.now,
   });
+  await withdrawAlert(context, 'countToApprove', id);
   return readCount(context, id);
 }
 
@@ -191,5 +201,6 @@ export const countRoutes: Route[] = [
       throw conflict(count);
     }
     await deleteOwned(context, stockCounts, id);
+    await withdrawAlert(context, 'countToApprove', id);
   }),
 ];

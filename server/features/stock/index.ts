@@ -1,8 +1,7 @@
-import { STORE_ROLES } from '../../../core/domain/stock';
 import type { ServerSlice } from '../../shared/slice';
-import { showPhotosOf } from '../photos';
 import { countRoutes } from './countHandlers';
 import { importRoutes } from './importMaterials';
+import { listeners } from './listeners';
 import { materialRoutes } from './materialHandlers';
 import { movementRoutes } from './movementHandlers';
 
@@ -29,7 +28,5 @@ export const stockSlice: ServerSlice = {
     ...countRoutes,
     ...importRoutes,
   ],
-  listeners: [
-    showPhotosOf('stockTxn', async ({ role }) => STORE_ROLES.includes(role)),
-  ],
+  listeners,
 };

@@ -4,14 +4,16 @@ import { isLowStock } from '../../../core/domain/stock';
 import type { MemberContext } from '../../shared/context';
 import { givenRows } from '../../shared/database/bulk';
 import { amongIds, lookUp, owned } from '../../shared/database/records';
+import { raiseAlert, settleAlert } from '../alerts';
 import { projects } from '../projects';
 import { materials, type MaterialRow } from './tables';
 
 export interface LockedMaterial extends MaterialRow {
   timeZone: string;
   closedAt: Instant | null;
-  /** How often it has fallen to its reorder level since it was locked. */
-  falls: number;
+  /** Across its reorder level, since it was locked. */
+  hasFallen: boolean;
+  hasRisen: boolean;
 }
 
 const {
@@ -61,13 +63,14 @@ export async function lockMaterials(
     .where(owned(context, materials, amongIds(id, ids)))
     .orderBy(id)
     .for('no key update');
-  return rows.map(row => ({ ...row, falls: 0 }));
+  return rows.map(row => ({ ...row, hasFallen: false, hasRisen: false }));
 }
 
 /** One alert for each fall: the next comes only after the stock has been above the level. */
 export function watchLevel(material: LockedMaterial): void {
   const isLow = isLowStock(material);
-  material.falls += isLow && !material.isAlertRaised ? 1 : 0;
+  material.hasFallen = isLow && (material.hasFallen || !material.isAlertRaised);
+  material.hasRisen ||= !isLow && material.isAlertRaised;
   material.isAlertRaised = isLow;
 }
 
@@ -90,4 +93,26 @@ export async function saveMaterials(
         ),
       ),
     );
+  await settleAlert(
+    context,
+    'lowStock',
+    changed.flatMap(material => (material.hasRisen ? material.id : [])),
+  );
+  await raiseAlert(
+    context,
+    changed
+      .filter(material => material.hasFallen)
+      .map(material => ({
+        kind: 'lowStock',
+        refId: material.id,
+        projectId: material.projectId,
+        to: { roles: ['storekeeper', 'admin'] },
+        params: {
+          material: material.name,
+          qty: material.onHand,
+          unit: material.unit,
+          level: material.reorderLevel,
+        },
+      })),
+  );
 }

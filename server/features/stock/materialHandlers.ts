@@ -10,6 +10,7 @@ import {
   updateOwned,
 } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
+import { withdrawAlert } from '../alerts';
 import { lockMaterials, saveMaterials, watchLevel } from './lockMaterials';
 import { withFigures } from './materialFigures';
 import { materials } from './tables';
@@ -62,7 +63,8 @@ export const materialRoutes: Route[] = [
     return one(withFigures(context, [after]));
   }),
 
-  handle(materialApi.remove, (context, { id }) =>
-    deleteOwned(context, materials, id),
-  ),
+  handle(materialApi.remove, async (context, { id }) => {
+    await deleteOwned(context, materials, id);
+    await withdrawAlert(context, 'lowStock', id);
+  }),
 ];

@@ -35,6 +35,7 @@ export { Form } from './forms/Form';
 export { FormSheet } from './forms/FormSheet';
 export { MultiSelectField } from './forms/MultiSelectField';
 export { NumberField } from './forms/NumberField';
+export { ReasonSheet } from './forms/ReasonSheet';
 export { SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';

@@ -1,0 +1,23 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Alert } from '../../../../core/contracts/alerts';
+import { Button } from '../../../shared/ui';
+import { useReorder } from '../hooks/useReorder';
+
+export function ReorderFromAlert({
+  alert,
+}: {
+  alert: Alert;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const reorder = useReorder(alert.refId, alert.id);
+  return alert.kind === 'lowStock' && !alert.isRead ? (
+    <Button
+      variant="secondary"
+      icon={ClipboardList}
+      label={t('indents.reorder')}
+      {...reorder}
+    />
+  ) : null;
+}

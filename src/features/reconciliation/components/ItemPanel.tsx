@@ -1,0 +1,37 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { Loadable } from '../../../shared/application/loadable';
+import {
+  RowCard,
+  Section,
+  Spinner,
+  Text,
+  type Action,
+} from '../../../shared/ui';
+
+export type PanelRow = ComponentProps<typeof RowCard> & { id: string };
+
+interface Props {
+  title: string;
+  rows: Loadable<PanelRow[]>;
+  emptyText: string;
+  action?: Action;
+}
+
+/** It stays quiet without a signal, since progress is logged on the same screen offline. */
+export function ItemPanel({
+  title,
+  rows: { data, problem },
+  emptyText,
+  action,
+}: Props): ReactElement {
+  return (
+    <Section title={title} action={action}>
+      {data?.map(row => (
+        <RowCard key={row.id} {...row} />
+      ))}
+      {data?.length === 0 && <Text tone="muted">{emptyText}</Text>}
+      {!data &&
+        (problem ? <Text tone="muted">{problem.detail}</Text> : <Spinner />)}
+    </Section>
+  );
+}

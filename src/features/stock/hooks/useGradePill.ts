@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import type { QualityGrade } from '../../../../core/domain/stock';
+import type { PillProps, StatusTone } from '../../../shared/ui';
+
+const TONES: Record<QualityGrade, StatusTone> = {
+  A: 'done',
+  B: 'waiting',
+  reject: 'problem',
+};
+
+export function useGradePill(): (grade: QualityGrade) => PillProps {
+  const { t } = useTranslation();
+  return grade => ({ label: t(`stock.grades.${grade}`), tone: TONES[grade] });
+}

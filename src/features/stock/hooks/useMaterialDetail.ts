@@ -1,0 +1,31 @@
+import type { Material } from '../../../../core/contracts/materials';
+import type { Loadable } from '../../../shared/application/loadable';
+import {
+  useNavigator,
+  useParams,
+} from '../../../shared/application/navigation';
+import { useMaterial } from './useMaterials';
+import { useMaterialTexts, type MaterialTexts } from './useMaterialTexts';
+import { useRecording, type Recording } from './useRecording';
+
+interface MaterialViewModel {
+  source: Loadable<Material>;
+  texts: MaterialTexts;
+  recording: Recording;
+  leave(): void;
+}
+
+export function useMaterialDetail(): MaterialViewModel {
+  const { id } = useParams<'Material'>();
+  const navigator = useNavigator();
+  return {
+    source: useMaterial(id),
+    texts: useMaterialTexts(),
+    recording: useRecording(id),
+    leave: () =>
+      navigator.popTo('Tabs', {
+        screen: 'Materials',
+        params: { section: 'stock' },
+      }),
+  };
+}

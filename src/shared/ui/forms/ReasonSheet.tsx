@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { reason } from '../../../../core/contracts/fields';
+import { FormSheet } from './FormSheet';
+import { TextField } from './TextField';
+
+const withReason = z.object({ reason });
+
+interface Props {
+  /** Names the button too. */
+  title: string;
+  onSubmit(reason: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Asks why, before something is rejected or cancelled. */
+export function ReasonSheet({ title, onSubmit, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormSheet
+      title={title}
+      submitLabel={title}
+      isDanger
+      schema={withReason}
+      initialValues={{}}
+      onSubmit={input => onSubmit(input.reason)}
+      onClose={onClose}
+    >
+      <TextField name="reason" kind="multiline" label={t('common.reason')} />
+    </FormSheet>
+  );
+}
