@@ -2,9 +2,11 @@ import { addFieldNotes } from './fieldNotes';
 import { addProgress } from './progress';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
+import { addTeamSettings } from './team';
 
 /** In order: each step may build on those before it. */
 export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
+  addTeamSettings,
   addProgress,
   addFieldNotes,
   addWorkforce,

@@ -1,6 +1,11 @@
+import { accountApi } from '../../core/contracts/accounts';
+import { memberApi } from '../../core/contracts/members';
+import { PASSWORD } from '../support/company';
 import { findOperations, findRights } from '../support/rights/discover';
+import { EVERY_ROLE } from '../support/rights/right';
 import { walk } from '../support/rights/walk';
-import { newWorld } from '../support/rights/world';
+import { newWorld, SURNAME } from '../support/rights/world';
+import { tablesHolding } from '../support/searchTables';
 
 const operations = await findOperations();
 const rights = await findRights();
@@ -33,3 +38,38 @@ test('the server offers no operation that the walk can’t find', async () => {
   );
   expect(offered.sort()).toEqual(operations.map(({ route }) => route).sort());
 });
+
+test('after doing all of that, people who delete their data are found in no table', async () => {
+  worldsOf('accounts');
+  const companies = (await Promise.all(Object.values(worlds))).map(
+    ([ours]) => ours,
+  );
+  const peopleOf = world => EVERY_ROLE.map(role => world[role]);
+  const traces = [
+    SURNAME,
+    ...companies.flatMap(peopleOf).map(({ user }) => user.email),
+  ];
+  const erase = person => person.call(accountApi.erase, { password: PASSWORD });
+  expect(await tablesHolding(traces)).toEqual(
+    expect.arrayContaining(['public.parties', 'public.users']),
+  );
+
+  for (const world of companies) {
+    await world.admin.call(memberApi.update, {
+      id: world.rival.user.id,
+      role: 'admin',
+    });
+    await Promise.all(peopleOf(world).map(erase));
+  }
+  expect(await tablesHolding(traces)).toEqual([]);
+
+  for (const { rival: lastAdmin } of companies) {
+    const { items } = await lastAdmin.call(memberApi.list, {});
+    await Promise.all(
+      items
+        .filter(({ id }) => id !== lastAdmin.user.id)
+        .map(member => lastAdmin.call(memberApi.remove, member)),
+    );
+    await erase(lastAdmin);
+  }
+}, 180_000);

@@ -7,10 +7,10 @@ const invite = ({ admin }, email = newEmail()) =>
 
 export const rights = [
   right(memberApi.list, ['admin']),
-  right(memberApi.update, ['admin'], async ({ addMember, partyId }) => ({
+  right(memberApi.update, ['admin'], async ({ addMember, addParty }) => ({
     id: (await addMember('engineer')).user.id,
     role: 'contractor',
-    partyId,
+    partyId: (await addParty()).id,
   })),
   right(memberApi.remove, ['admin'], async ({ addMember }) => ({
     id: (await addMember('engineer')).user.id,

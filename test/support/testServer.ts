@@ -9,15 +9,23 @@ export const newDatabaseUrl = () =>
   localDatabaseUrl(`plinthbook_test_${randomBytes(6).toString('hex')}`);
 
 /** The real server, in a process of its own. */
-export async function forkServer(databaseUrl, environment = {}) {
+export async function forkServer(
+  databaseUrl,
+  environment = {},
+  onLog = text => process.stdout.write(text),
+) {
   // Any process may run a mail job, so all of them send to the first one's mailbox.
   const settings = { SMTP_URL: process.env.TEST_SMTP_URL, ...environment };
   const child = fork(
     'test/support/serverProcess.ts',
     [databaseUrl, TEST_WEB_ROOT, JSON.stringify(settings)],
-    { execArgv: ['--import', 'tsx'] },
+    {
+      execArgv: ['--import', 'tsx'],
+      stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    },
   );
-  const exited = once(child, 'exit');
+  child.stdout.on('data', onLog);
+  const exited = once(child, 'close');
   const [addresses] = await Promise.race([
     once(child, 'message'),
     exited.then(() => []),

@@ -12,9 +12,11 @@ export const accounts = {
   code: 'Code',
   sendCode: 'E-mail me a code',
   sendAgain: 'Send a new code',
+  sentAgain: 'New code sent',
   useCode: 'E-mail me a code instead',
   usePassword: 'Use a password instead',
   codeSent: 'We sent a code to {{email}}. It works for 10 minutes.',
+  newcomer: '{{email}} has no account yet. Add your name to create one.',
   forgot: 'Forgot your password?',
   reset: 'Set a new password',
   resetAndSignIn: 'Save and sign in',
@@ -75,7 +77,7 @@ export const accounts = {
     handOver:
       'If the company has other members, make one of them an admin first.',
     closes:
-      'If you are alone, the company closes and nobody can open it again. Its names are removed and its posted entries are kept.',
+      'If you are alone, the company closes and nobody can open it again. Its names, field notes and photos are removed, and its posted entries are kept.',
   },
   anonymous: 'Anonymous {{reference}}',
   codeMail: {
@@ -92,7 +94,7 @@ export const accounts = {
     wrongPassword: 'That isn’t your password.',
     wrongCode:
       'That code is wrong or has run out. Check it, or ask for a new one.',
-    noAccount: 'This address has no account yet. Add your name to create one.',
+    noAccount: 'This address has no account yet. Create one first.',
     tooOften: 'Too many tries. Try again in {{minutes}} min.',
     notSixDigits: 'Enter six digits.',
     pinNotSet: 'Set your payout PIN in Settings first.',

@@ -6,7 +6,7 @@ export const activity = {
   when: 'When',
   who: 'Who',
   what: 'What',
-  subject: 'Of',
+  subject: 'Record',
   change: 'Change',
   fromTo: 'From {{before}} to {{after}}',
   nothing: 'none',

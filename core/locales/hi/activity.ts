@@ -7,7 +7,7 @@ export const activity: typeof english.activity = {
   when: 'कब',
   who: 'किसने',
   what: 'क्या',
-  subject: 'किसका',
+  subject: 'रिकॉर्ड',
   change: 'बदलाव',
   fromTo: '{{before}} से {{after}}',
   nothing: 'कुछ नहीं',

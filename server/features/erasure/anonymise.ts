@@ -5,6 +5,8 @@ import { findOwned, owned, updateOwned } from '../../shared/database/records';
 import { companies, idempotencyKeys } from '../../shared/database/tables';
 import { emit } from '../../shared/events';
 import { eraseAnswersMentioning } from '../../shared/http/idempotency';
+import { sheetImports } from '../../shared/sheets/tables';
+import { boqItems } from '../boq';
 import { invites } from '../members';
 import { parties } from '../parties';
 import { projects } from '../projects';
@@ -31,7 +33,7 @@ export async function anonymiseParty(
 export async function closeCompany(context: CompanyContext): Promise<void> {
   const { tx, companyId, now } = context;
   const name = referenceFor(context, companyId);
-  for (const table of [invites, activity, idempotencyKeys]) {
+  for (const table of [invites, activity, idempotencyKeys, sheetImports]) {
     await tx.delete(table).where(owned(context, table));
   }
   await tx
@@ -42,6 +44,10 @@ export async function closeCompany(context: CompanyContext): Promise<void> {
     .update(projects)
     .set({ name, lat: 0, lng: 0, status: 'closed', closedAt: now })
     .where(owned(context, projects));
+  await tx
+    .update(boqItems)
+    .set({ section: null, description: name })
+    .where(owned(context, boqItems));
   for (const { id } of await tx
     .select({ id: parties.id })
     .from(parties)

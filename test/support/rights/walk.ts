@@ -18,7 +18,9 @@ function pathsOfIds(value, path = []) {
 }
 
 async function send(row, client, input) {
-  const response = await client.send(row.operation, input);
+  const response = await client
+    .with({ 'idempotency-key': randomUUID() })
+    .send(row.operation, input);
   const text = await response.text();
   const body = response.headers.get('content-type')?.includes('json')
     ? JSON.parse(text)

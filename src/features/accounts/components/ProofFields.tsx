@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Notice, TextField } from '../../../shared/ui';
 import { useCodeSender } from '../hooks/useCodeSender';
 
@@ -21,41 +22,45 @@ export function ProofFields({
     form.change('code', way === 'code' ? '' : undefined);
     setIsByCode(way === 'code');
   };
-  const sendButton = (label: string): ReactElement => (
-    <Button
-      variant="secondary"
-      icon={Mail}
-      label={label}
-      isBusy={isBusy}
-      onPress={() => send(() => choose('code'))}
-    />
-  );
+  const sending = {
+    icon: Mail,
+    isBusy,
+    onPress: () => send(() => choose('code')),
+  };
 
   if (!isByCode) {
     return (
-      <>
+      <View className="gap-1">
         {passwordField}
-        {sendButton(t('accounts.useCode'))}
-      </>
+        <Button {...sending} variant="plain" label={t('accounts.useCode')} />
+      </View>
     );
   }
   return (
     <>
-      {!!sentTo && (
+      {sentTo ? (
         <Notice
           tone="moving"
           text={t('accounts.codeSent', { email: sentTo })}
+          action={{ label: t('accounts.sendAgain'), onPress: sending.onPress }}
         />
-      )}
-      {sendButton(t(sentTo ? 'accounts.sendAgain' : 'accounts.sendCode'))}
-      <TextField name="code" kind="code" label={t('accounts.code')} />
-      {!!passwordField && (
+      ) : (
         <Button
-          variant="plain"
-          label={t('accounts.usePassword')}
-          onPress={() => choose('password')}
+          {...sending}
+          variant="secondary"
+          label={t('accounts.sendCode')}
         />
       )}
+      <View className="gap-1">
+        <TextField name="code" kind="code" label={t('accounts.code')} />
+        {!!passwordField && (
+          <Button
+            variant="plain"
+            label={t('accounts.usePassword')}
+            onPress={() => choose('password')}
+          />
+        )}
+      </View>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { accountApi } from '../../../../core/contracts/accounts';
 import { Refusal } from '../../../../core/domain/refusal';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
@@ -13,6 +14,7 @@ interface CodeSender {
 
 /** Mails a code to the signed-in user, or else to the address in the form around it. */
 export function useCodeSender(): CodeSender {
+  const { t } = useTranslation();
   const typedAddress = useFieldValue<string>('email');
   const email = useUser()?.email ?? typedAddress;
   const [sentTo, setSentTo] = useState<string | null>(null);
@@ -22,14 +24,17 @@ export function useCodeSender(): CodeSender {
     sentTo,
     isBusy: action.isBusy,
     send: onSent =>
-      action.run(async () => {
-        const { data } = accountApi.requestCode.input.safeParse({ email });
-        if (!data) {
-          throw new Refusal('notAnEmail');
-        }
-        await requestCode(data);
-        setSentTo(data.email);
-        onSent();
-      }),
+      action.run(
+        async () => {
+          const { data } = accountApi.requestCode.input.safeParse({ email });
+          if (!data) {
+            throw new Refusal('notAnEmail');
+          }
+          await requestCode(data);
+          setSentTo(data.email);
+          onSent();
+        },
+        { doneText: sentTo ? t('accounts.sentAgain') : undefined },
+      ),
   };
 }

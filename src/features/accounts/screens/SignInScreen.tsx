@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { accountApi } from '../../../../core/contracts/accounts';
-import { Button, Form, TextField } from '../../../shared/ui';
+import { Button, Form, Notice, TextField } from '../../../shared/ui';
 import { EntranceFrame } from '../components/EntranceFrame';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { ProofFields } from '../components/ProofFields';
@@ -12,22 +12,51 @@ import { useEntrance } from '../hooks/useEntrance';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const vm = useEntrance();
-  const step = vm.isNewcomer ? 'signUp' : 'signIn';
+  if (vm.newcomer) {
+    return (
+      <EntranceFrame key="newcomer" title={t('accounts.signUp')}>
+        <Notice
+          tone="moving"
+          text={t('accounts.newcomer', { email: vm.newcomer.email })}
+        />
+        <Form
+          schema={accountApi.signUp.input}
+          initialValues={vm.newcomer}
+          onSubmit={vm.signUp}
+          submitLabel={t('accounts.signUp')}
+        >
+          <TextField name="name" label={t('accounts.yourName')} />
+        </Form>
+        <Button
+          variant="plain"
+          label={t('accounts.backToSignIn')}
+          onPress={vm.startAgain}
+        />
+      </EntranceFrame>
+    );
+  }
   return (
     <EntranceFrame
       title={t('accounts.signIn')}
       footer={
-        <>
-          <LanguageChoice />
+        <View className="gap-3">
           <ServerAddressRow />
-        </>
+          <View className="self-center">
+            <LanguageChoice />
+          </View>
+          <Button
+            variant="plain"
+            label={t('statements.check')}
+            onPress={vm.openStatementCheck}
+          />
+        </View>
       }
     >
       <Form
-        schema={accountApi[step].input}
+        schema={accountApi.signIn.input}
         initialValues={{}}
         onSubmit={vm.signIn}
-        submitLabel={t(`accounts.${step}`)}
+        submitLabel={t('accounts.signIn')}
       >
         <TextField name="email" kind="email" label={t('accounts.email')} />
         <ProofFields>
@@ -37,13 +66,6 @@ export function SignInScreen(): ReactElement {
             label={t('accounts.password')}
           />
         </ProofFields>
-        {vm.isNewcomer && (
-          <TextField
-            name="name"
-            label={t('accounts.yourName')}
-            hint={t('problems.noAccount')}
-          />
-        )}
       </Form>
       <View>
         <Button

@@ -11,7 +11,7 @@ import {
 import { useActivity, type ActivityLine } from '../hooks/useActivity';
 
 const COLUMNS = [
-  ['when', 3],
+  ['when', 4],
   ['who', 3],
   ['what', 4],
   ['subject', 4],

@@ -1,4 +1,4 @@
-import type { User } from '../../../../core/contracts/accounts';
+import type { Tokens, User } from '../../../../core/contracts/accounts';
 import {
   companyApi,
   type Membership,
@@ -28,13 +28,22 @@ interface CompaniesViewModel {
 }
 
 export function useCompanies(): CompaniesViewModel {
-  const { adopt } = useService(SESSION);
+  const session = useService(SESSION);
   const user = useUser();
   const navigator = useNavigator();
   const action = useAction();
   const create = useWrite(companyApi.create);
   const join = useWrite(inviteApi.accept);
   const open = useWrite(companyApi.open);
+
+  function adopt(tokens: Tokens): Promise<void> {
+    // A browser would otherwise open the new company at this screen's address.
+    if (navigator.canGoBack()) {
+      navigator.popToTop();
+    }
+    return session.adopt(tokens);
+  }
+
   return {
     user,
     companies: useWholeList(companyApi.list, user && {}),
