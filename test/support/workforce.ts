@@ -1,7 +1,8 @@
+import { attendanceApi } from '../../core/contracts/attendance';
+import { workerImportApi } from '../../core/contracts/workerImport';
 import { workerApi } from '../../core/contracts/workers';
 import { instantAt } from '../../core/domain/calendar';
 import { daysAgo, TIME_ZONE } from './company';
-import { csv } from './sheetFiles';
 
 export const addWorker = (client, projectId, fields = {}) =>
   client.call(workerApi.create, {
@@ -30,5 +31,22 @@ export const markOf = (worker, date, fields = {}) => ({
 
 export const workerSheet = (projectId, ...lines) => ({
   projectId,
-  file: new File([csv(...lines)], 'workers.csv'),
+  file: new File([lines.join('\n')], 'workers.csv'),
 });
+
+/** Adds "Worker 0001" and so on, each at 800 a day. */
+export async function addCrew({ admin, projectId }, size) {
+  const lines = Array.from(
+    { length: size },
+    (_, index) => `Worker ${String(index + 1).padStart(4, '0')},800`,
+  );
+  const { id } = await admin.call(
+    workerImportApi.preview,
+    workerSheet(projectId, 'Name,Daily wage', ...lines),
+  );
+  await admin.call(workerImportApi.commit, { id });
+  return (await admin.call(workerApi.list, { projectId, limit: 500 })).items;
+}
+
+export const storedMarks = async ({ admin, projectId }) =>
+  (await admin.call(attendanceApi.list, { projectId, limit: 500 })).items;

@@ -5,7 +5,7 @@ import { forgetPlaces } from './forgetPlaces';
 import { routes } from './handlers';
 import { refuseStrandedMarks } from './refuseStrandedMarks';
 
-export { marksEdited } from './markAttendance';
+export { marksWritten } from './markAttendance';
 export { attendance, tallyColumns } from './tables';
 
 export const attendanceSlice: ServerSlice = {

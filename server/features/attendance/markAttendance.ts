@@ -11,9 +11,8 @@ import { workers, type WorkerRow } from '../workers';
 import { judgeMark, type SentMark } from './judgeMark';
 import { attendance, type MarkRow } from './tables';
 
-/** Told once a batch, with its workers locked, if it changed marks that were already stored. */
-export const marksEdited =
-  defineEvent<{ before: MarkRow; after: MarkRow }[]>('marksEdited');
+/** Told once a batch, with its workers locked: every first mark and edit, as it now stands. */
+export const marksWritten = defineEvent<MarkRow[]>('marksWritten');
 
 const KEEP_EDITS = sql`on conflict (company_id, worker_id, date) do update set
   (status, ot_hours, version, edited_at, edited_by, is_on_time, flags) =
@@ -106,18 +105,15 @@ export async function markAttendance(
     });
   });
 
-  const edits = [...stored].flatMap(([key, before]) => {
-    const after = written.get(key);
-    return after ? [{ before, after }] : [];
-  });
-  await insertMany(
-    context,
-    attendance,
-    [...written.values()],
-    edits.length > 0 ? KEEP_EDITS : undefined,
-  );
-  if (edits.length > 0) {
-    await emit(context, marksEdited, edits);
+  const marks = [...written.values()];
+  if (marks.length > 0) {
+    await insertMany(
+      context,
+      attendance,
+      marks,
+      stored.size > 0 ? KEEP_EDITS : undefined,
+    );
+    await emit(context, marksWritten, marks);
   }
   return outcomes;
 }

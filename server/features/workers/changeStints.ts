@@ -4,6 +4,7 @@ import { stintsOf, type Employment } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
 import { findOwned, updateOwned } from '../../shared/database/records';
 import { defineEvent, emit } from '../../shared/events';
+import { lockLedger } from '../ledger';
 import { findProject, refuseIfClosed, todayOn } from '../projects';
 import { refuseImpossibleDays } from './checks';
 import { readWorker } from './queries';
@@ -12,7 +13,7 @@ import { workers, type WorkerRow } from './tables';
 /** Told with the worker locked, after their days on the roll change. A listener refuses by throwing. */
 export const stintsChanged = defineEvent<WorkerRow>('stintsChanged');
 
-/** Told once each time that a worker leaves. */
+/** Told once each time that a worker leaves. Listeners may post, so the ledger is locked before the worker. */
 export const workerLeft = defineEvent<WorkerRow>('workerLeft');
 
 export async function changeStints(
@@ -36,6 +37,7 @@ export async function leave(
   id: string,
   leftAt: Day,
 ): Promise<void> {
+  await lockLedger(context);
   const worker = await findOwned(context, workers, id, 'lock');
   if (worker.leftAt) {
     throw conflict(await readWorker(context, id));

@@ -2,7 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { CompanyContext, MemberContext } from '../../shared/context';
 import { findOwned, owned, updateOwned } from '../../shared/database/records';
 import { defineEvent, emit } from '../../shared/events';
+import { eraseAnswersMentioning } from '../../shared/http/idempotency';
 import { anonymiseParty } from '../erasure';
+import { lockLedger } from '../ledger';
 import { findProject, todayOn } from '../projects';
 import { workerLeft } from './changeStints';
 import { discardOpenPreviews } from './importWorkers';
@@ -17,6 +19,7 @@ export async function eraseWorker(
   context: MemberContext,
   id: string,
 ): Promise<void> {
+  await lockLedger(context);
   const { partyId, projectId, joinedAt, leftAt } = await findOwned(
     context,
     workers,
@@ -43,6 +46,7 @@ export async function forgetWorker(
     .where(owned(context, workers, eq(workers.partyId, partyId)))
     .returning();
   if (worker) {
+    await eraseAnswersMentioning(context, [worker.id]);
     await discardOpenPreviews(context);
     await emit(context, workerErased, worker);
   }

@@ -20,13 +20,14 @@ interface SiteDays {
 
 const KIND_WORDS = {
   piece: /piece|unit|पीस/i,
-  muster: /muster|daily|day|time|nmr|मस्टर|दिहा/i,
+  muster: /muster|daily|day|time.?rate|nmr|मस्टर|दिहा/i,
 };
 const PAYER_WORDS = {
   contractor: /contractor|ठेकेदार/i,
   company: /^(company|own|us|direct|कंपनी)$/i,
 };
-const OTHER_PERIOD = /month|week|hour|\bhr\b|year|annual|total|मासिक|माह/i;
+const OTHER_PERIOD =
+  /month|week|hour|\b(hr|ot)\b|overtime|year|annual|total|मासिक|माह/i;
 
 function meaningOf<Value extends string>(
   word: string | null,

@@ -3,6 +3,7 @@ import type { workerApi } from '../../../core/contracts/workers';
 import { Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
 import { findOwned, updateOwned } from '../../shared/database/records';
+import { lockLedger } from '../ledger';
 import { parties } from '../parties';
 import { findProject, todayOn } from '../projects';
 import { changePay } from './changePay';
@@ -16,6 +17,9 @@ export async function updateWorker(
   input: ParsedInputOf<typeof workerApi.update>,
 ): Promise<void> {
   const { id, name, phone, trade, contractorId, joinedAt, leftAt } = input;
+  if (leftAt) {
+    await lockLedger(context);
+  }
   const worker = await findOwned(context, workers, id, 'lock');
   if (worker.isErased) {
     throw new Refusal('workerErased');
