@@ -728,7 +728,7 @@ CREATE INDEX "indent_fills_company_id_receipt_id_index" ON "indent_fills" USING 
 CREATE INDEX "indent_lines_company_id_indent_id_index" ON "indent_lines" USING btree ("company_id","indent_id");--> statement-breakpoint
 CREATE INDEX "indent_lines_company_id_material_id_index" ON "indent_lines" USING btree ("company_id","material_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "indents_company_id_project_id_number_index" ON "indents" USING btree ("company_id","project_id","number");--> statement-breakpoint
-CREATE UNIQUE INDEX "ledger_entries_company_id_seq_index" ON "ledger_entries" USING btree ("company_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_chain_order" ON "ledger_entries" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_party_id_seq_index" ON "ledger_entries" USING btree ("company_id","party_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_project_id_seq_index" ON "ledger_entries" USING btree ("company_id","project_id","seq");--> statement-breakpoint
 CREATE INDEX "ledger_entries_company_id_ref_id_party_id_index" ON "ledger_entries" USING btree ("company_id","ref_id","party_id");--> statement-breakpoint

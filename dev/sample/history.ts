@@ -1,4 +1,5 @@
 import { addFieldNotes } from './fieldNotes';
+import { addLedger } from './ledger';
 import { addProgress } from './progress';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
@@ -8,6 +9,7 @@ import { addTeamSettings } from './team';
 export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addTeamSettings,
   addProgress,
+  addLedger,
   addFieldNotes,
   addWorkforce,
 ];

@@ -16,7 +16,12 @@ export const routes: Route[] = [
     }
     return readBalance(context, id, projectId);
   }),
-  handle(ledgerApi.balances, listBalances),
+  handle(ledgerApi.balances, async (context, input) => {
+    if (input.projectId) {
+      await findProject(context, input.projectId);
+    }
+    return listBalances(context, input);
+  }),
   handle(ledgerApi.totals, readTotals),
   handle(ledgerApi.entries, listEntries),
   handle(ledgerApi.entry, readEntryDetail),

@@ -12,10 +12,12 @@ import { exactMoney } from '../../../core/domain/money';
 import { Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext } from '../../shared/context';
 import { insertStatement } from '../../shared/database/bulk';
+import { databaseError } from '../../shared/database/connect';
 import { one, owned } from '../../shared/database/records';
 import { groupByAccount } from './accounts';
 import { isGenuineHead, signHead, type SignedHead } from './signing';
 import {
+  CHAIN_ORDER,
   ledgerBalances,
   ledgerEntries,
   ledgerHeads,
@@ -137,11 +139,20 @@ export async function postEntries(
   const rows = chainOnto(head, wanted, context);
   const { seq, hash, signature } = signHead(context, rows.at(-1) ?? head);
   // One statement, since every round trip keeps the whole company waiting.
-  await context.tx.execute(sql`
+  await context.tx
+    .execute(
+      sql`
     with entries as (${insertStatement(ledgerEntries, rows)}),
       ${reasons.length ? sql`reasons as (${insertStatement(ledgerReasons, reasons)}),` : undefined}
       balances as (${addToBalances(rows, context.currency)})
     update ${ledgerHeads} set seq = ${seq}, hash = ${hash}, signature = ${signature}
-    where ${owned(context, ledgerHeads)}`);
+    where ${owned(context, ledgerHeads)}`,
+    )
+    .catch((error: unknown) => {
+      // The next number is taken only if the head was moved back.
+      throw databaseError(error)?.constraint === CHAIN_ORDER
+        ? new Refusal('ledgerSealBroken')
+        : error;
+    });
   return rows;
 }

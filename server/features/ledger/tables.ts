@@ -26,6 +26,8 @@ import {
 import { parties } from '../parties';
 import { projects } from '../projects';
 
+export const CHAIN_ORDER = 'ledger_entries_chain_order';
+
 /** A trigger refuses every change to these rows, so they hold ids and figures only. */
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -52,7 +54,7 @@ export const ledgerEntries = pgTable(
     refersTo(table, table.projectId, projects),
     refersTo(table, table.partyId, parties),
     oneOfItsValues(table.kind),
-    uniqueIndex().on(table.companyId, table.seq),
+    uniqueIndex(CHAIN_ORDER).on(table.companyId, table.seq),
     index().on(table.companyId, table.partyId, table.seq),
     index().on(table.companyId, table.projectId, table.seq),
     index().on(table.companyId, table.refId, table.partyId),
