@@ -94,6 +94,7 @@ CREATE TABLE "attendance" (
 	"version" uuid NOT NULL,
 	"is_on_time" boolean NOT NULL,
 	"flags" text[] DEFAULT '{}' NOT NULL,
+	"payroll_run_id" uuid,
 	CONSTRAINT "attendance_company_id_id_pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "attendance_once_a_day" UNIQUE("company_id","worker_id","date"),
 	CONSTRAINT "attendance_status_check" CHECK ("attendance"."status" in ('present', 'half', 'absent'))
@@ -184,6 +185,40 @@ CREATE TABLE "note_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "note_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "incentive_shares" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"incentive_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" numeric NOT NULL,
+	"payroll_run_id" uuid,
+	CONSTRAINT "incentive_shares_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "incentive_shares" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "incentives" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"worker_id" uuid,
+	"party_id" uuid,
+	"amount" numeric NOT NULL,
+	"reason" text NOT NULL,
+	"date" date NOT NULL,
+	"split" text NOT NULL,
+	"from" date,
+	"worker_count" integer NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"cancelled_by" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "incentives_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "incentives_split_check" CHECK ("incentives"."split" in ('equal', 'days'))
+);
+--> statement-breakpoint
+ALTER TABLE "incentives" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "indent_fills" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -345,6 +380,64 @@ CREATE TABLE "parties" (
 );
 --> statement-breakpoint
 ALTER TABLE "parties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "arrears" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"corrects_run_id" uuid NOT NULL,
+	"cause" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"payroll_run_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "arrears_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "arrears_cause_check" CHECK ("arrears"."cause" in ('attendance', 'pieceWork', 'incentive', 'pay', 'offset', 'carried'))
+);
+--> statement-breakpoint
+ALTER TABLE "arrears" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payroll_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"gross" numeric NOT NULL,
+	"incentives" numeric NOT NULL,
+	"arrears" numeric NOT NULL,
+	"carried" numeric NOT NULL,
+	"advance_recovery" numeric NOT NULL,
+	"net" numeric NOT NULL,
+	"working" json NOT NULL,
+	"ledger_entry_id" uuid,
+	"is_offset" boolean DEFAULT false NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "payroll_lines_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "payroll_lines_companyId_workerId_runId_unique" UNIQUE("company_id","worker_id","run_id"),
+	CONSTRAINT "payroll_lines_net_check" CHECK ("payroll_lines"."net" >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "payroll_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payroll_runs" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"closed_to" date,
+	"state" text NOT NULL,
+	"totals" jsonb NOT NULL,
+	"worker_count" integer NOT NULL,
+	"overtime_factor" numeric NOT NULL,
+	"day_hours" numeric NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"approved_by" uuid,
+	"approved_at" timestamp (3) with time zone,
+	CONSTRAINT "payroll_runs_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "payroll_runs_state_check" CHECK ("payroll_runs"."state" in ('draft', 'approved', 'paid'))
+);
+--> statement-breakpoint
+ALTER TABLE "payroll_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "photo_files" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -365,6 +458,26 @@ CREATE TABLE "photos" (
 );
 --> statement-breakpoint
 ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "piece_work" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"worker_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"date" date NOT NULL,
+	"first_qty" numeric,
+	"reason" text,
+	"corrected_by" uuid,
+	"payroll_run_id" uuid,
+	"created_by" uuid NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"is_clock_ahead" boolean NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "piece_work_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "piece_work" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "progress_entries" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -676,6 +789,11 @@ ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_project_id_fk" FOREIGN KEY
 ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_events" ADD CONSTRAINT "note_events_note_id_fk" FOREIGN KEY ("company_id","note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_events" ADD CONSTRAINT "note_events_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incentive_shares" ADD CONSTRAINT "incentive_shares_incentive_id_fk" FOREIGN KEY ("company_id","incentive_id") REFERENCES "public"."incentives"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incentive_shares" ADD CONSTRAINT "incentive_shares_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incentives" ADD CONSTRAINT "incentives_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incentives" ADD CONSTRAINT "incentives_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incentives" ADD CONSTRAINT "incentives_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "indent_fills" ADD CONSTRAINT "indent_fills_line_id_fk" FOREIGN KEY ("company_id","line_id") REFERENCES "public"."indent_lines"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "indent_fills" ADD CONSTRAINT "indent_fills_receipt_id_fk" FOREIGN KEY ("company_id","receipt_id") REFERENCES "public"."stock_transactions"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "indent_lines" ADD CONSTRAINT "indent_lines_indent_id_fk" FOREIGN KEY ("company_id","indent_id") REFERENCES "public"."indents"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -686,6 +804,14 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party_id_fk" FOREIGN
 ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arrears" ADD CONSTRAINT "arrears_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arrears" ADD CONSTRAINT "arrears_corrects_run_id_fk" FOREIGN KEY ("company_id","corrects_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arrears" ADD CONSTRAINT "arrears_payroll_run_id_fk" FOREIGN KEY ("company_id","payroll_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payroll_lines" ADD CONSTRAINT "payroll_lines_run_id_fk" FOREIGN KEY ("company_id","run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payroll_lines" ADD CONSTRAINT "payroll_lines_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payroll_runs" ADD CONSTRAINT "payroll_runs_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "piece_work" ADD CONSTRAINT "piece_work_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "piece_work" ADD CONSTRAINT "piece_work_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_entries" ADD CONSTRAINT "progress_entries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "excess_charges" ADD CONSTRAINT "excess_charges_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -717,12 +843,17 @@ CREATE INDEX "alerts_company_id_ref_id_index" ON "alerts" USING btree ("company_
 CREATE INDEX "alerts_company_id_created_at_id_index" ON "alerts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unmailed" ON "alerts" USING btree ("created_at") WHERE "alerts"."mailed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
+CREATE INDEX "attendance_unrun" ON "attendance" USING btree ("company_id","project_id","date") WHERE "attendance"."payroll_run_id" is null;--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
 CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_project_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","project_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_party_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","party_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_unresolved_index" ON "field_notes" USING btree ("due_date") WHERE "field_notes"."state" in ('open', 'assigned');--> statement-breakpoint
 CREATE INDEX "note_events_company_id_note_id_id_index" ON "note_events" USING btree ("company_id","note_id","id");--> statement-breakpoint
+CREATE INDEX "incentive_shares_company_id_incentive_id_index" ON "incentive_shares" USING btree ("company_id","incentive_id");--> statement-breakpoint
+CREATE INDEX "incentive_shares_company_id_project_id_date_index" ON "incentive_shares" USING btree ("company_id","project_id","date");--> statement-breakpoint
+CREATE INDEX "incentive_shares_company_id_worker_id_index" ON "incentive_shares" USING btree ("company_id","worker_id");--> statement-breakpoint
+CREATE INDEX "incentives_company_id_project_id_date_id_index" ON "incentives" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "indent_fills_company_id_line_id_index" ON "indent_fills" USING btree ("company_id","line_id");--> statement-breakpoint
 CREATE INDEX "indent_fills_company_id_receipt_id_index" ON "indent_fills" USING btree ("company_id","receipt_id");--> statement-breakpoint
 CREATE INDEX "indent_lines_company_id_indent_id_index" ON "indent_lines" USING btree ("company_id","indent_id");--> statement-breakpoint
@@ -737,7 +868,15 @@ CREATE INDEX "letters_address_digest_index" ON "letters" USING btree ("address_d
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "opening_balances_by_project" ON "opening_balances" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "arrears_company_id_corrects_run_id_worker_id_index" ON "arrears" USING btree ("company_id","corrects_run_id","worker_id");--> statement-breakpoint
+CREATE INDEX "arrears_company_id_payroll_run_id_project_id_index" ON "arrears" USING btree ("company_id","payroll_run_id","project_id");--> statement-breakpoint
+CREATE INDEX "payroll_lines_company_id_run_id_index" ON "payroll_lines" USING btree ("company_id","run_id");--> statement-breakpoint
+CREATE INDEX "payroll_runs_company_id_project_id_to_id_index" ON "payroll_runs" USING btree ("company_id","project_id","to","id");--> statement-breakpoint
 CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("uploaded_at") WHERE "photos"."record_id" is null;--> statement-breakpoint
+CREATE INDEX "piece_work_company_id_project_id_date_id_index" ON "piece_work" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
+CREATE INDEX "piece_work_company_id_worker_id_date_index" ON "piece_work" USING btree ("company_id","worker_id","date");--> statement-breakpoint
+CREATE INDEX "piece_work_company_id_boq_item_id_index" ON "piece_work" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "piece_work_unrun" ON "piece_work" USING btree ("company_id","project_id","date") WHERE "piece_work"."payroll_run_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "excess_charges_company_id_debit_note_id_index" ON "excess_charges" USING btree ("company_id","debit_note_id");--> statement-breakpoint
@@ -768,6 +907,8 @@ CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "field_notes" AS PERMISSIVE FOR ALL TO public USING ("field_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "note_events" AS PERMISSIVE FOR ALL TO public USING ("note_events"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "incentive_shares" AS PERMISSIVE FOR ALL TO public USING ("incentive_shares"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "incentives" AS PERMISSIVE FOR ALL TO public USING ("incentives"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "indent_fills" AS PERMISSIVE FOR ALL TO public USING ("indent_fills"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "indent_lines" AS PERMISSIVE FOR ALL TO public USING ("indent_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "indents" AS PERMISSIVE FOR ALL TO public USING ("indents"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -780,8 +921,12 @@ CREATE POLICY "post_only" ON "letters" AS PERMISSIVE FOR INSERT TO public WITH C
 CREATE POLICY "own_company" ON "invites" AS PERMISSIVE FOR ALL TO public USING ("invites"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "opening_balances" AS PERMISSIVE FOR ALL TO public USING ("opening_balances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "arrears" AS PERMISSIVE FOR ALL TO public USING ("arrears"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payroll_lines" AS PERMISSIVE FOR ALL TO public USING ("payroll_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING ("payroll_runs"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USING ("photo_files"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "piece_work" AS PERMISSIVE FOR ALL TO public USING ("piece_work"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "excess_charges" AS PERMISSIVE FOR ALL TO public USING ("excess_charges"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -34,6 +34,7 @@ export const ALERT_KINDS = {
     topic: 'ledger',
   },
   openingToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
+  payrollToApprove: { group: 'approvals', roles: ADMINS, topic: 'payroll' },
   noteAssigned: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
   noteCharged: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },
   noteDisputed: { group: 'notes', roles: NOTE_READERS, topic: 'fieldNotes' },

@@ -1,5 +1,6 @@
 import { addFieldNotes } from './fieldNotes';
 import { addLedger } from './ledger';
+import { addPayroll } from './payroll';
 import { addProgress } from './progress';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
@@ -12,4 +13,5 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addLedger,
   addFieldNotes,
   addWorkforce,
+  addPayroll,
 ];

@@ -11,6 +11,7 @@ import { debitNotesSlice } from '../features/debitNotes';
 import { erasureSlice } from '../features/erasure';
 import { fieldNotesSlice } from '../features/fieldNotes';
 import { indentsSlice } from '../features/indents';
+import { incentivesSlice } from '../features/incentives';
 import { ledgerSlice } from '../features/ledger';
 import { ledgerAuditSlice } from '../features/ledgerAudit';
 import { mailSlice } from '../features/mail';
@@ -18,6 +19,8 @@ import { membersSlice } from '../features/members';
 import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
 import { photosSlice } from '../features/photos';
+import { payrollSlice } from '../features/payroll';
+import { pieceWorkSlice } from '../features/pieceWork';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
@@ -41,6 +44,7 @@ export const SLICES: ServerSlice[] = withSync([
   erasureSlice,
   fieldNotesSlice,
   indentsSlice,
+  incentivesSlice,
   ledgerSlice,
   ledgerAuditSlice,
   mailSlice,
@@ -48,6 +52,8 @@ export const SLICES: ServerSlice[] = withSync([
   openingBalancesSlice,
   partiesSlice,
   photosSlice,
+  payrollSlice,
+  pieceWorkSlice,
   progressSlice,
   projectsSlice,
   reconciliationSlice,

@@ -10,12 +10,15 @@ import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
 import { fieldNotesSlice } from '../features/fieldNotes';
+import { incentivesSlice } from '../features/incentives';
 import { ledgerSlice } from '../features/ledger';
 import { ledgerAuditSlice } from '../features/ledgerAudit';
 import { indentsSlice } from '../features/indents';
 import { membersSlice } from '../features/members';
 import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
+import { payrollSlice } from '../features/payroll';
+import { pieceWorkSlice } from '../features/pieceWork';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
@@ -34,6 +37,7 @@ export const APP_SLICES: AppSlice[] = [
   companiesSlice,
   debitNotesSlice,
   fieldNotesSlice,
+  incentivesSlice,
   ledgerSlice,
   ledgerAuditSlice,
   membersSlice,
@@ -46,6 +50,8 @@ export const APP_SLICES: AppSlice[] = [
   boqImportSlice,
   dashboardSlice,
   partiesSlice,
+  payrollSlice,
+  pieceWorkSlice,
   progressSlice,
   projectsSlice,
   statementsSlice,

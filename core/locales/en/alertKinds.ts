@@ -27,6 +27,10 @@ export const alertKinds = {
     title: 'Opening balance to approve',
     text: 'The starting figures for {{party}} are ready to post.',
   },
+  payrollToApprove: {
+    title: 'Payroll to approve',
+    text: '{{person}} drafted {{amount, money}} of pay, up to {{date, day}}.',
+  },
   noteAssigned: {
     title: 'Field note assigned',
     text: '{{party}} has something to put right on site.',

@@ -29,6 +29,10 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'शुरुआती बकाया पर मंज़ूरी चाहिए',
     text: '{{party}} के शुरुआती आँकड़े दर्ज होने को तैयार हैं।',
   },
+  payrollToApprove: {
+    title: 'पेरोल मंज़ूर करना है',
+    text: '{{person}} ने {{date, day}} तक का {{amount, money}} का पेरोल बनाया है।',
+  },
   noteAssigned: {
     title: 'फ़ील्ड नोट सौंपा गया',
     text: '{{party}} को साइट पर एक कमी ठीक करनी है।',

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { isNull, sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -45,6 +45,8 @@ export const attendance = pgTable(
     version: uuid().notNull(),
     isOnTime: boolean().notNull(),
     flags: text({ enum: MARK_FLAGS }).array().notNull().default([]),
+    /** The one payroll run that pays this day. */
+    payrollRunId: uuid(),
   },
   table => [
     ...companyOwned(table),
@@ -56,10 +58,16 @@ export const attendance = pgTable(
       table.date,
     ),
     index().on(table.companyId, table.projectId, table.date, table.id),
+    index('attendance_unrun')
+      .on(table.companyId, table.projectId, table.date)
+      .where(isNull(table.payrollRunId)),
   ],
 );
 
-export type MarkRow = Omit<typeof attendance.$inferSelect, 'companyId'>;
+export type MarkRow = Omit<
+  typeof attendance.$inferSelect,
+  'companyId' | 'payrollRunId'
+>;
 
 const daysMarked = (status: AttendanceStatus): SQL<number> =>
   sql`count(*) filter (where ${attendance.status} = ${status})`.mapWith(Number);

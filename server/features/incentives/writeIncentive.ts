@@ -1,0 +1,162 @@
+import { between, eq, or } from 'drizzle-orm';
+import { v7 as newId } from 'uuid';
+import type {
+  incentiveApi,
+  SharedIncentive,
+} from '../../../core/contracts/incentives';
+import type { ParsedInputOf } from '../../../core/contracts/operation';
+import {
+  periodAround,
+  refuseFutureDay,
+  type Period,
+} from '../../../core/domain/calendar';
+import { shareIncentive } from '../../../core/domain/incentives';
+import { exactMoney } from '../../../core/domain/money';
+import { conflict, notFound, Refusal } from '../../../core/domain/refusal';
+import { tallyOf, type Tally } from '../../../core/domain/wages';
+import type { MemberContext } from '../../shared/context';
+import { insertMany } from '../../shared/database/bulk';
+import {
+  amongIds,
+  findOwned,
+  owned,
+  updateOwned,
+} from '../../shared/database/records';
+import { defineEvent, emit } from '../../shared/events';
+import { attendance, tallyColumns } from '../attendance';
+import { parties } from '../parties';
+import { lockEarners, type Earner } from '../pieceWork';
+import { findProject, todayOn } from '../projects';
+import { workers } from '../workers';
+import { readIncentive } from './queries';
+import { incentives, incentiveShares, type ShareRow } from './tables';
+
+type Award = ParsedInputOf<typeof incentiveApi.give>;
+
+/** Told with the workers locked, of the shares of an incentive that is new or cancelled. */
+export const sharesWritten = defineEvent<ShareRow[]>('sharesWritten');
+
+async function lockTeam(
+  context: MemberContext,
+  { projectId, partyId, workerId, workerIds }: Award,
+): Promise<Earner[]> {
+  const isOnSite = eq(workers.projectId, projectId);
+  if (partyId) {
+    await findOwned(context, parties, partyId);
+    return lockEarners(
+      context,
+      isOnSite,
+      or(eq(workers.contractorId, partyId), eq(workers.partyId, partyId)),
+    );
+  }
+  const ids = [...new Set(workerId ? [workerId] : workerIds)];
+  const team = await lockEarners(context, isOnSite, amongIds(workers.id, ids));
+  if (team.length < ids.length) {
+    throw notFound();
+  }
+  return team;
+}
+
+async function withDaysWorked(
+  context: MemberContext,
+  team: Earner[],
+  { from, to }: Period,
+): Promise<(Earner & Tally)[]> {
+  const { workerId, date } = attendance;
+  const ids = team.map(worker => worker.id);
+  const rows = await context.tx
+    .select({ workerId, tally: tallyColumns })
+    .from(attendance)
+    .where(
+      owned(
+        context,
+        attendance,
+        amongIds(workerId, ids),
+        between(date, from, to),
+      ),
+    )
+    .groupBy(workerId);
+  const tallies = new Map(rows.map(row => [row.workerId, row.tally]));
+  return team.map(worker => ({
+    ...worker,
+    ...(tallies.get(worker.id) ?? tallyOf([])),
+  }));
+}
+
+async function announce(
+  context: MemberContext,
+  id: string,
+): Promise<SharedIncentive> {
+  const { shares } = await readIncentive(context, { id });
+  await emit(context, sharesWritten, shares);
+  return readIncentive(context, { id });
+}
+
+export async function giveIncentive(
+  context: MemberContext,
+  award: Award,
+): Promise<SharedIncentive> {
+  const { projectId, workerId, date, reason } = award;
+  const amount = exactMoney(award.amount, context.currency);
+  refuseFutureDay(
+    date,
+    todayOn(context, await findProject(context, projectId)),
+  );
+  const split = workerId ? 'equal' : award.split;
+  const from = award.from ?? periodAround(date, 'month').from;
+  const team = await withDaysWorked(context, await lockTeam(context, award), {
+    from,
+    to: date,
+  });
+  const shares = shareIncentive(
+    { amount, date, split },
+    team,
+    context.currency,
+  );
+  // A gang is whoever qualifies, but someone who was named must not drop out unseen.
+  if (split === 'equal' && !award.partyId && shares.length < team.length) {
+    throw new Refusal('notOnCompanyPay', { field: 'date', params: { date } });
+  }
+  if (shares.length === 0) {
+    throw new Refusal('nobodyToShare');
+  }
+  const id = newId();
+  await context.tx.insert(incentives).values({
+    id,
+    projectId,
+    workerId,
+    partyId: workerId ? team[0]?.partyId : award.partyId,
+    amount,
+    reason,
+    date,
+    split,
+    from: split === 'days' ? from : null,
+    workerCount: shares.length,
+    createdBy: context.userId,
+    createdAt: context.now,
+  });
+  await insertMany(
+    context,
+    incentiveShares,
+    shares.map(share => ({ ...share, incentiveId: id, projectId, date })),
+  );
+  return announce(context, id);
+}
+
+export async function cancelIncentive(
+  context: MemberContext,
+  { id }: { id: string },
+): Promise<SharedIncentive> {
+  await findOwned(context, incentives, id, 'lock');
+  const incentive = await readIncentive(context, { id });
+  if (incentive.isCancelled) {
+    throw conflict(incentive);
+  }
+  const workerIds = incentive.shares.map(share => share.workerId);
+  await lockEarners(context, amongIds(workers.id, workerIds));
+  await updateOwned(context, incentives, id, {
+    isCancelled: true,
+    cancelledBy: context.userId,
+  });
+  return announce(context, id);
+}

@@ -1,0 +1,99 @@
+import { eq } from 'drizzle-orm';
+import { v7 as newId } from 'uuid';
+import type { PayrollLine } from '../../../core/contracts/payroll';
+import type { RecoveryPlan } from '../../../core/domain/advances';
+import { settleLine, totalsOf } from '../../../core/domain/payroll';
+import type { CompanyContext } from '../../shared/context';
+import { owned } from '../../shared/database/records';
+import { readOpenAdvances } from '../advances';
+import { readCompany } from '../companies';
+import { parties } from '../parties';
+import { workers } from '../workers';
+import { isWorthALine, readDues } from './readDues';
+import type { RunRow } from './tables';
+
+export type FiguredLine = PayrollLine & { runId: string; plan: RecoveryPlan };
+
+interface Figured {
+  lines: FiguredLine[];
+  summary: Pick<
+    RunRow,
+    'totals' | 'workerCount' | 'overtimeFactor' | 'dayHours'
+  >;
+}
+
+/** What a run would pay as things stand, by name. It writes nothing. */
+export async function figureRun(
+  context: CompanyContext,
+  run: Pick<RunRow, 'id' | 'projectId' | 'from' | 'to'>,
+): Promise<Figured> {
+  const { tx, currency } = context;
+  const { overtimeFactor, dayHours, recoveryCapPct } =
+    await readCompany(context);
+  const { dues } = await readDues(context, run, { overtimeFactor, dayHours });
+  const advances = await readOpenAdvances(context, run.projectId);
+  const roll = await tx
+    .select({
+      workerId: workers.id,
+      partyId: parties.id,
+      workerName: parties.name,
+      leftAt: workers.leftAt,
+    })
+    .from(workers)
+    .innerJoin(parties, eq(parties.id, workers.partyId))
+    .where(owned(context, workers, eq(workers.projectId, run.projectId)))
+    .orderBy(parties.name, parties.id);
+
+  const lines = roll.flatMap(({ workerId, partyId, workerName, leftAt }) => {
+    const due = dues.get(workerId);
+    if (!due || !isWorthALine(due)) {
+      return [];
+    }
+    const debts = {
+      advances: advances.get(partyId) ?? [],
+      capPct: recoveryCapPct,
+      hasLeft: leftAt !== null,
+    };
+    return {
+      id: newId(),
+      runId: run.id,
+      workerId,
+      partyId,
+      workerName,
+      working: due.working,
+      ledgerEntryId: null,
+      isOffset: false,
+      settledAt: null,
+      ...settleLine(due, debts, currency),
+    };
+  });
+  return {
+    lines,
+    summary: {
+      totals: totalsOf(lines, currency),
+      workerCount: lines.length,
+      overtimeFactor,
+      dayHours,
+    },
+  };
+}
+
+const figuresOf = (lines: readonly PayrollLine[]): string =>
+  lines
+    .map(line =>
+      [
+        line.workerId,
+        line.gross,
+        line.incentives,
+        line.arrears,
+        line.carried,
+        line.advanceRecovery,
+      ].join(),
+    )
+    .sort()
+    .join();
+
+export const haveSameFigures = (
+  previewed: readonly PayrollLine[],
+  current: readonly PayrollLine[],
+): boolean => figuresOf(previewed) === figuresOf(current);

@@ -1,0 +1,122 @@
+import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import type { Day } from '../../../core/domain/calendar';
+import type { Decimal } from '../../../core/domain/decimal';
+import type { LineFlag, Work } from '../../../core/domain/payroll';
+import { companyRate } from '../../../core/domain/wages';
+import type { CompanyContext } from '../../shared/context';
+import { owned } from '../../shared/database/records';
+import { attendance, tallyColumns } from '../attendance';
+import { incentives, incentiveShares } from '../incentives';
+import { itemsAboveMeasured, pieceWork } from '../pieceWork';
+import { payTerms, termsFor } from '../workers';
+
+/** The dated records that earn pay. Each names the one run that it belongs to, if any. */
+export const WORK_TABLES = [attendance, pieceWork, incentiveShares] as const;
+export type WorkTable = (typeof WORK_TABLES)[number];
+
+/** Picks the same records from each of those tables. */
+export type WorkFilter = (table: WorkTable) => SQL | undefined;
+
+export interface WorkDone extends Work {
+  incentives: Decimal;
+  /** One for each time that it was raised. */
+  flags: LineFlag[];
+}
+
+export const noWork = (): WorkDone => ({
+  days: [],
+  pieces: [],
+  incentives: '0',
+  flags: [],
+});
+
+const terms = {
+  kind: payTerms.kind,
+  rate: payTerms.rate,
+  paidBy: payTerms.paidBy,
+};
+const byTerms = [payTerms.companyId, payTerms.id];
+
+const firstDayOf = (table: WorkTable): SQL<Day> => sql`min(${table.date})`;
+
+/** Each worker's records, added up by the terms that price them, oldest terms first. */
+export async function readWork(
+  context: CompanyContext,
+  filter: WorkFilter,
+): Promise<{ byWorker: Map<string, WorkDone>; firstDay: Day | null }> {
+  const { tx } = context;
+  const { workerId } = payTerms;
+  const days = await tx
+    .select({
+      workerId,
+      firstDay: firstDayOf(attendance),
+      flags: sql<
+        LineFlag[][] | null
+      >`json_agg(${attendance.flags}) filter (where cardinality(${attendance.flags}) > 0)`,
+      ...terms,
+      ...tallyColumns,
+    })
+    .from(attendance)
+    .innerJoin(payTerms, termsFor(attendance))
+    .where(owned(context, attendance, filter(attendance)))
+    .groupBy(...byTerms)
+    .orderBy(firstDayOf(attendance));
+  const pieces = await tx
+    .select({
+      workerId,
+      firstDay: firstDayOf(pieceWork),
+      itemIds: sql<string[]>`json_agg(${pieceWork.boqItemId})`,
+      qty: sql<Decimal>`sum(${pieceWork.qty})`,
+      ...terms,
+    })
+    .from(pieceWork)
+    .innerJoin(payTerms, termsFor(pieceWork))
+    .where(owned(context, pieceWork, filter(pieceWork), gt(pieceWork.qty, '0')))
+    .groupBy(...byTerms)
+    .orderBy(firstDayOf(pieceWork));
+  const rewards = await tx
+    .select({
+      workerId: incentiveShares.workerId,
+      firstDay: firstDayOf(incentiveShares),
+      amount: sql<Decimal>`sum(${incentiveShares.amount})`,
+    })
+    .from(incentiveShares)
+    .innerJoin(
+      incentives,
+      and(
+        eq(incentives.id, incentiveShares.incentiveId),
+        not(incentives.isCancelled),
+      ),
+    )
+    .where(owned(context, incentiveShares, filter(incentiveShares)))
+    .groupBy(incentiveShares.workerId);
+  const above = await itemsAboveMeasured(
+    context,
+    pieces.flatMap(part => part.itemIds),
+  );
+
+  const byWorker = new Map<string, WorkDone>();
+  let firstDay: Day | null = null;
+  const workOf = (row: { workerId: string; firstDay: Day }): WorkDone => {
+    const work = byWorker.get(row.workerId) ?? noWork();
+    byWorker.set(row.workerId, work);
+    firstDay = firstDay && firstDay < row.firstDay ? firstDay : row.firstDay;
+    return work;
+  };
+  for (const part of days.filter(each => companyRate(each, 'muster'))) {
+    const work = workOf(part);
+    work.days.push(part);
+    work.flags = work.flags.concat(part.flags?.flat() ?? []);
+  }
+  for (const part of pieces.filter(each => companyRate(each, 'piece'))) {
+    const work = workOf(part);
+    work.pieces.push(part);
+    work.flags = work.flags.concat(
+      part.itemIds.flatMap(id => (above.has(id) ? 'aboveMeasured' : [])),
+    );
+  }
+  for (const reward of rewards) {
+    workOf(reward).incentives = reward.amount;
+  }
+  return { byWorker, firstDay };
+}

@@ -1,0 +1,31 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { groupBy } from '../../../core/domain/groupBy';
+import type { DatedPayTerms } from '../../../core/domain/wages';
+import type { CompanyContext } from '../../shared/context';
+import { amongIds, owned } from '../../shared/database/records';
+import { payTerms, workers, type WorkerRow } from '../workers';
+
+export type Earner = WorkerRow & { terms: DatedPayTerms[] };
+
+/** Workers with their terms, locked in id order so that a payroll approval and what adds to their pay take turns. */
+export async function lockEarners(
+  context: CompanyContext,
+  ...conditions: (SQL | undefined)[]
+): Promise<Earner[]> {
+  const rows = await context.tx
+    .select()
+    .from(workers)
+    .where(owned(context, workers, ...conditions))
+    .orderBy(workers.id)
+    .for('no key update');
+  const ids = rows.map(row => row.id);
+  const terms = groupBy(
+    await context.tx
+      .select()
+      .from(payTerms)
+      .where(owned(context, payTerms, amongIds(payTerms.workerId, ids)))
+      .orderBy(sql`${payTerms.startsOn} nulls first`),
+    row => row.workerId,
+  );
+  return rows.map(row => ({ ...row, terms: terms.get(row.id) ?? [] }));
+}

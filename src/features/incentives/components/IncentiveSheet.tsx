@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../shared/application/formats';
+import { Button, DetailCard, Loaded, Notice, Sheet } from '../../../shared/ui';
+import { useIncentive } from '../hooks/useIncentive';
+
+interface Props {
+  id: string;
+  onClose(): void;
+}
+
+export function IncentiveSheet({ id, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const vm = useIncentive(id);
+  return (
+    <Sheet
+      title={t('incentives.incentive')}
+      onClose={onClose}
+      footer={
+        vm.isCancellable && (
+          <Button
+            variant="danger"
+            label={t('incentives.cancel')}
+            isBusy={vm.isBusy}
+            onPress={vm.cancel}
+          />
+        )
+      }
+    >
+      <Loaded source={vm.incentive}>
+        {incentive => (
+          <>
+            {incentive.isCancelled && (
+              <Notice tone="neutral" text={t('incentives.cancelled')} />
+            )}
+            <DetailCard
+              rows={[
+                {
+                  label: t('common.amount'),
+                  value: formats.money(incentive.amount),
+                  isStrong: true,
+                },
+                { label: t('common.reason'), value: incentive.reason },
+                { label: t('common.date'), value: formats.day(incentive.date) },
+                incentive.from && {
+                  label: t('incentives.from'),
+                  value: formats.day(incentive.from),
+                },
+                {
+                  label: t('incentives.givenBy'),
+                  value: incentive.createdByName ?? t('common.deletedUser'),
+                },
+              ]}
+            />
+            <DetailCard
+              title={t(
+                incentive.workerId ? 'incentives.givenTo' : 'incentives.shares',
+              )}
+              rows={incentive.shares.map(share => ({
+                label: share.workerName,
+                value: formats.money(share.amount),
+              }))}
+            />
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  PayrollLine,
+  RunSummary,
+} from '../../../../core/contracts/payroll';
+import { useFormats } from '../../../shared/application/formats';
+import { DetailRow, Panel, RowCard } from '../../../shared/ui';
+import { useLineWorking } from '../hooks/useLineWorking';
+import { useRunTexts } from '../hooks/useRunTexts';
+
+interface Props {
+  line: PayrollLine;
+  run: RunSummary;
+  onPress(): void;
+}
+
+export function LineCard({ line, run, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { flagsOf, pillOfLine, workOf } = useRunTexts();
+  const { toNet } = useLineWorking(line, run);
+  const flags = flagsOf(line).join(' · ');
+  return (
+    <RowCard
+      title={line.workerName}
+      subtitle={workOf(line)}
+      amount={money(line.net)}
+      pill={pillOfLine(line)}
+      strip={flags ? { tone: 'waiting', text: flags } : undefined}
+      onPress={onPress}
+    >
+      {toNet.length > 0 && (
+        <Panel>
+          <DetailRow
+            label={t('payroll.figures.gross')}
+            value={money(line.gross)}
+          />
+          {toNet.map(({ label, amount }) => (
+            <DetailRow key={label} label={label} value={money(amount)} />
+          ))}
+        </Panel>
+      )}
+    </RowCard>
+  );
+}

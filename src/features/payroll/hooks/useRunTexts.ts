@@ -1,0 +1,75 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import type {
+  PayrollLine,
+  RunSummary,
+} from '../../../../core/contracts/payroll';
+import type { Period } from '../../../../core/domain/calendar';
+import { sum, type Decimal } from '../../../../core/domain/decimal';
+import { daysWorked } from '../../../../core/domain/payroll';
+import { useFormats } from '../../../shared/application/formats';
+import type { StatusTone } from '../../../shared/ui';
+
+const TONES = {
+  draft: 'neutral',
+  approved: 'moving',
+  paid: 'done',
+  offset: 'neutral',
+} as const;
+
+interface StatePill {
+  label: string;
+  tone: StatusTone;
+}
+
+interface RunTexts {
+  periodOf(period: Period): string;
+  workersIn(group: { workerCount: number }): string;
+  /** An amount that comes off the pay. */
+  deducted(amount: Decimal): string;
+  pillOfRun(run: RunSummary): StatePill;
+  pillOfLine(line: PayrollLine): StatePill | undefined;
+  workOf(line: PayrollLine): string;
+  flagsOf(line: PayrollLine): string[];
+}
+
+export function useRunTexts(): RunTexts {
+  const { t } = useTranslation();
+  const { day, shortDay, money } = useFormats();
+  const pill = (state: keyof typeof TONES): StatePill => ({
+    label: t(`payroll.states.${state}`),
+    tone: TONES[state],
+  });
+  return {
+    periodOf({ from, to }) {
+      const isOneYear = from.slice(0, 4) === to.slice(0, 4);
+      return from === to
+        ? day(to)
+        : `${isOneYear ? shortDay(from) : day(from)} – ${day(to)}`;
+    },
+    workersIn: ({ workerCount }) =>
+      t('payroll.workers', { count: workerCount }),
+    deducted: amount => money(Big(0).minus(amount).toFixed()),
+    pillOfRun: ({ state, workerCount }) =>
+      pill(state !== 'draft' && workerCount === 0 ? 'offset' : state),
+    pillOfLine: ({ isOffset, settledAt }) =>
+      isOffset || settledAt ? pill(isOffset ? 'offset' : 'paid') : undefined,
+    workOf({ working }) {
+      const days = sum(working.days.map(daysWorked));
+      const hours = sum(working.days.map(part => part.otHours));
+      const pieces = sum(working.pieces.map(part => part.qty));
+      return [
+        days.gt(0) && t('payroll.days', { count: days.toNumber() }),
+        hours.gt(0) && t('payroll.overtime', { hours: hours.toFixed() }),
+        pieces.gt(0) && t('payroll.pieces', { qty: pieces.toFixed() }),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    },
+    flagsOf: ({ working }) =>
+      working.flags.map(
+        ({ flag, count }) =>
+          `${t(flag === 'aboveMeasured' ? 'pieceWork.aboveMeasured' : `attendance.flags.${flag}`)} (${count})`,
+      ),
+  };
+}

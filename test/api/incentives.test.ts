@@ -1,0 +1,91 @@
+import { incentiveApi } from '../../core/contracts/incentives';
+import { day, newPayroll } from '../support/payroll';
+
+let site, admin, partyId, gang, outsider;
+beforeEach(async () => {
+  site = await newPayroll();
+  admin = site.admin;
+  partyId = (await site.addParty()).id;
+  gang = [];
+  for (const name of ['Anil', 'Bala', 'Chandu']) {
+    gang.push(await site.hire({ name, contractorId: partyId }));
+  }
+  outsider = await site.hire({ contractorId: partyId, paidBy: 'contractor' });
+});
+
+const sharesOf = ({ shares }) =>
+  shares.map(share => `${share.workerName} ${share.amount}`);
+
+test('an equal split hands out the odd coin, and is fixed when it is made', async () => {
+  await site.hire({ contractorId: partyId, leftAt: day(0) });
+  expect(sharesOf(await site.reward({ partyId }))).toEqual([
+    'Anil 33.34',
+    'Bala 33.33',
+    'Chandu 33.33',
+  ]);
+  await site.hire({ contractorId: partyId });
+  expect(await site.preview(1, 7)).toMatchObject({
+    workerCount: 3,
+    totals: { incentives: '100.00' },
+  });
+});
+
+test('a split by days counts half days, within its period', async () => {
+  await site.present(gang[0], 1, 3);
+  await site.mark(gang[1], 2, { status: 'half' });
+  await site.mark(gang[2], 2, { status: 'absent' });
+  const workerIds = gang.map(worker => worker.id);
+  expect(
+    sharesOf(
+      await site.reward({
+        workerIds,
+        split: 'days',
+        from: day(2),
+        date: day(7),
+      }),
+    ),
+  ).toEqual(['Anil 80.00', 'Bala 20.00']);
+});
+
+test('a worker’s own party names them alone', async () => {
+  expect(sharesOf(await site.reward({ partyId: gang[1].partyId }))).toEqual([
+    'Bala 100.00',
+  ]);
+});
+
+test('an incentive that can’t be paid as given is refused', async () => {
+  const award = {
+    projectId: site.projectId,
+    amount: '100',
+    reason: 'Good work',
+    date: day(1),
+  };
+  for (const [code, fields] of [
+    ['invalidInput', {}],
+    ['invalidInput', { partyId, workerId: gang[0].id }],
+    ['notOnCompanyPay', { workerIds: [gang[0].id, outsider.id] }],
+    ['nobodyToShare', { partyId, split: 'days' }],
+    ['tooPreciseForCurrency', { partyId, amount: '1.005' }],
+    ['futureDate', { partyId, date: day(42) }],
+  ]) {
+    expect(
+      await admin.refused(incentiveApi.give, { ...award, ...fields }),
+    ).toMatchObject({ code });
+  }
+});
+
+test('a cancelled incentive is not paid, or comes back as arrears', async () => {
+  const workerId = gang[0].id;
+  const cancel = ({ id }) => admin.call(incentiveApi.cancel, { id });
+  await cancel(await site.reward({ workerId, amount: '9000' }));
+  const given = await site.reward({ workerId, amount: '900' });
+  expect((await site.run(1, 7)).lines).toMatchObject([
+    { incentives: '900.00' },
+  ]);
+  await cancel(given);
+  await expect(cancel(given)).rejects.toThrow('409');
+  await site.reward({ workerId, amount: '950' });
+  expect((await site.preview(8, 14)).lines).toMatchObject([
+    { incentives: '0.00', arrears: '50.00' },
+  ]);
+});
