@@ -96,7 +96,9 @@ function costOf(
     const traffic = history.filter(
       past => isBetweenStoreAndSite(past) && isWithin(past, movement),
     );
-    return costOfPart(qty, outOfStore(traffic), currency);
+    // In a rewritten book an issue can rest on a later return. That part left at no cost.
+    const restocked = larger(smaller(qty, Big(qty).plus(material.onHand)), '0');
+    return costOfPart(restocked, outOfStore(traffic), currency);
   }
   const itsReturn = purpose === 'siteWastage' ? history.at(-1) : undefined;
   return (

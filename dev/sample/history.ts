@@ -1,6 +1,7 @@
 import { addFieldNotes } from './fieldNotes';
 import { addLedger } from './ledger';
 import { addPayroll } from './payroll';
+import { addMaterials } from './materials';
 import { addProgress } from './progress';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
@@ -12,6 +13,7 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addProgress,
   addLedger,
   addFieldNotes,
+  addMaterials,
   addWorkforce,
   addPayroll,
 ];

@@ -79,7 +79,6 @@ const MATERIAL_TABLE = {
       ],
     },
   },
-  product: ['qty', 'rate', 'value'],
 } as const satisfies TableSpec;
 
 /** A row is left out if the project, or an earlier row, already has its material. */
