@@ -3,21 +3,7 @@ import { TextInput } from 'react-native';
 import { locks } from '../../src/native/locks';
 import type { Ports } from '../../src/shared/application/ports';
 import { TIME_ZONE } from './company';
-
-function memoryStorage(): Ports['storage'] {
-  const values = new Map();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async key => void values.delete(key),
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    setMany: async entries =>
-      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
-    removeMany: async keys => keys.forEach(key => values.delete(key)),
-    getAllKeys: async () => [...values.keys()],
-  };
-}
+import { memoryStores } from './memoryStorage';
 
 /** Reaches the real test server until `setOnline(false)`. */
 function switchableNetwork() {
@@ -42,17 +28,10 @@ function switchableNetwork() {
 
 /** A phone in memory. `shared` collects what reached its share sheet. */
 export function createTestPorts(overrides: Partial<Ports> = {}) {
-  const keychain = memoryStorage();
-  const photos = new Map();
   const shared = [];
   const ports = {
     defaultServerUrl: process.env.TEST_SERVER_URL,
-    storage: memoryStorage(),
-    secrets: {
-      read: keychain.getItem,
-      write: keychain.setItem,
-      erase: keychain.removeItem,
-    },
+    ...memoryStores(),
     network: switchableNetwork(),
     locks,
     device: {
@@ -73,12 +52,6 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
       }),
     },
     photoPicker: { pick: async () => [] },
-    photoStore: {
-      keep: async (id, photo) => void photos.set(id, photo),
-      read: async id => photos.get(id) ?? null,
-      remove: async id => void photos.delete(id),
-      ids: async () => [...photos.keys()],
-    },
     shareSheet: {
       shareFile: async file => void shared.push(file),
       async shareText(text) {

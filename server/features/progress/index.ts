@@ -1,16 +1,8 @@
-import { progressApi } from '../../../core/contracts/progress';
 import type { ServerSlice } from '../../shared/slice';
-import { showPhotosOf } from '../photos';
 import { routes } from './handlers';
+import { listeners } from './listeners';
 
 export { progressCorrected } from './correctProgress';
 export { progressEntries } from './tables';
 
-export const progressSlice: ServerSlice = {
-  routes,
-  listeners: [
-    showPhotosOf('progress', async ({ role }) =>
-      progressApi.read.access.includes(role),
-    ),
-  ],
-};
+export const progressSlice: ServerSlice = { routes, listeners };

@@ -1,7 +1,10 @@
 import { syncApi } from '../../../core/contracts/sync';
+import { on } from '../../shared/events';
 import type { QueuedRoute } from '../../shared/http/queuedRoute';
 import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
+import { accountErased } from '../erasure';
+import { dropReceipts } from './receipts';
 import { syncItems } from './syncItems';
 
 /** Adds `/sync`, which takes every kind that these slices serve with `handleQueued`. */
@@ -12,5 +15,8 @@ export function withSync(slices: ServerSlice[]): ServerSlice[] {
   const send = handle(syncApi.send, async (context, input) => ({
     results: await syncItems(context, kinds, input),
   }));
-  return [...slices, { routes: [send] }];
+  return [
+    ...slices,
+    { routes: [send], listeners: [on(accountErased, dropReceipts)] },
+  ];
 }

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { describeRefusal } from '../../../core/contracts/problem';
 import { Refusal } from '../../../core/domain/refusal';
-import type { MemberContext } from '../../shared/context';
+import type { CompanyContext, MemberContext } from '../../shared/context';
 import { givenRows } from '../../shared/database/bulk';
 import { amongIds, owned } from '../../shared/database/records';
 import type { Identified } from '../../shared/http/queuedRoute';
@@ -99,6 +99,16 @@ export async function replay(
     }
   }
   return results;
+}
+
+/** Receipts name a user's devices, and nobody else can replay them. */
+export async function dropReceipts(
+  context: CompanyContext,
+  { userId }: { userId: string },
+): Promise<void> {
+  await context.tx
+    .delete(syncReceipts)
+    .where(owned(context, syncReceipts, eq(syncReceipts.sentBy, userId)));
 }
 
 const indexById = <Row extends Identified>(rows: Row[]): Map<string, Row> =>

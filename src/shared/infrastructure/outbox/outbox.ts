@@ -39,8 +39,8 @@ export const OUTBOX = serviceToken<Outbox>('outbox');
 
 interface Needs extends Pick<Ports, 'storage' | 'device'> {
   forgetPhotos(ids: string[]): Promise<void>;
-  /** Gives up whatever can be fetched again. */
-  makeRoom(): Promise<void>;
+  /** Gives up something that can be fetched again. False when nothing is left to give. */
+  makeRoom(): Promise<boolean>;
 }
 
 const indexById = (items: OutboxItem[]): Map<string, OutboxItem> =>
@@ -75,10 +75,12 @@ export function createOutbox({
   }
 
   async function save(owner: string, items: OutboxItem[]): Promise<void> {
-    const write = (): Promise<void> => writeItems(storage, owner, items);
     try {
-      await write().catch(() => makeRoom().then(write));
+      await writeItems(storage, owner, items);
     } catch {
+      if (await makeRoom()) {
+        return save(owner, items);
+      }
       throw new Refusal('deviceFull');
     }
     show(owner, items, []);

@@ -16,7 +16,7 @@ export function provideOffline(provide: Provide): void {
     createOutbox({
       ...get(PORTS),
       forgetPhotos: get(PHOTOS).forget,
-      makeRoom: get(KEPT_READS).erase,
+      makeRoom: get(KEPT_READS).makeRoom,
     }),
   );
   provide(SENDER, get =>

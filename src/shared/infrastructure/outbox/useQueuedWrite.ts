@@ -4,6 +4,7 @@ import type { SyncKind } from '../../../../core/contracts/sync';
 import { MendingContext } from '../../application/queuedKinds';
 import { useService } from '../../application/services';
 import { useProject } from '../../application/workspace';
+import { isSetAside } from './items';
 import { OUTBOX } from './outbox';
 
 type QueuedWrite<Op extends Operation> = (
@@ -23,7 +24,10 @@ export function useQueuedWrite<Op extends Operation>({
       const ops = payloads.map(payload => ({ kind: name, payload }));
       const mended = outbox.state
         .getState()
-        .items.find(({ id, op }) => id === mendedId && op.kind === name);
+        .items.find(
+          item =>
+            item.id === mendedId && item.op.kind === name && isSetAside(item),
+        );
       return outbox.add(projectId, ops, mended);
     },
     [outbox, projectId, mendedId, name],

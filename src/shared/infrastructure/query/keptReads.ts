@@ -31,6 +31,8 @@ export interface KeptReads {
   restore(): Promise<void>;
   /** Stores every answer from now on, and calls back whenever storage has caught up. */
   watch(onCaughtUp: () => Promise<void>): void;
+  /** Takes one read out of storage: a closed screen's if there is one, and the largest first. */
+  makeRoom(): Promise<boolean>;
   /** Empties storage and leaves memory as it is. */
   erase(): Promise<void>;
 }
@@ -41,6 +43,8 @@ const headerKey = ({ queryKey }: Header): string => PREFIX + hashKey(queryKey);
 
 const partKeys = (header: Header): string[] =>
   Array.from({ length: header.parts }, (_, n) => `${headerKey(header)}#${n}`);
+
+const isClosed = (query: Query): boolean => query.getObserversCount() === 0;
 
 function cutIntoParts(json: string): string[] {
   // Cutting at a quote never splits a character in two.
@@ -74,7 +78,7 @@ export function createKeptReads(
   /** What a screen or the site needs now always stays. Of the rest, the newest do. */
   async function trim(): Promise<void> {
     const closed = [...kept]
-      .filter(([query]) => query.getObserversCount() === 0)
+      .filter(([query]) => isClosed(query))
       .sort(([, a], [, b]) => b.readAt - a.readAt);
     let characters = 0;
     for (const [query, copy] of closed) {
@@ -158,6 +162,15 @@ export function createKeptReads(
           void inTurn(async () => (unsaved.size ? undefined : onCaughtUp()));
         }
       });
+    },
+    async makeRoom() {
+      const [first] = [...kept].sort(
+        ([a, copyA], [b, copyB]) =>
+          Number(isClosed(b)) - Number(isClosed(a)) ||
+          copyB.characters - copyA.characters,
+      );
+      await inTurn(async () => first && drop(first[0]));
+      return first !== undefined;
     },
     erase: () =>
       inTurn(async () => {
