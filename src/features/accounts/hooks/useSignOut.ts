@@ -20,7 +20,7 @@ export function useSignOut(): { isBusy: boolean; onPress(): void } {
     isBusy,
     // The device forgets its tokens even if the server can't be told.
     onPress: () =>
-      run(() => signOut({}).then(session.forget, session.forget), {
+      void run(() => signOut({}).then(session.forget, session.forget), {
         confirm: count > 0 ? question : undefined,
       }),
   };
