@@ -152,7 +152,7 @@ CREATE TABLE "field_notes" (
 	"party_id" uuid,
 	"penalty" numeric,
 	"due_date" date,
-	"alerted_due_date" date,
+	"has_overdue_alert" boolean DEFAULT false NOT NULL,
 	"state" text DEFAULT 'open' NOT NULL,
 	"claim" text,
 	"resolved_at" timestamp (3) with time zone,

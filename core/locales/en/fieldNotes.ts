@@ -41,7 +41,7 @@ export const fieldNotes = {
   outcome: 'Outcome',
   outcomes: {
     charged: 'Charged',
-    fixed: 'Fixed at their cost',
+    fixed: 'Fixed at contractor’s cost',
     waived: 'Waived',
   },
   events: {
@@ -99,6 +99,7 @@ export const fieldNotes = {
   location: 'Location',
   noLocation: 'Location unavailable',
   locating: 'Finding your location…',
+  locateAgain: 'Look for my location again',
   located: 'Location and time added',
   noLocationHint: 'Location unavailable. The note will be saved without it.',
   received: 'Reached the server',

@@ -42,7 +42,7 @@ export const fieldNotes: typeof english.fieldNotes = {
   outcome: 'नतीजा',
   outcomes: {
     charged: 'चार्ज किया',
-    fixed: 'उनके ख़र्च पर ठीक',
+    fixed: 'ठेकेदार के ख़र्च पर ठीक',
     waived: 'माफ़',
   },
   events: {
@@ -100,6 +100,7 @@ export const fieldNotes: typeof english.fieldNotes = {
   location: 'जगह',
   noLocation: 'जगह उपलब्ध नहीं',
   locating: 'आपकी जगह खोजी जा रही है…',
+  locateAgain: 'मेरी जगह फिर खोजें',
   located: 'जगह और समय जुड़ गए',
   noLocationHint: 'जगह उपलब्ध नहीं। नोट उसके बिना सहेजा जाएगा।',
   received: 'सर्वर पर पहुँचा',

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { dayIn } from '../../../core/domain/calendar';
 import { isOverdue, UNRESOLVED_STATES } from '../../../core/domain/fieldNotes';
 import type { CompanyContext, Context } from '../../shared/context';
@@ -14,10 +14,7 @@ const dueAndUntold = ({ now }: Context): SQL | undefined =>
     eq(projects.companyId, fieldNotes.companyId),
     eq(projects.id, fieldNotes.projectId),
     inArray(fieldNotes.state, UNRESOLVED_STATES),
-    or(
-      isNull(fieldNotes.alertedDueDate),
-      ne(fieldNotes.alertedDueDate, fieldNotes.dueDate),
-    ),
+    eq(fieldNotes.hasOverdueAlert, false),
     // No time zone is more than a day ahead of UTC.
     lte(fieldNotes.dueDate, dayIn('UTC', now)),
   );
@@ -34,7 +31,7 @@ async function alertCompany(context: CompanyContext): Promise<void> {
     .map(row => row.note);
   await context.tx
     .update(fieldNotes)
-    .set({ alertedDueDate: fieldNotes.dueDate })
+    .set({ hasOverdueAlert: true })
     .where(
       owned(
         context,

@@ -2,7 +2,9 @@ import type { AlertKind } from '../../../core/contracts/alertKinds';
 import type { FieldNote, NoteEvent } from '../../../core/contracts/fieldNotes';
 import { UNRESOLVED_STATES } from '../../../core/domain/fieldNotes';
 import type { MemberContext } from '../../shared/context';
+import { updateOwned } from '../../shared/database/records';
 import { raiseAlert, withdrawAlert } from '../alerts';
+import { fieldNotes } from './tables';
 
 const CLAIM_ALERTS = {
   disputed: 'noteDisputed',
@@ -40,6 +42,23 @@ export const alertResponsible = (
     ),
   );
 
+function outdatedAlerts(before: FieldNote, note: FieldNote): AlertKind[] {
+  const kinds: AlertKind[] = [];
+  if (note.partyId !== before.partyId) {
+    kinds.push('noteAssigned', 'noteOverdue', 'noteReplied');
+  }
+  if (!UNRESOLVED_STATES.includes(note.state)) {
+    kinds.push('noteAssigned', 'noteOverdue');
+  }
+  if (note.dueDate !== before.dueDate) {
+    kinds.push('noteOverdue');
+  }
+  if (before.claim && note.claim !== before.claim) {
+    kinds.push(CLAIM_ALERTS[before.claim]);
+  }
+  return kinds;
+}
+
 /** Withdraws the alerts that a change made untrue, and tells the other side of it. */
 export async function alertOfChange(
   context: MemberContext,
@@ -51,18 +70,11 @@ export async function alertOfChange(
   const { userId, role } = context;
   const isUnresolved = UNRESOLVED_STATES.includes(note.state);
   const hasNewParty = partyId !== before.partyId;
-  await withdrawAlert(
-    context,
-    [
-      ...(hasNewParty ? (['noteReplied'] as const) : []),
-      ...(hasNewParty || !isUnresolved
-        ? (['noteAssigned', 'noteOverdue'] as const)
-        : []),
-      ...(note.dueDate !== before.dueDate ? (['noteOverdue'] as const) : []),
-      ...(note.claim !== before.claim ? Object.values(CLAIM_ALERTS) : []),
-    ],
-    refId,
-  );
+  const outdated = outdatedAlerts(before, note);
+  await withdrawAlert(context, outdated, refId);
+  if (outdated.includes('noteOverdue')) {
+    await updateOwned(context, fieldNotes, refId, { hasOverdueAlert: false });
+  }
   if (
     isUnresolved &&
     (hasNewParty || change === 'assigned' || change === 'reopened')

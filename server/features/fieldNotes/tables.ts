@@ -45,8 +45,7 @@ export const fieldNotes = pgTable(
     partyId: uuid(),
     penalty: numeric(),
     dueDate: date(),
-    /** The due date whose passing has already raised an alert. */
-    alertedDueDate: date(),
+    hasOverdueAlert: boolean().notNull().default(false),
     state: text({ enum: NOTE_STATES }).notNull().default('open'),
     claim: text({ enum: NOTE_CLAIMS }),
     resolvedAt: instant(),

@@ -73,6 +73,7 @@ export const fieldNotesSlice: AppSlice = {
       isWholeList: true,
     },
   ],
+  ledgerSources: { fieldNote: 'FieldNote' },
   alertLinks: {
     noteAssigned: 'FieldNote',
     noteCharged: 'FieldNote',

@@ -1,3 +1,4 @@
+import { getIn } from 'final-form';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
@@ -24,7 +25,7 @@ interface Props {
 export function PhotoField({ name, label }: Props): ReactElement {
   const { t } = useTranslation();
   const photos = useService(PHOTOS);
-  const form = useForm<Record<string, string[] | null>>();
+  const form = useForm();
   const { value, error, change } = useBoundField<string[]>(name);
   const [failure, setFailure] = useState<string>();
   const ids = value ?? [];
@@ -36,7 +37,7 @@ export function PhotoField({ name, label }: Props): ReactElement {
       const added = await photos.add(source, room);
       if (added.length > 0) {
         // The field may have changed while the photos were being scaled.
-        change([...(form.getFieldState(name)?.value ?? []), ...added]);
+        change([...(getIn(form.getState().values, name) ?? []), ...added]);
       }
     } catch (thrown) {
       setFailure(toProblem(thrown, t).detail);

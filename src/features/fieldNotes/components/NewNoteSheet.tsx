@@ -1,10 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fieldNoteApi } from '../../../../core/contracts/fieldNotes';
-import { FormSheet, Icon, Text } from '../../../shared/ui';
+import { FormSheet, Icon, IconButton, Text } from '../../../shared/ui';
 import { useNewNote, type NoteInput } from '../hooks/useNewNote';
 import { NoteFields } from './NoteFields';
 
@@ -34,7 +35,10 @@ export function NewNoteSheet({ input, onClose }: Props): ReactElement {
       onSubmit={vm.save}
       onClose={onClose}
     >
-      <View role="status" className="flex-row items-center gap-2">
+      <View
+        role="status"
+        className="-my-2 min-h-[44px] flex-row items-center gap-2"
+      >
         <Icon
           icon={tone === 'waiting' ? MapPinOff : MapPin}
           size={16}
@@ -43,6 +47,14 @@ export function NewNoteSheet({ input, onClose }: Props): ReactElement {
         <Text variant="caption" tone={tone} className="flex-1">
           {t(`fieldNotes.${vm.locationStatus}`)}
         </Text>
+        {vm.locateAgain && (
+          <IconButton
+            isPlain
+            icon={RefreshCw}
+            label={t('fieldNotes.locateAgain')}
+            onPress={vm.locateAgain}
+          />
+        )}
       </View>
       <NoteFields />
     </FormSheet>

@@ -15,6 +15,8 @@ export function NoteFacts({ note, onOpenCharge }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const hasOffset = Big(note.offsetAmount).gt(0);
+  const written = formats.dayAndTime(note.capturedAt);
+  const received = formats.dayAndTime(note.receivedAt);
   return (
     <DetailCard
       title={t('fieldNotes.details')}
@@ -51,11 +53,11 @@ export function NoteFacts({ note, onOpenCharge }: Props): ReactElement {
         },
         {
           label: t('fieldNotes.events.written'),
-          value: formats.dayAndTime(note.capturedAt),
+          value: written,
         },
-        !note.isPending && {
+        received !== written && {
           label: t('fieldNotes.received'),
-          value: formats.dayAndTime(note.receivedAt),
+          value: received,
         },
         note.lat !== null && {
           label: t('fieldNotes.location'),

@@ -3,7 +3,8 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../../shared/ui';
+import { View } from 'react-native';
+import { RowCard, Text } from '../../../shared/ui';
 import type { ShownNote } from '../application/shownNote';
 import { useNoteTexts } from '../hooks/useNoteTexts';
 import { NoteBadges } from './NoteBadges';
@@ -29,17 +30,20 @@ export function NoteRow({
     <RowCard
       icon={TYPE_ICONS[note.type]}
       title={note.text}
-      subtitle={[
-        t(`fieldNotes.types.${note.type}`),
-        note.partyName,
-        texts.day(note),
-      ]
+      subtitle={[t(`fieldNotes.types.${note.type}`), note.partyName]
         .filter(Boolean)
         .join(' · ')}
       strip={foot ? { tone: due?.tone ?? 'neutral', text: foot } : undefined}
       onPress={onPress}
     >
-      <NoteBadges pills={[texts.state(note), ...texts.badges(note)]} />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <NoteBadges pills={[texts.state(note), ...texts.badges(note)]} />
+        </View>
+        <Text variant="caption" tone="muted">
+          {texts.day(note)}
+        </Text>
+      </View>
     </RowCard>
   );
 }

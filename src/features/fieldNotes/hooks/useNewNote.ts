@@ -18,10 +18,13 @@ import { useDialogs } from '../../../shared/ui';
 const LAST_CHANCE_MS = 1500;
 
 export type NoteInput = InputOf<typeof fieldNoteApi.create>;
+type Place = Pick<NoteInput, 'lat' | 'lng'>;
 
 interface NewNoteViewModel {
   initialValues: Partial<NoteInput>;
   locationStatus: 'locating' | 'located' | 'noLocationHint';
+  /** There once a search has found nothing. */
+  locateAgain?(): void;
   save(input: NoteInput): Promise<void>;
 }
 
@@ -33,13 +36,15 @@ export function useNewNote(mended: NoteInput | undefined): NewNoteViewModel {
   const { currency } = useWorkspace();
   const dialogs = useDialogs();
   const queue = useQueuedWrite(fieldNoteKind);
-  const [search] = useState<Promise<Pick<NoteInput, 'lat' | 'lng'> | null>>(
-    () =>
-      mended ? Promise.resolve(mended) : locator.locate().catch(() => null),
+  const locate = (): Promise<Place | null> =>
+    locator.locate().catch(() => null);
+  const [search, setSearch] = useState<Promise<Place | null>>(() =>
+    mended ? Promise.resolve(mended) : locate(),
   );
   const [locationStatus, setLocationStatus] =
     useState<NewNoteViewModel['locationStatus']>('locating');
   useEffect(() => {
+    setLocationStatus('locating');
     void search.then(place =>
       setLocationStatus(
         typeof place?.lat === 'number' ? 'located' : 'noLocationHint',
@@ -49,6 +54,10 @@ export function useNewNote(mended: NoteInput | undefined): NewNoteViewModel {
 
   return {
     locationStatus,
+    locateAgain:
+      locationStatus === 'noLocationHint' && !mended
+        ? () => setSearch(locate())
+        : undefined,
     initialValues: mended ?? {
       projectId,
       type: 'quality',

@@ -2,8 +2,12 @@ import {
   fieldNoteApi,
   type NoteEvent,
 } from '../../../../core/contracts/fieldNotes';
+import { ledgerApi } from '../../../../core/contracts/ledger';
 import type { Loadable } from '../../../shared/application/loadable';
-import { useParams } from '../../../shared/application/navigation';
+import {
+  useNavigator,
+  useParams,
+} from '../../../shared/application/navigation';
 import type { Coordinates } from '../../../shared/application/ports/location';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useRead, useWholeList } from '../../../shared/infrastructure/query';
@@ -22,6 +26,7 @@ interface NoteDetailViewModel {
 
 export function useNoteDetail(): NoteDetailViewModel {
   const { id } = useParams<'FieldNote'>();
+  const navigator = useNavigator();
   const { role, can, projects } = useWorkspace();
   // The list's copy opens the note at once, and with no signal.
   const held = useHeldNotes().data?.find(note => note.id === id);
@@ -29,6 +34,7 @@ export function useNoteDetail(): NoteDetailViewModel {
   const read = useRead(fieldNoteApi.read, input);
   const note: ShownNote | undefined =
     read.problem?.status === 404 ? undefined : (read.data ?? held);
+  const entryId = can(ledgerApi.entry) && note?.ledgerEntryId;
   return {
     note: { ...read, data: note, problem: note ? null : read.problem },
     events: useWholeList(fieldNoteApi.events, input),
@@ -39,5 +45,8 @@ export function useNoteDetail(): NoteDetailViewModel {
       !note.isPending &&
       note.state !== 'closed' &&
       can(fieldNoteApi.update),
+    openCharge: entryId
+      ? () => navigator.navigate('LedgerEntry', { id: entryId })
+      : undefined,
   };
 }

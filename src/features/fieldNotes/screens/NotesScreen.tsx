@@ -3,7 +3,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
+  IconButton,
   ListFrame,
   SearchField,
   Toolbar,
@@ -26,7 +28,6 @@ export function NotesScreen(): ReactElement {
     icon: Plus,
     onPress: writing.open,
   };
-  const showMap = { label: t('map.title'), icon: MapIcon, onPress: vm.openMap };
 
   return (
     <>
@@ -34,12 +35,21 @@ export function NotesScreen(): ReactElement {
         source={vm.notes}
         header={
           <>
-            <Toolbar actions={vm.isWriter ? [write, showMap] : [showMap]}>
-              <SearchField
-                label={t('fieldNotes.search')}
-                value={vm.notes.search}
-                onChange={vm.notes.setSearch}
-              />
+            <Toolbar actions={vm.isWriter ? [write] : []}>
+              <View className="flex-row items-center gap-3">
+                <View className="flex-1">
+                  <SearchField
+                    label={t('fieldNotes.search')}
+                    value={vm.notes.search}
+                    onChange={vm.notes.setSearch}
+                  />
+                </View>
+                <IconButton
+                  icon={MapIcon}
+                  label={t('map.title')}
+                  onPress={vm.openMap}
+                />
+              </View>
             </Toolbar>
             <NoteFilters filter={vm.filter} onChange={vm.setFilter} />
           </>
