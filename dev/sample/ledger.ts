@@ -5,7 +5,6 @@ import { openingBalanceApi } from '../../core/contracts/openingBalances';
 import type { InputOf } from '../../core/contracts/operation';
 import { addDays } from '../../core/domain/calendar';
 import {
-  sampleToday,
   siteTime,
   type Sample,
   type SampleFirm,
@@ -36,12 +35,16 @@ const OPENINGS: [SampleFirm, Figures][] = [
   ],
 ];
 
-const DEBITS: [SampleFirm, daysAgo: number, amount: string, reason: string][] =
-  [
-    ['civil', 19, '18500', 'Tower crane, 10 hours for unloading shuttering'],
-    ['masonry', 12, '6400', 'Scaffold pipes and couplers not returned'],
-    ['civil', 8, '12000', 'Water tankers for curing'],
-  ];
+const DEBITS: [
+  SampleFirm,
+  dayOfProject: number,
+  amount: string,
+  reason: string,
+][] = [
+  ['civil', 4, '18500', 'Tower crane, 10 hours for unloading shuttering'],
+  ['masonry', 9, '6400', 'Scaffold pipes and couplers not returned'],
+  ['civil', 15, '12000', 'Water tankers for curing'],
+];
 
 async function openAccounts(
   { admin, engineer, firms }: Sample,
@@ -75,11 +78,11 @@ async function openAccounts(
 
 async function addDebits(
   { admin, engineer, firms }: Sample,
-  projectId: string,
+  { project: { id: projectId, startDate } }: SampleSite,
 ): Promise<void> {
   let last: DebitNote | undefined;
-  for (const [firm, daysAgo, amount, reason] of DEBITS) {
-    const day = addDays(sampleToday(), -daysAgo);
+  for (const [firm, dayOfProject, amount, reason] of DEBITS) {
+    const day = addDays(startDate, dayOfProject);
     const { id } = await engineer
       .at(siteTime(day, '11:20'))
       .call(debitNoteApi.create, {
@@ -93,7 +96,7 @@ async function addDebits(
       .call(debitNoteApi.approve, { id });
   }
   await admin
-    .at(siteTime(addDays(sampleToday(), -5), '10:30'))
+    .at(siteTime(addDays(startDate, 18), '10:30'))
     .call(ledgerApi.offset, {
       id: last!.ledgerEntryId!,
       amount: '3000',
@@ -111,5 +114,5 @@ export async function addLedger(sample: Sample): Promise<void> {
   for (const site of sample.sites) {
     await openAccounts(sample, site);
   }
-  await addDebits(sample, sample.sites[0]!.project.id);
+  await addDebits(sample, sample.sites[0]!);
 }

@@ -17,7 +17,7 @@ export const advances = {
   byInstalments: '{{pct}} of each bill or pay',
   atOnce: 'From the next bill or pay',
   amountHint:
-    'Money that has been handed over. It is posted to the ledger at once.',
+    'Money that has been handed over. It is posted to {{project}} at once.',
   mistakeHint: 'Given by mistake? An admin can offset its ledger entry.',
   emptyTitle: 'No advances yet',
   emptyHint:

@@ -40,7 +40,7 @@ export function GiveAdvanceSheet({
       title={t('advances.give')}
       submitLabel={t('advances.give')}
       schema={advanceApi.give.input}
-      initialValues={{ projectId: vm.projectId, partyId, date: vm.today }}
+      initialValues={{ projectId: vm.project.id, partyId, date: vm.today }}
       onSubmit={vm.give}
       onClose={onClose}
     >
@@ -48,7 +48,7 @@ export function GiveAdvanceSheet({
       <DecimalField
         name="amount"
         label={t('common.amount')}
-        hint={t('advances.amountHint')}
+        hint={t('advances.amountHint', { project: vm.project.name })}
         unit={vm.currency}
         isLarge
       />

@@ -1,4 +1,5 @@
 import { advanceApi } from '../../../../core/contracts/advances';
+import type { Project } from '../../../../core/contracts/projects';
 import type { Day } from '../../../../core/domain/calendar';
 import {
   useProject,
@@ -7,7 +8,7 @@ import {
 import { useWrite, type Write } from '../../../shared/infrastructure/query';
 
 interface GiveAdvanceViewModel {
-  projectId: string;
+  project: Project;
   today: Day;
   currency: string;
   hasInstalments: boolean;
@@ -17,7 +18,7 @@ interface GiveAdvanceViewModel {
 export function useGiveAdvance(): GiveAdvanceViewModel {
   const { today, currency, role } = useWorkspace();
   return {
-    projectId: useProject().id,
+    project: useProject(),
     today,
     currency,
     hasInstalments: role === 'admin',

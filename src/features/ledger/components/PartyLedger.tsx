@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_KINDS } from '../../../../core/domain/ledger';
 import { useFormats } from '../../../shared/application/formats';
-import { ChoicePills, FieldRow, ListFrame, Select } from '../../../shared/ui';
+import { Chips, FieldRow, ListFrame, Select } from '../../../shared/ui';
 import { useLedgerTexts } from '../hooks/useLedgerTexts';
 import { PERIODS, type PartyLedgerViewModel } from '../hooks/usePartyLedger';
 import { EntryCard } from './EntryCard';
@@ -23,7 +23,7 @@ export function PartyLedger({
       source={vm.entries}
       header={
         <>
-          <ChoicePills {...vm.scope} />
+          <Chips {...vm.scope} />
           {vm.party.data && <PartyBanner party={vm.party.data} />}
           <FieldRow>
             <Select
@@ -76,8 +76,8 @@ export function PartyLedger({
           cell: entry =>
             [
               isCompanyWide && entry.projectName,
-              entry.reason,
               texts.offsetRemark(entry),
+              entry.reason,
             ]
               .filter(Boolean)
               .join(' · '),

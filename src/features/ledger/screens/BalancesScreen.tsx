@@ -10,7 +10,6 @@ import { useFormats } from '../../../shared/application/formats';
 import {
   Button,
   Chips,
-  ChoicePills,
   HeroBanner,
   ListFrame,
   RowCard,
@@ -35,7 +34,7 @@ export function BalancesScreen(): ReactElement {
       source={vm.parties}
       header={
         <>
-          <ChoicePills {...vm.scope} />
+          <Chips {...vm.scope} />
           <HeroBanner
             eyebrow={t('ledger.youOwe')}
             figure={vm.totals ? formats.money(vm.totals.owedToParties) : '–'}

@@ -40,15 +40,16 @@ export function useAudits(): AuditsViewModel {
     show((await startAudit(keptHead)).id);
   const fetchSeal = useWrite(ledgerAuditApi.seal);
   const page = useRead(ledgerAuditApi.list, { limit: AUDITS_SHOWN });
-  const { refresh } = page;
+  const { refresh, isRefreshing } = page;
   const isRunning = !!page.data?.items.some(audit => !audit.findings);
 
   useEffect(() => {
-    const timer = isRunning
-      ? setInterval(refresh, PROGRESS_EVERY_MS)
-      : undefined;
-    return () => clearInterval(timer);
-  }, [isRunning, refresh]);
+    const timer =
+      isRunning && !isRefreshing
+        ? setTimeout(refresh, PROGRESS_EVERY_MS)
+        : undefined;
+    return () => clearTimeout(timer);
+  }, [isRunning, isRefreshing, refresh]);
 
   return {
     audits: {
