@@ -88,7 +88,7 @@ test('refused entries are announced, then mended or discarded', async ({
   await context.setOffline(false);
   await expect(shown(page, '2 entries were not accepted')).toBeVisible();
   await press(page, 'Review');
-  await expect(shown(page, /It may have been deleted/)).toBeVisible();
+  await expect(shown(page, /has since been deleted/)).toBeVisible();
   await press(page, 'Edit');
   await choose(page, 'BOQ item', 'Plaster');
   await submit(page, 'Log progress', {});

@@ -13,6 +13,8 @@ export const sync = {
   notFetched: 'Not downloaded yet',
   entry: 'Entry',
   refreshed: 'Site data is up to date',
+  namesSomethingGone: 'Something that this entry names has since been deleted.',
+  notOnDevice: 'This will load when you are back online.',
   syncNow: 'Sync now',
   needsYou: 'Needs your attention',
   needsYouCount_one: '{{count}} entry was not accepted',

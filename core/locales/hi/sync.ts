@@ -15,6 +15,8 @@ export const sync: typeof english.sync = {
   notFetched: 'अभी डाउनलोड नहीं हुआ',
   entry: 'एंट्री',
   refreshed: 'साइट का डेटा ताज़ा है',
+  namesSomethingGone: 'इस एंट्री में चुनी गई कोई चीज़ अब हटाई जा चुकी है।',
+  notOnDevice: 'ऑनलाइन होने पर यह लोड होगा।',
   syncNow: 'अभी सिंक करें',
   needsYou: 'आपका ध्यान चाहिए',
   needsYouCount_one: '{{count}} एंट्री स्वीकार नहीं हुई',

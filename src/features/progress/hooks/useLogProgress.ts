@@ -9,6 +9,7 @@ import { Refusal } from '../../../../core/domain/refusal';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useQueuedWrite } from '../../../shared/infrastructure/outbox';
 import { useDialogs } from '../../../shared/ui';
+import { useFirms } from '../../parties';
 
 type FormValues = Record<string, unknown>;
 
@@ -26,11 +27,13 @@ export function useLogProgress(
   const { project, today } = useWorkspace();
   const dialogs = useDialogs();
   const log = useQueuedWrite(progressKind);
+  const isPartyGone = useFirms().data?.every(({ id }) => id !== given.partyId);
   return {
     today,
     initialValues: {
       date: today,
       ...given,
+      partyId: isPartyGone ? undefined : given.partyId,
       method: given.measurements ? 'measurements' : 'qty',
       measurements: given.measurements ?? [{}],
     },

@@ -5,6 +5,7 @@ import { useFormats } from '../../../shared/application/formats';
 import { useProject } from '../../../shared/application/workspace';
 import { Button, Notice, RowCard } from '../../../shared/ui';
 import { usePendingPill } from '../../../shared/ui/basics/PendingPill';
+import { reasonFor } from '../application/reasonFor';
 import type { SyncRow } from '../hooks/useSyncScreen';
 
 interface SyncCardProps {
@@ -26,14 +27,10 @@ export function SyncCard({
   const pendingPill = usePendingPill();
   const problem = item.verdict?.problem;
   const isConflict = item.verdict?.status === 'conflict';
-  const reasons = new Set([
-    problem?.detail,
-    ...Object.values(problem?.errors ?? {}),
-  ]);
   return (
     <RowCard
       title={t(look?.label ?? 'sync.entry')}
-      subtitle={`${formats.dayAndTime(item.createdAt)} · ${project.name}`}
+      subtitle={`${project.name}\n${formats.dayAndTime(item.createdAt)}`}
       pill={
         problem
           ? {
@@ -61,7 +58,7 @@ export function SyncCard({
       )}
       {problem && (
         <>
-          <Notice tone="problem" text={[...reasons].join(' ')} />
+          <Notice tone="problem" text={reasonFor(problem, t)} />
           <View className="flex-row flex-wrap gap-2">
             {!isConflict && look?.MendSheet && (
               <Button label={t('common.edit')} onPress={onMend} />

@@ -6,6 +6,7 @@ import { useService } from '../../../shared/application/services';
 import { OUTBOX } from '../../../shared/infrastructure/outbox';
 import { isUntold } from '../../../shared/infrastructure/outbox/items';
 import { useDialogs } from '../../../shared/ui';
+import { reasonFor } from '../application/reasonFor';
 
 /** Tells the user, once, of everything that the server did not accept. */
 export function useRefusalAlerts(): void {
@@ -23,7 +24,7 @@ export function useRefusalAlerts(): void {
       title: news.every(({ verdict }) => verdict?.status === 'conflict')
         ? t('common.conflictTitle')
         : t('sync.needsYouCount', { count: news.length }),
-      text: `${news[0]?.verdict?.problem?.detail}\n\n${t('sync.keptHint')}`,
+      text: `${reasonFor(news[0]?.verdict?.problem, t)}\n\n${t('sync.keptHint')}`,
       confirmLabel: t('sync.review'),
       cancelLabel: t('sync.later'),
     });

@@ -11,11 +11,11 @@ import type {
   Operation,
   OutputOf,
 } from '../../../../core/contracts/operation';
+import type { Problem } from '../../../../core/contracts/problem';
 import type { Loadable, LoadableList } from '../../application/loadable';
 import { useService } from '../../application/services';
 import { toProblem } from '../../application/toProblem';
 import { API } from '../http/api';
-import { hasStatus } from '../http/connection';
 import { SENDER } from '../outbox/sender';
 import { useUser } from '../session/session';
 import { BY_CURSOR, queryOf, type Read, type Reader } from './queries';
@@ -41,12 +41,17 @@ function useStatus({
   refetch(): unknown;
 }): Omit<Loadable<never>, 'data'> {
   const { t } = useTranslation();
-  // The header already says that the app is offline.
-  const isExpected =
-    !useIsOnline() && data !== undefined && hasStatus(error, 0);
+  const isOnline = useIsOnline();
+  const explain = (problem: Problem): Problem | null => {
+    if (isOnline || problem.status !== 0) {
+      return problem;
+    }
+    // With data to show, the header's word that the app is offline is enough.
+    return data ? null : { ...problem, detail: t('sync.notOnDevice') };
+  };
   return {
     readAt: dataUpdatedAt,
-    problem: error && !isExpected ? toProblem(error, t) : null,
+    problem: error && explain(toProblem(error, t)),
     isRefreshing: isRefetching,
     refresh: () => void refetch(),
   };
