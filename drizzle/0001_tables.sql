@@ -388,6 +388,7 @@ CREATE TABLE "arrears" (
 	"corrects_run_id" uuid NOT NULL,
 	"cause" text NOT NULL,
 	"amount" numeric NOT NULL,
+	"flags" text[] DEFAULT '{}' NOT NULL,
 	"payroll_run_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "arrears_company_id_id_pk" PRIMARY KEY("company_id","id"),

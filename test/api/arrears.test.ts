@@ -21,7 +21,7 @@ const setWage = (dailyWage, from) =>
     startsOn: day(from),
   });
 
-test('a mark that arrives after approval is paid once, as arrears', async () => {
+test('a mark that arrives after approval is paid once, as arrears, and flagged', async () => {
   await site.present(worker, 1, 2);
   await site.run(1, 7);
   const newcomer = await site.hire({ name: 'Anil', dailyWage: '500' });
@@ -37,7 +37,10 @@ test('a mark that arrives after approval is paid once, as arrears', async () => 
       gross: '0.00',
       arrears: '800.00',
       net: '800.00',
-      working: { arrears: [{ cause: 'attendance', from: day(1), to: day(7) }] },
+      working: {
+        arrears: [{ cause: 'attendance', from: day(1), to: day(7) }],
+        flags: [{ flag: 'sentLate', count: 1 }],
+      },
     },
   ]);
   expect((await site.preview(1, 40)).lines).toEqual([]);

@@ -216,6 +216,7 @@ test('admins hear of a supervisor’s latest draft until it is approved', async 
 });
 
 test('days that every run missed are still shown as not yet run', async () => {
+  await site.mark(worker, 1, { status: 'absent' });
   await site.present(worker, 2, 6);
   await site.run(4, 5);
   expect(await admin.call(payrollApi.unrun, { projectId })).toEqual({

@@ -96,6 +96,10 @@ test('a correction changes the gross before approval, and becomes arrears after 
   });
   await log('12', 2);
   expect((await site.preview(8, 14)).lines).toMatchObject([
-    { gross: '0.00', arrears: '140.00' },
+    {
+      gross: '0.00',
+      arrears: '140.00',
+      working: { flags: [{ flag: 'aboveMeasured' }] },
+    },
   ]);
 });

@@ -54,7 +54,7 @@ test('a preview that has gone stale is refused, and previews again', async ({
   await approve(page);
   const refusal = sheet(page, 'That didn’t go through');
   await expect(refusal).toContainText('The figures have changed');
-  await press(refusal, 'OK');
+  await press(refusal, 'Close');
   await press(page, 'Preview again');
   await expect(shown(page, '₹2,400.00')).toBeVisible();
 

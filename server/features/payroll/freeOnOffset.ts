@@ -82,7 +82,7 @@ export async function freeOnOffset(
   await raiseArrears(
     context,
     await restateRun(context, runId),
-    [workerId],
+    [{ workerId }],
     'offset',
   );
 }

@@ -5,13 +5,17 @@ import type { ServerSlice } from '../../shared/slice';
 import { attendance, marksWritten } from '../attendance';
 import { incentiveShares, sharesWritten } from '../incentives';
 import { entriesOffset } from '../ledger';
-import { pieceWork, pieceWorkWritten } from '../pieceWork';
+import { pieceWorkWritten } from '../pieceWork';
 import { payChanged } from '../workers';
 import { approveRun } from './approveRun';
 import { discardDraft, draftRun } from './draftRun';
 import { freeOnOffset } from './freeOnOffset';
 import { listRuns, readRun } from './queries';
-import { catchBackDatedPay, catchLateWork } from './raiseArrears';
+import {
+  catchBackDatedPay,
+  catchLatePieces,
+  catchLateWork,
+} from './raiseArrears';
 import { readUnrunWages } from './readDues';
 import { readWorkerEarnings } from './workerEarnings';
 
@@ -29,7 +33,7 @@ export const payrollSlice: ServerSlice = {
   ],
   listeners: [
     on(marksWritten, catchLateWork(attendance, 'attendance')),
-    on(pieceWorkWritten, catchLateWork(pieceWork, 'pieceWork')),
+    on(pieceWorkWritten, catchLatePieces),
     on(sharesWritten, catchLateWork(incentiveShares, 'incentive')),
     on(payChanged, catchBackDatedPay),
     on(entriesOffset, freeOnOffset),

@@ -16,23 +16,32 @@ import {
   arrearsDue,
   priceWork,
   type ArrearsCause,
+  type LineFlag,
 } from '../../../core/domain/payroll';
 import type { CompanyContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { amongIds, owned } from '../../shared/database/records';
+import { itemsAboveMeasured, pieceWork } from '../pieceWork';
 import { noWork, readWork, type WorkTable } from './readWork';
 import { arrears, payrollLines, payrollRuns, type RunRow } from './tables';
 
-type WorkRecord = Record<'id' | 'projectId' | 'workerId' | 'date', string>;
+interface Change {
+  workerId: string;
+  flags?: LineFlag[];
+}
+
+type WorkRecord = Change & Record<'id' | 'projectId' | 'date', string>;
 
 /** Prices these workers' share of an approved run again. Any difference becomes arrears. The workers must be locked. */
 export async function raiseArrears(
   context: CompanyContext,
   run: RunRow,
-  workerIds: string[],
+  changes: readonly Change[],
   cause: ArrearsCause,
 ): Promise<void> {
   const { tx, currency } = context;
+  const changed = groupBy(changes, change => change.workerId);
+  const workerIds = [...changed.keys()];
   const { byWorker } = await readWork(context, table =>
     and(
       amongIds(table.workerId, workerIds),
@@ -69,13 +78,14 @@ export async function raiseArrears(
       ),
     row => row.workerId,
   );
-  const rows = workerIds.map(workerId => {
+  const rows = [...changed].map(([workerId, records]) => {
     const work = byWorker.get(workerId) ?? noWork();
     return {
       projectId: run.projectId,
       workerId,
       correctsRunId: run.id,
       cause,
+      flags: records.flatMap(record => record.flags ?? []),
       amount: arrearsDue(
         { ...priceWork(work, run, currency), incentives: work.incentives },
         lines.get(workerId)?.[0],
@@ -172,21 +182,31 @@ export const catchLateWork =
           run,
           late.map(record => record.id),
         );
-        await raiseArrears(
-          context,
-          run,
-          [...new Set(late.map(record => record.workerId))],
-          cause,
-        );
+        await raiseArrears(context, run, late, cause);
       }
     }
   };
+
+export async function catchLatePieces(
+  context: CompanyContext,
+  entries: readonly (WorkRecord & { boqItemId: string })[],
+): Promise<void> {
+  const above = await itemsAboveMeasured(
+    context,
+    entries.map(entry => entry.boqItemId),
+  );
+  const flagged = entries.map((entry): WorkRecord => ({
+    ...entry,
+    flags: above.has(entry.boqItemId) ? ['aboveMeasured'] : [],
+  }));
+  await catchLateWork(pieceWork, 'pieceWork')(context, flagged);
+}
 
 export async function catchBackDatedPay(
   context: CompanyContext,
   { worker, startsOn }: { worker: Worker; startsOn: Day },
 ): Promise<void> {
   for (const run of await readClosedRuns(context, worker.projectId, startsOn)) {
-    await raiseArrears(context, run, [worker.id], 'pay');
+    await raiseArrears(context, run, [{ workerId: worker.id }], 'pay');
   }
 }

@@ -9,12 +9,19 @@ import {
   earnedOf,
   priceWork,
   type Earnings,
+  type LineFlag,
 } from '../../../core/domain/payroll';
 import type { OvertimeSettings } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
 import { eqIfGiven, owned } from '../../shared/database/records';
 import { readCompany } from '../companies';
-import { noWork, readWork, type WorkDone, type WorkFilter } from './readWork';
+import {
+  flagsIn,
+  noWork,
+  readWork,
+  type WorkDone,
+  type WorkFilter,
+} from './readWork';
 import { arrears, payrollRuns } from './tables';
 
 interface Scope extends Partial<Period> {
@@ -23,6 +30,7 @@ interface Scope extends Partial<Period> {
 }
 
 type Due = Earnings & { working: Working };
+type OpenArrears = Working['arrears'][number] & { flags: LineFlag[][] | null };
 
 export const unrunIn =
   ({ projectId, workerId, from, to }: Scope): WorkFilter =>
@@ -39,12 +47,19 @@ export const unrunIn =
 async function readOpenArrears(
   context: CompanyContext,
   scope: Scope,
-): Promise<Map<string, Working['arrears']>> {
+): Promise<Map<string, OpenArrears[]>> {
   const { workerId, cause } = arrears;
   const { from, to } = payrollRuns;
   const amount = sql<Decimal>`sum(${arrears.amount})`;
   const rows = await context.tx
-    .select({ workerId, cause, from, to, amount })
+    .select({
+      workerId,
+      cause,
+      from,
+      to,
+      amount,
+      flags: flagsIn(arrears.flags),
+    })
     .from(arrears)
     .innerJoin(payrollRuns, eq(payrollRuns.id, arrears.correctsRunId))
     .where(
@@ -64,7 +79,7 @@ async function readOpenArrears(
 
 function dueFor(
   work: WorkDone,
-  open: Working['arrears'],
+  open: OpenArrears[],
   settings: OvertimeSettings,
   currency: string,
 ): Due {
@@ -73,6 +88,7 @@ function dueFor(
     settings,
     currency,
   );
+  const flags = work.flags.concat(open.flatMap(row => row.flags?.flat() ?? []));
   return {
     gross,
     incentives: toMoney(work.incentives, currency),
@@ -92,8 +108,13 @@ function dueFor(
       dayPay,
       overtimePay,
       piecePay,
-      arrears: open,
-      flags: [...groupBy(work.flags, flag => flag)].map(([flag, times]) => ({
+      arrears: open.map(({ cause, from, to, amount }) => ({
+        cause,
+        from,
+        to,
+        amount,
+      })),
+      flags: [...groupBy(flags, flag => flag)].map(([flag, times]) => ({
         flag,
         count: times.length,
       })),

@@ -1,4 +1,5 @@
 import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Day } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
 import type { LineFlag, Work } from '../../../core/domain/payroll';
@@ -37,6 +38,10 @@ const terms = {
 };
 const byTerms = [payTerms.companyId, payTerms.id];
 
+/** Selects each row's flags in a group, or null if none has any. */
+export const flagsIn = (column: AnyPgColumn): SQL<LineFlag[][] | null> =>
+  sql`json_agg(${column}) filter (where cardinality(${column}) > 0)`;
+
 const firstDayOf = (table: WorkTable): SQL<Day> => sql`min(${table.date})`;
 
 /** Each worker's records, added up by the terms that price them, oldest terms first. */
@@ -49,10 +54,8 @@ export async function readWork(
   const days = await tx
     .select({
       workerId,
-      firstDay: firstDayOf(attendance),
-      flags: sql<
-        LineFlag[][] | null
-      >`json_agg(${attendance.flags}) filter (where cardinality(${attendance.flags}) > 0)`,
+      firstDay: sql<Day | null>`${firstDayOf(attendance)} filter (where ${attendance.status} <> 'absent')`,
+      flags: flagsIn(attendance.flags),
       ...terms,
       ...tallyColumns,
     })
@@ -97,10 +100,15 @@ export async function readWork(
 
   const byWorker = new Map<string, WorkDone>();
   let firstDay: Day | null = null;
-  const workOf = (row: { workerId: string; firstDay: Day }): WorkDone => {
+  const workOf = (row: {
+    workerId: string;
+    firstDay: Day | null;
+  }): WorkDone => {
     const work = byWorker.get(row.workerId) ?? noWork();
     byWorker.set(row.workerId, work);
-    firstDay = firstDay && firstDay < row.firstDay ? firstDay : row.firstDay;
+    if (!firstDay || (row.firstDay && row.firstDay < firstDay)) {
+      firstDay = row.firstDay;
+    }
     return work;
   };
   for (const part of days.filter(each => companyRate(each, 'muster'))) {

@@ -16,6 +16,7 @@ import {
 import type { Working } from '../../../core/contracts/payroll';
 import {
   ARREARS_CAUSES,
+  LINE_FLAGS,
   RUN_STATES,
   type PayFigures,
 } from '../../../core/domain/payroll';
@@ -98,6 +99,8 @@ export const arrears = pgTable(
     correctsRunId: uuid().notNull(),
     cause: text({ enum: ARREARS_CAUSES }).notNull(),
     amount: numeric().notNull(),
+    /** Those of the records that caused it, for the next run's approver. */
+    flags: text({ enum: LINE_FLAGS }).array().notNull().default([]),
     /** The run that pays it. */
     payrollRunId: uuid(),
     createdAt: instant().notNull(),

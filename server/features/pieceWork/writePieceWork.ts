@@ -33,9 +33,9 @@ import { pieceWork, type PieceRow } from './tables';
 
 /** Told with the workers locked, of entries that are new or corrected. */
 export const pieceWorkWritten =
-  defineEvent<Pick<PieceRow, 'id' | 'projectId' | 'workerId' | 'date'>[]>(
-    'pieceWorkWritten',
-  );
+  defineEvent<
+    Pick<PieceRow, 'id' | 'projectId' | 'workerId' | 'date' | 'boqItemId'>[]
+  >('pieceWorkWritten');
 
 export async function logPieceWork(
   context: MemberContext,

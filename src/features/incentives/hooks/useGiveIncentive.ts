@@ -59,7 +59,8 @@ export function useGiveIncentive(): GiveIncentiveViewModel {
       amount,
       reason,
       date,
-      [to]: chosen[to],
+      // Blank rather than left out, so that the error stands beside the field on show.
+      [to]: chosen[to] ?? '',
       ...(to !== 'workerId' && split === 'days' && { split, from }),
     }),
     give: useWrite(incentiveApi.give),

@@ -48,7 +48,7 @@ export function PieceWorkScreen(): ReactElement {
         renderRow={row => (
           <RowCard
             title={row.worker}
-            subtitle={`${row.day} · ${row.item}`}
+            subtitle={`${row.day}\n${row.item}`}
             amount={row.quantity}
             pill={row.entry ? undefined : pending}
             strip={row.remark}
