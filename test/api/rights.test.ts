@@ -4,8 +4,11 @@ import { PASSWORD } from '../support/company';
 import { findOperations, findRights } from '../support/rights/discover';
 import { EVERY_ROLE } from '../support/rights/right';
 import { walk } from '../support/rights/walk';
-import { newWorld, SURNAME } from '../support/rights/world';
+import { newWorld } from '../support/rights/world';
 import { tablesHolding } from '../support/searchTables';
+
+// Nobody else in the database has this name, so a search for it is exact.
+const SURNAME = `Walker${crypto.randomUUID().slice(0, 8)}`;
 
 const operations = await findOperations();
 const rights = await findRights();
@@ -13,7 +16,7 @@ const rights = await findRights();
 // Each file of rows has its own two companies, so it behaves the same when it is run alone.
 const worlds = {};
 const worldsOf = slice =>
-  (worlds[slice] ??= Promise.all([newWorld(), newWorld()]));
+  (worlds[slice] ??= Promise.all([newWorld(SURNAME), newWorld('Neighbour')]));
 
 for (const { slice, operation, route } of operations) {
   const rows = rights.filter(row => row.operation === operation);

@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { accountApi } from '../../../core/contracts/accounts';
 import { securityApi } from '../../../core/contracts/security';
 import { newCompany, PASSWORD, signUp } from '../company';
 
 const PIN = '482913';
 
-/** Part of the name of everyone in these companies, and of nobody else in the database. */
-export const SURNAME = `Walker${randomUUID().slice(0, 8)}`;
-
 /** A company with a member in every role, and a second contractor who must see nothing of the first. */
-export async function newWorld() {
+export async function newWorld(surname) {
   const company = await newCompany();
   const [party, rivalParty] = await Promise.all([
-    company.addParty({ name: `${SURNAME} Works` }),
+    company.addParty({ name: `${surname} Works` }),
     company.addParty({ name: 'Rival Works' }),
   ]);
   const [engineer, storekeeper, supervisor, contractor, rival, outsider] =
@@ -28,7 +24,7 @@ export async function newWorld() {
   await Promise.all(
     [company.admin, engineer, storekeeper, supervisor, contractor].map(person =>
       person.call(accountApi.update, {
-        name: `${person.user.role} ${SURNAME}`,
+        name: `${person.user.role} ${surname}`,
       }),
     ),
   );
