@@ -4,7 +4,7 @@ import { toQuantity } from '../../../core/domain/decimal';
 import { Refusal } from '../../../core/domain/refusal';
 import type { StockEntry } from '../../../core/domain/stock';
 import type { MemberContext } from '../../shared/context';
-import { amongIds, owned } from '../../shared/database/records';
+import { ownedAmongIds, prepared } from '../../shared/database/prepared';
 import { boqItems } from '../boq';
 import { parties } from '../parties';
 import { refuseIfClosed, todayOn } from '../projects';
@@ -15,6 +15,19 @@ export type Posting = StockEntry &
   Omit<NewMovement, 'projectId' | 'seq' | 'value' | 'createdBy' | 'receivedAt'>;
 
 const REFERENCES = ['vendorId', 'toPartyId', 'boqItemId'] as const;
+
+const selectReferences = prepared('stock_references', tx =>
+  tx
+    .select({ id: parties.id, projectId: sql<string | null>`null` })
+    .from(parties)
+    .where(ownedAmongIds(parties))
+    .unionAll(
+      tx
+        .select({ id: boqItems.id, projectId: boqItems.projectId })
+        .from(boqItems)
+        .where(ownedAmongIds(boqItems)),
+    ),
+);
 
 /** Drops the fields that mean nothing to the entry's kind. */
 export const tidied = <Entry extends Posting>(entry: Entry): Entry => ({
@@ -30,16 +43,10 @@ export async function prepareChecks(
   context: MemberContext,
   entries: readonly Posting[],
 ): Promise<(entry: Posting, material: LockedMaterial) => void> {
-  const idsIn = (...fields: (typeof REFERENCES)[number][]): string[] =>
-    entries.flatMap(entry => fields.flatMap(field => entry[field] ?? []));
-  const { rows } = await context.tx.execute<{
-    id: string;
-    projectId: string | null;
-  }>(sql`
-    select id, project_id as "projectId" from ${boqItems}
-    where ${owned(context, boqItems, amongIds(boqItems.id, idsIn('boqItemId')))}
-    union all select id, null from ${parties}
-    where ${owned(context, parties, amongIds(parties.id, idsIn('vendorId', 'toPartyId')))}`);
+  const ids = new Set(
+    entries.flatMap(entry => REFERENCES.flatMap(field => entry[field] ?? [])),
+  );
+  const rows = await selectReferences(context, { ids: [...ids] });
   const projectOf = new Map(rows.map(row => [row.id, row.projectId]));
 
   return (entry, material) => {

@@ -1,9 +1,10 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Instant } from '../../../core/domain/calendar';
 import { isLowStock } from '../../../core/domain/stock';
 import type { MemberContext } from '../../shared/context';
 import { givenRows } from '../../shared/database/bulk';
-import { amongIds, lookUp, owned } from '../../shared/database/records';
+import { ownedAmongIds, prepared } from '../../shared/database/prepared';
+import { lookUp } from '../../shared/database/records';
 import { raiseAlert, settleAlert } from '../alerts';
 import { projects } from '../projects';
 import { materials, type MaterialRow } from './tables';
@@ -46,23 +47,33 @@ const FROM_GIVEN = Object.fromEntries(
   ]),
 );
 
-const withProject = {
-  ...getTableColumns(materials),
-  timeZone: lookUp(projects.timeZone, materials.projectId),
-  closedAt: lookUp(projects.closedAt, materials.projectId),
-};
+const selectForUpdate = prepared('lock_materials', tx =>
+  tx
+    .select({
+      ...getTableColumns(materials),
+      timeZone: lookUp(projects.timeZone, materials.projectId),
+      closedAt: lookUp(projects.closedAt, materials.projectId),
+    })
+    .from(materials)
+    .where(ownedAmongIds(materials))
+    .orderBy(id)
+    .for('no key update'),
+);
+
+const updateFigures = prepared('save_materials', tx =>
+  tx
+    .update(materials)
+    .set(FROM_GIVEN)
+    .from(givenRows({ id, ...RUNNING_FIGURES }, sql.placeholder('rows')))
+    .where(and(ownedAmongIds(materials), eq(id, sql`given.id`))),
+);
 
 /** Always in the order of their ids, so that two writers can't each wait for the other. */
 export async function lockMaterials(
   context: MemberContext,
   ids: readonly string[],
 ): Promise<LockedMaterial[]> {
-  const rows = await context.tx
-    .select(withProject)
-    .from(materials)
-    .where(owned(context, materials, amongIds(id, ids)))
-    .orderBy(id)
-    .for('no key update');
+  const rows = await selectForUpdate(context, { ids });
   return rows.map(row => ({ ...row, hasFallen: false, hasRisen: false }));
 }
 
@@ -78,21 +89,10 @@ export async function saveMaterials(
   context: MemberContext,
   changed: readonly LockedMaterial[],
 ): Promise<void> {
-  await context.tx
-    .update(materials)
-    .set(FROM_GIVEN)
-    .from(givenRows({ id, ...RUNNING_FIGURES }, changed))
-    .where(
-      owned(
-        context,
-        materials,
-        eq(id, sql`given.id`),
-        amongIds(
-          id,
-          changed.map(material => material.id),
-        ),
-      ),
-    );
+  await updateFigures(context, {
+    ids: changed.map(material => material.id),
+    rows: JSON.stringify(changed),
+  });
   await settleAlert(
     context,
     'lowStock',

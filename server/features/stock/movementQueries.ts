@@ -4,12 +4,8 @@ import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { stockApi, StockTxn } from '../../../core/contracts/stock';
 import type { CompanyContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
-import {
-  amongIds,
-  eqIfGiven,
-  lookUp,
-  owned,
-} from '../../shared/database/records';
+import { ownedAmongIds, prepared } from '../../shared/database/prepared';
+import { eqIfGiven, lookUp, owned } from '../../shared/database/records';
 import { users } from '../../shared/database/tables';
 import { parties } from '../parties';
 import { materials, stockTransactions } from './tables';
@@ -24,16 +20,17 @@ const withNames = {
   cancelledByName: lookUp(users.name, stockTransactions.cancelledBy),
 };
 
+const selectByIds = prepared('read_stock_movements', tx =>
+  tx
+    .select(withNames)
+    .from(stockTransactions)
+    .where(ownedAmongIds(stockTransactions)),
+);
+
 export const readMovements = (
   context: CompanyContext,
   ids: string[],
-): Promise<StockTxn[]> =>
-  context.tx
-    .select(withNames)
-    .from(stockTransactions)
-    .where(
-      owned(context, stockTransactions, amongIds(stockTransactions.id, ids)),
-    );
+): Promise<StockTxn[]> => selectByIds(context, { ids });
 
 export const listMovements = (
   context: CompanyContext,

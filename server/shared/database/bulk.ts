@@ -1,19 +1,19 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../context';
 
-/** Rows as a table named `given`, in one parameter. `columns` lends each field its type. */
+/** Rows as a table named `given`, in one parameter. `columns` lends each field its type. A placeholder takes the rows as JSON. */
 export function givenRows(
   columns: Record<string, AnyPgColumn>,
-  rows: readonly object[],
+  rows: readonly object[] | Placeholder,
 ): SQL {
   const fields = Object.entries(columns).map(
     ([field, column]) =>
       sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
   );
-  return sql`json_to_recordset(${JSON.stringify(rows)}) as given(${sql.join(fields, sql`, `)})`;
+  return sql`json_to_recordset(${Array.isArray(rows) ? JSON.stringify(rows) : rows}) as given(${sql.join(fields, sql`, `)})`;
 }
 
 /** The statement of `insertMany`, to be joined with others. It needs at least one row. */

@@ -37,6 +37,8 @@ export function connect(
   });
   pool.on('error', onLostConnection);
   pool.on('connect', client => client.on('error', onLostConnection));
+  // A connection keeps its query builder, and with it its prepared statements.
+  const builders = new WeakMap<pg.PoolClient, Transaction>();
 
   async function transactOnce<Result>(
     work: (tx: Transaction) => Promise<Result>,
@@ -44,7 +46,10 @@ export function connect(
     const client = await pool.connect();
     try {
       await client.query('begin');
-      const result = await work(drizzle({ client, casing: 'snake_case' }));
+      const tx =
+        builders.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      builders.set(client, tx);
+      const result = await work(tx);
       const { command } = await client.query('commit');
       if (command !== 'COMMIT') {
         throw new Error('The transaction had already failed');
