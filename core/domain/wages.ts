@@ -68,7 +68,8 @@ export function tallyOf(days: readonly DayWorked[]): Tally {
   for (const { status } of days) {
     counts[status]++;
   }
-  return { ...counts, otHours: toQuantity(sum(days.map(day => day.otHours))) };
+  const overtime = days.map(day => day.otHours).filter(hours => hours !== '0');
+  return { ...counts, otHours: toQuantity(sum(overtime)) };
 }
 
 /** What the company owes for days worked on the same terms. Unrounded: the line that it joins is rounded once. */

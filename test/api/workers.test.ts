@@ -4,7 +4,7 @@ import { partyApi } from '../../core/contracts/parties';
 import { workerImportApi } from '../../core/contracts/workerImport';
 import { workerApi } from '../../core/contracts/workers';
 import { daysAgo, newCompany, today } from '../support/company';
-import { runSql } from '../support/database';
+import { tablesHolding } from '../support/searchTables';
 import { addWorker, markOf, workerSheet } from '../support/workforce';
 
 let company, admin, projectId;
@@ -144,9 +144,7 @@ it('erases a worker’s name, phone and places, and keeps their days', async () 
     workerSheet(projectId, 'Name,Wage', 'Zorawar Khedkar,800'),
   );
   const traces = () =>
-    runSql(`select table_name from information_schema.tables where table_schema = 'public' and query_to_xml(
-      format($$select 1 as found from %I.%I as t where t::text ~ 'Zorawar Khedkar|98220 11223|18[.]520731'$$, table_schema, table_name),
-      true, true, '')::text like '%found%'`);
+    tablesHolding(['Zorawar Khedkar', '98220 11223', '18.520731']);
   expect(await traces()).not.toEqual([]);
 
   expect(await admin.call(workerApi.erase, { id: worker.id })).toMatchObject({

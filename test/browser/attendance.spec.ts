@@ -10,6 +10,7 @@ import {
 } from '../support/browser';
 import { daysAgo, newCompany, today } from '../support/company';
 import { runSql } from '../support/database';
+import { goOffline } from '../support/offline';
 import { sync } from '../support/sync';
 import { addCrew, markOf, storedMarks } from '../support/workforce';
 
@@ -42,8 +43,7 @@ async function siteWith(size) {
 
 async function openSheetThenLoseSignal(page, member) {
   await signIn(page, member);
-  await expect(counter(page, 'Not marked')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
 }
 
 test('acceptance: marks made offline show Pending sync until they are sent', async ({
@@ -55,6 +55,8 @@ test('acceptance: marks made offline show Pending sync until they are sent', asy
   for (const [index, status] of ['Present', 'Half', 'Absent'].entries()) {
     await mark(page, site.crew[index], status);
   }
+  await expect(pending(page)).toHaveCount(3);
+  await page.reload();
   await expect(pending(page)).toHaveCount(3);
   expect(await storedMarks(site)).toEqual([]);
 

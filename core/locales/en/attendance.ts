@@ -9,8 +9,8 @@ export const attendance = {
     farFromSite: 'Far from the site',
     backFilled: 'Marked on a later day',
     sentLate: 'Sent late',
-    editedLate: 'Edit arrived after 48 hours',
-    clockAhead: 'Device clock was ahead',
+    editedLate: 'Edit sent late',
+    clockAhead: 'Clock was ahead',
   },
   letters: {
     present: 'P',

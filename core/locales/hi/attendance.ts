@@ -11,8 +11,8 @@ export const attendance: typeof english.attendance = {
     farFromSite: 'साइट से दूर',
     backFilled: 'बाद के दिन लगाई गई',
     sentLate: 'देर से भेजी गई',
-    editedLate: 'बदलाव 48 घंटे बाद पहुँचा',
-    clockAhead: 'डिवाइस की घड़ी आगे थी',
+    editedLate: 'बदलाव देर से पहुँचा',
+    clockAhead: 'घड़ी आगे थी',
   },
   letters: {
     present: 'हा',

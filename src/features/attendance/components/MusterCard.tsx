@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '../../../shared/application/formats';
 import { Text, Touchable } from '../../../shared/ui';
@@ -12,7 +12,7 @@ import {
 /** The same marked or not, so the list never moves under a thumb. */
 export const CARD_HEIGHTS = { marking: 126, reading: 74 };
 
-export const MusterCard = memo((row: RowProps): ReactElement => {
+export function MusterCard(row: RowProps): ReactElement {
   const formats = useFormats();
   const { worker, mark, onStatus, onOpen } = row;
   const caption = [mark && formats.time(mark.markedAt), worker.trade]
@@ -43,4 +43,4 @@ export const MusterCard = memo((row: RowProps): ReactElement => {
       {onStatus && <StatusChoice {...row} />}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Chips,
@@ -9,9 +9,15 @@ import {
 } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
 
-export function MusterHeader({ vm }: { vm: MusterViewModel }): ReactElement {
+type FilterProps = Pick<
+  MusterViewModel,
+  'date' | 'today' | 'setDate' | 'gangs' | 'gang' | 'setGang'
+> &
+  Pick<MusterViewModel['rows'], 'search' | 'setSearch'>;
+
+const Filters = memo((props: FilterProps): ReactElement => {
   const { t } = useTranslation();
-  const hasSeveralGangs = vm.gangs.length > 2;
+  const hasSeveralGangs = props.gangs.length > 2;
   return (
     <>
       <Grid columns={{ phone: 1, desk: 2 }}>
@@ -19,24 +25,37 @@ export function MusterHeader({ vm }: { vm: MusterViewModel }): ReactElement {
           hasSteps
           isLabelHidden
           label={t('common.date')}
-          value={vm.date}
-          latest={vm.today}
-          onChange={vm.setDate}
+          value={props.date}
+          latest={props.today}
+          onChange={props.setDate}
         />
         <SearchField
           label={t('workers.search')}
-          value={vm.rows.search}
-          onChange={vm.rows.setSearch}
+          value={props.search}
+          onChange={props.setSearch}
         />
       </Grid>
       {hasSeveralGangs && (
         <Chips
           label={t('workers.contractor')}
-          options={vm.gangs}
-          value={vm.gang}
-          onChange={vm.setGang}
+          options={props.gangs}
+          value={props.gang}
+          onChange={props.setGang}
         />
       )}
+    </>
+  );
+});
+
+export function MusterHeader({ vm }: { vm: MusterViewModel }): ReactElement {
+  const { t } = useTranslation();
+  const { date, today, setDate, gangs, gang, setGang } = vm;
+  const { search, setSearch, refresh } = vm.rows;
+  return (
+    <>
+      <Filters
+        {...{ date, today, setDate, gangs, gang, setGang, search, setSearch }}
+      />
       {!vm.marking.isAllowed && (
         <Notice
           tone="neutral"
@@ -47,7 +66,7 @@ export function MusterHeader({ vm }: { vm: MusterViewModel }): ReactElement {
         <Notice
           tone="waiting"
           text={t('attendance.blind')}
-          action={{ label: t('common.retry'), onPress: vm.rows.refresh }}
+          action={{ label: t('common.retry'), onPress: refresh }}
         />
       )}
     </>

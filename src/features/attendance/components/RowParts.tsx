@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AttendanceStatus } from '../../../../core/domain/attendance';
@@ -15,79 +15,77 @@ export interface RowProps extends MusterRow {
   onOpen(row: MusterRow): void;
 }
 
-export const RemarkPill = memo(
-  ({ mark }: Pick<MusterRow, 'mark'>): ReactNode => {
-    const { remarksOn } = useMarkTexts();
-    if (mark?.isPending) {
-      return <PendingPill />;
-    }
-    const [first, ...others] = mark ? remarksOn(mark) : [];
-    return (
-      first && (
-        <Pill
-          tone="waiting"
-          label={others.length > 0 ? `${first} +${others.length}` : first}
-        />
-      )
-    );
-  },
-);
+export function RemarkPill({ mark }: Pick<MusterRow, 'mark'>): ReactNode {
+  const { remarksOn } = useMarkTexts();
+  if (mark?.isPending) {
+    return <PendingPill />;
+  }
+  const [first, ...others] = mark ? remarksOn(mark) : [];
+  return (
+    first && (
+      <Pill
+        tone="waiting"
+        label={others.length > 0 ? `${first} +${others.length}` : first}
+      />
+    )
+  );
+}
 
-export const StatusChoice = memo(
-  ({ worker, mark, onStatus }: RowProps): ReactNode => {
-    const { t } = useTranslation();
-    const { statusOptions, summaryOf } = useMarkTexts();
-    const isLocked = useIsLocked(mark);
-    if (onStatus && !isLocked) {
-      return (
-        <ChoicePills
-          label={worker.name}
-          options={statusOptions()}
-          value={mark?.status}
-          onChange={status => onStatus({ worker, mark }, status)}
-        />
-      );
-    }
+export function StatusChoice({ worker, mark, onStatus }: RowProps): ReactNode {
+  const { t } = useTranslation();
+  const { statusOptions, summaryOf } = useMarkTexts();
+  const isLocked = useIsLocked(mark);
+  if (onStatus && !isLocked) {
     return (
-      <View className="min-h-11 flex-row items-center gap-2">
-        <Pill
-          label={summaryOf(mark && { status: mark.status })}
-          tone={mark ? STATUS_TONES[mark.status] : 'neutral'}
-        />
-        {onStatus && (
-          <>
-            <Icon icon={Lock} size={14} tone="muted" />
-            <Text variant="caption" tone="muted" className="flex-1">
-              {t('attendance.locked')}
-            </Text>
-          </>
-        )}
-      </View>
+      <ChoicePills
+        label={worker.name}
+        options={statusOptions()}
+        value={mark?.status}
+        onChange={status => onStatus({ worker, mark }, status)}
+      />
     );
-  },
-);
-
-export const OvertimeButton = memo(
-  ({ worker, mark, onStatus, onOpen }: RowProps): ReactNode => {
-    const { t } = useTranslation();
-    const hasOvertime = Number(mark?.otHours) > 0;
-    const isOffered =
-      !useIsLocked(mark) && onStatus && mark?.status !== 'absent';
-    const text = hasOvertime
-      ? t('attendance.plusHours', { hours: mark?.otHours })
-      : t('attendance.addOvertime');
-    return (
-      (hasOvertime || isOffered) && (
-        <Touchable
-          aria-label={`${text}, ${t('attendance.overtimeOf', { name: worker.name })}`}
-          onPress={() => onOpen({ worker, mark })}
-          className={`min-h-11 min-w-14 items-center justify-center rounded-xl px-2 web:hover:bg-subtle ${hasOvertime ? 'bg-tint' : ''}`}
-        >
-          <Text isFigure variant="label" tone="accent">
-            {text}
+  }
+  return (
+    <View className="min-h-11 flex-row items-center gap-2">
+      <Pill
+        label={summaryOf(mark && { status: mark.status })}
+        tone={mark ? STATUS_TONES[mark.status] : 'neutral'}
+      />
+      {onStatus && (
+        <>
+          <Icon icon={Lock} size={14} tone="muted" />
+          <Text variant="caption" tone="muted" className="flex-1">
+            {t('attendance.locked')}
           </Text>
-        </Touchable>
-      )
-    );
-  },
-);
+        </>
+      )}
+    </View>
+  );
+}
+
+export function OvertimeButton({
+  worker,
+  mark,
+  onStatus,
+  onOpen,
+}: RowProps): ReactNode {
+  const { t } = useTranslation();
+  const hasOvertime = Number(mark?.otHours) > 0;
+  const isOffered = !useIsLocked(mark) && onStatus && mark?.status !== 'absent';
+  const text = hasOvertime
+    ? t('attendance.plusHours', { hours: mark?.otHours })
+    : t('attendance.addOvertime');
+  return (
+    (hasOvertime || isOffered) && (
+      <Touchable
+        aria-label={`${text}, ${t('attendance.overtimeOf', { name: worker.name })}`}
+        onPress={() => onOpen({ worker, mark })}
+        className={`min-h-11 min-w-14 items-center justify-center rounded-xl px-2 web:hover:bg-subtle ${hasOvertime ? 'bg-tint' : ''}`}
+      >
+        <Text isFigure variant="label" tone="accent">
+          {text}
+        </Text>
+      </Touchable>
+    )
+  );
+}

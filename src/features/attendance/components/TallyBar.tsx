@@ -1,11 +1,28 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ATTENDANCE_STATUSES } from '../../../../core/domain/attendance';
 import type { Tally } from '../../../../core/domain/wages';
 import { useFormats } from '../../../shared/application/formats';
-import { Text } from '../../../shared/ui';
+import { Text, type StatusTone } from '../../../shared/ui';
 import { STATUS_TONES } from '../hooks/useMarkTexts';
+
+interface CountProps {
+  label: string;
+  figure: string;
+  tone: StatusTone | 'accent' | 'default';
+}
+
+const Count = memo(({ label, figure, tone }: CountProps): ReactElement => (
+  <View role="group" aria-label={label} className="grow items-center">
+    <Text isFigure variant="cardTitle" tone={tone}>
+      {figure}
+    </Text>
+    <Text variant="caption" tone="muted">
+      {label}
+    </Text>
+  </View>
+));
 
 interface Props {
   tally: Tally;
@@ -33,19 +50,12 @@ export function TallyBar({ tally, unmarkedCount }: Props): ReactElement {
       {counts.map(
         ({ label, value, tone }) =>
           value !== undefined && (
-            <View
+            <Count
               key={label}
-              role="group"
-              aria-label={label}
-              className="grow items-center"
-            >
-              <Text isFigure variant="cardTitle" tone={tone}>
-                {formats.quantity(String(value))}
-              </Text>
-              <Text variant="caption" tone="muted">
-                {label}
-              </Text>
-            </View>
+              label={label}
+              tone={tone}
+              figure={formats.quantity(String(value))}
+            />
           ),
       )}
     </View>

@@ -74,7 +74,7 @@ export function useMuster(): MusterViewModel {
     ...muster,
     date,
     today,
-    setDate: day => setPastDate(day < today ? day : null),
+    setDate: useCallback(day => setPastDate(day < today ? day : null), [today]),
     isClosed: useProject().status === 'closed',
     marking,
     tally: tallyOf(rows.map(row => row.mark).filter(mark => !!mark)),

@@ -49,6 +49,23 @@ function inGangs(workers: readonly Worker[]): [Worker, ...Worker[]][] {
   );
 }
 
+const lastRows = new WeakMap<Worker, MusterRow>();
+
+/** A row that says the same stays the same object, so it isn't drawn again. */
+function rowOf(worker: Worker, mark: ShownMark | undefined): MusterRow {
+  const last = lastRows.get(worker);
+  if (
+    last &&
+    last.mark?.version === mark?.version &&
+    last.mark?.isPending === mark?.isPending
+  ) {
+    return last;
+  }
+  const row = { worker, mark };
+  lastRows.set(worker, row);
+  return row;
+}
+
 export function useMusterRows(date: Day): MusterRows {
   const { t } = useTranslation();
   const workers = useWorkers();
@@ -74,8 +91,23 @@ export function useMusterRows(date: Day): MusterRows {
   const data = useMemo(() => {
     const ofTheDay = queued.filter(item => item.input.date === date);
     const marks = layMarks(stored.data ?? [], ofTheDay, 'workerId');
-    return found.data?.map(worker => ({ worker, mark: marks.get(worker.id) }));
+    return found.data?.map(worker => rowOf(worker, marks.get(worker.id)));
   }, [found.data, stored.data, queued, date]);
+  const gangChoices = useMemo(
+    () => [
+      {
+        value: EVERY_GANG,
+        label: t('common.all'),
+        count: everyone?.length ?? 0,
+      },
+      ...(gangs ?? []).map(gang => ({
+        value: gangOf(gang[0]),
+        label: gang[0].contractorName ?? t('workers.ownGang'),
+        count: gang.length,
+      })),
+    ],
+    [everyone, gangs, t],
+  );
 
   return {
     rows: {
@@ -91,18 +123,7 @@ export function useMusterRows(date: Day): MusterRows {
     },
     isBlind: !stored.data && !!stored.problem,
     hasWorkers: !!workers.data?.length,
-    gangs: [
-      {
-        value: EVERY_GANG,
-        label: t('common.all'),
-        count: everyone?.length ?? 0,
-      },
-      ...(gangs ?? []).map(gang => ({
-        value: gangOf(gang[0]),
-        label: gang[0].contractorName ?? t('workers.ownGang'),
-        count: gang.length,
-      })),
-    ],
+    gangs: gangChoices,
     gang: chosen ? chosenGang : EVERY_GANG,
     setGang,
   };

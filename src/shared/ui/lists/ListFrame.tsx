@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
-import { Text } from '../basics/Text';
 import { PageColumn } from '../layout/PageColumn';
 import type { EmptyStateProps } from '../states/EmptyState';
 import { ProblemNotice } from '../states/ProblemNotice';
@@ -9,7 +8,8 @@ import { useIsDesk } from '../theme/useIsDesk';
 import type { Column } from './column';
 import { ListFooter } from './ListFooter';
 import { toListLines, type ListLine } from './listLines';
-import { ListTableRow, TABLE_ROW_HEIGHT } from './ListTableRow';
+import { ListHeading, ListRow } from './ListLineView';
+import { TABLE_ROW_HEIGHT } from './ListTableRow';
 import { ListWithoutRows } from './ListWithoutRows';
 import { TableCell } from './TableCell';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -56,40 +56,24 @@ export function ListFrame<Item>({
   );
   const hasKnownHeights = rowHeight > 0 && fontScale === 1;
 
-  const renderLine = (line: ListLine<Item>): ReactNode => {
-    if ('heading' in line) {
-      return (
-        <View
-          className={`min-h-9 justify-center ${table ? 'border-x border-b border-line px-4' : 'pb-1'}`}
-        >
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="eyebrow"
-            numberOfLines={1}
-          >
-            {line.heading}
-          </Text>
-        </View>
-      );
-    }
-    return table ? (
-      <ListTableRow
-        columns={table}
+  const renderLine = (line: ListLine<Item>): ReactElement =>
+    'heading' in line ? (
+      <ListHeading heading={line.heading} isInTable={!!table} />
+    ) : (
+      <ListRow
         item={line.item}
         isLast={line === lines.at(-1)}
-        onPress={onRowPress && (() => onRowPress(line.item))}
+        renderRow={renderRow}
+        table={table}
+        onRowPress={onRowPress}
       />
-    ) : (
-      <View className="pb-3">{renderRow(line.item)}</View>
     );
-  };
 
   return (
     <FlatList
       className="flex-1 web:-outline-offset-2"
       data={lines}
-      renderItem={({ item }) => <PageColumn>{renderLine(item)}</PageColumn>}
+      renderItem={({ item }) => renderLine(item)}
       getItemLayout={
         hasKnownHeights
           ? (_, index) => ({

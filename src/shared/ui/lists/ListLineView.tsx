@@ -1,0 +1,59 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../basics/Text';
+import { PageColumn } from '../layout/PageColumn';
+import type { Column } from './column';
+import { ListTableRow } from './ListTableRow';
+
+interface HeadingProps {
+  heading: string;
+  isInTable: boolean;
+}
+
+export const ListHeading = memo(
+  ({ heading, isInTable }: HeadingProps): ReactElement => (
+    <PageColumn>
+      <View
+        className={`min-h-9 justify-center ${isInTable ? 'border-x border-b border-line px-4' : 'pb-1'}`}
+      >
+        <Text role="heading" aria-level={2} variant="eyebrow" numberOfLines={1}>
+          {heading}
+        </Text>
+      </View>
+    </PageColumn>
+  ),
+);
+
+interface RowProps<Item> {
+  item: Item;
+  isLast: boolean;
+  renderRow(item: Item): ReactNode;
+  table: readonly Column<Item>[] | undefined;
+  onRowPress?(item: Item): void;
+}
+
+function Row<Item>({
+  item,
+  isLast,
+  renderRow,
+  table,
+  onRowPress,
+}: RowProps<Item>): ReactElement {
+  return (
+    <PageColumn className={table ? '' : 'pb-3'}>
+      {table ? (
+        <ListTableRow
+          columns={table}
+          item={item}
+          isLast={isLast}
+          onPress={onRowPress && (() => onRowPress(item))}
+        />
+      ) : (
+        renderRow(item)
+      )}
+    </PageColumn>
+  );
+}
+
+/** A list that keeps its `renderRow`, columns and items the same draws only the rows that change. */
+export const ListRow = memo(Row) as typeof Row;
