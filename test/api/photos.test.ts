@@ -20,8 +20,11 @@ const asUpload = (bytes, id = randomUUID()) => ({
   id,
   file: new Blob([bytes]),
 });
-const statusFor = async (client, id) =>
-  (await client.send(photosApi.read, { id })).status;
+async function statusFor(client, id) {
+  const response = await client.send(photosApi.read, { id });
+  await response.arrayBuffer();
+  return response.status;
+}
 const download = async (id, size = 'full') =>
   Buffer.from(
     await (await admin.send(photosApi.read, { id, size })).arrayBuffer(),
