@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { ROLES } from '../domain/roles';
+import { ROLES, type Role } from '../domain/roles';
 import { LANGUAGES } from '../locales/catalogue';
-import { ALERT_GROUPS, ALERT_KIND_NAMES } from './alertKinds';
+import { ALERT_GROUPS, ALERT_KIND_NAMES, kindsFor } from './alertKinds';
 import {
   byId,
   id,
@@ -13,6 +13,10 @@ import {
   queryFlag,
 } from './fields';
 import { defineOperation } from './operation';
+
+export const ALERTED_ROLES: readonly Role[] = ROLES.filter(
+  role => kindsFor(role).length > 0,
+);
 
 const alertSchema = z.object({
   id,
@@ -59,7 +63,7 @@ export const alertApi = {
     summary: 'Mark an alert as read, for you alone',
     method: 'POST',
     path: '/alerts/:id/read',
-    access: ROLES,
+    access: ALERTED_ROLES,
     input: byId,
     output: alertSchema,
     changes: ['alerts'],

@@ -21,7 +21,6 @@ export const alerts = {
   choices: {
     title: 'Notifications',
     intro: 'Every alert appears under the bell. Choose how else you are told.',
-    none: 'No alerts are sent to your role, so there is nothing to choose.',
     push: 'Notify me',
     pushHint: 'On each device where Plinthbook is open.',
     mail: 'E-mail me',

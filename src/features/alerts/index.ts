@@ -1,6 +1,5 @@
 import BellIcon from 'lucide-react-native/icons/bell';
-import type { Alert } from '../../../core/contracts/alerts';
-import { ROLES } from '../../../core/domain/roles';
+import { ALERTED_ROLES, type Alert } from '../../../core/contracts/alerts';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 import { AlertsCompanion } from './components/AlertsCompanion';
 import { Bell } from './components/Bell';
@@ -27,6 +26,7 @@ export const alertsSlice: AppSlice = {
     {
       name: 'Notifications',
       path: 'notifications',
+      roles: ALERTED_ROLES,
       when: 'inCompany',
       component: onDemand(
         () => import('./screens/ChoicesScreen'),
@@ -34,14 +34,13 @@ export const alertsSlice: AppSlice = {
       ),
     },
   ],
-  headerButtons: [{ order: 10, component: Bell }],
+  headerButtons: [{ order: 10, roles: ALERTED_ROLES, component: Bell }],
   settingsRows: [
     {
       group: 'account',
       label: 'alerts.choices.title',
       icon: BellIcon,
       screen: 'Notifications',
-      roles: ROLES,
     },
   ],
   companions: [AlertsCompanion],

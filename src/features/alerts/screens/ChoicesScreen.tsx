@@ -39,36 +39,32 @@ export function ChoicesScreen(): ReactElement {
       <ScrollBody isNarrow>
         <Text tone="muted">{t('alerts.choices.intro')}</Text>
         <Loaded source={vm.choices}>
-          {choices =>
-            choices.length === 0 ? (
-              <Notice tone="neutral" text={t('alerts.choices.none')} />
-            ) : (
-              <>
-                <Section title={t('alerts.choices.push')}>
-                  <Text tone="muted">{t('alerts.choices.pushHint')}</Text>
-                  <PermissionNotice />
-                  {switches(choices, 'shouldPush')}
-                </Section>
-                <Section title={t('alerts.choices.mail')}>
-                  <Text tone="muted">
-                    {t('alerts.choices.mailHint', {
-                      minutes: MAIL_AFTER_MINUTES,
-                    })}
-                  </Text>
-                  {!vm.isMailable && (
-                    <Notice
-                      tone="waiting"
-                      text={t('alerts.choices.unconfirmed')}
-                    />
-                  )}
-                  {switches(choices, 'shouldMail')}
-                </Section>
-                {vm.hasSecurityAlerts && (
-                  <Notice tone="neutral" text={t('alerts.choices.security')} />
+          {choices => (
+            <>
+              <Section title={t('alerts.choices.push')}>
+                <Text tone="muted">{t('alerts.choices.pushHint')}</Text>
+                <PermissionNotice />
+                {switches(choices, 'shouldPush')}
+              </Section>
+              <Section title={t('alerts.choices.mail')}>
+                <Text tone="muted">
+                  {t('alerts.choices.mailHint', {
+                    minutes: MAIL_AFTER_MINUTES,
+                  })}
+                </Text>
+                {!vm.isMailable && (
+                  <Notice
+                    tone="waiting"
+                    text={t('alerts.choices.unconfirmed')}
+                  />
                 )}
-              </>
-            )
-          }
+                {switches(choices, 'shouldMail')}
+              </Section>
+              {vm.hasSecurityAlerts && (
+                <Notice tone="neutral" text={t('alerts.choices.security')} />
+              )}
+            </>
+          )}
         </Loaded>
       </ScrollBody>
     </Screen>
