@@ -32,9 +32,12 @@ export function AlertCard({ alert, onPress }: Props): ReactElement {
   return (
     <PressArea
       onPress={onPress}
-      className="gap-3 rounded-xl border border-line bg-card p-[16px] web:hover:border-input"
+      className="gap-3 rounded-xl border border-line bg-card p-[16px] web:hover:border-input lg:flex-row lg:items-start"
     >
-      <Touchable onPress={onPress} className="flex-row gap-3 rounded-md">
+      <Touchable
+        onPress={onPress}
+        className="flex-row gap-3 rounded-md lg:flex-1"
+      >
         <IconTile icon={ICONS[group]} isDanger={group === 'security'} />
         <View className="flex-1 gap-1">
           <View className="flex-row items-start gap-3">
