@@ -101,6 +101,68 @@ CREATE TABLE "attendance" (
 );
 --> statement-breakpoint
 ALTER TABLE "attendance" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bill_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"rate" numeric NOT NULL,
+	"claimed_qty" numeric NOT NULL,
+	"qty" numeric NOT NULL,
+	"reason" text,
+	"previous_qty" numeric,
+	"previous_amount" numeric,
+	CONSTRAINT "bill_lines_company_id_bill_id_boq_item_id_pk" PRIMARY KEY("company_id","bill_id","boq_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bill_receipts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"is_freed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "bill_receipts_company_id_bill_id_receipt_id_pk" PRIMARY KEY("company_id","bill_id","receipt_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bills" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"basis" text NOT NULL,
+	"work_order_id" uuid,
+	"invoice_number" text,
+	"date" date NOT NULL,
+	"description" text,
+	"is_claim" boolean NOT NULL,
+	"is_final" boolean DEFAULT false NOT NULL,
+	"is_on_account" boolean DEFAULT false NOT NULL,
+	"claimed" numeric DEFAULT '0' NOT NULL,
+	"work" numeric DEFAULT '0' NOT NULL,
+	"on_account_deducted" numeric DEFAULT '0' NOT NULL,
+	"amount" numeric DEFAULT '0' NOT NULL,
+	"tax_pct" numeric,
+	"tax" numeric DEFAULT '0' NOT NULL,
+	"retention_pct" numeric NOT NULL,
+	"retention" numeric DEFAULT '0' NOT NULL,
+	"withholding_pct" numeric,
+	"withholding" numeric DEFAULT '0' NOT NULL,
+	"advance_recovery" numeric DEFAULT '0' NOT NULL,
+	"net" numeric DEFAULT '0' NOT NULL,
+	"ledger_entry_id" uuid,
+	"state" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"approved_by" uuid,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "bills_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "bills_basis_check" CHECK ("bills"."basis" in ('measured', 'receipts', 'amount')),
+	CONSTRAINT "bills_state_check" CHECK ("bills"."state" in ('draft', 'verified', 'approved', 'posted', 'rejected', 'offset'))
+);
+--> statement-breakpoint
+ALTER TABLE "bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "boq_items" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -685,6 +747,42 @@ CREATE TABLE "workers" (
 );
 --> statement-breakpoint
 ALTER TABLE "workers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "work_order_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"rate" numeric NOT NULL,
+	"amount" numeric NOT NULL,
+	"billed_qty" numeric DEFAULT '0' NOT NULL,
+	"billed_amount" numeric NOT NULL,
+	"pending_qty" numeric DEFAULT '0' NOT NULL,
+	CONSTRAINT "work_order_lines_company_id_work_order_id_boq_item_id_pk" PRIMARY KEY("company_id","work_order_id","boq_item_id"),
+	CONSTRAINT "work_order_lines_billed_within_order" CHECK ("work_order_lines"."billed_qty" >= 0 and "work_order_lines"."pending_qty" >= 0 and "work_order_lines"."billed_qty" + "work_order_lines"."pending_qty" <= "work_order_lines"."qty")
+);
+--> statement-breakpoint
+ALTER TABLE "work_order_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "work_orders" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"title" text,
+	"amount" numeric DEFAULT '0' NOT NULL,
+	"billed_amount" numeric DEFAULT '0' NOT NULL,
+	"is_closed" boolean DEFAULT false NOT NULL,
+	"state" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"approved_by" uuid,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "work_orders_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "work_orders_state_check" CHECK ("work_orders"."state" in ('draft', 'verified', 'approved', 'posted', 'rejected', 'offset'))
+);
+--> statement-breakpoint
+ALTER TABLE "work_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "activity" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -783,6 +881,13 @@ ALTER TABLE "advances" ADD CONSTRAINT "advances_party_id_fk" FOREIGN KEY ("compa
 ALTER TABLE "alert_choices" ADD CONSTRAINT "alert_choices_id_fk" FOREIGN KEY ("company_id","id") REFERENCES "public"."members"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_bill_id_fk" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."bills"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_receipts" ADD CONSTRAINT "bill_receipts_bill_id_fk" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."bills"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_receipts" ADD CONSTRAINT "bill_receipts_receipt_id_fk" FOREIGN KEY ("company_id","receipt_id") REFERENCES "public"."stock_transactions"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -833,6 +938,10 @@ ALTER TABLE "pay_terms" ADD CONSTRAINT "pay_terms_worker_id_fk" FOREIGN KEY ("co
 ALTER TABLE "workers" ADD CONSTRAINT "workers_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_contractor_id_fk" FOREIGN KEY ("company_id","contractor_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_lines" ADD CONSTRAINT "work_order_lines_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_lines" ADD CONSTRAINT "work_order_lines_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -845,6 +954,9 @@ CREATE INDEX "alerts_company_id_created_at_id_index" ON "alerts" USING btree ("c
 CREATE INDEX "alerts_unmailed" ON "alerts" USING btree ("created_at") WHERE "alerts"."mailed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "attendance_unrun" ON "attendance" USING btree ("company_id","project_id","date") WHERE "attendance"."payroll_run_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bill_receipts_billed_once" ON "bill_receipts" USING btree ("company_id","receipt_id") WHERE not "bill_receipts"."is_freed";--> statement-breakpoint
+CREATE INDEX "bills_company_id_project_id_created_at_id_index" ON "bills" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bills_company_id_party_id_index" ON "bills" USING btree ("company_id","party_id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
 CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_project_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","project_id","captured_at","id");--> statement-breakpoint
@@ -895,6 +1007,8 @@ CREATE INDEX "stock_transactions_company_id_boq_item_id_index" ON "stock_transac
 CREATE INDEX "stock_transactions_company_id_vendor_id_index" ON "stock_transactions" USING btree ("company_id","vendor_id") WHERE "stock_transactions"."vendor_id" is not null;--> statement-breakpoint
 CREATE INDEX "pay_terms_company_id_worker_id_index" ON "pay_terms" USING btree ("company_id","worker_id");--> statement-breakpoint
 CREATE INDEX "workers_company_id_project_id_index" ON "workers" USING btree ("company_id","project_id");--> statement-breakpoint
+CREATE INDEX "work_order_lines_company_id_boq_item_id_index" ON "work_order_lines" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "work_orders_company_id_project_id_created_at_id_index" ON "work_orders" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "activity_company_id_at_id_index" ON "activity" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "members_id_index" ON "members" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -904,6 +1018,9 @@ CREATE POLICY "own_company" ON "advances" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "alert_choices" AS PERMISSIVE FOR ALL TO public USING ("alert_choices"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "alerts" AS PERMISSIVE FOR ALL TO public USING ("alerts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "bill_lines" AS PERMISSIVE FOR ALL TO public USING ("bill_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "bill_receipts" AS PERMISSIVE FOR ALL TO public USING ("bill_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("bills"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "field_notes" AS PERMISSIVE FOR ALL TO public USING ("field_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -940,6 +1057,8 @@ CREATE POLICY "own_company" ON "stock_transactions" AS PERMISSIVE FOR ALL TO pub
 CREATE POLICY "own_company" ON "sync_receipts" AS PERMISSIVE FOR ALL TO public USING ("sync_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pay_terms" AS PERMISSIVE FOR ALL TO public USING ("pay_terms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "workers" AS PERMISSIVE FOR ALL TO public USING ("workers"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "work_order_lines" AS PERMISSIVE FOR ALL TO public USING ("work_order_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "work_orders" AS PERMISSIVE FOR ALL TO public USING ("work_orders"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "activity" AS PERMISSIVE FOR ALL TO public USING ("activity"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO public USING ("idempotency_keys"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { NOTE_READERS } from '../domain/fieldNotes';
-import { ADMINS, type Role } from '../domain/roles';
+import { ADMINS, SITE_MANAGERS, type Role } from '../domain/roles';
 import { STORE_ROLES } from '../domain/stock';
 import type { Topic } from './operation';
 
@@ -27,6 +27,10 @@ export const ALERT_KINDS = {
   indentToApprove: { group: 'approvals', roles: ADMINS, topic: 'indents' },
   indentRejected: { group: 'stock', roles: STORE_ROLES, topic: 'indents' },
   countToApprove: { group: 'approvals', roles: ADMINS, topic: 'stock' },
+  orderToApprove: { group: 'approvals', roles: ADMINS, topic: 'orders' },
+  billToVerify: { group: 'approvals', roles: SITE_MANAGERS, topic: 'bills' },
+  billToApprove: { group: 'approvals', roles: ADMINS, topic: 'bills' },
+  billPosted: { group: 'payments', roles: ['contractor'], topic: 'ledger' },
   debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
   openingToVerify: {
     group: 'approvals',

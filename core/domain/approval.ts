@@ -36,11 +36,14 @@ export const isUndecided = ({ state }: { state: ApprovalState }): boolean =>
 export const APPROVAL_EVENTS = [
   'created',
   'edited',
+  'certified',
   'verified',
   'rejected',
   'approved',
   'posted',
   'offset',
+  'closed',
+  'reopened',
 ] as const;
 export type ApprovalEvent = (typeof APPROVAL_EVENTS)[number];
 

@@ -3,6 +3,7 @@ import { activitySlice } from '../features/activity';
 import { advancesSlice } from '../features/advances';
 import { alertsSlice } from '../features/alerts';
 import { attendanceSlice } from '../features/attendance';
+import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
@@ -24,10 +25,12 @@ import { pieceWorkSlice } from '../features/pieceWork';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
+import { retentionSlice } from '../features/retention';
 import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
 import { withSync } from '../features/sync';
 import { workersSlice } from '../features/workers';
+import { workOrdersSlice } from '../features/workOrders';
 import type { ServerSlice } from '../shared/slice';
 
 export const SLICES: ServerSlice[] = withSync([
@@ -36,6 +39,7 @@ export const SLICES: ServerSlice[] = withSync([
   advancesSlice,
   alertsSlice,
   attendanceSlice,
+  billsSlice,
   boqSlice,
   boqImportSlice,
   companiesSlice,
@@ -57,7 +61,9 @@ export const SLICES: ServerSlice[] = withSync([
   progressSlice,
   projectsSlice,
   reconciliationSlice,
+  retentionSlice,
   statementsSlice,
   stockSlice,
   workersSlice,
+  workOrdersSlice,
 ]);

@@ -15,6 +15,22 @@ export const alertKinds = {
     title: 'Stock count to approve',
     text: '{{person}} counted the store on {{date, day}}.',
   },
+  orderToApprove: {
+    title: 'Work order to approve',
+    text: '{{amount, money}} of work for {{party}}.',
+  },
+  billToVerify: {
+    title: 'Bill to verify',
+    text: '{{amount, money}} from {{party}}.',
+  },
+  billToApprove: {
+    title: 'Bill to approve',
+    text: '{{amount, money}} from {{party}} is verified.',
+  },
+  billPosted: {
+    title: 'Bill {{number}} was approved',
+    text: '{{amount, money}} is payable to you.',
+  },
   debitNoteToApprove: {
     title: 'Debit note to approve',
     text: '{{amount, money}} against {{party}}.',

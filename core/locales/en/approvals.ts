@@ -14,6 +14,9 @@ export const approvals = {
     offset: 'Offset',
     created: 'Created',
     edited: 'Edited',
+    certified: 'Certified',
+    closed: 'Closed',
+    reopened: 'Reopened',
   },
   problems: {
     verifierCannotApprove:

@@ -17,6 +17,22 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'स्टॉक की गिनती पर मंज़ूरी चाहिए',
     text: '{{person}} ने {{date, day}} को स्टोर की गिनती की।',
   },
+  orderToApprove: {
+    title: 'वर्क ऑर्डर पर मंज़ूरी चाहिए',
+    text: '{{party}} के लिए {{amount, money}} का काम।',
+  },
+  billToVerify: {
+    title: 'बिल का सत्यापन चाहिए',
+    text: '{{party}} का {{amount, money}} का बिल।',
+  },
+  billToApprove: {
+    title: 'बिल पर मंज़ूरी चाहिए',
+    text: '{{party}} का {{amount, money}} का बिल सत्यापित है।',
+  },
+  billPosted: {
+    title: 'बिल {{number}} मंज़ूर हुआ',
+    text: 'आपको {{amount, money}} देय है।',
+  },
   debitNoteToApprove: {
     title: 'डेबिट नोट पर मंज़ूरी चाहिए',
     text: '{{party}} के नाम {{amount, money}}।',

@@ -16,6 +16,9 @@ export const approvals: typeof english.approvals = {
     offset: 'उलटा गया',
     created: 'बनाया गया',
     edited: 'बदला गया',
+    certified: 'प्रमाणित',
+    closed: 'बंद',
+    reopened: 'फिर खोला गया',
   },
   problems: {
     verifierCannotApprove:

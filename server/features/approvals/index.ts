@@ -7,4 +7,5 @@ export {
   afterOffset,
   asNewDraft,
   refuseIfDecided,
+  stepOf,
 } from './timeline';

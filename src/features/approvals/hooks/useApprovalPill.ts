@@ -16,6 +16,9 @@ const TONES: Record<Stage, StatusTone> = {
   posted: 'done',
   rejected: 'problem',
   offset: 'neutral',
+  certified: 'waiting',
+  closed: 'neutral',
+  reopened: 'moving',
 };
 
 export function useApprovalPill(): (stage: Stage) => {

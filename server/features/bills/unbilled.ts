@@ -1,0 +1,94 @@
+import { eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { lessOnAccount, type Unbilled } from '../../../core/domain/bills';
+import type { Decimal } from '../../../core/domain/decimal';
+import { groupBy } from '../../../core/domain/groupBy';
+import { toMoney, totalOf } from '../../../core/domain/money';
+import { valueOfUnbilled } from '../../../core/domain/workOrders';
+import type { CompanyContext } from '../../shared/context';
+import { eqIfGiven, owned } from '../../shared/database/records';
+import { isAcceptedDelivery, stockTransactions } from '../stock';
+import { readItemWork, workOrders } from '../workOrders';
+import { bills } from './tables';
+
+interface Scope {
+  projectId: string;
+  partyId?: string;
+}
+
+type OpenSums = {
+  partyId: string;
+  orders: Decimal;
+  receipts: Decimal;
+  /** Billed on account, and not yet taken off a later bill. */
+  onAccount: Decimal;
+};
+
+const when = (condition: SQLWrapper, figure: SQLWrapper): SQL =>
+  sql`case when ${condition} then ${figure} else 0 end`;
+
+/** By party, counting posted bills only, and with nothing taken off for what is on account. */
+export async function readOpenSums(
+  context: CompanyContext,
+  { projectId, partyId }: Scope,
+): Promise<OpenSums[]> {
+  const { vendorId, value } = stockTransactions;
+  const within = (
+    table: typeof bills | typeof workOrders | typeof stockTransactions,
+    ...conditions: SQL[]
+  ): SQL | undefined =>
+    owned(
+      context,
+      table,
+      eq(table.projectId, projectId),
+      eqIfGiven('partyId' in table ? table.partyId : vendorId, partyId),
+      ...conditions,
+    );
+  const { rows } = await context.tx.execute<OpenSums>(sql`
+    select "partyId", sum(orders) as orders, sum(receipts) as receipts, sum(on_account) as "onAccount"
+    from (
+      select ${workOrders.partyId}, ${workOrders.amount} - ${workOrders.billedAmount}, 0, 0
+      from ${workOrders}
+      where ${within(workOrders, eq(workOrders.state, 'approved'), not(workOrders.isClosed))}
+      union all
+      select ${vendorId}, 0, sum(${value}), 0
+      from ${stockTransactions}
+      where ${within(stockTransactions, isAcceptedDelivery)}
+      group by ${vendorId}
+      union all
+      select ${bills.partyId}, 0,
+        -${when(eq(bills.basis, 'receipts'), bills.work)},
+        ${when(bills.isOnAccount, bills.amount)} - ${bills.onAccountDeducted}
+      from ${bills}
+      where ${within(bills, eq(bills.state, 'posted'))}
+    ) as parts("partyId", orders, receipts, on_account)
+    group by "partyId"`);
+  return rows;
+}
+
+type PartyUnbilled = Unbilled & Pick<OpenSums, 'partyId' | 'onAccount'>;
+
+/** What each party has yet to bill on a project, after what they have billed on account. */
+export async function readUnbilled(
+  context: CompanyContext,
+  scope: Scope,
+): Promise<PartyUnbilled[]> {
+  const { currency } = context;
+  const sums = await readOpenSums(context, scope);
+  const workOf = groupBy(
+    await readItemWork(context, scope),
+    work => work.partyId,
+  );
+  return sums.map(({ partyId, onAccount, ...gross }) => {
+    const measured = totalOf(
+      (workOf.get(partyId) ?? []).map(({ measuredQty, lines }) =>
+        valueOfUnbilled(measuredQty, lines, currency),
+      ),
+      currency,
+    );
+    return {
+      partyId,
+      onAccount: toMoney(onAccount, currency),
+      ...lessOnAccount({ ...gross, measured }, onAccount, currency),
+    };
+  });
+}

@@ -1,0 +1,29 @@
+import { owned } from '../../shared/database/records';
+import { on } from '../../shared/events';
+import type { ServerSlice } from '../../shared/slice';
+import { stepsWithoutReasons } from '../approvals';
+import { companyClosed } from '../erasure';
+import { progressCorrected } from '../progress';
+import { routes } from './handlers';
+import { refuseCorrectionBelowBilled } from './measured';
+import { workOrders } from './tables';
+
+export { createWorkOrder, setOrderClosed } from './lifecycle';
+export { lockBilling, refuseUnlessOpen, refuseWorker } from './locks';
+export { readItemWork } from './measured';
+export { readOrderLines } from './queries';
+export { workOrderLines, workOrders } from './tables';
+export { moveQuantities, varyOrder } from './writeLines';
+
+export const workOrdersSlice: ServerSlice = {
+  routes,
+  listeners: [
+    on(progressCorrected, refuseCorrectionBelowBilled),
+    on(companyClosed, async context => {
+      await context.tx
+        .update(workOrders)
+        .set({ title: null, steps: stepsWithoutReasons })
+        .where(owned(context, workOrders));
+    }),
+  ],
+};

@@ -1,0 +1,170 @@
+import { and, eq, gt, max, or, type SQL } from 'drizzle-orm';
+import type { ParsedInputOf } from '../../../core/contracts/operation';
+import type {
+  WorkOrder,
+  workOrderApi,
+} from '../../../core/contracts/workOrders';
+import { ADMIN_APPROVAL } from '../../../core/domain/approval';
+import { conflict, notAllowed, Refusal } from '../../../core/domain/refusal';
+import type { MemberContext } from '../../shared/context';
+import {
+  deleteOwned,
+  findOwned,
+  one,
+  owned,
+  updateOwned,
+} from '../../shared/database/records';
+import { withdrawAlert } from '../alerts';
+import {
+  asNewDraft,
+  readAndAlert,
+  stepOf,
+  type ApprovalSubject,
+} from '../approvals';
+import { parties } from '../parties';
+import { findProject, refuseIfClosed } from '../projects';
+import { lockOrder, refuseWorker } from './locks';
+import { readWorkOrder } from './queries';
+import { workOrderLines, workOrders, type OrderRow } from './tables';
+import { linesOf, putLines } from './writeLines';
+
+export const orderApproval: ApprovalSubject<WorkOrder & OrderRow> = {
+  table: workOrders,
+  workflowOf: () => ADMIN_APPROVAL,
+  read: readWorkOrder,
+  alertKinds: { approve: 'orderToApprove' },
+  alertParamsOf: ({ partyId, amount }) => ({ partyId, amount }),
+  async onApprove(context, { projectId }) {
+    refuseIfClosed(await findProject(context, projectId), context.now);
+    return 'approved';
+  },
+};
+
+/** An admin's is in force at once. Anyone else's waits for an admin. */
+export async function createWorkOrder(
+  context: MemberContext,
+  {
+    projectId,
+    partyId,
+    title,
+    lines,
+  }: ParsedInputOf<typeof workOrderApi.create>,
+): Promise<WorkOrder> {
+  refuseIfClosed(await findProject(context, projectId, 'lock'), context.now);
+  refuseWorker(await findOwned(context, parties, partyId));
+  const last = await one(
+    context.tx
+      .select({ number: max(workOrders.number) })
+      .from(workOrders)
+      .where(owned(context, workOrders, eq(workOrders.projectId, projectId))),
+  );
+  const draft = asNewDraft(context);
+  const order = await one(
+    context.tx
+      .insert(workOrders)
+      .values({
+        projectId,
+        partyId,
+        title: title || null,
+        number: (last.number ?? 0) + 1,
+        ...draft,
+        ...(context.role === 'admin' && {
+          state: 'approved',
+          approvedBy: context.userId,
+          steps: [...draft.steps, stepOf(context, 'approved')],
+        }),
+      })
+      .returning(),
+  );
+  await putLines(context, order, lines);
+  return readAndAlert(context, orderApproval, order.id);
+}
+
+const isOnOpenBill = gt(workOrderLines.pendingQty, '0');
+const isOnAnyBill = or(isOnOpenBill, gt(workOrderLines.billedQty, '0'));
+
+const hasLine = async (
+  context: MemberContext,
+  id: string,
+  condition: SQL | undefined,
+): Promise<boolean> =>
+  (await context.tx.$count(
+    workOrderLines,
+    and(linesOf(context, id), condition),
+  )) > 0;
+
+async function lockToChange(
+  context: MemberContext,
+  id: string,
+): Promise<OrderRow> {
+  const order = await lockOrder(context, id);
+  if (order.state === 'approved' && context.role !== 'admin') {
+    throw notAllowed();
+  }
+  return order;
+}
+
+export async function editWorkOrder(
+  context: MemberContext,
+  { id, title, lines }: ParsedInputOf<typeof workOrderApi.update>,
+): Promise<WorkOrder> {
+  const order = await lockToChange(context, id);
+  if (order.state === 'rejected' || order.isClosed) {
+    throw conflict(await readWorkOrder(context, id));
+  }
+  if (lines) {
+    if (await hasLine(context, id, isOnAnyBill)) {
+      throw new Refusal('orderIsBilled');
+    }
+    await context.tx.delete(workOrderLines).where(linesOf(context, id));
+    await putLines(context, order, lines);
+  }
+  await updateOwned(context, workOrders, id, {
+    title: title === '' ? null : title,
+    steps: [...order.steps, stepOf(context, 'edited')],
+  });
+  return readAndAlert(context, orderApproval, id);
+}
+
+export async function deleteWorkOrder(
+  context: MemberContext,
+  { id }: { id: string },
+): Promise<void> {
+  await lockToChange(context, id);
+  await deleteOwned(context, workOrders, id);
+  await withdrawAlert(context, 'orderToApprove', id);
+}
+
+/** Does nothing if the order is already so. */
+export async function setOrderClosed(
+  context: MemberContext,
+  id: string,
+  isClosed: boolean,
+): Promise<void> {
+  const order = await lockOrder(context, id);
+  if (order.isClosed === isClosed) {
+    return;
+  }
+  if (isClosed && (await hasLine(context, id, isOnOpenBill))) {
+    throw new Refusal('orderHasOpenBills');
+  }
+  await updateOwned(context, workOrders, id, {
+    isClosed,
+    steps: [...order.steps, stepOf(context, isClosed ? 'closed' : 'reopened')],
+  });
+}
+
+/** The handler of `close` or `reopen`. */
+export const closeOrReopen =
+  (isClosed: boolean) =>
+  async (
+    context: MemberContext,
+    { id }: { id: string },
+  ): Promise<WorkOrder> => {
+    const order = await lockOrder(context, id);
+    if (order.state !== 'approved' || order.isClosed === isClosed) {
+      throw conflict(await readWorkOrder(context, id));
+    }
+    await setOrderClosed(context, id, isClosed);
+    return readWorkOrder(context, id);
+  };

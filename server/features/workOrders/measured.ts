@@ -1,0 +1,104 @@
+import Big from 'big.js';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { ProgressEntry } from '../../../core/contracts/progress';
+import { sum, toQuantity, type Decimal } from '../../../core/domain/decimal';
+import { groupBy } from '../../../core/domain/groupBy';
+import { Refusal } from '../../../core/domain/refusal';
+import { qtyOnBills } from '../../../core/domain/workOrders';
+import type { CompanyContext } from '../../shared/context';
+import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
+import { progressEntries } from '../progress';
+import { lockBilling } from './locks';
+import { workOrderLines, workOrders } from './tables';
+
+interface Scope {
+  projectId: string;
+  partyId?: string | null;
+  boqItemId?: string;
+}
+
+/** One party's work on one BOQ item. Several orders may share it. */
+export interface ItemWork {
+  partyId: string;
+  boqItemId: string;
+  measuredQty: Decimal;
+  /** Measured, and on no bill, open or posted. */
+  unclaimedQty: Big;
+  /** Of orders that are or were in force, oldest first. */
+  lines: (typeof workOrderLines.$inferSelect & { isClosed: boolean })[];
+}
+
+const keyOf = (row: { partyId: string | null; boqItemId: string }): string =>
+  row.partyId + row.boqItemId;
+
+async function readMeasured(
+  context: CompanyContext,
+  scope: Scope,
+  ordered: { partyId: string; boqItemId: string }[],
+): Promise<Map<string, Decimal>> {
+  const { partyId, boqItemId, qty } = progressEntries;
+  const sums = await context.tx
+    .select({ partyId, boqItemId, qty: sql<Decimal>`trim_scale(sum(${qty}))` })
+    .from(progressEntries)
+    .where(
+      owned(
+        context,
+        progressEntries,
+        eqIfGiven(partyId, scope.partyId),
+        amongIds(boqItemId, [...new Set(ordered.map(row => row.boqItemId))]),
+      ),
+    )
+    .groupBy(partyId, boqItemId);
+  return new Map(sums.map(row => [keyOf(row), row.qty]));
+}
+
+/** Ordered work, set against the progress logged for its party. */
+export async function readItemWork(
+  context: CompanyContext,
+  scope: Scope,
+): Promise<ItemWork[]> {
+  const { partyId, isClosed } = workOrders;
+  const ordered = await context.tx
+    .select({ ...getTableColumns(workOrderLines), partyId, isClosed })
+    .from(workOrders)
+    .innerJoin(workOrderLines, eq(workOrderLines.workOrderId, workOrders.id))
+    .where(
+      owned(
+        context,
+        workOrders,
+        eq(workOrders.projectId, scope.projectId),
+        eq(workOrders.state, 'approved'),
+        eqIfGiven(partyId, scope.partyId),
+        eqIfGiven(workOrderLines.boqItemId, scope.boqItemId),
+      ),
+    )
+    .orderBy(workOrders.number);
+  const measured = await readMeasured(context, scope, ordered);
+  return [...groupBy(ordered, keyOf)].map(([key, lines]) => {
+    const measuredQty = measured.get(key) ?? '0';
+    return {
+      partyId: lines[0]!.partyId,
+      boqItemId: lines[0]!.boqItemId,
+      measuredQty,
+      unclaimedQty: Big(measuredQty).minus(sum(lines.map(qtyOnBills))),
+      lines,
+    };
+  });
+}
+
+export async function refuseCorrectionBelowBilled(
+  context: CompanyContext,
+  { projectId, partyId, boqItemId, qty }: ProgressEntry,
+): Promise<void> {
+  if (!partyId) {
+    return;
+  }
+  await lockBilling(context, partyId);
+  const [work] = await readItemWork(context, { projectId, partyId, boqItemId });
+  if (work?.unclaimedQty.lt(0)) {
+    throw new Refusal('correctionBelowBilled', {
+      field: 'qty',
+      params: { left: toQuantity(work.unclaimedQty.minus(qty)) },
+    });
+  }
+}
