@@ -38,7 +38,23 @@ const withQueued = (
         hasPendingProgress: entries.some(({ isPending }) => isPending),
       };
 
-const useServerItems = (): LoadableList<BoqItem> =>
+// Adding up thousands of entries again on every save would show as a pause.
+const lastSums = new WeakMap<BoqItem, [QueuedEntry[], ShownBoqItem]>();
+
+function withQueuedOnce(item: BoqItem, entries?: QueuedEntry[]): ShownBoqItem {
+  if (!entries) {
+    return item;
+  }
+  const [summed = [], last = item] = lastSums.get(item) ?? [];
+  const isSame =
+    summed.length === entries.length &&
+    summed.every((entry, index) => entry === entries[index]);
+  const shown = isSame ? last : withQueued(item, entries);
+  lastSums.set(item, [entries, shown]);
+  return shown;
+}
+
+export const useServerItems = (): LoadableList<BoqItem> =>
   useWholeList(boqApi.list, { projectId: useProject().id });
 
 /** The current project's whole bill with this device's queued progress added, also offline. */
@@ -50,7 +66,7 @@ export function useBoqItems(): LoadableList<ShownBoqItem> {
     queued.forEach(entry => (byItem[entry.input.boqItemId] ??= []).push(entry));
     return queued.length === 0
       ? list.data
-      : list.data?.map(item => withQueued(item, byItem[item.id]));
+      : list.data?.map(item => withQueuedOnce(item, byItem[item.id]));
   }, [list.data, queued]);
   return { ...list, data };
 }

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import type { SelectOption } from '../../../shared/ui';
-import { useBoqItems } from './useBoqItems';
+import { useServerItems } from './useBoqItems';
 
 export function useBoqOptions(): SelectOption[] {
-  const { data: items } = useBoqItems();
+  const { data: items } = useServerItems();
   return useMemo(
     () =>
       (items ?? []).map(({ id, code, description, section }) => ({

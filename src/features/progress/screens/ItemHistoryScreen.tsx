@@ -1,10 +1,8 @@
-import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Slot } from '../../../shared/slots/Slot';
 import {
-  Button,
   DetailHeader,
   ListFrame,
   Loaded,
@@ -14,7 +12,7 @@ import {
 } from '../../../shared/ui';
 import { BoqItemSheet, BoqItemSummary } from '../../boq';
 import { CorrectionSheet } from '../components/CorrectionSheet';
-import { LogProgressSheet } from '../components/LogProgressSheet';
+import { LogProgressButton } from '../components/LogProgressButton';
 import { ProgressRow } from '../components/ProgressRow';
 import type { ShownEntry } from '../hooks/useEntries';
 import { useItemHistory } from '../hooks/useItemHistory';
@@ -23,7 +21,6 @@ export function ItemHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const vm = useItemHistory();
   const editing = useDisclosure();
-  const logging = useDisclosure();
   const correcting = useDisclosure<ShownEntry>();
 
   return (
@@ -34,15 +31,7 @@ export function ItemHistoryScreen(): ReactElement {
           onEdit={vm.item.data && editing.open}
         />
       }
-      footer={
-        vm.item.data && (
-          <Button
-            icon={Ruler}
-            label={t('progress.log')}
-            onPress={logging.open}
-          />
-        )
-      }
+      footer={vm.item.data && <LogProgressButton boqItemId={vm.item.data.id} />}
     >
       <Loaded source={vm.item}>
         {item => (
@@ -74,9 +63,6 @@ export function ItemHistoryScreen(): ReactElement {
             />
             {editing.isOpen && (
               <BoqItemSheet item={item} onClose={editing.close} />
-            )}
-            {logging.isOpen && (
-              <LogProgressSheet boqItemId={item.id} onClose={logging.close} />
             )}
             {correcting.value && (
               <CorrectionSheet

@@ -108,7 +108,8 @@ export function createOutbox({
       // What changed here during the read is newer than what was read.
       const isOutdated = ({ id }: OutboxItem): boolean =>
         before.get(id) === after.get(id) &&
-        JSON.stringify(before.get(id)) !== JSON.stringify(stored.get(id));
+        (!before.has(id) ||
+          JSON.stringify(before.get(id)) !== JSON.stringify(stored.get(id)));
       show(
         owner,
         [...stored.values()].filter(isOutdated),

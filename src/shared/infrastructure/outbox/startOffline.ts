@@ -64,7 +64,9 @@ export async function startOffline(
   });
 
   const { user } = session.state.getState();
-  await (user ? keptReads.restore() : keptReads.erase());
   keptReads.watch(() => releaseApplied(client, outbox, sender));
-  await outbox.load(ownerKey(user));
+  await Promise.all([
+    user ? keptReads.restore() : keptReads.erase(),
+    outbox.load(ownerKey(user)),
+  ]);
 }
