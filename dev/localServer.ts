@@ -1,4 +1,5 @@
 import { startServer, type RunningServer } from '../server/app/startServer';
+import { bankFileRail } from '../server/features/payoutBatches';
 import { databasePhotoStorage } from '../server/features/photos';
 import type { ServerPorts } from '../server/shared/ports';
 import { readSettings } from '../server/shared/settings';
@@ -27,6 +28,7 @@ export async function startLocalServer(
     mailer: smtpMailer(settings),
     transport: options => withInbox(transport(options), mailbox),
     photoStorage: databasePhotoStorage,
+    payoutRail: bankFileRail,
     webRoot: 'dist/web',
     ...ports,
   }).catch(explainSetupFault);

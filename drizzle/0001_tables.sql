@@ -101,6 +101,27 @@ CREATE TABLE "attendance" (
 );
 --> statement-breakpoint
 ALTER TABLE "attendance" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "beneficiaries" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sealed_account" text NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"party_id" uuid NOT NULL,
+	CONSTRAINT "beneficiaries_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "beneficiaries_companyId_partyId_unique" UNIQUE("company_id","party_id")
+);
+--> statement-breakpoint
+ALTER TABLE "beneficiaries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "paying_accounts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sealed_account" text NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "paying_accounts_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "paying_accounts_companyId_unique" UNIQUE("company_id")
+);
+--> statement-breakpoint
+ALTER TABLE "paying_accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "bill_lines" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"bill_id" uuid NOT NULL,
@@ -442,6 +463,67 @@ CREATE TABLE "parties" (
 );
 --> statement-breakpoint
 ALTER TABLE "parties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payout_batches" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"date" date NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_batches_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "payout_batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payout_quotes" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	"fee" numeric NOT NULL,
+	"beneficiary_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_quotes_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "payout_quotes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	"fee" numeric NOT NULL,
+	"method" text NOT NULL,
+	"state" text NOT NULL,
+	"reference" text NOT NULL,
+	"provider_ref" text,
+	"sealed_account" text,
+	"settles" jsonb NOT NULL,
+	"is_linked" boolean NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"is_erased" boolean DEFAULT false NOT NULL,
+	"failure_reason" text,
+	"quote_id" uuid,
+	"batch_id" uuid,
+	"payroll_run_id" uuid,
+	"ledger_entry_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"settled_by" uuid,
+	"settled_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
+	CONSTRAINT "payouts_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "payouts_companyId_reference_unique" UNIQUE("company_id","reference"),
+	CONSTRAINT "payouts_companyId_quoteId_unique" UNIQUE("company_id","quote_id"),
+	CONSTRAINT "payouts_method_check" CHECK ("payouts"."method" in ('bank', 'cash', 'cheque')),
+	CONSTRAINT "payouts_state_check" CHECK ("payouts"."state" in ('pending', 'processing', 'paid', 'failed')),
+	CONSTRAINT "payouts_amount_check" CHECK ("payouts"."amount" > 0),
+	CONSTRAINT "payouts_posted_when_paid" CHECK (("payouts"."state" = 'paid') = ("payouts"."ledger_entry_id" is not null))
+);
+--> statement-breakpoint
+ALTER TABLE "payouts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "arrears" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -881,6 +963,7 @@ ALTER TABLE "advances" ADD CONSTRAINT "advances_party_id_fk" FOREIGN KEY ("compa
 ALTER TABLE "alert_choices" ADD CONSTRAINT "alert_choices_id_fk" FOREIGN KEY ("company_id","id") REFERENCES "public"."members"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "beneficiaries" ADD CONSTRAINT "beneficiaries_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_bill_id_fk" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."bills"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_receipts" ADD CONSTRAINT "bill_receipts_bill_id_fk" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."bills"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -910,6 +993,9 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_party_id_fk" FOREIGN
 ALTER TABLE "invites" ADD CONSTRAINT "invites_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_balances" ADD CONSTRAINT "opening_balances_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_id_fk" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."payout_batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrears" ADD CONSTRAINT "arrears_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrears" ADD CONSTRAINT "arrears_corrects_run_id_fk" FOREIGN KEY ("company_id","corrects_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrears" ADD CONSTRAINT "arrears_payroll_run_id_fk" FOREIGN KEY ("company_id","payroll_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -981,6 +1067,12 @@ CREATE INDEX "letters_address_digest_index" ON "letters" USING btree ("address_d
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "opening_balances_by_project" ON "opening_balances" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "parties_company_id_name_id_index" ON "parties" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "payout_batches_company_id_created_at_id_index" ON "payout_batches" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_pay_wages_once" ON "payouts" USING btree ("company_id","payroll_run_id","party_id") WHERE "payouts"."state" <> 'failed' and "payouts"."returned_at" is null;--> statement-breakpoint
+CREATE INDEX "payouts_company_id_project_id_created_at_id_index" ON "payouts" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_company_id_party_id_index" ON "payouts" USING btree ("company_id","party_id");--> statement-breakpoint
+CREATE INDEX "payouts_company_id_batch_id_index" ON "payouts" USING btree ("company_id","batch_id");--> statement-breakpoint
+CREATE INDEX "payouts_in_flight" ON "payouts" USING btree ("company_id","party_id") WHERE "payouts"."state" in ('pending', 'processing');--> statement-breakpoint
 CREATE INDEX "arrears_company_id_corrects_run_id_worker_id_index" ON "arrears" USING btree ("company_id","corrects_run_id","worker_id");--> statement-breakpoint
 CREATE INDEX "arrears_company_id_payroll_run_id_project_id_index" ON "arrears" USING btree ("company_id","payroll_run_id","project_id");--> statement-breakpoint
 CREATE INDEX "payroll_lines_company_id_run_id_index" ON "payroll_lines" USING btree ("company_id","run_id");--> statement-breakpoint
@@ -1018,6 +1110,8 @@ CREATE POLICY "own_company" ON "advances" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "alert_choices" AS PERMISSIVE FOR ALL TO public USING ("alert_choices"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "alerts" AS PERMISSIVE FOR ALL TO public USING ("alerts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "beneficiaries" AS PERMISSIVE FOR ALL TO public USING ("beneficiaries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "paying_accounts" AS PERMISSIVE FOR ALL TO public USING ("paying_accounts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "bill_lines" AS PERMISSIVE FOR ALL TO public USING ("bill_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "bill_receipts" AS PERMISSIVE FOR ALL TO public USING ("bill_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("bills"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -1039,6 +1133,9 @@ CREATE POLICY "post_only" ON "letters" AS PERMISSIVE FOR INSERT TO public WITH C
 CREATE POLICY "own_company" ON "invites" AS PERMISSIVE FOR ALL TO public USING ("invites"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "opening_balances" AS PERMISSIVE FOR ALL TO public USING ("opening_balances"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "parties" AS PERMISSIVE FOR ALL TO public USING ("parties"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payout_batches" AS PERMISSIVE FOR ALL TO public USING ("payout_batches"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payout_quotes" AS PERMISSIVE FOR ALL TO public USING ("payout_quotes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payouts" AS PERMISSIVE FOR ALL TO public USING ("payouts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "arrears" AS PERMISSIVE FOR ALL TO public USING ("arrears"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "payroll_lines" AS PERMISSIVE FOR ALL TO public USING ("payroll_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "payroll_runs" AS PERMISSIVE FOR ALL TO public USING ("payroll_runs"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { startServer } from './app/startServer';
+import { bankFileRail } from './features/payoutBatches';
 import { databasePhotoStorage } from './features/photos';
 import { httpsTransport } from './shared/http/httpsTransport';
 import { scrubError } from './shared/logging';
@@ -12,6 +13,7 @@ async function main(): Promise<void> {
     mailer: smtpMailer(settings),
     transport: httpsTransport(settings),
     photoStorage: databasePhotoStorage,
+    payoutRail: bankFileRail,
     webRoot: 'dist/web',
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {

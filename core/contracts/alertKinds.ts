@@ -50,6 +50,7 @@ export const ALERT_KINDS = {
     roles: ['admin', 'contractor'],
     topic: 'ledger',
   },
+  payoutFailed: { group: 'payments', roles: ADMINS, topic: 'payouts' },
   sumOpenAfterErasure: { group: 'payments', roles: ADMINS, topic: 'parties' },
   auditFailed: { group: 'security', roles: ADMINS, topic: 'ledger' },
   bankDetailsChanged: { group: 'security', roles: ADMINS, topic: 'parties' },

@@ -3,6 +3,7 @@ import { activitySlice } from '../features/activity';
 import { advancesSlice } from '../features/advances';
 import { alertsSlice } from '../features/alerts';
 import { attendanceSlice } from '../features/attendance';
+import { beneficiariesSlice } from '../features/beneficiaries';
 import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
@@ -19,6 +20,8 @@ import { mailSlice } from '../features/mail';
 import { membersSlice } from '../features/members';
 import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
+import { payoutBatchesSlice } from '../features/payoutBatches';
+import { payoutsSlice } from '../features/payouts';
 import { photosSlice } from '../features/photos';
 import { payrollSlice } from '../features/payroll';
 import { pieceWorkSlice } from '../features/pieceWork';
@@ -39,6 +42,7 @@ export const SLICES: ServerSlice[] = withSync([
   advancesSlice,
   alertsSlice,
   attendanceSlice,
+  beneficiariesSlice,
   billsSlice,
   boqSlice,
   boqImportSlice,
@@ -55,6 +59,8 @@ export const SLICES: ServerSlice[] = withSync([
   membersSlice,
   openingBalancesSlice,
   partiesSlice,
+  payoutBatchesSlice,
+  payoutsSlice,
   photosSlice,
   payrollSlice,
   pieceWorkSlice,

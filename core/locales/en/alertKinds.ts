@@ -75,6 +75,10 @@ export const alertKinds = {
     title: 'Payout paid',
     text: '{{amount, money}} was paid to {{party}}.',
   },
+  payoutFailed: {
+    title: 'Payout failed',
+    text: 'The bank refused {{amount, money}} for {{party}}.',
+  },
   sumOpenAfterErasure: {
     title: 'A deleted account has a sum open',
     text: '{{amount, money}} is still to be settled with {{party}}.',

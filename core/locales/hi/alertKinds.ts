@@ -74,6 +74,10 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'भुगतान हो गया',
     text: '{{party}} को {{amount, money}} का भुगतान हुआ।',
   },
+  payoutFailed: {
+    title: 'भुगतान विफल',
+    text: 'बैंक ने {{party}} के {{amount, money}} लौटा दिए।',
+  },
   sumOpenAfterErasure: {
     title: 'मिटाए गए खाते का हिसाब बाकी है',
     text: '{{party}} के साथ {{amount, money}} का हिसाब बाकी है।',

@@ -15,7 +15,7 @@ import { WORK_TABLES } from './readWork';
 import { arrears, payrollLines, payrollRuns, type RunRow } from './tables';
 
 /** Brings an approved run's totals and state into step with its lines. It is paid once every line that stands is settled. */
-async function restateRun(
+export async function restateRun(
   context: CompanyContext,
   id: string,
 ): Promise<RunRow> {

@@ -19,6 +19,9 @@ import {
 import { readUnrunWages } from './readDues';
 import { readWorkerEarnings } from './workerEarnings';
 
+export { restateRun } from './freeOnOffset';
+export { payrollLines, payrollRuns } from './tables';
+
 export const payrollSlice: ServerSlice = {
   routes: [
     handle(payrollApi.list, listRuns),

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Instant } from '../../../core/domain/calendar';
+import type { PayoutRail } from './payoutRail';
 import type { PhotoStorage } from './photoStorage';
 import type { Mailer } from './mailer';
 
@@ -16,6 +17,7 @@ export interface ServerPorts {
   mailer: Mailer;
   transport: Transport;
   photoStorage: PhotoStorage;
+  payoutRail: PayoutRail;
   /** The folder of the built browser app. */
   webRoot: string;
 }
