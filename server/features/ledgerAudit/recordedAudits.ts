@@ -7,8 +7,10 @@ import { inCompany, inTransaction } from '../../shared/database/tenancy';
 import { enqueue, type Job } from '../../shared/jobs';
 import { raiseAlert } from '../alerts';
 import { readHead } from '../ledger';
-import { AUDIT_PAGE, auditChain } from './auditChain';
+import { auditChain } from './auditChain';
 import { ledgerAudits } from './tables';
+
+const MOST_ENTRIES_WITHOUT_A_JOB = 2000;
 
 async function finishAudit(
   context: CompanyContext,
@@ -56,7 +58,7 @@ export async function startAudit(
       .values({ ...terms, total, startedAt: context.now })
       .returning(),
   );
-  if (total <= AUDIT_PAGE) {
+  if (total <= MOST_ENTRIES_WITHOUT_A_JOB) {
     return finishAudit(context, audit);
   }
   await enqueue(context, longAudit, {
