@@ -73,7 +73,9 @@ async function keepMuster(
   site: SampleSite,
   crew: Hired[],
 ): Promise<void> {
-  const musters = site.workingDays.map(date => {
+  // Today's muster is under way even on a Sunday.
+  const days = new Set([...site.workingDays, sampleToday()]);
+  const musters = [...days].map(date => {
     const roll = crew.filter(worker => isOnRoll(worker, date));
     const called =
       date === sampleToday()

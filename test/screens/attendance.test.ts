@@ -44,4 +44,5 @@ it('a mark doesn’t wait for a position', async () => {
       { status: 'present', lat: null, lng: null },
     ]),
   );
+  expect(await screen.findByText(/^Location unavailable/)).toBeOnTheScreen();
 });

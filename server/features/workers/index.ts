@@ -7,7 +7,6 @@ import { routes } from './handlers';
 export { payChanged } from './changePay';
 export { stintsChanged, workerLeft } from './changeStints';
 export { workerErased } from './eraseWorker';
-export { readWorker } from './queries';
 export { payTerms, termsFor, workers, type WorkerRow } from './tables';
 
 export const workersSlice: ServerSlice = {

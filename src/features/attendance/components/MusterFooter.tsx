@@ -17,11 +17,13 @@ export function MusterFooter({ vm }: { vm: MusterViewModel }): ReactElement {
           <TallyBar tally={vm.tally} unmarkedCount={vm.unmarkedCount} />
         </View>
         {isUnfinished && fix.isUnavailable && (
-          <Notice
-            tone="waiting"
-            text={t('attendance.noLocation')}
-            action={{ label: t('common.retry'), onPress: fix.retry }}
-          />
+          <View className="lg:w-80">
+            <Notice
+              tone="waiting"
+              text={t('attendance.noLocation')}
+              action={{ label: t('common.retry'), onPress: fix.retry }}
+            />
+          </View>
         )}
         {isUnfinished && (
           <Button

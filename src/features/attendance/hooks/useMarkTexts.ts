@@ -52,8 +52,8 @@ export function useMarkTexts(): MarkTexts {
         !flags.includes('backFilled');
       return [
         ...flags.map(flag => t(`attendance.flags.${flag}`)),
-        ...(isLate ? [t('attendance.late')] : []),
         ...(lat === null ? [t('attendance.noLocation')] : []),
+        ...(isLate ? [t('attendance.late')] : []),
       ];
     },
   };
