@@ -557,7 +557,7 @@ CREATE TABLE "payroll_lines" (
 	"is_offset" boolean DEFAULT false NOT NULL,
 	"settled_at" timestamp (3) with time zone,
 	CONSTRAINT "payroll_lines_company_id_id_pk" PRIMARY KEY("company_id","id"),
-	CONSTRAINT "payroll_lines_companyId_workerId_runId_unique" UNIQUE("company_id","worker_id","run_id"),
+	CONSTRAINT "payroll_lines_companyId_runId_workerId_unique" UNIQUE("company_id","run_id","worker_id"),
 	CONSTRAINT "payroll_lines_net_check" CHECK ("payroll_lines"."net" >= 0)
 );
 --> statement-breakpoint
@@ -1000,7 +1000,6 @@ ALTER TABLE "arrears" ADD CONSTRAINT "arrears_worker_id_fk" FOREIGN KEY ("compan
 ALTER TABLE "arrears" ADD CONSTRAINT "arrears_corrects_run_id_fk" FOREIGN KEY ("company_id","corrects_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrears" ADD CONSTRAINT "arrears_payroll_run_id_fk" FOREIGN KEY ("company_id","payroll_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payroll_lines" ADD CONSTRAINT "payroll_lines_run_id_fk" FOREIGN KEY ("company_id","run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "payroll_lines" ADD CONSTRAINT "payroll_lines_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payroll_runs" ADD CONSTRAINT "payroll_runs_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "piece_work" ADD CONSTRAINT "piece_work_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "piece_work" ADD CONSTRAINT "piece_work_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1075,7 +1074,6 @@ CREATE INDEX "payouts_company_id_batch_id_index" ON "payouts" USING btree ("comp
 CREATE INDEX "payouts_in_flight" ON "payouts" USING btree ("company_id","party_id") WHERE "payouts"."state" in ('pending', 'processing');--> statement-breakpoint
 CREATE INDEX "arrears_company_id_corrects_run_id_worker_id_index" ON "arrears" USING btree ("company_id","corrects_run_id","worker_id");--> statement-breakpoint
 CREATE INDEX "arrears_company_id_payroll_run_id_project_id_index" ON "arrears" USING btree ("company_id","payroll_run_id","project_id");--> statement-breakpoint
-CREATE INDEX "payroll_lines_company_id_run_id_index" ON "payroll_lines" USING btree ("company_id","run_id");--> statement-breakpoint
 CREATE INDEX "payroll_runs_company_id_project_id_to_id_index" ON "payroll_runs" USING btree ("company_id","project_id","to","id");--> statement-breakpoint
 CREATE INDEX "photos_unattached_index" ON "photos" USING btree ("uploaded_at") WHERE "photos"."record_id" is null;--> statement-breakpoint
 CREATE INDEX "piece_work_company_id_project_id_date_id_index" ON "piece_work" USING btree ("company_id","project_id","date","id");--> statement-breakpoint

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { planRecovery, type OpenAdvance, type RecoveryPlan } from './advances';
 import { MARK_FLAGS } from './attendance';
-import { smaller, sum, type Decimal } from './decimal';
-import { toMoney, totalOf } from './money';
+import { roundTo, smaller, sum, type Decimal } from './decimal';
+import { currencyDigits, toMoney, totalOf } from './money';
 import { ADMINS } from './roles';
 import {
   companyRate,
@@ -68,17 +68,16 @@ export function priceWork(
   const forPieces = sum(
     pieces.map(part => Big(part.qty).times(companyRate(part, 'piece') ?? 0)),
   );
-  const dayPay = totalOf(
-    priced.map(part => part.wages),
-    currency,
-  );
-  const withOvertime = toMoney(forDays, currency);
-  const gross = toMoney(forDays.plus(forPieces), currency);
+  const toCoins = (amount: Big): Big =>
+    roundTo(amount, currencyDigits(currency));
+  const dayPay = toCoins(sum(priced.map(part => part.wages)));
+  const withOvertime = toCoins(forDays);
+  const gross = toCoins(forDays.plus(forPieces));
   return {
-    dayPay,
-    overtimePay: toMoney(Big(withOvertime).minus(dayPay), currency),
-    piecePay: toMoney(Big(gross).minus(withOvertime), currency),
-    gross,
+    dayPay: toMoney(dayPay, currency),
+    overtimePay: toMoney(withOvertime.minus(dayPay), currency),
+    piecePay: toMoney(gross.minus(withOvertime), currency),
+    gross: toMoney(gross, currency),
   };
 }
 
@@ -101,11 +100,14 @@ export function settleLine(
   const owed = Big(earnedOf(due, currency));
   const carried = smaller(owed, '0');
   const earned = toMoney(owed.minus(carried), currency);
-  const plan = planRecovery(
-    advances,
-    hasLeft ? { earned, isFinal: true } : { earned, capPct },
-    currency,
-  );
+  const plan =
+    advances.length > 0
+      ? planRecovery(
+          advances,
+          hasLeft ? { earned, isFinal: true } : { earned, capPct },
+          currency,
+        )
+      : { total: toMoney('0', currency), steps: [] };
   return {
     gross: due.gross,
     incentives: due.incentives,

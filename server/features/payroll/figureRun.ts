@@ -54,6 +54,8 @@ export async function figureRun(
       capPct: recoveryCapPct,
       hasLeft: leftAt !== null,
     };
+    const { gross, incentives, arrears, carried, advanceRecovery, net, plan } =
+      settleLine(due, debts, currency);
     return {
       id: newId(),
       runId: run.id,
@@ -64,7 +66,13 @@ export async function figureRun(
       ledgerEntryId: null,
       isOffset: false,
       settledAt: null,
-      ...settleLine(due, debts, currency),
+      gross,
+      incentives,
+      arrears,
+      carried,
+      advanceRecovery,
+      net,
+      plan,
     };
   });
   return {

@@ -65,6 +65,7 @@ export const payrollLines = pgTable(
   {
     ...companyKey,
     runId: uuid().notNull(),
+    /** No foreign key, which would slow previews: the records that a line pays already keep its worker from being deleted. */
     workerId: uuid().notNull(),
     partyId: uuid().notNull(),
     gross: numeric().notNull(),
@@ -82,9 +83,7 @@ export const payrollLines = pgTable(
   table => [
     ...companyOwned(table),
     refersTo(table, table.runId, payrollRuns).onDelete('cascade'),
-    refersTo(table, table.workerId, workers),
-    unique().on(table.companyId, table.workerId, table.runId),
-    index().on(table.companyId, table.runId),
+    unique().on(table.companyId, table.runId, table.workerId),
     check('payroll_lines_net_check', sql`${table.net} >= 0`),
   ],
 );

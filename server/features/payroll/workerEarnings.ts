@@ -28,6 +28,7 @@ export async function readWorkerEarnings(
       owned(
         context,
         payrollLines,
+        eq(payrollRuns.projectId, projectId),
         eq(payrollLines.workerId, workerId),
         not(payrollLines.isOffset),
         ne(state, 'draft'),
