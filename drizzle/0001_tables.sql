@@ -739,6 +739,7 @@ CREATE TABLE "stock_counts" (
 	"project_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"state" text DEFAULT 'submitted' NOT NULL,
+	"is_at_day_end" boolean NOT NULL,
 	"counted_by" uuid NOT NULL,
 	"counted_at" timestamp (3) with time zone NOT NULL,
 	"decided_by" uuid,

@@ -61,6 +61,16 @@ test('an issue made offline before the count explains its shortage', async () =>
   expect(await stock()).toMatchObject({ onHand: '90' });
 });
 
+test('a count of an earlier day covers all of that day, and no more', async () => {
+  const { admin, move, count } = await storeOfHundred();
+  const { id } = await count('90', daysAgo(1));
+  await move('issue', '10', { date: daysAgo(1) });
+  await move('issue', '5');
+  expect(await admin.call(stockCountApi.read, { id })).toMatchObject({
+    lines: [{ bookQty: '90' }],
+  });
+});
+
 test('counts of one material can’t overlap', async () => {
   const { admin, stock, count } = await storeOfHundred();
   const first = await count('90');

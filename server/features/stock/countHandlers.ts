@@ -79,7 +79,8 @@ async function submitCount(
   const { projectId, date, lines } = input;
   const project = await findProject(context, projectId);
   refuseIfClosed(project, context.now);
-  refuseFutureDay(date, todayOn(context, project));
+  const today = todayOn(context, project);
+  refuseFutureDay(date, today);
   await refuseForeignMaterials(context, projectId, lines);
   await refuseOverlap(context, input);
   const { id } = await one(
@@ -88,6 +89,7 @@ async function submitCount(
       .values({
         projectId,
         date,
+        isAtDayEnd: date < today,
         countedBy: context.userId,
         countedAt: context.now,
       })

@@ -48,7 +48,8 @@ async function openBookQuantities(
       stockTransactions,
       and(
         eq(materialId, stockCountLines.materialId),
-        sql`(${date}, ${capturedAt}) <= (${stockCounts.date}, ${stockCounts.countedAt})`,
+        sql`((${date}, ${capturedAt}) <= (${stockCounts.date}, ${stockCounts.countedAt})
+          or ${stockCounts.isAtDayEnd} and ${date} = ${stockCounts.date})`,
         isStanding,
       ),
     )

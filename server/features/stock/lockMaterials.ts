@@ -1,8 +1,7 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import type { Instant } from '../../../core/domain/calendar';
 import { isLowStock } from '../../../core/domain/stock';
 import type { MemberContext } from '../../shared/context';
-import { givenRows } from '../../shared/database/bulk';
 import { ownedAmongIds, prepared } from '../../shared/database/prepared';
 import { lookUp } from '../../shared/database/records';
 import { raiseAlert, settleAlert } from '../alerts';
@@ -17,36 +16,6 @@ export interface LockedMaterial extends MaterialRow {
   hasRisen: boolean;
 }
 
-const {
-  id,
-  onHand,
-  stockValue,
-  averageRate,
-  issuedQty,
-  returnedQty,
-  wastedQty,
-  lastSeq,
-  lastMovedOn,
-  isAlertRaised,
-} = materials;
-const RUNNING_FIGURES = {
-  onHand,
-  stockValue,
-  averageRate,
-  issuedQty,
-  returnedQty,
-  wastedQty,
-  lastSeq,
-  lastMovedOn,
-  isAlertRaised,
-};
-const FROM_GIVEN = Object.fromEntries(
-  Object.keys(RUNNING_FIGURES).map(field => [
-    field,
-    sql`given.${sql.identifier(field)}`,
-  ]),
-);
-
 const selectForUpdate = prepared('lock_materials', tx =>
   tx
     .select({
@@ -56,16 +25,8 @@ const selectForUpdate = prepared('lock_materials', tx =>
     })
     .from(materials)
     .where(ownedAmongIds(materials))
-    .orderBy(id)
+    .orderBy(materials.id)
     .for('no key update'),
-);
-
-const updateFigures = prepared('save_materials', tx =>
-  tx
-    .update(materials)
-    .set(FROM_GIVEN)
-    .from(givenRows({ id, ...RUNNING_FIGURES }, sql.placeholder('rows')))
-    .where(and(ownedAmongIds(materials), eq(id, sql`given.id`))),
 );
 
 /** Always in the order of their ids, so that two writers can't each wait for the other. */
@@ -85,14 +46,10 @@ export function watchLevel(material: LockedMaterial): void {
   material.isAlertRaised = isLow;
 }
 
-export async function saveMaterials(
+export async function alertCrossings(
   context: MemberContext,
   changed: readonly LockedMaterial[],
 ): Promise<void> {
-  await updateFigures(context, {
-    ids: changed.map(material => material.id),
-    rows: JSON.stringify(changed),
-  });
   await settleAlert(
     context,
     'lowStock',

@@ -11,9 +11,10 @@ import {
 } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
 import { withdrawAlert } from '../alerts';
-import { lockMaterials, saveMaterials, watchLevel } from './lockMaterials';
+import { lockMaterials, watchLevel } from './lockMaterials';
 import { withFigures } from './materialFigures';
 import { materials } from './tables';
+import { writeMovements } from './writeMovements';
 
 export const materialRoutes: Route[] = [
   handle(materialApi.list, async (context, { projectId, ...page }) => {
@@ -58,7 +59,7 @@ export const materialRoutes: Route[] = [
     };
     if (reorderLevel !== before.reorderLevel) {
       watchLevel(after);
-      await saveMaterials(context, [after]);
+      await writeMovements(context, [after], []);
     }
     return one(withFigures(context, [after]));
   }),

@@ -4,13 +4,17 @@ import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { stockApi, StockTxn } from '../../../core/contracts/stock';
 import type { CompanyContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
-import { ownedAmongIds, prepared } from '../../shared/database/prepared';
-import { eqIfGiven, lookUp, owned } from '../../shared/database/records';
+import {
+  amongIds,
+  eqIfGiven,
+  lookUp,
+  owned,
+} from '../../shared/database/records';
 import { users } from '../../shared/database/tables';
 import { parties } from '../parties';
 import { materials, stockTransactions } from './tables';
 
-const withNames = {
+export const movementWithNames = {
   ...getTableColumns(stockTransactions),
   materialName: lookUp(materials.name, stockTransactions.materialId),
   unit: lookUp(materials.unit, stockTransactions.materialId),
@@ -20,23 +24,22 @@ const withNames = {
   cancelledByName: lookUp(users.name, stockTransactions.cancelledBy),
 };
 
-const selectByIds = prepared('read_stock_movements', tx =>
-  tx
-    .select(withNames)
-    .from(stockTransactions)
-    .where(ownedAmongIds(stockTransactions)),
-);
-
 export const readMovements = (
   context: CompanyContext,
   ids: string[],
-): Promise<StockTxn[]> => selectByIds(context, { ids });
+): Promise<StockTxn[]> =>
+  context.tx
+    .select(movementWithNames)
+    .from(stockTransactions)
+    .where(
+      owned(context, stockTransactions, amongIds(stockTransactions.id, ids)),
+    );
 
 export const listMovements = (
   context: CompanyContext,
   { projectId, materialId, kind, ...page }: ParsedInputOf<typeof stockApi.list>,
 ): Promise<Page<StockTxn>> =>
-  readPage(context.tx.select(withNames).from(stockTransactions), {
+  readPage(context.tx.select(movementWithNames).from(stockTransactions), {
     where: owned(
       context,
       stockTransactions,

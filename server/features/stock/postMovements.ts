@@ -1,4 +1,6 @@
 import { and, gt, inArray, or } from 'drizzle-orm';
+import { v7 as newId } from 'uuid';
+import type { StockTxn } from '../../../core/contracts/stock';
 import { groupBy } from '../../../core/domain/groupBy';
 import { notFound, type Refusal } from '../../../core/domain/refusal';
 import { movementsOf, sourceOf } from '../../../core/domain/stock';
@@ -9,8 +11,7 @@ import {
 } from '../../../core/domain/stockBook';
 import type { MemberContext } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
-import { orRefusal } from '../../shared/http/queuedRoute';
-import { v7 as newId } from 'uuid';
+import { orRefusal, withRecords } from '../../shared/http/queuedRoute';
 import { isStanding, movementTotals } from './conditions';
 import { prepareChecks, tidied, type Posting } from './entryRules';
 import {
@@ -66,7 +67,7 @@ async function readHistories(
 export async function postMovements(
   context: MemberContext,
   given: readonly Posting[],
-): Promise<(Posting | Refusal)[]> {
+): Promise<(StockTxn | Refusal)[]> {
   const entries = given.map(tidied);
   const check = await prepareChecks(context, entries);
   const rows = await lockMaterials(
@@ -115,8 +116,5 @@ export async function postMovements(
       return entry;
     }),
   );
-  if (written.length > 0) {
-    await writeMovements(context, rows, written);
-  }
-  return outcomes;
+  return withRecords(outcomes, () => writeMovements(context, rows, written));
 }

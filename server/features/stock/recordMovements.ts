@@ -1,13 +1,8 @@
 import type { stockApi, StockTxn } from '../../../core/contracts/stock';
 import type { Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
-import {
-  withoutRefusals,
-  withRecords,
-  type Captured,
-} from '../../shared/http/queuedRoute';
+import { withoutRefusals, type Captured } from '../../shared/http/queuedRoute';
 import { attachPhotos } from '../photos';
-import { readMovements } from './movementQueries';
 import { postMovements } from './postMovements';
 
 export async function recordMovements(
@@ -28,5 +23,5 @@ export async function recordMovements(
     })),
   );
   await attachPhotos(context, 'stockTxn', withoutRefusals(outcomes));
-  return withRecords(outcomes, ids => readMovements(context, ids));
+  return outcomes;
 }

@@ -111,6 +111,8 @@ export const stockCounts = pgTable(
     projectId: uuid().notNull(),
     date: date().notNull(),
     state: text({ enum: COUNT_STATES }).notNull().default('submitted'),
+    /** A count that is entered on a later day covers all of its own. */
+    isAtDayEnd: boolean().notNull(),
     countedBy: uuid().notNull(),
     countedAt: instant().notNull(),
     decidedBy: uuid(),

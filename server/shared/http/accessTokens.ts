@@ -1,3 +1,4 @@
+import { subtle, type webcrypto } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import { notSignedIn } from '../../../core/domain/refusal';
 import type { Settings } from '../settings';
@@ -19,14 +20,35 @@ export const signAccessToken = (
     .setExpirationTime(LIFETIME)
     .sign(TOKEN_SECRET);
 
+const keys = new WeakMap<object, Promise<webcrypto.CryptoKey>>();
+
+/** Given the bare secret, jose would import it again for every call. */
+function verifyingKey(secret: Uint8Array): Promise<webcrypto.CryptoKey> {
+  const key =
+    keys.get(secret) ??
+    subtle.importKey(
+      'raw',
+      new Uint8Array(secret),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['verify'],
+    );
+  keys.set(secret, key);
+  return key;
+}
+
 export async function readAccessToken(
   { TOKEN_SECRET }: Settings,
   token: string,
 ): Promise<Bearer> {
   try {
-    const { payload } = await jwtVerify<Bearer>(token, TOKEN_SECRET, {
-      algorithms: ['HS256'],
-    });
+    const { payload } = await jwtVerify<Bearer>(
+      token,
+      await verifyingKey(TOKEN_SECRET),
+      {
+        algorithms: ['HS256'],
+      },
+    );
     return {
       userId: payload.userId,
       sessionId: payload.sessionId,

@@ -1,6 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Alert } from '../../../../core/contracts/alerts';
 import { Button } from '../../../shared/ui';
 import { useReorder } from '../hooks/useReorder';
@@ -13,11 +14,13 @@ export function ReorderFromAlert({
   const { t } = useTranslation();
   const reorder = useReorder(alert.refId, alert.id);
   return alert.kind === 'lowStock' && !alert.isRead ? (
-    <Button
-      variant="secondary"
-      icon={ClipboardList}
-      label={t('indents.reorder')}
-      {...reorder}
-    />
+    <View className="lg:items-start">
+      <Button
+        variant="secondary"
+        icon={ClipboardList}
+        label={t('indents.reorder')}
+        {...reorder}
+      />
+    </View>
   ) : null;
 }

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
   RowCard,
@@ -25,13 +26,15 @@ export function ItemPanel({
   action,
 }: Props): ReactElement {
   return (
-    <Section title={title} action={action}>
-      {data?.map(row => (
-        <RowCard key={row.id} {...row} />
-      ))}
-      {data?.length === 0 && <Text tone="muted">{emptyText}</Text>}
-      {!data &&
-        (problem ? <Text tone="muted">{problem.detail}</Text> : <Spinner />)}
-    </Section>
+    <View className={`lg:flex-1 ${action ? '' : 'lg:pt-1'}`}>
+      <Section title={title} action={action}>
+        {data?.map(row => (
+          <RowCard key={row.id} {...row} />
+        ))}
+        {data?.length === 0 && <Text tone="muted">{emptyText}</Text>}
+        {!data &&
+          (problem ? <Text tone="muted">{problem.detail}</Text> : <Spinner />)}
+      </Section>
+    </View>
   );
 }

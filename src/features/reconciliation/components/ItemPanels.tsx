@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { BoqItem } from '../../../../core/contracts/boq';
 import type { Norm } from '../../../../core/contracts/reconciliation';
-import { Grid, useDisclosure } from '../../../shared/ui';
+import { useDisclosure } from '../../../shared/ui';
 import { useCheckRows } from '../hooks/useChecks';
 import { useMaterialsUsed } from '../hooks/useDeliveries';
 import { useNormRows } from '../hooks/useNorms';
@@ -20,7 +21,7 @@ export function ItemPanels({ item }: { item: BoqItem }): ReactElement {
   const used = useMaterialsUsed(item.id);
   return (
     <>
-      <Grid columns={{ phone: 1, desk: 3 }}>
+      <View className="gap-6 lg:flex-row">
         <ItemPanel
           title={t('materialQuality.checks')}
           rows={checks}
@@ -44,7 +45,7 @@ export function ItemPanels({ item }: { item: BoqItem }): ReactElement {
           rows={used}
           emptyText={t('materialQuality.noDeliveries')}
         />
-      </Grid>
+      </View>
       {checking.isOpen && (
         <CheckSheet boqItemId={item.id} onClose={checking.close} />
       )}

@@ -1,7 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListFrame, Pill, RowCard, type Action } from '../../../shared/ui';
-import { useMovementList, type MovementFilter } from '../hooks/useMovementList';
+import {
+  ListFrame,
+  Pill,
+  RowCard,
+  type Action,
+  type Column,
+} from '../../../shared/ui';
+import {
+  useMovementList,
+  type MovementFilter,
+  type MovementLine,
+} from '../hooks/useMovementList';
 
 interface Props {
   filter: MovementFilter;
@@ -17,6 +27,28 @@ export function MovementList({
   const { t } = useTranslation();
   const lines = useMovementList(filter);
   const isOneMaterial = Boolean(filter.materialId);
+  const columns: Column<MovementLine>[] = [
+    { label: t('stock.material'), cell: line => line.material, flex: 1.8 },
+    { label: t('stock.kind'), cell: line => line.what, flex: 1.3 },
+    { label: t('stock.place'), cell: line => line.place, flex: 3 },
+    {
+      label: t('indents.state'),
+      cell: line => line.pill && <Pill {...line.pill} />,
+      flex: 1.3,
+    },
+    {
+      label: t('common.quantity'),
+      cell: line => line.qty,
+      isFigure: true,
+      flex: 1.2,
+    },
+    {
+      label: t('stock.value'),
+      cell: line => line.value,
+      isFigure: true,
+      flex: 1.3,
+    },
+  ];
   return (
     <ListFrame
       source={lines}
@@ -38,28 +70,7 @@ export function MovementList({
           onPress={line.open}
         />
       )}
-      columns={[
-        { label: t('stock.material'), cell: line => line.material, flex: 1.8 },
-        { label: t('stock.kind'), cell: line => line.what, flex: 1.3 },
-        { label: t('stock.place'), cell: line => line.place, flex: 3 },
-        {
-          label: t('indents.state'),
-          cell: line => line.pill && <Pill {...line.pill} />,
-          flex: 1.3,
-        },
-        {
-          label: t('common.quantity'),
-          cell: line => line.qty,
-          isFigure: true,
-          flex: 1.2,
-        },
-        {
-          label: t('stock.value'),
-          cell: line => line.value,
-          isFigure: true,
-          flex: 1.3,
-        },
-      ]}
+      columns={columns.slice(isOneMaterial ? 1 : 0)}
       onRowPress={line => line.open?.()}
     />
   );

@@ -27,7 +27,7 @@ export interface MovementFilter {
   kind?: MovementKind;
 }
 
-interface MovementLine {
+export interface MovementLine {
   id: string;
   kind: MovementKind;
   day: string;
