@@ -20,9 +20,8 @@ import {
 } from '../ledger';
 import { checkBalances } from './checkBalances';
 
-// Larger pages outlive the young heap, and memory then grows until a full collection.
-const AUDIT_PAGE = 500;
-const PROGRESS_EVERY = 10 * AUDIT_PAGE;
+const AUDIT_PAGE = 2000;
+const PROGRESS_EVERY = 5 * AUDIT_PAGE;
 const MOST_BREAKS_NAMED = 100;
 
 type Reason = ChainBreak['reason'];
