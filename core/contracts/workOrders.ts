@@ -53,6 +53,7 @@ export const pricedItemSchema = z.object({
   rate: decimal,
   amount: decimal,
 });
+export type PricedItem = z.infer<typeof pricedItemSchema>;
 
 const orderLineSchema = pricedItemSchema.extend({
   /** All that the party has installed of this item. */

@@ -69,3 +69,15 @@ export const qtyAboveBoq = (
   plannedQty !== null && Big(orderedQty).gt(plannedQty)
     ? toQuantity(Big(orderedQty).minus(plannedQty))
     : null;
+
+/** What the BOQ holds beyond what is ordered, if anything. */
+export const qtyLeftToOrder = ({
+  orderedQty,
+  plannedQty,
+}: {
+  orderedQty: Big;
+  plannedQty: Decimal | null;
+}): Decimal | null =>
+  plannedQty !== null && orderedQty.lt(plannedQty)
+    ? toQuantity(Big(plannedQty).minus(orderedQty))
+    : null;

@@ -1,3 +1,4 @@
+import { addBills } from './bills';
 import { addFieldNotes } from './fieldNotes';
 import { addLedger } from './ledger';
 import { addPayroll } from './payroll';
@@ -14,6 +15,7 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addLedger,
   addFieldNotes,
   addMaterials,
+  addBills,
   addWorkforce,
   addPayroll,
 ];

@@ -4,6 +4,7 @@ import { adjustmentsSlice } from '../features/adjustments';
 import { advancesSlice } from '../features/advances';
 import { alertsSlice } from '../features/alerts';
 import { attendanceSlice } from '../features/attendance';
+import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
 import { companiesSlice } from '../features/companies';
@@ -22,11 +23,13 @@ import { pieceWorkSlice } from '../features/pieceWork';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
+import { retentionSlice } from '../features/retention';
 import { settingsSlice } from '../features/settings';
 import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
 import { syncSlice } from '../features/sync';
 import { workersSlice } from '../features/workers';
+import { workOrdersSlice } from '../features/workOrders';
 import type { AppSlice } from '../shared/application/slice';
 
 /** Settings lists their rows in this order. */
@@ -46,6 +49,7 @@ export const APP_SLICES: AppSlice[] = [
   settingsSlice,
   alertsSlice,
   attendanceSlice,
+  billsSlice,
   boqSlice,
   boqImportSlice,
   dashboardSlice,
@@ -54,10 +58,12 @@ export const APP_SLICES: AppSlice[] = [
   pieceWorkSlice,
   progressSlice,
   projectsSlice,
+  retentionSlice,
   statementsSlice,
   stockSlice,
   indentsSlice,
   reconciliationSlice,
   syncSlice,
   workersSlice,
+  workOrdersSlice,
 ];

@@ -75,7 +75,7 @@ export const billApproval: ApprovalSubject<FiguredBill> = {
   workflowOf: () => TWO_PERSON_APPROVAL,
   read: readBill,
   alertKinds: { verify: 'billToVerify', approve: 'billToApprove' },
-  alertParamsOf: ({ partyId, work }) => ({ partyId, amount: work }),
+  alertParamsOf: ({ partyId, amount }) => ({ partyId, amount }),
   onVerify: storeFigures,
   onApprove: postBill,
 };

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import {
+  billingApi,
+  type BillChecks,
+} from '../../../../core/contracts/billing';
+import {
+  billApi,
+  type Bill,
+  type BilledReceipt,
+} from '../../../../core/contracts/bills';
+import { TWO_PERSON_APPROVAL } from '../../../../core/domain/approval';
+import { mayChangeBill, mayChangeClaim } from '../../../../core/domain/bills';
+import { openActions } from '../../../../core/domain/workflow';
+import type { Loadable } from '../../../shared/application/loadable';
+import {
+  useNavigator,
+  useParams,
+} from '../../../shared/application/navigation';
+import { useWorkspace } from '../../../shared/application/workspace';
+import {
+  useAction,
+  useRead,
+  useWrite,
+} from '../../../shared/infrastructure/query';
+import { useEntryLink } from '../../ledger';
+
+/** Each action is there only while the user may take it. */
+export interface BillViewModel {
+  bill: Loadable<Bill>;
+  /** A contractor has none. */
+  checks?: Loadable<BillChecks>;
+  entryLink: ReturnType<typeof useEntryLink>;
+  isEditable: boolean;
+  isCertifiable: boolean;
+  hasDecision: boolean;
+  openOrder(id: string): void;
+  openReceipt?(receipt: BilledReceipt): void;
+  takeAllWork?(): void;
+  remove?(): void;
+  cancel?(reason: string): Promise<unknown>;
+}
+
+export function useBill(): BillViewModel {
+  const { t } = useTranslation();
+  const { id } = useParams<'Bill'>();
+  const { role, can } = useWorkspace();
+  const navigator = useNavigator();
+  const { run } = useAction();
+  const isVerifier = can(billingApi.checks);
+  const bill = useRead(billApi.read, { id });
+  const checks = useRead(billingApi.checks, isVerifier ? { id } : null);
+  const update = useWrite(billApi.update);
+  const remove = useWrite(billApi.remove);
+  const cancel = useWrite(billApi.cancel);
+  const { data } = bill;
+  const isEditable = !!data && mayChangeBill(data, role);
+
+  const ask = (
+    verb: 'refresh' | 'remove',
+    work: () => Promise<unknown>,
+  ): void =>
+    void run(work, {
+      confirm: {
+        title: t(`bills.${verb}`),
+        text: t(`bills.${verb}Text`),
+        confirmLabel: t(`bills.${verb}`),
+        isDanger: verb === 'remove',
+      },
+    });
+  async function removeAndLeave(): Promise<void> {
+    await remove({ id });
+    navigator.popTo('Tabs', {
+      screen: 'Finance',
+      params: { section: 'bills' },
+    });
+  }
+  return {
+    bill,
+    checks: isVerifier ? checks : undefined,
+    entryLink: useEntryLink(data?.ledgerEntryId),
+    isEditable,
+    isCertifiable: isEditable && isVerifier,
+    hasDecision:
+      !!data && openActions(TWO_PERSON_APPROVAL, data.state, role).length > 0,
+    openOrder: orderId => navigator.navigate('WorkOrder', { id: orderId }),
+    openReceipt: isVerifier
+      ? receipt => navigator.navigate('StockMovement', { id: receipt.id })
+      : undefined,
+    takeAllWork:
+      data?.workOrderId && mayChangeClaim(data, role)
+        ? () => ask('refresh', () => update({ id, lines: null }))
+        : undefined,
+    remove: isEditable ? () => ask('remove', removeAndLeave) : undefined,
+    cancel:
+      data?.state === 'posted' && !data.ledgerEntryId && can(billApi.cancel)
+        ? reason => cancel({ id, reason })
+        : undefined,
+  };
+}

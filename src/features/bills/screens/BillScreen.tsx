@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { billApi } from '../../../../core/contracts/bills';
+import { TWO_PERSON_APPROVAL } from '../../../../core/domain/approval';
+import { useFormats } from '../../../shared/application/formats';
+import {
+  DetailHeader,
+  Loaded,
+  Screen,
+  ScrollBody,
+  SectionTabs,
+  useDisclosure,
+} from '../../../shared/ui';
+import { ApprovalButtons } from '../../approvals';
+import { BillLines } from '../components/BillLines';
+import { BillOverview } from '../components/BillOverview';
+import { BillReceipts } from '../components/BillReceipts';
+import { BillSheet } from '../components/BillSheet';
+import { useBill } from '../hooks/useBill';
+import { useBillTexts } from '../hooks/useBillTexts';
+
+export function BillScreen(): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { titleOf } = useBillTexts();
+  const vm = useBill();
+  const [page, setPage] = useState('summary');
+  const editing = useDisclosure();
+  const bill = vm.bill.data;
+  return (
+    <Screen
+      header={
+        <DetailHeader
+          title={bill ? titleOf(bill) : t('bills.one')}
+          onEdit={vm.isEditable ? editing.open : undefined}
+        />
+      }
+      footer={
+        bill &&
+        vm.hasDecision && (
+          <ApprovalButtons
+            record={bill}
+            workflow={TWO_PERSON_APPROVAL}
+            operations={billApi}
+            approveText={t('bills.approveText', {
+              amount: formats.money(bill.net),
+              name: bill.partyName,
+            })}
+          />
+        )
+      }
+    >
+      {bill && bill.basis !== 'amount' && (
+        <SectionTabs
+          value={page}
+          onChange={setPage}
+          options={[
+            { value: 'summary', label: t('workOrders.summary') },
+            {
+              value: bill.basis,
+              label: t(
+                bill.workOrderId ? 'workOrders.lines' : 'bills.receipts',
+              ),
+              count: bill.lines.length + bill.receipts.length,
+            },
+          ]}
+        />
+      )}
+      {page === 'measured' && <BillLines vm={vm} />}
+      {page === 'receipts' && <BillReceipts vm={vm} />}
+      {page === 'summary' && (
+        <ScrollBody>
+          <Loaded source={vm.bill}>
+            {loaded => <BillOverview bill={loaded} vm={vm} />}
+          </Loaded>
+        </ScrollBody>
+      )}
+      {editing.isOpen && <BillSheet bill={bill} onClose={editing.close} />}
+    </Screen>
+  );
+}

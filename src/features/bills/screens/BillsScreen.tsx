@@ -1,0 +1,33 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips, PageColumn } from '../../../shared/ui';
+import { ApprovalList } from '../../approvals';
+import { useBills } from '../hooks/useBills';
+
+export function BillsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const vm = useBills();
+  const isFiltered = vm.filter.value !== 'all';
+  return (
+    <>
+      {(isFiltered || !!vm.bills.data?.length) && (
+        <PageColumn className="pt-4">
+          <Chips label={t('approvals.status')} {...vm.filter} />
+        </PageColumn>
+      )}
+      <ApprovalList
+        source={vm.bills}
+        add={{ label: t('bills.add'), onPress: vm.add }}
+        empty={{
+          icon: ReceiptText,
+          title: t(isFiltered ? 'bills.noneAtThisStep' : 'bills.emptyTitle'),
+          hint: t(isFiltered ? 'bills.noneAtThisStepHint' : 'bills.emptyHint'),
+        }}
+        describe={vm.describe}
+        amountOf={bill => bill.amount}
+        onOpen={vm.open}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Slots } from '../../../shared/application/slice';
+import { PartyAction } from '../../ledger';
+import { useRelease } from '../hooks/useRelease';
+import { ReleaseSheet } from './ReleaseSheet';
+
+export function ReleaseButton({ party }: Slots['partyLedger']): ReactNode {
+  const { t } = useTranslation();
+  return (
+    useRelease(party.id).held && (
+      <PartyAction
+        icon={LockOpen}
+        label={t('retention.release')}
+        renderSheet={onClose => (
+          <ReleaseSheet partyId={party.id} onClose={onClose} />
+        )}
+      />
+    )
+  );
+}

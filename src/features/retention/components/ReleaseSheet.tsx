@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { retentionApi } from '../../../../core/contracts/retention';
+import { useFormats } from '../../../shared/application/formats';
+import { useWorkspace } from '../../../shared/application/workspace';
+import {
+  DecimalField,
+  DetailRow,
+  FormSheet,
+  Panel,
+  TextField,
+} from '../../../shared/ui';
+import { useRelease } from '../hooks/useRelease';
+
+interface ReleaseSheetProps {
+  partyId: string;
+  onClose(): void;
+}
+
+export function ReleaseSheet({
+  partyId,
+  onClose,
+}: ReleaseSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const vm = useRelease(partyId);
+  return (
+    <FormSheet
+      title={t('retention.release')}
+      submitLabel={t('retention.submit')}
+      schema={retentionApi.release.input}
+      initialValues={{ ...vm.account, amount: vm.held }}
+      onSubmit={vm.release}
+      onClose={onClose}
+    >
+      <Panel>
+        <DetailRow label={t('ledger.project')} value={vm.projectName} />
+        <DetailRow
+          isStrong
+          label={t('retention.held')}
+          value={formats.money(vm.held ?? '0')}
+        />
+      </Panel>
+      <DecimalField
+        name="amount"
+        label={t('common.amount')}
+        hint={t('retention.hint')}
+        unit={useWorkspace().currency}
+        isLarge
+      />
+      <TextField name="reason" label={t('common.reason')} isOptional />
+    </FormSheet>
+  );
+}

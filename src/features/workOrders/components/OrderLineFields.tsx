@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../shared/application/formats';
+import {
+  Button,
+  ButtonRow,
+  DetailRow,
+  FieldFrame,
+  MultiSelectField,
+  Notice,
+  Panel,
+  Text,
+} from '../../../shared/ui';
+import { useOrderLineFields } from '../hooks/useOrderLineFields';
+import type { OrderableItem } from '../hooks/useOrderSheet';
+import { itemTitle } from './ItemList';
+import { OrderLineField } from './OrderLineField';
+
+export function OrderLineFields({
+  items,
+}: {
+  items: Map<string, OrderableItem>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const vm = useOrderLineFields(items);
+  const label = t('workOrders.items');
+  const options = useMemo(
+    () =>
+      [...items.values()].map(item => ({
+        value: item.id,
+        label: itemTitle(item),
+        hint: item.section ?? undefined,
+      })),
+    [items],
+  );
+  const turns = [
+    { label: t('workOrders.previousItems'), onPress: vm.showPrevious },
+    { label: t('workOrders.nextItems'), onPress: vm.showNext },
+  ];
+  return (
+    <>
+      <FieldFrame isLabelHidden label={label} error={vm.error}>
+        <MultiSelectField name="itemIds" label={label} options={options} />
+      </FieldFrame>
+      {turns.some(turn => turn.onPress) && (
+        <>
+          <Text variant="eyebrow">{t('workOrders.range', vm.range)}</Text>
+          <ButtonRow>
+            {turns.map(turn => (
+              <Button
+                key={turn.label}
+                variant="secondary"
+                label={turn.label}
+                isDisabled={!turn.onPress}
+                onPress={() => turn.onPress?.()}
+              />
+            ))}
+          </ButtonRow>
+        </>
+      )}
+      {vm.shown.map(line => (
+        <OrderLineField key={line.name + line.item.id} {...line} />
+      ))}
+      {vm.showUnfinished && (
+        <Notice
+          tone="waiting"
+          text={t('workOrders.unfinished')}
+          action={{
+            label: t('workOrders.showItems'),
+            onPress: vm.showUnfinished,
+          }}
+        />
+      )}
+      <Panel>
+        <DetailRow
+          isStrong
+          label={t('common.total')}
+          value={formats.money(vm.total)}
+        />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import type { OrderSummary } from '../../../../core/contracts/workOrders';
+import type { StatusTone } from '../../../shared/ui';
+import { useApprovalPill } from '../../approvals';
+
+export function useOrderPill(): (order: OrderSummary) => {
+  label: string;
+  tone: StatusTone;
+} {
+  const { t } = useTranslation();
+  const pillOf = useApprovalPill();
+  return ({ state, isClosed }) => {
+    if (isClosed || state === 'rejected') {
+      return pillOf(isClosed ? 'closed' : state);
+    }
+    return state === 'draft'
+      ? { label: t('workOrders.states.waiting'), tone: 'waiting' }
+      : { label: t('workOrders.states.inForce'), tone: 'moving' };
+  };
+}
