@@ -35,6 +35,19 @@ export const LONGEST_REFERENCE = 100;
 
 const payment = z.object({ projectId: id, partyId: id, amount: aboveZero });
 
+const paidBy = z
+  .object({
+    method: z.enum(PAYOUT_METHODS),
+    providerRef: text(LONGEST_REFERENCE).nullish(),
+  })
+  .refine(
+    ({ method, providerRef }) => method === 'bank' || providerRef,
+    because('referenceNeeded', 'providerRef'),
+  );
+
+/** A payment by any method, before it is quoted or recorded. */
+export const payoutDraft = paidBy.safeExtend(payment.shape);
+
 const quoteSchema = z.object({
   id,
   projectId: id,
@@ -80,18 +93,8 @@ const payoutSchema = quoteSchema.omit({ expiresAt: true }).extend({
 export type Payout = z.infer<typeof payoutSchema>;
 
 const payoutDetailSchema = payoutSchema.extend({
-  /** The entries that it pays, oldest first. `amount` is this payout's part of each. */
-  settles: z.array(
-    chainedEntrySchema.pick({
-      id: true,
-      seq: true,
-      kind: true,
-      purpose: true,
-      reversesId: true,
-      amount: true,
-      postedAt: true,
-    }),
-  ),
+  /** The entries that it pays, oldest first. `part` is how much of each. */
+  settles: z.array(chainedEntrySchema.extend({ part: decimal })),
 });
 export type PayoutDetail = z.infer<typeof payoutDetailSchema>;
 
@@ -222,17 +225,11 @@ export const payoutApi = {
     summary:
       'Pay the rest of a payroll run as it was worked out. Answers what was paid.',
     path: '/payroll-runs/:id/pay',
-    input: confirmation
-      .extend({
-        id,
-        method: z.enum(PAYOUT_METHODS),
-        providerRef: text(LONGEST_REFERENCE).nullish(),
-        fingerprint: z.string().max(100),
-      })
-      .refine(
-        ({ method, providerRef }) => method === 'bank' || providerRef,
-        because('referenceNeeded', 'providerRef'),
-      ),
+    input: paidBy.safeExtend({
+      ...confirmation.shape,
+      id,
+      fingerprint: z.string().max(100),
+    }),
     output: runPaymentSchema,
   }),
 };

@@ -18,6 +18,7 @@ import { indentsSlice } from '../features/indents';
 import { membersSlice } from '../features/members';
 import { openingBalancesSlice } from '../features/openingBalances';
 import { partiesSlice } from '../features/parties';
+import { payoutsSlice } from '../features/payouts';
 import { payrollSlice } from '../features/payroll';
 import { pieceWorkSlice } from '../features/pieceWork';
 import { progressSlice } from '../features/progress';
@@ -35,9 +36,10 @@ import type { AppSlice } from '../shared/application/slice';
 /** Settings lists their rows in this order. */
 export const APP_SLICES: AppSlice[] = [
   accountsSlice,
+  companiesSlice,
+  payoutsSlice,
   adjustmentsSlice,
   advancesSlice,
-  companiesSlice,
   debitNotesSlice,
   fieldNotesSlice,
   incentivesSlice,

@@ -1,5 +1,6 @@
 import type { Ports } from '../shared/application/ports';
 import { createSocketGateway } from '../shared/infrastructure/push/socketGateway';
+import { biometrics } from './biometrics';
 import { DayInput } from './DayInput';
 import { device } from './device';
 import { filePicker } from './filePicker';
@@ -20,6 +21,7 @@ export const createNativePorts = (): Ports => ({
   serverSchemes: ['https'],
   storage,
   secrets,
+  biometrics,
   network,
   locks,
   device,

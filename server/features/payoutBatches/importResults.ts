@@ -76,12 +76,17 @@ export async function commitResults(
 ): Promise<SheetImported> {
   await verifyPinOrDevice(context, input);
   await lockLedger(context);
-  return previews.commit(context, input, async (_batchId, answers) => {
-    const settled = await applyAnswers(context, answers);
-    if (settled.length < answers.length) {
-      throw new Refusal('resultsStale');
-    }
-  });
+  // The same sheet may come again without a question, since a payout settles once.
+  return previews.commit(
+    context,
+    { ...input, confirmDuplicate: true },
+    async (_batchId, answers) => {
+      const settled = await applyAnswers(context, answers);
+      if (settled.length < answers.length) {
+        throw new Refusal('resultsStale');
+      }
+    },
+  );
 }
 
 /** A bank's reasons can name the account's holder. */

@@ -111,7 +111,7 @@ export async function readPayoutDetail(
     ...payout,
     settles: entries.map(entry => ({
       ...entry,
-      amount: parts.get(entry.id) ?? '0',
+      part: parts.get(entry.id) ?? '0',
     })),
   };
 }

@@ -1,3 +1,4 @@
+import type { Biometrics } from './biometrics';
 import type { DayInput } from './dayInput';
 import type { Device } from './device';
 import type { FilePicker, FileStore, ShareSheet } from './files';
@@ -15,6 +16,8 @@ export interface Ports {
   serverSchemes?: readonly ('https' | 'http')[];
   storage: KeyValueStore;
   secrets: SecretStore;
+  /** Left out where nothing can guard a secret, as in a browser. */
+  biometrics?: Biometrics;
   network: Network;
   locks: Locks;
   device: Device;
