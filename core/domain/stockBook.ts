@@ -15,15 +15,17 @@ import {
   isBetweenStoreAndSite,
   isWithin,
   movementsOf,
-  onSiteQty,
   quantitiesAfter,
-  refuseAbove,
-  spareInStore,
-  spareOnSite,
   type Movement,
   type Quantities,
   type StockEntry,
 } from './stock';
+import {
+  onSiteQty,
+  refuseAbove,
+  spareInStore,
+  spareOnSite,
+} from './stockLimits';
 
 export interface CostedMovement extends Movement {
   cost: Decimal;

@@ -139,3 +139,42 @@ test('a storekeeper imports materials with their opening stock', async ({
   await openTab(page, 'Movements');
   await expect(shown(page, '+18 m3')).toBeVisible();
 });
+
+test('an offline issue whose stock someone else took is set aside and mended', async ({
+  page,
+  context,
+}) => {
+  const store = await newStore();
+  await store.move('receive', '10');
+  await openCement(page, store);
+  await startIssue(page, '9');
+  await context.setOffline(true);
+  await submit(page, 'Issue material', {});
+  await store.move('issue', '4');
+
+  await context.setOffline(false);
+  await press(page, 'Review');
+  await expect(shown(page, 'Insufficient stock: at most 6 bags')).toBeVisible();
+  await press(page, 'Edit');
+  await submit(page, 'Issue material', { Quantity: '5' });
+  await expect.poll(() => store.stock()).toMatchObject({ onHand: '1' });
+});
+
+test('a return comes back into stock, and wastage after issue leaves it alone', async ({
+  page,
+}) => {
+  const store = await newStore();
+  await store.move('receive', '30');
+  await store.move('issue', '20');
+  await openCement(page, store);
+  await press(page, 'Return');
+  await submit(page, 'Return to store', { Quantity: '3' });
+  await press(page, 'Wastage');
+  await page.getByRole('radio', { name: 'After issue' }).click();
+  await submit(page, 'Record wastage', { Quantity: '2' });
+  await expect(shown(page, 'Wasted on site')).toBeVisible();
+  await expect(shown(page, /^13 bags$/)).toBeVisible();
+  await expect
+    .poll(() => store.stock())
+    .toMatchObject({ onHand: '13', wastagePct: '10' });
+});

@@ -5,7 +5,7 @@ import {
 } from '../../../../core/contracts/stock';
 import { refuseFutureDay, type Day } from '../../../../core/domain/calendar';
 import { notFound, Refusal } from '../../../../core/domain/refusal';
-import { refuseBeyondTotals } from '../../../../core/domain/stock';
+import { refuseBeyondTotals } from '../../../../core/domain/stockLimits';
 import {
   useProject,
   useWorkspace,
