@@ -14,6 +14,11 @@ declare module '../../shared/application/slice' {
   }
 }
 
+export const ProgressRow = onDemand(
+  () => import('./components/ProgressRow'),
+  'ProgressRow',
+);
+
 export const progressSlice: AppSlice = {
   screens: [
     {
