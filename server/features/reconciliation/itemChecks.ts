@@ -18,6 +18,7 @@ import { users } from '../../shared/database/tables';
 import { handle, type Route } from '../../shared/http/route';
 import { boqItems } from '../boq';
 import { openFieldNote } from '../fieldNotes';
+import { findProject, refuseIfClosed } from '../projects';
 import { itemChecks } from './tables';
 
 const QUOTED_LENGTH = 200;
@@ -61,6 +62,7 @@ async function recordCheck(
     check.boqItemId,
     'lock',
   );
+  refuseIfClosed(await findProject(context, projectId), context.now);
   if (check.stage === 'handover' && check.outcome === 'passed') {
     const standing = await readStandingChecks(
       context,

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { StockTxn } from '../../../core/contracts/stock';
 import { directionOf } from '../../../core/domain/stock';
 import type { MemberContext } from '../../shared/context';
@@ -22,24 +22,22 @@ const RUNNING_FIGURES = [
   'isAlertRaised',
 ] as const;
 
+// Looked up by key: PostgreSQL would plan a join as if a large import's new rows weren't there.
+const givenFigure = (field: (typeof RUNNING_FIGURES)[number]): SQL =>
+  sql`(given.by_id -> ${materials.id}::text ->> ${field})::${sql.raw(materials[field].getSQLType())}`;
+
 const write = prepared('write_stock_movements', tx => {
-  const columns = Object.fromEntries(
-    RUNNING_FIGURES.map(field => [field, materials[field]]),
-  );
   const figures = tx
     .update(materials)
     .set(
       Object.fromEntries(
-        RUNNING_FIGURES.map(field => [
-          field,
-          sql`given.${sql.identifier(field)}`,
-        ]),
+        RUNNING_FIGURES.map(field => [field, givenFigure(field)]),
       ),
     )
     .from(
-      givenRows({ id: materials.id, ...columns }, sql.placeholder('materials')),
+      sql`(select ${sql.placeholder('materials')}::jsonb as by_id) as given`,
     )
-    .where(and(ownedAmongIds(materials), eq(materials.id, sql`given.id`)));
+    .where(ownedAmongIds(materials));
   return tx
     .with(tx.$with('figures').as(figures))
     .insert(stockTransactions)
@@ -63,7 +61,9 @@ export async function writeMovements(
   };
   const records = await write(context, {
     ids: changed.map(material => material.id),
-    materials: JSON.stringify(changed),
+    materials: JSON.stringify(
+      Object.fromEntries(changed.map(material => [material.id, material])),
+    ),
     movements: JSON.stringify(
       movements.map(movement => ({ ...defaults, ...movement })),
     ),
