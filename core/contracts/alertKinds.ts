@@ -30,6 +30,7 @@ export const ALERT_KINDS = {
   orderToApprove: { group: 'approvals', roles: ADMINS, topic: 'orders' },
   billToVerify: { group: 'approvals', roles: SITE_MANAGERS, topic: 'bills' },
   billToApprove: { group: 'approvals', roles: ADMINS, topic: 'bills' },
+  claimSentBack: { group: 'payments', roles: ['contractor'], topic: 'bills' },
   billPosted: { group: 'payments', roles: ['contractor'], topic: 'ledger' },
   debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
   openingToVerify: {

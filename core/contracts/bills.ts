@@ -194,7 +194,7 @@ export const billApi = {
   }),
   reject: defineOperation({
     ...action,
-    summary: 'Send a verified bill back to draft',
+    summary: 'Send a verified bill, or a contractor’s claim, back to draft',
     path: '/bills/:id/reject',
     access: SITE_MANAGERS,
     input: decisionInput,

@@ -1,6 +1,11 @@
 import Big from 'big.js';
 import { planRecovery, type OpenAdvance, type RecoveryPlan } from './advances';
-import { isUndecided, type ApprovalState } from './approval';
+import {
+  isUndecided,
+  TWO_PERSON_APPROVAL,
+  type ApprovalState,
+  type ApprovalWorkflow,
+} from './approval';
 import { daysBetween, type Day } from './calendar';
 import { larger, smaller, type Decimal, type Numeric } from './decimal';
 import { percentOf, toMoney } from './money';
@@ -14,6 +19,15 @@ interface OpenBill {
   state: ApprovalState;
   isClaim: boolean;
 }
+
+const CLAIM_APPROVAL: ApprovalWorkflow = {
+  ...TWO_PERSON_APPROVAL,
+  reject: { ...TWO_PERSON_APPROVAL.reject, from: ['draft', 'verified'] },
+};
+
+/** A contractor's claim can be sent back to them without being verified first. */
+export const billWorkflowOf = ({ isClaim }: OpenBill): ApprovalWorkflow =>
+  isClaim ? CLAIM_APPROVAL : TWO_PERSON_APPROVAL;
 
 /** A contractor may change their own claim until it is verified. */
 export const mayChangeBill = (bill: OpenBill, role: Role): boolean =>

@@ -106,6 +106,8 @@ test('a contractor’s claim is kept beside what is certified, and the rest can 
   const { some, workOrderId } = await site.order({ measured: '50' });
   expect(await site.refusal(some('51'), contractor)).toBe('overBilled');
   const { id } = await site.draft(some('50'), contractor);
+  await engineer.call(billApi.reject, { id, reason: 'No invoice' });
+  expect(await alertsOf(contractor)).toEqual(['claimSentBack']);
   const change = qty => ({ id, lines: some(qty).lines, reason: 'Not cured' });
   expect((await engineer.refused(billApi.update, change('40'))).code).toBe(
     'claimIsTheContractors',

@@ -85,7 +85,8 @@ test('an order is claimed, certified at less, approved, and its retention releas
   await see(sheet(engineers, 'BOQ item'), 'Not cured');
   await press(engineers, 'Close');
   await confirm(engineers, 'Verify');
-  await expect(engineers.getByRole('button', { name: 'Reject' })).toBeVisible();
+  await openTab(engineers, 'Summary');
+  await see(engineers, 'Verified');
   await engineers.close();
 
   await open(page, path);

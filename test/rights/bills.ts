@@ -13,17 +13,14 @@ const measured = async world =>
 const received = async world => ({
   receiptIds: [(await billingOf(world).receive('5')).id],
 });
-const claimOf = basisOf => async world => {
-  const { lines, receiptIds, ...basis } = await basisOf(world);
-  const { id } = await billingOf(world).draft(
-    { ...basis, lines, receiptIds },
-    world.contractor,
-  );
-  return lines ? { id, lines } : { id, receiptIds };
+const ownDraftOf = basisOf => async world => {
+  const basis = await basisOf(world);
+  const { id } = await billingOf(world).draft(basis, world.caller);
+  return basis.lines ? { id, lines: basis.lines } : { id, ...basis };
 };
-const claimed = async world => ({ id: (await claimOf(measured)(world)).id });
+const drafted = async world => ({ id: (await ownDraftOf(measured)(world)).id });
 const verified = async world => ({
-  id: (await world.engineer.call(billApi.verify, await claimed(world))).id,
+  id: (await world.engineer.call(billApi.verify, await drafted(world))).id,
 });
 const after = prepare => async world => {
   await prepare(world);
@@ -31,21 +28,21 @@ const after = prepare => async world => {
 };
 
 export const rights = [
-  right(billApi.list, READERS, after(claimed)),
-  right(billApi.read, READERS, claimed),
+  right(billApi.list, READERS, after(drafted)),
+  right(billApi.read, READERS, drafted),
   ...[measured, received].flatMap(basisOf => [
     right(billApi.create, READERS, async world => ({
       ...billingOf(world).account,
       ...(await basisOf(world)),
     })),
-    right(billApi.update, READERS, claimOf(basisOf)),
+    right(billApi.update, READERS, ownDraftOf(basisOf)),
   ]),
-  right(billApi.remove, READERS, claimed),
+  right(billApi.remove, READERS, drafted),
   right(billApi.certify, VERIFIERS, async world => ({
-    ...(await claimOf(measured)(world)),
+    ...(await ownDraftOf(measured)(world)),
     reason: 'Checked',
   })),
-  right(billApi.verify, VERIFIERS, claimed),
+  right(billApi.verify, VERIFIERS, drafted),
   right(billApi.approve, ['admin'], verified),
   right(billApi.reject, VERIFIERS, verified),
   right(billApi.cancel, ['admin'], async world => {
@@ -59,7 +56,7 @@ export const rights = [
     return { projectId: world.projectId };
   }),
   right(billingApi.receipts, READERS, after(received)),
-  right(billingApi.checks, VERIFIERS, claimed),
+  right(billingApi.checks, VERIFIERS, drafted),
   right(retentionApi.release, ['admin'], async world => {
     const { account, post } = billingOf(world);
     await world.admin.call(partyApi.update, {

@@ -27,6 +27,10 @@ export const alertKinds = {
     title: 'Bill to approve',
     text: '{{amount, money}} from {{party}} is verified.',
   },
+  claimSentBack: {
+    title: 'Bill {{number}} was sent back',
+    text: 'Open it to see why. You can change your claim.',
+  },
   billPosted: {
     title: 'Bill {{number}} was approved',
     text: '{{amount, money}} is payable to you.',

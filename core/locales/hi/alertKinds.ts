@@ -29,6 +29,10 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'बिल पर मंज़ूरी चाहिए',
     text: '{{party}} का {{amount, money}} का बिल सत्यापित है।',
   },
+  claimSentBack: {
+    title: 'बिल {{number}} वापस भेजा गया',
+    text: 'कारण देखने के लिए खोलें। आप अपना दावा बदल सकते हैं।',
+  },
   billPosted: {
     title: 'बिल {{number}} मंज़ूर हुआ',
     text: 'आपको {{amount, money}} देय है।',

@@ -1,10 +1,11 @@
 import { and, sql } from 'drizzle-orm';
-import { TWO_PERSON_APPROVAL } from '../../../core/domain/approval';
+import type { Decision } from '../../../core/contracts/approvals';
+import { billWorkflowOf } from '../../../core/domain/bills';
 import type { Figure } from '../../../core/domain/ledger';
 import type { MemberContext } from '../../shared/context';
 import { postWithRecoveries } from '../advances';
-import { raiseAlert } from '../alerts';
-import type { ApprovalSubject } from '../approvals';
+import { raiseAlert, withdrawAlert } from '../alerts';
+import { decide, type ApprovalSubject } from '../approvals';
 import {
   lockBilling,
   moveQuantities,
@@ -14,6 +15,19 @@ import {
 import { itsOrderLine, linesOf } from './lines';
 import { readBill, storeFigures, type FiguredBill } from './readBill';
 import { billLines, bills } from './tables';
+
+const tellContractor = (
+  context: MemberContext,
+  kind: 'billPosted' | 'claimSentBack',
+  { id, projectId, partyId, number, net }: FiguredBill,
+): Promise<void> =>
+  raiseAlert(context, {
+    kind,
+    refId: id,
+    projectId,
+    to: { partyId },
+    params: { number, amount: net },
+  });
 
 async function billTheOrder(
   context: MemberContext,
@@ -60,22 +74,30 @@ async function postBill(
     plan ? [{ ...origin, plan }] : [],
   );
   await storeFigures(context, { ...bill, ledgerEntryId: entry?.id ?? null });
-  await raiseAlert(context, {
-    kind: 'billPosted',
-    refId: id,
-    projectId,
-    to: { partyId },
-    params: { number: bill.number, amount: bill.net },
-  });
+  await tellContractor(context, 'billPosted', bill);
   return 'posted';
 }
 
 export const billApproval: ApprovalSubject<FiguredBill> = {
   table: bills,
-  workflowOf: () => TWO_PERSON_APPROVAL,
+  workflowOf: billWorkflowOf,
   read: readBill,
   alertKinds: { verify: 'billToVerify', approve: 'billToApprove' },
   alertParamsOf: ({ partyId, amount }) => ({ partyId, amount }),
-  onVerify: storeFigures,
+  async onVerify(context, bill) {
+    await storeFigures(context, bill);
+    await withdrawAlert(context, 'claimSentBack', bill.id);
+  },
   onApprove: postBill,
 };
+
+export async function rejectBill(
+  context: MemberContext,
+  decision: Decision,
+): Promise<FiguredBill> {
+  const bill = await decide(billApproval, 'reject')(context, decision);
+  if (bill.isClaim) {
+    await tellContractor(context, 'claimSentBack', bill);
+  }
+  return bill;
+}

@@ -39,7 +39,10 @@ async function readOpenOrders(
         visibleParty(context, workOrders.partyId),
       ),
     );
-  const work = await readItemWork(context, { projectId });
+  const work = await readItemWork(context, {
+    projectId,
+    partyId: context.role === 'contractor' ? context.partyId : null,
+  });
   const billable = work
     .flatMap(({ lines, unclaimedQty }) =>
       lines.map(line => ({ line, qty: billableQtyOf(line, unclaimedQty) })),

@@ -116,6 +116,7 @@ export async function editBill(
     throw notAllowed();
   }
   await fillBill(context, bill, fields);
+  await withdrawAlert(context, 'claimSentBack', id);
   await updateOwned(context, bills, id, afterEdit(context, bill));
   return finishDraft(context, id);
 }
@@ -163,5 +164,9 @@ export async function deleteBill(
     });
   }
   await deleteOwned(context, bills, id);
-  await withdrawAlert(context, Object.values(billApproval.alertKinds), id);
+  await withdrawAlert(
+    context,
+    ['billToVerify', 'billToApprove', 'claimSentBack'],
+    id,
+  );
 }

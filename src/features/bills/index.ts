@@ -49,6 +49,7 @@ export const billsSlice: AppSlice = {
   alertLinks: {
     billToVerify: 'Bill',
     billToApprove: 'Bill',
+    claimSentBack: 'Bill',
     billPosted: 'Bill',
   },
   ledgerSources: { bill: 'Bill' },

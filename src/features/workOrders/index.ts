@@ -5,6 +5,8 @@ import {
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
 export { ItemList, itemTitle } from './components/ItemList';
+export { OrderLineFields } from './components/OrderLineFields';
+export { useOrderableItems } from './hooks/useOrderableItems';
 export { useOrderName } from './hooks/useOrderName';
 
 declare module '../../shared/application/slice' {

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Approval } from '../../../../core/contracts/approvals';
 import type { Decimal } from '../../../../core/domain/decimal';
@@ -17,6 +17,7 @@ import { useApprovalPill } from '../hooks/useApprovalPill';
 
 interface ApprovalListProps<Item> {
   source: LoadableList<Item>;
+  filter?: ReactNode;
   /** Left out for a role that may only read. */
   add?: Action;
   empty: Omit<ComponentProps<typeof EmptyState>, 'action'> & { hint: string };
@@ -28,6 +29,7 @@ interface ApprovalListProps<Item> {
 /** Parties' records, each with its amount and how far its approval has come. */
 export function ApprovalList<Item extends Approval & { partyName: string }>({
   source,
+  filter,
   add,
   empty,
   describe,
@@ -38,13 +40,18 @@ export function ApprovalList<Item extends Approval & { partyName: string }>({
   const formats = useFormats();
   const pillOf = useApprovalPill();
   const action = add && { icon: Plus, ...add };
+  const actions = action && source.data?.length ? [action] : [];
   const renderState = (item: Item): ReactElement => (
     <Pill {...pillOf(item.state)} />
   );
   return (
     <ListFrame
       source={source}
-      header={action && !!source.data?.length && <Toolbar actions={[action]} />}
+      header={
+        (filter || actions.length > 0) && (
+          <Toolbar actions={actions}>{filter}</Toolbar>
+        )
+      }
       empty={{ ...empty, action }}
       renderRow={item => (
         <RowCard

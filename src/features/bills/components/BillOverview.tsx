@@ -28,6 +28,7 @@ export function BillOverview({
   const formats = useFormats();
   const pill = useApprovalPill()(bill.state);
   const { workOrderId, invoiceNumber, description } = bill;
+  const checks = isUndecided(bill) && vm.checks;
   const lastStep = bill.timeline.at(-1);
   return (
     <View className="gap-6 lg:flex-row lg:items-start">
@@ -36,7 +37,11 @@ export function BillOverview({
           eyebrow={bill.partyName}
           figure={formats.money(bill.amount)}
           caption={`${t('bills.net')} ${formats.money(bill.net)}`}
-        />
+        >
+          <View className="flex-row">
+            <Pill {...pill} />
+          </View>
+        </HeroBanner>
         {lastStep?.event === 'rejected' && !!lastStep.reason && (
           <Notice
             tone="problem"
@@ -51,17 +56,18 @@ export function BillOverview({
             )}
           />
         )}
-        <BillWorking bill={bill} />
-        {vm.checks && isUndecided(bill) && (
-          <Loaded source={vm.checks}>
-            {checks => <Findings bill={bill} checks={checks} />}
+        {checks ? (
+          <Loaded source={checks}>
+            {found => <Findings bill={bill} checks={found} />}
           </Loaded>
+        ) : (
+          <BillWorking bill={bill} />
         )}
       </View>
       <View className="gap-6 lg:flex-1">
+        {checks && <BillWorking bill={bill} />}
         <DetailCard
           rows={[
-            { label: t('approvals.status'), value: <Pill {...pill} /> },
             { label: t('common.date'), value: formats.day(bill.date) },
             invoiceNumber && {
               label: t('bills.invoiceNumber'),

@@ -15,6 +15,7 @@ import {
   Loaded,
   Panel,
   SwitchField,
+  Text,
   TextField,
   useFieldValue,
 } from '../../../shared/ui';
@@ -58,6 +59,7 @@ export function BillSheet({
   const { currency, today } = useWorkspace();
   const texts = useBillTexts();
   const vm = useBillSheet(subject);
+  const partyName = (subject.bill ?? subject.vendor)?.partyName;
   const newTitle = subject.vendor ? 'bills.fromReceipts' : 'bills.amountOnly';
   return (
     <FormSheet
@@ -69,6 +71,7 @@ export function BillSheet({
       onSubmit={vm.save}
       onClose={onClose}
     >
+      {!!partyName && <Text variant="rowTitle">{partyName}</Text>}
       {!vm.initialValues.partyId && (
         <PartyField name="partyId" label={t('bills.firm')} types={FIRM_TYPES} />
       )}

@@ -8,13 +8,12 @@ import {
   Loaded,
   Notice,
   Panel,
-  RowCard,
   Section,
   Sheet,
   Text,
   useDisclosure,
 } from '../../../shared/ui';
-import { PhotoStrip } from '../../../shared/photos';
+import { ProgressRow } from '../../progress';
 import { itemTitle } from '../../workOrders';
 import type { BillViewModel } from '../hooks/useBill';
 import { useEntriesBehind } from '../hooks/useBillLine';
@@ -27,7 +26,6 @@ interface LineProps {
 
 function EntriesBehind({ bill, line }: LineProps): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
   const entries = useEntriesBehind(bill, line);
   return (
     <Section title={t('bills.entries')}>
@@ -35,14 +33,7 @@ function EntriesBehind({ bill, line }: LineProps): ReactElement {
         {shown => (
           <Suspense>
             {shown.map(entry => (
-              <RowCard
-                key={entry.id}
-                title={formats.day(entry.date)}
-                subtitle={entry.createdByName}
-                amount={formats.quantity(entry.qty, line.unit)}
-              >
-                <PhotoStrip ids={entry.photoIds} />
-              </RowCard>
+              <ProgressRow key={entry.id} entry={entry} unit={line.unit} />
             ))}
           </Suspense>
         )}

@@ -8,8 +8,11 @@ import {
   type Bill,
   type BilledReceipt,
 } from '../../../../core/contracts/bills';
-import { TWO_PERSON_APPROVAL } from '../../../../core/domain/approval';
-import { mayChangeBill, mayChangeClaim } from '../../../../core/domain/bills';
+import {
+  billWorkflowOf,
+  mayChangeBill,
+  mayChangeClaim,
+} from '../../../../core/domain/bills';
 import { openActions } from '../../../../core/domain/workflow';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
@@ -81,7 +84,7 @@ export function useBill(): BillViewModel {
     isEditable,
     isCertifiable: isEditable && isVerifier,
     hasDecision:
-      !!data && openActions(TWO_PERSON_APPROVAL, data.state, role).length > 0,
+      !!data && openActions(billWorkflowOf(data), data.state, role).length > 0,
     openOrder: orderId => navigator.navigate('WorkOrder', { id: orderId }),
     openReceipt: isVerifier
       ? receipt => navigator.navigate('StockMovement', { id: receipt.id })

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { billApi } from '../../../../core/contracts/bills';
-import { TWO_PERSON_APPROVAL } from '../../../../core/domain/approval';
+import { billWorkflowOf } from '../../../../core/domain/bills';
 import { useFormats } from '../../../shared/application/formats';
 import {
   DetailHeader,
@@ -40,7 +40,7 @@ export function BillScreen(): ReactElement {
         vm.hasDecision && (
           <ApprovalButtons
             record={bill}
-            workflow={TWO_PERSON_APPROVAL}
+            workflow={billWorkflowOf(bill)}
             operations={billApi}
             approveText={t('bills.approveText', {
               amount: formats.money(bill.net),

@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, PageColumn } from '../../../shared/ui';
+import { Chips } from '../../../shared/ui';
 import { ApprovalList } from '../../approvals';
 import { useBills } from '../hooks/useBills';
 
@@ -10,24 +10,22 @@ export function BillsScreen(): ReactElement {
   const vm = useBills();
   const isFiltered = vm.filter.value !== 'all';
   return (
-    <>
-      {(isFiltered || !!vm.bills.data?.length) && (
-        <PageColumn className="pt-4">
+    <ApprovalList
+      source={vm.bills}
+      filter={
+        (isFiltered || !!vm.bills.data?.length) && (
           <Chips label={t('approvals.status')} {...vm.filter} />
-        </PageColumn>
-      )}
-      <ApprovalList
-        source={vm.bills}
-        add={{ label: t('bills.add'), onPress: vm.add }}
-        empty={{
-          icon: ReceiptText,
-          title: t(isFiltered ? 'bills.noneAtThisStep' : 'bills.emptyTitle'),
-          hint: t(isFiltered ? 'bills.noneAtThisStepHint' : 'bills.emptyHint'),
-        }}
-        describe={vm.describe}
-        amountOf={bill => bill.amount}
-        onOpen={vm.open}
-      />
-    </>
+        )
+      }
+      add={{ label: t('bills.add'), onPress: vm.add }}
+      empty={{
+        icon: ReceiptText,
+        title: t(isFiltered ? 'bills.noneAtThisStep' : 'bills.emptyTitle'),
+        hint: t(isFiltered ? 'bills.noneAtThisStepHint' : 'bills.emptyHint'),
+      }}
+      describe={vm.describe}
+      amountOf={bill => bill.amount}
+      onOpen={vm.open}
+    />
   );
 }

@@ -9,22 +9,25 @@ import {
 import { useFormats } from '../../../shared/application/formats';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { DecimalField, FieldRow, Notice, Text } from '../../../shared/ui';
-import type { OrderableItem } from '../hooks/useOrderSheet';
+import type { OrderableItem } from '../hooks/useOrderableItems';
 import { itemTitle } from './ItemList';
 
 interface OrderLineFieldProps {
   name: string;
   item: OrderableItem;
   qty?: Decimal | null;
+  isUnpriced: boolean;
 }
 
 export function OrderLineField({
   name,
   item,
   qty,
+  isUnpriced,
 }: OrderLineFieldProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { currency } = useWorkspace();
   const left = qtyLeftToOrder(item);
   const excess = qtyAboveBoq(item.orderedQty.plus(qty ?? 0), item.plannedQty);
   return (
@@ -47,16 +50,18 @@ export function OrderLineField({
               : undefined
           }
         />
-        <DecimalField
-          name={`${name}.rate`}
-          label={t('common.rate')}
-          unit={useWorkspace().currency}
-          hint={
-            item.rate
-              ? t('workOrders.boqRate', { rate: formats.rate(item.rate) })
-              : undefined
-          }
-        />
+        {!isUnpriced && (
+          <DecimalField
+            name={`${name}.rate`}
+            label={t('common.rate')}
+            unit={currency}
+            hint={
+              item.rate
+                ? t('workOrders.boqRate', { rate: formats.rate(item.rate) })
+                : undefined
+            }
+          />
+        )}
       </FieldRow>
       {excess && (
         <Notice

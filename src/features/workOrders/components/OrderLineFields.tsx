@@ -12,18 +12,21 @@ import {
   Text,
 } from '../../../shared/ui';
 import { useOrderLineFields } from '../hooks/useOrderLineFields';
-import type { OrderableItem } from '../hooks/useOrderSheet';
+import type { OrderableItem } from '../hooks/useOrderableItems';
 import { itemTitle } from './ItemList';
 import { OrderLineField } from './OrderLineField';
 
+/** Edits the form's `lines`, which follow the items chosen in its `itemIds`. Both start as arrays. */
 export function OrderLineFields({
   items,
+  isUnpriced = false,
 }: {
   items: Map<string, OrderableItem>;
+  isUnpriced?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const vm = useOrderLineFields(items);
+  const vm = useOrderLineFields(items, isUnpriced);
   const label = t('workOrders.items');
   const options = useMemo(
     () =>
@@ -60,7 +63,11 @@ export function OrderLineFields({
         </>
       )}
       {vm.shown.map(line => (
-        <OrderLineField key={line.name + line.item.id} {...line} />
+        <OrderLineField
+          key={line.name + line.item.id}
+          {...line}
+          isUnpriced={isUnpriced}
+        />
       ))}
       {vm.showUnfinished && (
         <Notice
@@ -72,13 +79,15 @@ export function OrderLineFields({
           }}
         />
       )}
-      <Panel>
-        <DetailRow
-          isStrong
-          label={t('common.total')}
-          value={formats.money(vm.total)}
-        />
-      </Panel>
+      {!isUnpriced && (
+        <Panel>
+          <DetailRow
+            isStrong
+            label={t('common.total')}
+            value={formats.money(vm.total)}
+          />
+        </Panel>
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { lineAmount, totalOf } from '../../../../core/domain/money';
 import { qtyLeftToOrder } from '../../../../core/domain/workOrders';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useBoundField, useFieldValue } from '../../../shared/ui';
-import type { OrderableItem } from './useOrderSheet';
+import type { OrderableItem } from './useOrderableItems';
 
 /** An order may hold thousands of items, so the form shows a few at a time. */
 const PAGE_SIZE = 20;
@@ -28,6 +28,7 @@ interface LineFieldsViewModel {
 
 export function useOrderLineFields(
   items: Map<string, OrderableItem>,
+  isUnpriced: boolean,
 ): LineFieldsViewModel {
   const { currency } = useWorkspace();
   const { change, error } = useBoundField<TypedLine[]>('lines');
@@ -71,7 +72,11 @@ export function useOrderLineFields(
     showPrevious: turnTo(page - 1),
     showNext: turnTo(page + 1),
     showUnfinished: turnTo(
-      pageOf(lines.findIndex(({ qty, rate }) => !Number(qty) || !rate)),
+      pageOf(
+        lines.findIndex(
+          ({ qty, rate }) => !Number(qty) || !(rate || isUnpriced),
+        ),
+      ),
     ),
   };
 }
