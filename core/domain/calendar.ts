@@ -63,11 +63,17 @@ export function refuseFutureDay(
   }
 }
 
+// Every phone's clock drifts this much, which is no reason to doubt its user.
+const ORDINARY_DRIFT_MS = 30_000;
+
 /** A device's clock can run ahead: a capture time in the future becomes the time of receipt. */
 export function settleCaptureTime(
   capturedAt: Instant,
   receivedAt: Instant,
 ): { capturedAt: Instant; isClockAhead: boolean } {
-  const isClockAhead = Date.parse(capturedAt) > Date.parse(receivedAt);
-  return { capturedAt: isClockAhead ? receivedAt : capturedAt, isClockAhead };
+  const aheadMs = Date.parse(capturedAt) - Date.parse(receivedAt);
+  return {
+    capturedAt: aheadMs > 0 ? receivedAt : capturedAt,
+    isClockAhead: aheadMs > ORDINARY_DRIFT_MS,
+  };
 }
