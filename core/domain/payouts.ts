@@ -1,4 +1,10 @@
 import Big from 'big.js';
+import {
+  outstandingOf,
+  planRecovery,
+  type OpenAdvance,
+  type RecoveryPlan,
+} from './advances';
 import { larger, smaller, sum, type Decimal } from './decimal';
 import { percentOf, toMoney } from './money';
 import { ADMINS } from './roles';
@@ -58,6 +64,28 @@ export function splitNet(
     amount: toMoney(amount, currency),
     setOff: toMoney(Big(net).minus(amount), currency),
   };
+}
+
+/**
+ * An advance that a set-off has covered counts as recovered, or the next run would take it again.
+ * What still shows as a debt in `available` has not been covered.
+ */
+export function planSetOff(
+  advances: readonly OpenAdvance[],
+  { setOff, available }: { setOff: Decimal; available: Decimal },
+  currency: string,
+): RecoveryPlan {
+  const due = advances.map(advance => ({
+    ...advance,
+    amount: Big(advance.amount).minus(advance.notYetDue).toFixed(),
+    notYetDue: '0',
+  }));
+  const covered = sum(due.map(outstandingOf)).plus(smaller(available, '0'));
+  return planRecovery(
+    due,
+    { earned: smaller(setOff, covered).toFixed() },
+    currency,
+  );
 }
 
 export interface EntryPart {

@@ -1,6 +1,7 @@
 import { addBills } from './bills';
 import { addFieldNotes } from './fieldNotes';
 import { addLedger } from './ledger';
+import { addPayouts } from './payouts';
 import { addPayroll } from './payroll';
 import { addMaterials } from './materials';
 import { addProgress } from './progress';
@@ -18,4 +19,5 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addBills,
   addWorkforce,
   addPayroll,
+  addPayouts,
 ];

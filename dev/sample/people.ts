@@ -5,6 +5,7 @@ import type { Client } from '../client';
 import { requestCode } from '../mail';
 
 export const SAMPLE_PASSWORD = 'plinth-sample';
+export const SAMPLE_PIN = '246810';
 
 export const SAMPLE_PEOPLE: Record<Role, { name: string; email: string }> = {
   admin: { name: 'Meera Kulkarni', email: 'admin@sahyadri.example' },

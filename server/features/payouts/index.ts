@@ -12,6 +12,7 @@ import { cancelPayout, settlePayout } from './settlePayout';
 export { applyAnswers } from './applyAnswers';
 export { lockSoundLedger } from './lockSoundLedger';
 export { readPaymentOrder } from './paymentOrder';
+export { readPayoutDetail } from './queries';
 export { newBatchReference, PAYOUT_REFERENCE } from './references';
 export { payoutBatches, payouts } from './tables';
 

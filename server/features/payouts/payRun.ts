@@ -1,172 +1,50 @@
 import Big from 'big.js';
-import { eq, isNull, not } from 'drizzle-orm';
-import { v7 as newId } from 'uuid';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { payoutApi, RunPayment } from '../../../core/contracts/payouts';
-import { totalOf } from '../../../core/domain/money';
-import { feeFor, splitNet } from '../../../core/domain/payouts';
-import { conflict, Refusal } from '../../../core/domain/refusal';
+import { planSetOff } from '../../../core/domain/payouts';
+import { conflict } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
-import { findOwned, lookUp, owned } from '../../shared/database/records';
-import { digestOf } from '../../shared/digest';
+import { findOwned } from '../../shared/database/records';
 import { verifyPinOrDevice } from '../accounts';
-import { readBeneficiaries } from '../beneficiaries';
-import { readCompany } from '../companies';
-import { parties } from '../parties';
-import { payrollLines, payrollRuns } from '../payroll';
-import { addPayouts, type NewPayout } from './addPayouts';
-import { readLimits, type CheckedPayment } from './limits';
+import { postWithRecoveries, readOpenAdvances } from '../advances';
+import { payrollRuns } from '../payroll';
+import { addPayouts } from './addPayouts';
 import { lockSoundLedger } from './lockSoundLedger';
+import { planPayment, type Plan } from './planRunPayment';
 import { markLinesSettled } from './postPaid';
-import { isStanding, payouts } from './tables';
 
-type RunAndMethod = ParsedInputOf<typeof payoutApi.quoteRun>;
-
-interface OpenLine extends CheckedPayment {
-  name: string;
-  setOff: string;
-  isInFlight: boolean;
-}
-
-interface Plan {
-  projectId: string;
-  payments: NewPayout[];
-  nothingDue: OpenLine[];
-  summary: RunPayment;
-}
-
-async function readOpenLines(
+async function recoverSetOffs(
   context: MemberContext,
-  runId: string,
-  projectId: string,
-): Promise<OpenLine[]> {
-  const { tx, currency } = context;
-  const lines = await tx
-    .select({
-      partyId: payrollLines.partyId,
-      net: payrollLines.net,
-      name: lookUp(parties.name, payrollLines.partyId),
-    })
-    .from(payrollLines)
-    .where(
-      owned(
-        context,
-        payrollLines,
-        eq(payrollLines.runId, runId),
-        not(payrollLines.isOffset),
-        isNull(payrollLines.settledAt),
-      ),
-    )
-    .orderBy(payrollLines.partyId);
-  const sent = await tx
-    .select({ partyId: payouts.partyId })
-    .from(payouts)
-    .where(
-      owned(
-        context,
-        payouts,
-        eq(payouts.payrollRunId, runId),
-        isStanding(payouts),
-      ),
-    );
-  const sentTo = new Set(sent.map(({ partyId }) => partyId));
-  const limitOf = await readLimits(
+  { projectId, payments, nothingDue, summary }: Plan,
+): Promise<void> {
+  const lines = [...payments, ...nothingDue].filter(line =>
+    Big(line.setOff).gt(0),
+  );
+  const advances = await readOpenAdvances(
     context,
     projectId,
-    lines.map(({ partyId }) => partyId),
+    lines.map(line => line.partyId),
   );
-  return lines.map(({ partyId, name, net }) => {
-    const { available, payable, hasPayoutInFlight } = limitOf(partyId);
-    // Another payout holds all of their balance. It may yet fail, so the line waits for it.
-    const isHeldUp = hasPayoutInFlight && Big(payable).eq(0) && Big(net).gt(0);
-    return {
-      partyId,
-      name,
-      available,
-      ...splitNet(net, payable, currency),
-      isInFlight: sentTo.has(partyId) || isHeldUp,
-    };
-  });
-}
-
-async function planPayment(
-  context: MemberContext,
-  { id, method }: RunAndMethod,
-  hold?: 'hold',
-): Promise<Plan> {
-  const { projectId, state } = await findOwned(context, payrollRuns, id);
-  if (state === 'draft') {
-    throw new Refusal('runNotApproved');
-  }
-  const isByBank = method === 'bank';
-  const { payoutFee, currency } = await readCompany(context);
-  const lines = await readOpenLines(context, id, projectId);
-  const ready = lines.filter(line => !line.isInFlight);
-  const nothingDue = ready.filter(line => Big(line.amount).eq(0));
-  const due = ready.filter(line => Big(line.amount).gt(0));
-  const accounts = await readBeneficiaries(
+  await postWithRecoveries(
     context,
-    isByBank ? due.map(line => line.partyId) : [],
-    hold,
-  );
-  const isLeftOut = ({ partyId }: OpenLine): boolean =>
-    isByBank && !accounts.has(partyId);
-  const payments = due
-    .filter(line => !isLeftOut(line))
-    .map(line => ({
-      ...line,
-      id: newId(),
-      fee: feeFor(line.amount, isByBank ? payoutFee : null, currency),
-      sealedAccount: accounts.get(line.partyId)?.sealedAccount,
-    }));
-  const amount = totalOf(
-    payments.map(payment => payment.amount),
-    currency,
-  );
-  const fee = totalOf(
-    payments.map(payment => payment.fee),
-    currency,
-  );
-  const terms = payments.map(each => [
-    each.partyId,
-    each.amount,
-    each.fee,
-    each.sealedAccount,
-  ]);
-  return {
-    projectId,
-    payments,
-    nothingDue,
-    summary: {
-      id,
-      state,
-      payoutCount: payments.length,
-      amount,
-      fee,
-      total: totalOf([amount, fee], currency),
-      setOff: totalOf(
-        [...payments, ...nothingDue].map(line => line.setOff),
-        currency,
+    [],
+    lines.map(line => ({
+      projectId,
+      partyId: line.partyId,
+      source: 'payrollRun',
+      refId: summary.id,
+      plan: planSetOff(
+        advances.get(line.partyId) ?? [],
+        line,
+        context.currency,
       ),
-      nothingDueCount: nothingDue.length,
-      withoutBankDetails: due
-        .filter(isLeftOut)
-        .map(({ partyId, name }) => ({ id: partyId, name })),
-      inFlightCount: lines.length - ready.length,
-      fingerprint: digestOf(
-        context.services,
-        'run payment',
-        id,
-        method,
-        JSON.stringify(terms),
-      ),
-    },
-  };
+    })),
+  );
 }
 
 export const quoteRun = async (
   context: MemberContext,
-  input: RunAndMethod,
+  input: ParsedInputOf<typeof payoutApi.quoteRun>,
 ): Promise<RunPayment> => (await planPayment(context, input)).summary;
 
 export async function payRun(
@@ -176,17 +54,15 @@ export async function payRun(
   const { id, method, providerRef } = input;
   await verifyPinOrDevice(context, input);
   await lockSoundLedger(context);
-  const { projectId, payments, nothingDue, summary } = await planPayment(
-    context,
-    input,
-    'hold',
-  );
+  const plan = await planPayment(context, input, 'hold');
+  const { projectId, payments, nothingDue, summary } = plan;
   if (payments.length + nothingDue.length === 0) {
     throw conflict(summary, 'nobodyToPay');
   }
   if (summary.fingerprint !== input.fingerprint) {
     throw conflict(summary, 'runPaymentChanged');
   }
+  await recoverSetOffs(context, plan);
   await addPayouts(
     context,
     { projectId, method, providerRef, payrollRunId: id },
