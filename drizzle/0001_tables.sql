@@ -200,6 +200,43 @@ CREATE TABLE "boq_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "boq_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "change_orders" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sort" text NOT NULL,
+	"project_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"work_order_id" uuid,
+	"amount" numeric NOT NULL,
+	"extra_days" integer NOT NULL,
+	"reason" text NOT NULL,
+	"is_incentive" boolean DEFAULT false NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"ledger_entry_id" uuid,
+	"state" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"approved_by" uuid,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "change_orders_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "change_orders_sort_check" CHECK ("change_orders"."sort" in ('lumpSum', 'variation')),
+	CONSTRAINT "change_orders_state_check" CHECK ("change_orders"."state" in ('draft', 'verified', 'approved', 'posted', 'rejected', 'offset'))
+);
+--> statement-breakpoint
+ALTER TABLE "change_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "variation_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"change_order_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	"rate" numeric NOT NULL,
+	"amount" numeric NOT NULL,
+	CONSTRAINT "variation_lines_company_id_change_order_id_boq_item_id_pk" PRIMARY KEY("company_id","change_order_id","boq_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "variation_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "debit_notes" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -287,6 +324,7 @@ CREATE TABLE "incentives" (
 	"project_id" uuid NOT NULL,
 	"worker_id" uuid,
 	"party_id" uuid,
+	"change_order_id" uuid,
 	"amount" numeric NOT NULL,
 	"reason" text NOT NULL,
 	"date" date NOT NULL,
@@ -799,6 +837,40 @@ CREATE TABLE "sync_receipts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sync_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bids" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"tender_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"rates" jsonb NOT NULL,
+	CONSTRAINT "bids_company_id_tender_id_party_id_pk" PRIMARY KEY("company_id","tender_id","party_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bids" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tender_lines" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"tender_id" uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"qty" numeric NOT NULL,
+	CONSTRAINT "tender_lines_company_id_tender_id_boq_item_id_pk" PRIMARY KEY("company_id","tender_id","boq_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "tender_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tenders" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"title" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"work_order_id" uuid,
+	"awarded_to" uuid,
+	"awarded_by" uuid,
+	"awarded_at" timestamp (3) with time zone,
+	"award_reason" text,
+	CONSTRAINT "tenders_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "tenders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "pay_terms" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -973,6 +1045,11 @@ ALTER TABLE "bills" ADD CONSTRAINT "bills_project_id_fk" FOREIGN KEY ("company_i
 ALTER TABLE "bills" ADD CONSTRAINT "bills_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variation_lines" ADD CONSTRAINT "variation_lines_change_order_id_fk" FOREIGN KEY ("company_id","change_order_id") REFERENCES "public"."change_orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variation_lines" ADD CONSTRAINT "variation_lines_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1020,6 +1097,13 @@ ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_material_id_
 ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_vendor_id_fk" FOREIGN KEY ("company_id","vendor_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_to_party_id_fk" FOREIGN KEY ("company_id","to_party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_transactions" ADD CONSTRAINT "stock_transactions_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_tender_id_fk" FOREIGN KEY ("company_id","tender_id") REFERENCES "public"."tenders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tender_lines" ADD CONSTRAINT "tender_lines_tender_id_fk" FOREIGN KEY ("company_id","tender_id") REFERENCES "public"."tenders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tender_lines" ADD CONSTRAINT "tender_lines_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tenders" ADD CONSTRAINT "tenders_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tenders" ADD CONSTRAINT "tenders_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tenders" ADD CONSTRAINT "tenders_awarded_to_fk" FOREIGN KEY ("company_id","awarded_to") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_terms" ADD CONSTRAINT "pay_terms_worker_id_fk" FOREIGN KEY ("company_id","worker_id") REFERENCES "public"."workers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1044,6 +1128,8 @@ CREATE UNIQUE INDEX "bill_receipts_billed_once" ON "bill_receipts" USING btree (
 CREATE INDEX "bills_company_id_project_id_created_at_id_index" ON "bills" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bills_company_id_party_id_index" ON "bills" USING btree ("company_id","party_id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
+CREATE INDEX "change_orders_company_id_project_id_created_at_id_index" ON "change_orders" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "variation_lines_company_id_boq_item_id_index" ON "variation_lines" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_project_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","project_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_party_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","party_id","captured_at","id");--> statement-breakpoint
@@ -1096,6 +1182,8 @@ CREATE INDEX "stock_transactions_company_id_project_id_date_id_index" ON "stock_
 CREATE INDEX "stock_transactions_company_id_material_id_date_id_index" ON "stock_transactions" USING btree ("company_id","material_id","date","id");--> statement-breakpoint
 CREATE INDEX "stock_transactions_company_id_boq_item_id_index" ON "stock_transactions" USING btree ("company_id","boq_item_id") WHERE "stock_transactions"."boq_item_id" is not null;--> statement-breakpoint
 CREATE INDEX "stock_transactions_company_id_vendor_id_index" ON "stock_transactions" USING btree ("company_id","vendor_id") WHERE "stock_transactions"."vendor_id" is not null;--> statement-breakpoint
+CREATE INDEX "tender_lines_company_id_boq_item_id_index" ON "tender_lines" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "tenders_company_id_project_id_created_at_id_index" ON "tenders" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "pay_terms_company_id_worker_id_index" ON "pay_terms" USING btree ("company_id","worker_id");--> statement-breakpoint
 CREATE INDEX "workers_company_id_project_id_index" ON "workers" USING btree ("company_id","project_id");--> statement-breakpoint
 CREATE INDEX "work_order_lines_company_id_boq_item_id_index" ON "work_order_lines" USING btree ("company_id","boq_item_id");--> statement-breakpoint
@@ -1115,6 +1203,8 @@ CREATE POLICY "own_company" ON "bill_lines" AS PERMISSIVE FOR ALL TO public USIN
 CREATE POLICY "own_company" ON "bill_receipts" AS PERMISSIVE FOR ALL TO public USING ("bill_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("bills"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "change_orders" AS PERMISSIVE FOR ALL TO public USING ("change_orders"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "variation_lines" AS PERMISSIVE FOR ALL TO public USING ("variation_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "field_notes" AS PERMISSIVE FOR ALL TO public USING ("field_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "note_events" AS PERMISSIVE FOR ALL TO public USING ("note_events"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
@@ -1151,6 +1241,9 @@ CREATE POLICY "own_company" ON "stock_count_lines" AS PERMISSIVE FOR ALL TO publ
 CREATE POLICY "own_company" ON "stock_counts" AS PERMISSIVE FOR ALL TO public USING ("stock_counts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "stock_transactions" AS PERMISSIVE FOR ALL TO public USING ("stock_transactions"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "sync_receipts" AS PERMISSIVE FOR ALL TO public USING ("sync_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "bids" AS PERMISSIVE FOR ALL TO public USING ("bids"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "tender_lines" AS PERMISSIVE FOR ALL TO public USING ("tender_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "tenders" AS PERMISSIVE FOR ALL TO public USING ("tenders"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pay_terms" AS PERMISSIVE FOR ALL TO public USING ("pay_terms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "workers" AS PERMISSIVE FOR ALL TO public USING ("workers"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "work_order_lines" AS PERMISSIVE FOR ALL TO public USING ("work_order_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -22,6 +22,8 @@ export const ACTIVITY_FIGURES = {
   payoutFeePct: 'percent',
   payoutFeeCap: 'money',
   budget: 'money',
+  projectClosed: 'text',
+  projectReopened: 'text',
   boqRate: 'rate',
   retention: 'percent',
   dailyWage: 'rate',

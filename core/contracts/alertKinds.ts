@@ -32,6 +32,8 @@ export const ALERT_KINDS = {
   billToApprove: { group: 'approvals', roles: ADMINS, topic: 'bills' },
   claimSentBack: { group: 'payments', roles: ['contractor'], topic: 'bills' },
   billPosted: { group: 'payments', roles: ['contractor'], topic: 'ledger' },
+  changeToVerify: { group: 'approvals', roles: SITE_MANAGERS, topic: 'orders' },
+  changeToApprove: { group: 'approvals', roles: ADMINS, topic: 'orders' },
   debitNoteToApprove: { group: 'approvals', roles: ADMINS, topic: 'ledger' },
   openingToVerify: {
     group: 'approvals',

@@ -21,9 +21,11 @@ const incentiveSchema = z.object({
   id,
   projectId: id,
   workerId: id.nullable(),
-  /** The worker's own party, or the contractor whose gang shares it. Null for a picked team. */
+  /** The worker's own party, or the firm that gets it or whose gang shares it. Null for a picked team. */
   partyId: id.nullable(),
   partyName: z.string().nullable(),
+  /** The lump sum that pays a firm's incentive, which has no shares. */
+  changeOrderId: id.nullable(),
   amount: decimal,
   reason: z.string(),
   date: day,
@@ -70,7 +72,7 @@ export const incentiveApi = {
   }),
   give: defineOperation({
     summary:
-      'Reward a worker, a contractor’s gang (`partyId`) or a picked team (`workerIds`). A split by days counts from `from`, or from the first of the month.',
+      'Reward a worker, a contractor’s gang (`gangId`) or a picked team (`workerIds`). A split by days counts from `from`, or from the first of the month. A firm’s `partyId` drafts a lump sum for it.',
     method: 'POST',
     path: '/incentives',
     access: MUSTER_KEEPERS,
@@ -79,6 +81,7 @@ export const incentiveApi = {
         projectId: id,
         workerId: id.nullish(),
         partyId: id.nullish(),
+        gangId: id.nullish(),
         workerIds: z.array(id).min(1).max(5000).nullish(),
         amount: aboveZero,
         reason,
@@ -88,7 +91,8 @@ export const incentiveApi = {
       })
       .refine(
         to =>
-          [to.workerId, to.partyId, to.workerIds].filter(Boolean).length === 1,
+          [to.workerId, to.partyId, to.gangId, to.workerIds].filter(Boolean)
+            .length === 1,
         because('oneRecipient', 'workerId'),
       )
       .refine(

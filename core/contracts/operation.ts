@@ -24,6 +24,7 @@ export type Topic =
   | 'projects'
   | 'reports'
   | 'stock'
+  | 'tenders'
   | 'workers';
 
 /** Anyone; anyone signed in, with or without a company; or members with one of these roles. */

@@ -2,11 +2,14 @@ import { accountsSlice } from '../features/accounts';
 import { activitySlice } from '../features/activity';
 import { advancesSlice } from '../features/advances';
 import { alertsSlice } from '../features/alerts';
+import { approvalQueueSlice } from '../features/approvalQueue';
 import { attendanceSlice } from '../features/attendance';
 import { beneficiariesSlice } from '../features/beneficiaries';
 import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
+import { changeOrdersSlice } from '../features/changeOrders';
+import { closeOutSlice } from '../features/closeOut';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
@@ -32,6 +35,7 @@ import { retentionSlice } from '../features/retention';
 import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
 import { withSync } from '../features/sync';
+import { tendersSlice } from '../features/tenders';
 import { workersSlice } from '../features/workers';
 import { workOrdersSlice } from '../features/workOrders';
 import type { ServerSlice } from '../shared/slice';
@@ -41,11 +45,14 @@ export const SLICES: ServerSlice[] = withSync([
   activitySlice,
   advancesSlice,
   alertsSlice,
+  approvalQueueSlice,
   attendanceSlice,
   beneficiariesSlice,
   billsSlice,
   boqSlice,
   boqImportSlice,
+  changeOrdersSlice,
+  closeOutSlice,
   companiesSlice,
   dashboardSlice,
   debitNotesSlice,
@@ -70,6 +77,7 @@ export const SLICES: ServerSlice[] = withSync([
   retentionSlice,
   statementsSlice,
   stockSlice,
+  tendersSlice,
   workersSlice,
   workOrdersSlice,
 ]);

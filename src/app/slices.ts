@@ -3,10 +3,13 @@ import { activitySlice } from '../features/activity';
 import { adjustmentsSlice } from '../features/adjustments';
 import { advancesSlice } from '../features/advances';
 import { alertsSlice } from '../features/alerts';
+import { approvalQueueSlice } from '../features/approvalQueue';
 import { attendanceSlice } from '../features/attendance';
 import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
+import { changeOrdersSlice } from '../features/changeOrders';
+import { closeOutSlice } from '../features/closeOut';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
@@ -29,6 +32,7 @@ import { settingsSlice } from '../features/settings';
 import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
 import { syncSlice } from '../features/sync';
+import { tendersSlice } from '../features/tenders';
 import { workersSlice } from '../features/workers';
 import { workOrdersSlice } from '../features/workOrders';
 import type { AppSlice } from '../shared/application/slice';
@@ -36,6 +40,9 @@ import type { AppSlice } from '../shared/application/slice';
 /** Settings lists their rows in this order. */
 export const APP_SLICES: AppSlice[] = [
   accountsSlice,
+  approvalQueueSlice,
+  changeOrdersSlice,
+  closeOutSlice,
   companiesSlice,
   payoutsSlice,
   adjustmentsSlice,
@@ -66,6 +73,7 @@ export const APP_SLICES: AppSlice[] = [
   indentsSlice,
   reconciliationSlice,
   syncSlice,
+  tendersSlice,
   workersSlice,
   workOrdersSlice,
 ];

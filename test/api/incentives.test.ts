@@ -1,29 +1,29 @@
 import { incentiveApi } from '../../core/contracts/incentives';
 import { day, newPayroll } from '../support/payroll';
 
-let site, admin, partyId, gang, outsider;
+let site, admin, gangId, gang, outsider;
 beforeEach(async () => {
   site = await newPayroll();
   admin = site.admin;
-  partyId = (await site.addParty()).id;
+  gangId = (await site.addParty()).id;
   gang = [];
   for (const name of ['Anil', 'Bala', 'Chandu']) {
-    gang.push(await site.hire({ name, contractorId: partyId }));
+    gang.push(await site.hire({ name, contractorId: gangId }));
   }
-  outsider = await site.hire({ contractorId: partyId, paidBy: 'contractor' });
+  outsider = await site.hire({ contractorId: gangId, paidBy: 'contractor' });
 });
 
 const sharesOf = ({ shares }) =>
   shares.map(share => `${share.workerName} ${share.amount}`);
 
 test('an equal split hands out the odd coin, and is fixed when it is made', async () => {
-  await site.hire({ contractorId: partyId, leftAt: day(0) });
-  expect(sharesOf(await site.reward({ partyId }))).toEqual([
+  await site.hire({ contractorId: gangId, leftAt: day(0) });
+  expect(sharesOf(await site.reward({ gangId }))).toEqual([
     'Anil 33.34',
     'Bala 33.33',
     'Chandu 33.33',
   ]);
-  await site.hire({ contractorId: partyId });
+  await site.hire({ contractorId: gangId });
   expect(await site.preview(1, 7)).toMatchObject({
     workerCount: 3,
     totals: { incentives: '100.00' },
@@ -62,11 +62,11 @@ test('an incentive that can’t be paid as given is refused', async () => {
   };
   for (const [code, fields] of [
     ['invalidInput', {}],
-    ['invalidInput', { partyId, workerId: gang[0].id }],
+    ['invalidInput', { gangId, workerId: gang[0].id }],
     ['notOnCompanyPay', { workerIds: [gang[0].id, outsider.id] }],
-    ['nobodyToShare', { partyId, split: 'days' }],
-    ['tooPreciseForCurrency', { partyId, amount: '1.005' }],
-    ['futureDate', { partyId, date: day(42) }],
+    ['nobodyToShare', { gangId, split: 'days' }],
+    ['tooPreciseForCurrency', { gangId, amount: '1.005' }],
+    ['futureDate', { gangId, date: day(42) }],
   ]) {
     expect(
       await admin.refused(incentiveApi.give, { ...award, ...fields }),

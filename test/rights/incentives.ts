@@ -32,6 +32,11 @@ export const rights = [
   right(
     incentiveApi.give,
     KEEPERS,
+    awardTo(worker => ({ gangId: worker.contractorId })),
+  ),
+  right(
+    incentiveApi.give,
+    KEEPERS,
     awardTo(worker => ({ workerIds: [worker.id] })),
   ),
   right(incentiveApi.cancel, KEEPERS, given),

@@ -28,6 +28,8 @@ export const activity = {
     payoutFeePct: 'Payout fee percentage changed',
     payoutFeeCap: 'Payout fee cap changed',
     budget: 'Budget changed',
+    projectClosed: 'Project closed',
+    projectReopened: 'Project reopened',
     boqRate: 'BOQ rate changed',
     retention: 'Retention changed',
     dailyWage: 'Daily wage changed',

@@ -35,6 +35,14 @@ export const alertKinds = {
     title: 'Bill {{number}} was approved',
     text: '{{amount, money}} is payable to you.',
   },
+  changeToVerify: {
+    title: 'Change order to verify',
+    text: '{{amount, money}} for {{party}}.',
+  },
+  changeToApprove: {
+    title: 'Change order to approve',
+    text: '{{amount, money}} for {{party}} is verified.',
+  },
   debitNoteToApprove: {
     title: 'Debit note to approve',
     text: '{{amount, money}} against {{party}}.',

@@ -8,8 +8,9 @@ export const incentives = {
   givenBy: 'Given by',
   recipients: {
     workerId: 'A worker',
-    partyId: 'A gang',
+    gangId: 'A gang',
     workerIds: 'A team',
+    partyId: 'A firm',
   },
   gang: 'Contractor’s gang',
   team: 'Workers in the team',
@@ -22,13 +23,17 @@ export const incentives = {
   from: 'Count days from',
   shares: 'Shares',
   dateHint: 'The payroll run that covers this day pays it.',
+  lumpSumHint:
+    'A firm’s incentive is a lump sum. It reaches their ledger once it is verified and approved, under Finance, Changes.',
   cancelled: 'Cancelled',
   cancel: 'Cancel incentive',
   keep: 'Keep it',
   cancelText:
     'It will not be paid. Any share that payroll has already approved comes off the next run.',
   problems: {
-    oneRecipient: 'Choose one worker, one gang or one team.',
+    oneRecipient: 'Choose one worker, one gang, one team or one firm.',
+    incentiveIsPosted:
+      'This incentive is on the firm’s ledger. An admin can offset its entry.',
     notOnCompanyPay:
       'Everyone chosen must be on the roll and paid by the company on {{date, day}}.',
     nobodyToShare:

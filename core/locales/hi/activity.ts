@@ -29,6 +29,8 @@ export const activity: typeof english.activity = {
     payoutFeePct: 'भुगतान शुल्क का प्रतिशत बदला',
     payoutFeeCap: 'भुगतान शुल्क की सीमा बदली',
     budget: 'बजट बदला',
+    projectClosed: 'प्रोजेक्ट बंद किया',
+    projectReopened: 'प्रोजेक्ट फिर खोला',
     boqRate: 'BOQ दर बदली',
     retention: 'रिटेंशन बदला',
     dailyWage: 'दिहाड़ी बदली',

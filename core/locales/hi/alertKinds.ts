@@ -37,6 +37,14 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'बिल {{number}} मंज़ूर हुआ',
     text: 'आपको {{amount, money}} देय है।',
   },
+  changeToVerify: {
+    title: 'चेंज ऑर्डर का सत्यापन चाहिए',
+    text: '{{party}} के लिए {{amount, money}}।',
+  },
+  changeToApprove: {
+    title: 'चेंज ऑर्डर पर मंज़ूरी चाहिए',
+    text: '{{party}} के लिए {{amount, money}} सत्यापित है।',
+  },
   debitNoteToApprove: {
     title: 'डेबिट नोट पर मंज़ूरी चाहिए',
     text: '{{party}} के नाम {{amount, money}}।',

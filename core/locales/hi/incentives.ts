@@ -10,8 +10,9 @@ export const incentives: typeof english.incentives = {
   givenBy: 'किसने दिया',
   recipients: {
     workerId: 'एक मज़दूर',
-    partyId: 'एक टोली',
+    gangId: 'एक टोली',
     workerIds: 'एक टीम',
+    partyId: 'एक फ़र्म',
   },
   gang: 'ठेकेदार की टोली',
   team: 'टीम के मज़दूर',
@@ -24,13 +25,17 @@ export const incentives: typeof english.incentives = {
   from: 'दिन कब से गिनें',
   shares: 'हिस्से',
   dateHint: 'जिस पेरोल में यह दिन आता है, वही इसका भुगतान करेगा।',
+  lumpSumHint:
+    'फ़र्म का इनाम एकमुश्त रकम है। “बदलाव” में सत्यापन और मंज़ूरी के बाद यह उसके खाते में जाता है।',
   cancelled: 'रद्द',
   cancel: 'प्रोत्साहन रद्द करें',
   keep: 'रहने दें',
   cancelText:
     'इसका भुगतान नहीं होगा। जो हिस्सा पेरोल में मंज़ूर हो चुका है, वह अगले पेरोल से कटेगा।',
   problems: {
-    oneRecipient: 'एक मज़दूर, एक टोली या एक टीम चुनें।',
+    oneRecipient: 'एक मज़दूर, एक टोली, एक टीम या एक फ़र्म चुनें।',
+    incentiveIsPosted:
+      'यह इनाम फ़र्म के खाते में दर्ज है। एडमिन इसकी प्रविष्टि उलट सकते हैं।',
     notOnCompanyPay:
       'चुना गया हर मज़दूर {{date, day}} को रोल पर और कंपनी के भुगतान पर होना चाहिए।',
     nobodyToShare:

@@ -50,8 +50,11 @@ function toItem(row: BoqRow, outline: Outline): ImportedItem {
   };
 }
 
-function readBill(rows: readonly BoqRow[], layout: SheetLayout): Bill {
-  const items: ImportedItem[] = [];
+export function readBill(
+  rows: readonly BoqRow[],
+  layout: SheetLayout,
+): Bill & { rowOf: Map<ImportedItem, BoqRow> } {
+  const rowOf = new Map<ImportedItem, BoqRow>();
   const findings: Finding[] = [];
   const unused = new Set<BoqRow>();
   let outline = NO_OUTLINE;
@@ -86,7 +89,7 @@ function readBill(rows: readonly BoqRow[], layout: SheetLayout): Bill {
       findings.push(findingAt(row, 'skipped', fault));
       return;
     }
-    items.push(item);
+    rowOf.set(item, row);
     const doubt = amountDoubt(row, item) ?? code ?? wordingDoubt(row);
     if (doubt) {
       findings.push(findingAt(row, 'doubtful', doubt));
@@ -116,7 +119,7 @@ function readBill(rows: readonly BoqRow[], layout: SheetLayout): Bill {
   for (const row of unused) {
     findings.push(findingAt(row, 'ignored', { code: 'rowIsNote' }));
   }
-  return { items, findings };
+  return { items: [...rowOf.keys()], rowOf, findings };
 }
 
 export async function readBoq(

@@ -3,7 +3,9 @@ import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
+import { changeRevised } from '../changeOrders';
 import { companyClosed } from '../erasure';
+import { followLumpSum } from './firmIncentives';
 import { listIncentives, readIncentive } from './queries';
 import { incentives } from './tables';
 import { cancelIncentive, giveIncentive } from './writeIncentive';
@@ -19,6 +21,7 @@ export const incentivesSlice: ServerSlice = {
     handle(incentiveApi.cancel, cancelIncentive),
   ],
   listeners: [
+    on(changeRevised, followLumpSum),
     on(companyClosed, async context => {
       await context.tx
         .update(incentives)

@@ -27,6 +27,8 @@ export const incentives = pgTable(
     projectId: uuid().notNull(),
     workerId: uuid(),
     partyId: uuid(),
+    /** No foreign key: a cancelled incentive outlives its deleted draft. */
+    changeOrderId: uuid(),
     amount: numeric().notNull(),
     reason: text().notNull(),
     date: date().notNull(),

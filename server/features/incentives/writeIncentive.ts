@@ -1,4 +1,4 @@
-import { between, eq, or } from 'drizzle-orm';
+import { between, eq } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type {
   incentiveApi,
@@ -28,6 +28,7 @@ import { parties } from '../parties';
 import { lockEarners, type Earner } from '../pieceWork';
 import { findProject, todayOn } from '../projects';
 import { workers } from '../workers';
+import { rewardFirm, withdrawLumpSum } from './firmIncentives';
 import { readIncentive } from './queries';
 import { incentives, incentiveShares, type ShareRow } from './tables';
 
@@ -38,16 +39,15 @@ export const sharesWritten = defineEvent<ShareRow[]>('sharesWritten');
 
 async function lockTeam(
   context: MemberContext,
-  { projectId, partyId, workerId, workerIds }: Award,
+  { projectId, partyId, gangId, workerId, workerIds }: Award,
 ): Promise<Earner[]> {
   const isOnSite = eq(workers.projectId, projectId);
+  if (gangId) {
+    await findOwned(context, parties, gangId);
+    return lockEarners(context, isOnSite, eq(workers.contractorId, gangId));
+  }
   if (partyId) {
-    await findOwned(context, parties, partyId);
-    return lockEarners(
-      context,
-      isOnSite,
-      or(eq(workers.contractorId, partyId), eq(workers.partyId, partyId)),
-    );
+    return lockEarners(context, isOnSite, eq(workers.partyId, partyId));
   }
   const ids = [...new Set(workerId ? [workerId] : workerIds)];
   const team = await lockEarners(context, isOnSite, amongIds(workers.id, ids));
@@ -96,12 +96,18 @@ export async function giveIncentive(
   context: MemberContext,
   award: Award,
 ): Promise<SharedIncentive> {
-  const { projectId, workerId, date, reason } = award;
+  const { projectId, workerId, partyId, date, reason } = award;
   const amount = exactMoney(award.amount, context.currency);
   refuseFutureDay(
     date,
     todayOn(context, await findProject(context, projectId)),
   );
+  if (
+    partyId &&
+    (await findOwned(context, parties, partyId)).type !== 'worker'
+  ) {
+    return rewardFirm(context, { projectId, partyId, amount, reason, date });
+  }
   const split = workerId ? 'equal' : award.split;
   const from = award.from ?? periodAround(date, 'month').from;
   const team = await withDaysWorked(context, await lockTeam(context, award), {
@@ -114,7 +120,7 @@ export async function giveIncentive(
     context.currency,
   );
   // A gang is whoever qualifies, but someone who was named must not drop out unseen.
-  if (split === 'equal' && !award.partyId && shares.length < team.length) {
+  if (split === 'equal' && !award.gangId && shares.length < team.length) {
     throw new Refusal('notOnCompanyPay', { field: 'date', params: { date } });
   }
   if (shares.length === 0) {
@@ -125,7 +131,7 @@ export async function giveIncentive(
     id,
     projectId,
     workerId,
-    partyId: workerId ? team[0]?.partyId : award.partyId,
+    partyId: workerId ? team[0]?.partyId : (award.gangId ?? partyId),
     amount,
     reason,
     date,
@@ -147,6 +153,15 @@ export async function cancelIncentive(
   context: MemberContext,
   { id }: { id: string },
 ): Promise<SharedIncentive> {
+  const { changeOrderId, isCancelled } = await findOwned(
+    context,
+    incentives,
+    id,
+  );
+  if (changeOrderId && !isCancelled) {
+    await withdrawLumpSum(context, changeOrderId);
+    return readIncentive(context, { id });
+  }
   await findOwned(context, incentives, id, 'lock');
   const incentive = await readIncentive(context, { id });
   if (incentive.isCancelled) {

@@ -8,6 +8,8 @@ import { recordOffset } from './approval';
 import { routes } from './handlers';
 import { openingBalances } from './tables';
 
+export { openingBalances } from './tables';
+
 export const openingBalancesSlice: ServerSlice = {
   routes,
   listeners: [

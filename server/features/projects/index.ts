@@ -2,6 +2,7 @@ import type { ServerSlice } from '../../shared/slice';
 import { routes } from './handlers';
 
 export { findProject, refuseIfClosed, todayOn } from './findProject';
+export { nextNumberOn } from './nextNumberOn';
 export { projects } from './tables';
 
 export const projectsSlice: ServerSlice = { routes };

@@ -8,10 +8,12 @@ import {
   DecimalField,
   FormSheet,
   MultiSelectField,
+  Notice,
   SelectField,
   TextField,
   useFieldValue,
 } from '../../../shared/ui';
+import { PartyField } from '../../parties';
 import {
   RECIPIENT_FIELDS,
   useGiveIncentive,
@@ -32,9 +34,17 @@ function RecipientFields({ vm }: { vm: GiveIncentiveViewModel }): ReactElement {
       <SelectField name={to} label={t('workers.worker')} options={vm.workers} />
     );
   }
+  if (to === 'partyId') {
+    return (
+      <>
+        <PartyField name={to} />
+        <Notice tone="neutral" text={t('incentives.lumpSumHint')} />
+      </>
+    );
+  }
   return (
     <>
-      {to === 'partyId' ? (
+      {to === 'gangId' ? (
         <SelectField
           name={to}
           label={t('incentives.gang')}
@@ -59,6 +69,19 @@ function RecipientFields({ vm }: { vm: GiveIncentiveViewModel }): ReactElement {
         <DateField name="from" label={t('incentives.from')} latest={vm.today} />
       )}
     </>
+  );
+}
+
+function AwardDateField({ today }: { today: string }): ReactElement {
+  const { t } = useTranslation();
+  const isWithWages = useFieldValue<RecipientField>('to') !== 'partyId';
+  return (
+    <DateField
+      name="date"
+      label={t('common.date')}
+      hint={isWithWages ? t('incentives.dateHint') : undefined}
+      latest={today}
+    />
   );
 }
 
@@ -92,12 +115,7 @@ export function GiveIncentiveSheet({ onClose }: Props): ReactElement {
         isLarge
       />
       <TextField name="reason" label={t('common.reason')} />
-      <DateField
-        name="date"
-        label={t('common.date')}
-        hint={t('incentives.dateHint')}
-        latest={vm.today}
-      />
+      <AwardDateField today={vm.today} />
     </FormSheet>
   );
 }

@@ -41,6 +41,10 @@ export function IncentiveSheet({ id, onClose }: Props): ReactElement {
                   value: formats.money(incentive.amount),
                   isStrong: true,
                 },
+                incentive.changeOrderId && {
+                  label: t('incentives.givenTo'),
+                  value: incentive.partyName,
+                },
                 { label: t('common.reason'), value: incentive.reason },
                 { label: t('common.date'), value: formats.day(incentive.date) },
                 incentive.from && {
@@ -53,15 +57,21 @@ export function IncentiveSheet({ id, onClose }: Props): ReactElement {
                 },
               ]}
             />
-            <DetailCard
-              title={t(
-                incentive.workerId ? 'incentives.givenTo' : 'incentives.shares',
-              )}
-              rows={incentive.shares.map(share => ({
-                label: share.workerName,
-                value: formats.money(share.amount),
-              }))}
-            />
+            {incentive.changeOrderId ? (
+              <Notice tone="neutral" text={t('incentives.lumpSumHint')} />
+            ) : (
+              <DetailCard
+                title={t(
+                  incentive.workerId
+                    ? 'incentives.givenTo'
+                    : 'incentives.shares',
+                )}
+                rows={incentive.shares.map(share => ({
+                  label: share.workerName,
+                  value: formats.money(share.amount),
+                }))}
+              />
+            )}
           </>
         )}
       </Loaded>

@@ -9,7 +9,12 @@ import { useWrite, type Write } from '../../../shared/infrastructure/query';
 import type { SelectOption } from '../../../shared/ui';
 import { useWorkerOptions, useWorkers } from '../../workers';
 
-export const RECIPIENT_FIELDS = ['workerId', 'partyId', 'workerIds'] as const;
+export const RECIPIENT_FIELDS = [
+  'workerId',
+  'gangId',
+  'workerIds',
+  'partyId',
+] as const;
 export type RecipientField = (typeof RECIPIENT_FIELDS)[number];
 
 type FormValues = Record<string, unknown> & { to: RecipientField };

@@ -22,7 +22,12 @@ export function useIncentives(): IncentivesViewModel {
     incentives: usePagedList(incentiveApi.list, { projectId: useProject().id }),
     isGiver: useWorkspace().can(incentiveApi.give),
     recipientOf: ({ workerId, partyName, workerCount }) =>
-      [!workerId && t('incentives.teamOf', { size: workerCount }), partyName]
+      [
+        !workerId &&
+          workerCount > 0 &&
+          t('incentives.teamOf', { size: workerCount }),
+        partyName,
+      ]
         .filter(Boolean)
         .join(' · '),
   };

@@ -1,0 +1,78 @@
+export const tenders = {
+  section: 'Tenders',
+  one: 'Tender',
+  numbered: 'Tender {{number}}',
+  add: 'New tender',
+  edit: 'Edit tender',
+  emptyTitle: 'No tenders yet',
+  emptyHint:
+    'Choose BOQ items, collect each firm’s rates and compare them. The award makes the work order.',
+  states: {
+    open: 'Open',
+    awarded: 'Awarded',
+  },
+  bids: 'Bids',
+  compare: 'Side by side',
+  bidCount_one: '{{count}} bid',
+  bidCount_other: '{{count}} bids',
+  noBids:
+    'No bids yet. Send the bid form to each firm, then import what comes back or type their rates.',
+  bidder: 'Bidder',
+  enterBid: 'Enter a bid',
+  importBid: 'Import a bid',
+  next: 'Continue',
+  form: 'Bid form',
+  formHint: 'A sheet for bidders to price. It shows none of your rates.',
+  editRates: 'Edit rates',
+  ratesHint: 'Leave a rate blank if the bidder gave none.',
+  moreItems: 'Show more items',
+  importHint:
+    'Choose the XLSX or CSV file from {{name}}. Its rows are matched to this tender’s items by code and description. Items that it leaves out keep any rate they have.',
+  withdraw: 'Withdraw bid',
+  withdrawText: 'The rates of {{name}} will be gone for good.',
+  lowest: 'Lowest',
+  lowestBid: 'Lowest bid',
+  rank: 'Rank {{rank}}',
+  incomplete: 'Incomplete',
+  noRate: 'No rate',
+  allPriced: 'Every item is priced',
+  unpriced_one: '{{count}} item has no rate',
+  unpriced_other: '{{count}} items have no rate',
+  unpricedItems: 'Items with no rate',
+  aboveLowest: 'Above the lowest',
+  margin: 'Margin on the BOQ',
+  boqValue: 'At BOQ rates',
+  lowestByLine: 'Each item at its lowest',
+  award: 'Award',
+  awardTo: 'Award to {{name}}',
+  awardText: 'This makes a work order at these rates, in force at once.',
+  awardGaps: 'Items with no rate are left off the order.',
+  awardedTo: 'Awarded to',
+  awardedBy: 'Awarded by',
+  openOrder: 'Open the work order',
+  reopen: 'Undo award',
+  reopenText: 'Its work order is deleted and the tender is open again.',
+  remove: 'Delete tender',
+  removeText: 'The tender and its bids will be gone for good.',
+  problems: {
+    itemNotTendered:
+      'One of these items is not in the tender, or no longer is.',
+    tooManyBids: 'A tender takes at most {{limit}} bids.',
+    bidHasNoRates: 'A bid needs a rate for at least one item.',
+    alreadyBid: 'This firm has already bid. Use Edit rates on its bid.',
+    awardNeedsReason:
+      'This is not the lowest complete bid. Say why you chose it.',
+    awardIsInUse:
+      'Its work order has bills or variations, so the award stands. You can close the order instead.',
+    bidRowGuessed: 'Taken as “{{item}}”, though the match is not certain.',
+    bidUnitDiffers:
+      'The tender’s unit is {{unit}}. Check that the rate is for that unit.',
+    bidQtyDiffers:
+      'The tender’s quantity is {{qty, quantity}}. The rate is applied to that.',
+    bidRowUnpriced:
+      'The rate is blank or 0, so none is imported for this item.',
+    bidRowUnmatched:
+      'This row repeats another, or its code and description match no single item of the tender.',
+    bidRowNotTendered: 'Not in this tender.',
+  },
+};

@@ -1,0 +1,14 @@
+import { approvalQueueApi } from '../../../core/contracts/approvalQueue';
+import { handle } from '../../shared/http/route';
+import type { ServerSlice } from '../../shared/slice';
+import { readWaitingForMe } from './readWaiting';
+
+export { readUndecided } from './readWaiting';
+
+export const approvalQueueSlice: ServerSlice = {
+  routes: [
+    handle(approvalQueueApi.list, async (context, { projectId }) => ({
+      items: await readWaitingForMe(context, projectId),
+    })),
+  ],
+};

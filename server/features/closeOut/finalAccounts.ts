@@ -1,0 +1,132 @@
+import { eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import type {
+  closeOutApi,
+  FinalAccount,
+} from '../../../core/contracts/closeOut';
+import type { Page } from '../../../core/contracts/fields';
+import type { ParsedInputOf } from '../../../core/contracts/operation';
+import { accountLinesOf } from '../../../core/domain/closeOut';
+import type { Decimal } from '../../../core/domain/decimal';
+import { groupBy } from '../../../core/domain/groupBy';
+import { finalAccountOf } from '../../../core/domain/ledger';
+import { toMoney, totalOf } from '../../../core/domain/money';
+import { notFound } from '../../../core/domain/refusal';
+import type { CompanyContext, MemberContext } from '../../shared/context';
+import { readPage } from '../../shared/database/paging';
+import { amongIds, one, owned } from '../../shared/database/records';
+import { readUnbilled } from '../bills';
+import { ledgerBalances, ledgerEntries, readBalances } from '../ledger';
+import { parties } from '../parties';
+import { findProject } from '../projects';
+
+async function readUnbilledByParty(
+  context: CompanyContext,
+  scope: { projectId: string; partyId?: string },
+): Promise<Map<string, Decimal>> {
+  return new Map(
+    (await readUnbilled(context, scope)).map(
+      ({ partyId, measured, receipts }) => [
+        partyId,
+        totalOf([measured, receipts], context.currency),
+      ],
+    ),
+  );
+}
+
+async function drawUp(
+  context: CompanyContext,
+  projectId: string,
+  partyIds: string[],
+  unbilled: Map<string, Decimal>,
+): Promise<FinalAccount[]> {
+  const { currency } = context;
+  const { partyId, kind, purpose } = ledgerEntries;
+  const figures = await context.tx
+    .select({
+      partyId,
+      kind,
+      purpose,
+      amount: sql<Decimal>`sum(${ledgerEntries.amount})`,
+    })
+    .from(ledgerEntries)
+    .where(
+      owned(
+        context,
+        ledgerEntries,
+        eq(ledgerEntries.projectId, projectId),
+        amongIds(partyId, partyIds),
+      ),
+    )
+    .groupBy(partyId, kind, purpose);
+  const figuresOf = groupBy(figures, figure => figure.partyId);
+  return (await readBalances(context, { projectId, partyIds })).map(party => ({
+    ...party,
+    lines: accountLinesOf(figuresOf.get(party.id) ?? [], currency),
+    toSettle: toMoney(finalAccountOf(party), currency),
+    unbilled: toMoney(unbilled.get(party.id) ?? '0', currency),
+  }));
+}
+
+/** Of every party that has an entry, an open order or a delivery on the project. */
+export async function listFinalAccounts(
+  context: CompanyContext,
+  { projectId, ofWorkers, ...page }: ParsedInputOf<typeof closeOutApi.accounts>,
+): Promise<Page<FinalAccount>> {
+  const unbilled = await readUnbilledByParty(context, { projectId });
+  const { id, name, type } = parties;
+  const { items, nextCursor } = await readPage(
+    context.tx
+      .select({ id, name })
+      .from(parties)
+      .leftJoin(
+        ledgerBalances,
+        owned(
+          context,
+          ledgerBalances,
+          eq(ledgerBalances.partyId, id),
+          eq(ledgerBalances.projectId, projectId),
+        ),
+      ),
+    {
+      where: owned(
+        context,
+        parties,
+        (ofWorkers ? eq : ne)(type, 'worker'),
+        or(
+          isNotNull(ledgerBalances.partyId),
+          amongIds(id, [...unbilled.keys()]),
+        ),
+      ),
+      by: { name, id },
+      page,
+    },
+  );
+  return {
+    items: await drawUp(
+      context,
+      projectId,
+      items.map(party => party.id),
+      unbilled,
+    ),
+    nextCursor,
+  };
+}
+
+export async function readFinalAccount(
+  context: MemberContext,
+  account: ParsedInputOf<typeof closeOutApi.account>,
+): Promise<FinalAccount> {
+  const { projectId, partyId } = account;
+  if (context.role === 'contractor' && partyId !== context.partyId) {
+    throw notFound();
+  }
+  await findProject(context, projectId);
+  return one(
+    drawUp(
+      context,
+      projectId,
+      [partyId],
+      await readUnbilledByParty(context, account),
+    ),
+  );
+}

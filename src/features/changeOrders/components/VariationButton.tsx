@@ -1,0 +1,17 @@
+import FileDiff from 'lucide-react-native/icons/file-diff';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Slots } from '../../../shared/application/slice';
+import { PartyAction } from '../../ledger';
+import { ChangeSheet } from './ChangeSheet';
+
+export function VariationButton({ order }: Slots['workOrder']): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PartyAction
+      icon={FileDiff}
+      label={t('changeOrders.raise')}
+      renderSheet={onClose => <ChangeSheet order={order} onClose={onClose} />}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../../shared/application/workspace';
+import { Notice, PageColumn } from '../../../shared/ui';
+
+export function ClosedStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  return useWorkspace().project?.status === 'closed' ? (
+    <PageColumn className="pb-2">
+      <Notice tone="neutral" text={t('closeOut.closedStrip')} />
+    </PageColumn>
+  ) : null;
+}
