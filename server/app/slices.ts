@@ -28,6 +28,7 @@ import { payoutsSlice } from '../features/payouts';
 import { photosSlice } from '../features/photos';
 import { payrollSlice } from '../features/payroll';
 import { pieceWorkSlice } from '../features/pieceWork';
+import { profilesSlice } from '../features/profiles';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
@@ -71,6 +72,7 @@ export const SLICES: ServerSlice[] = withSync([
   photosSlice,
   payrollSlice,
   pieceWorkSlice,
+  profilesSlice,
   progressSlice,
   projectsSlice,
   reconciliationSlice,

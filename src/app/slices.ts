@@ -24,6 +24,7 @@ import { partiesSlice } from '../features/parties';
 import { payoutsSlice } from '../features/payouts';
 import { payrollSlice } from '../features/payroll';
 import { pieceWorkSlice } from '../features/pieceWork';
+import { profilesSlice } from '../features/profiles';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
@@ -65,6 +66,7 @@ export const APP_SLICES: AppSlice[] = [
   partiesSlice,
   payrollSlice,
   pieceWorkSlice,
+  profilesSlice,
   progressSlice,
   projectsSlice,
   retentionSlice,

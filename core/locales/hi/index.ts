@@ -30,6 +30,7 @@ export * from './payouts';
 export * from './payroll';
 export * from './photos';
 export * from './pieceWork';
+export * from './profiles';
 export * from './progress';
 export * from './projects';
 export * from './reconciliation';

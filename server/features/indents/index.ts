@@ -7,7 +7,7 @@ import { fillIndents, unfillIndents } from './fillIndents';
 import { routes } from './handlers';
 import { indents } from './tables';
 
-export { indents } from './tables';
+export { indentFills, indentLines, indents } from './tables';
 
 export const indentsSlice: ServerSlice = {
   routes,

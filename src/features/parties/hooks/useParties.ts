@@ -1,4 +1,5 @@
 import { partyApi, type Party } from '../../../../core/contracts/parties';
+import { useNavigator } from '../../../shared/application/navigation';
 import {
   useSearchedList,
   type SearchedList,
@@ -9,11 +10,16 @@ import { useFirms } from './useFirms';
 interface PartiesViewModel {
   parties: SearchedList<Party>;
   isEditable: boolean;
+  openProfile(party: Party): void;
 }
 
 const nameOf = (party: Party): string => party.name;
 
-export const useParties = (): PartiesViewModel => ({
-  parties: useSearchedList(useFirms(), nameOf),
-  isEditable: useWorkspace().can(partyApi.update),
-});
+export function useParties(): PartiesViewModel {
+  const navigator = useNavigator();
+  return {
+    parties: useSearchedList(useFirms(), nameOf),
+    isEditable: useWorkspace().can(partyApi.update),
+    openProfile: ({ id }) => navigator.navigate('Profile', { id }),
+  };
+}

@@ -1,3 +1,4 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Party } from '../../../../core/contracts/parties';
 import { useFormats } from '../../../shared/application/formats';
 import {
+  Button,
   ListFrame,
   RowCard,
   SearchField,
@@ -23,6 +25,15 @@ export function PartiesScreen(): ReactElement {
   const add = { label: t('parties.add'), icon: Plus, onPress: adding.open };
   const retentionOf = (party: Party): string =>
     formats.percent(party.retentionPct ?? '0');
+
+  const renderProfileLink = (party: Party): ReactElement => (
+    <Button
+      variant="plain"
+      icon={Gauge}
+      label={t('profiles.open')}
+      onPress={() => vm.openProfile(party)}
+    />
+  );
 
   return (
     <>
@@ -54,7 +65,9 @@ export function PartiesScreen(): ReactElement {
               .filter(Boolean)
               .join(' · ')}
             onPress={vm.isEditable ? () => editing.open(party) : undefined}
-          />
+          >
+            {renderProfileLink(party)}
+          </RowCard>
         )}
         columns={[
           { label: t('common.name'), cell: party => party.name, flex: 2 },
@@ -64,6 +77,7 @@ export function PartiesScreen(): ReactElement {
           },
           { label: t('parties.phone'), cell: party => party.phone ?? '' },
           { label: t('parties.retention'), cell: retentionOf, isFigure: true },
+          { label: '', cell: renderProfileLink, flex: 1.5 },
         ]}
         onRowPress={vm.isEditable ? editing.open : undefined}
       />

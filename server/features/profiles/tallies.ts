@@ -1,0 +1,181 @@
+import { eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { dayIn, type Day } from '../../../core/domain/calendar';
+import { groupBy } from '../../../core/domain/groupBy';
+import type { ScoredNote, Share } from '../../../core/domain/scores';
+import { isOpenOrder } from '../../../core/domain/workOrders';
+import type { CompanyContext } from '../../shared/context';
+import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
+import { attendance } from '../attendance';
+import { fieldNotes } from '../fieldNotes';
+import { indentFills, indentLines, indents } from '../indents';
+import { isAcceptedDelivery, isStanding, stockTransactions } from '../stock';
+import { workOrders } from '../workOrders';
+import type { Participant } from './participants';
+import { siteRecords, type ScoredSite } from './siteRecords';
+
+type ById<Value> = Map<string | null, Value>;
+
+/** Everything that is counted, each by the id of a worker, a party or a user. */
+export interface Tallies {
+  onTimeMarks: ById<Share>;
+  onTimeDeliveries: ById<Share>;
+  acceptedDeliveries: ById<Share>;
+  notes: ById<ScoredNote[]>;
+  /** The site's working days with a record by or for them. */
+  activeDays: ById<Day[]>;
+  withOpenOrder: Set<string>;
+}
+
+/** Without a participant it counts for everyone. */
+type Tally<Name extends keyof Tallies> = (
+  context: CompanyContext,
+  site: ScoredSite,
+  only?: Participant,
+) => Promise<Tallies[Name]>;
+
+export const subjectIdsOf = ({ id, crew }: Participant): string[] => [
+  id,
+  ...crew.map(worker => worker.workerId),
+];
+
+/** Narrows `siteRecords` to those by or for a participant. */
+export const concerns = (participant: Participant): SQL =>
+  participant.kind === 'staff'
+    ? sql`author_id = ${participant.id}`
+    : sql`subject_id = any(${sql.param(subjectIdsOf(participant))}::uuid[])`;
+
+const shareThat = (isMet: SQL): Record<keyof Share, SQL<number>> => ({
+  met: sql<number>`(count(*) filter (where ${isMet}))::int`,
+  of: sql<number>`count(*)::int`,
+});
+
+const byId = (rows: (Share & { id: string | null })[]): ById<Share> =>
+  new Map(rows.map(({ id, ...share }) => [id, share]));
+
+const tallyMarks: Tally<'onTimeMarks'> = (context, site, only) =>
+  context.tx
+    .select({
+      id: attendance.workerId,
+      ...shareThat(
+        sql`${attendance.status} = 'present' and ${attendance.isOnTime}`,
+      ),
+    })
+    .from(attendance)
+    .where(
+      owned(
+        context,
+        attendance,
+        eq(attendance.projectId, site.projectId),
+        gte(attendance.date, site.since),
+        sql`'backFilled' <> all(${attendance.flags})`,
+        only && amongIds(attendance.workerId, subjectIdsOf(only)),
+      ),
+    )
+    .groupBy(attendance.workerId)
+    .then(byId);
+
+const { vendorId } = stockTransactions;
+
+const isDelivery = (
+  context: CompanyContext,
+  { projectId }: ScoredSite,
+  only?: Participant,
+): SQL | undefined =>
+  owned(
+    context,
+    stockTransactions,
+    eq(stockTransactions.projectId, projectId),
+    isNotNull(vendorId),
+    eqIfGiven(vendorId, only?.id),
+    isStanding,
+  );
+
+const tallyGrades: Tally<'acceptedDeliveries'> = (context, site, only) =>
+  context.tx
+    .select({ id: vendorId, ...shareThat(isAcceptedDelivery) })
+    .from(stockTransactions)
+    .where(isDelivery(context, site, only))
+    .groupBy(vendorId)
+    .then(byId);
+
+const tallyFills: Tally<'onTimeDeliveries'> = (context, site, only) =>
+  context.tx
+    .select({
+      id: vendorId,
+      ...shareThat(sql`${stockTransactions.date} <= ${indents.neededBy}`),
+    })
+    .from(stockTransactions)
+    .innerJoin(
+      indentFills,
+      owned(
+        context,
+        indentFills,
+        eq(indentFills.receiptId, stockTransactions.id),
+      ),
+    )
+    .innerJoin(
+      indentLines,
+      owned(context, indentLines, eq(indentLines.id, indentFills.lineId)),
+    )
+    .innerJoin(
+      indents,
+      owned(context, indents, eq(indents.id, indentLines.indentId)),
+    )
+    .where(isDelivery(context, site, only))
+    .groupBy(vendorId)
+    .then(byId);
+
+const readNotes: Tally<'notes'> = async (context, site, only) => {
+  const { partyId, type, state, outcome, dueDate, resolvedAt } = fieldNotes;
+  const rows = await context.tx
+    .select({ partyId, type, state, outcome, dueDate, resolvedAt })
+    .from(fieldNotes)
+    .where(
+      owned(
+        context,
+        fieldNotes,
+        eq(fieldNotes.projectId, site.projectId),
+        isNotNull(partyId),
+        eqIfGiven(partyId, only?.id),
+      ),
+    );
+  return groupBy(
+    rows.map(note => ({
+      ...note,
+      resolvedOn: note.resolvedAt && dayIn(site.timeZone, note.resolvedAt),
+    })),
+    note => note.partyId,
+  );
+};
+
+const tallyActiveDays: Tally<'activeDays'> = async ({ tx }, site, only) => {
+  const { rows } = await tx.execute<{ id: string | null; days: Day[] }>(sql`
+    select id, json_agg(date) as days from (
+      select coalesce(subject_id, author_id) as id, date
+      from ${siteRecords(site)}
+      where date = any(${sql.param(site.workingDays)}::date[]) and kind <> 'absent' and ${only ? concerns(only) : sql`true`}
+      group by grouping sets ((subject_id, date), (author_id, date))
+    ) as active group by id`);
+  return new Map(rows.map(({ id, days }) => [id, days]));
+};
+
+const readOpenOrders: Tally<'withOpenOrder'> = async (context, site) => {
+  const orders = await context.tx
+    .select()
+    .from(workOrders)
+    .where(
+      owned(context, workOrders, eq(workOrders.projectId, site.projectId)),
+    );
+  return new Set(orders.filter(isOpenOrder).map(order => order.partyId));
+};
+
+export const readTallies = async (
+  ...scope: Parameters<Tally<'notes'>>
+): Promise<Tallies> => ({
+  onTimeMarks: await tallyMarks(...scope),
+  onTimeDeliveries: await tallyFills(...scope),
+  acceptedDeliveries: await tallyGrades(...scope),
+  notes: await readNotes(...scope),
+  activeDays: await tallyActiveDays(...scope),
+  withOpenOrder: await readOpenOrders(...scope),
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useParams } from '../../../shared/application/navigation';
+import { DetailHeader, Screen } from '../../../shared/ui';
+import { ProfileBody } from '../components/ProfileBody';
+import { useProfile } from '../hooks/useProfile';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const vm = useProfile(useParams<'Profile'>().id);
+  return (
+    <Screen
+      header={
+        <DetailHeader title={vm.profile.data?.name ?? t('profiles.one')} />
+      }
+    >
+      <ProfileBody vm={vm} />
+    </Screen>
+  );
+}
