@@ -740,6 +740,16 @@ CREATE TABLE "norms" (
 );
 --> statement-breakpoint
 ALTER TABLE "norms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_templates" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"layout" jsonb NOT NULL,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "report_templates_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "report_templates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "materials" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -1174,6 +1184,7 @@ CREATE INDEX "item_checks_company_id_boq_item_id_index" ON "item_checks" USING b
 CREATE INDEX "item_checks_company_id_project_id_checked_at_index" ON "item_checks" USING btree ("company_id","project_id","checked_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "norms_company_id_boq_item_id_material_id_index" ON "norms" USING btree ("company_id","boq_item_id","material_id");--> statement-breakpoint
 CREATE INDEX "norms_company_id_project_id_index" ON "norms" USING btree ("company_id","project_id");--> statement-breakpoint
+CREATE INDEX "report_templates_company_id_name_id_index" ON "report_templates" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "materials_company_id_project_id_name_id_index" ON "materials" USING btree ("company_id","project_id","name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stock_count_lines_company_id_count_id_material_id_index" ON "stock_count_lines" USING btree ("company_id","count_id","material_id");--> statement-breakpoint
 CREATE INDEX "stock_count_lines_company_id_material_id_index" ON "stock_count_lines" USING btree ("company_id","material_id");--> statement-breakpoint
@@ -1236,6 +1247,7 @@ CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "excess_charges" AS PERMISSIVE FOR ALL TO public USING ("excess_charges"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "item_checks" AS PERMISSIVE FOR ALL TO public USING ("item_checks"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "norms" AS PERMISSIVE FOR ALL TO public USING ("norms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "report_templates" AS PERMISSIVE FOR ALL TO public USING ("report_templates"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "materials" AS PERMISSIVE FOR ALL TO public USING ("materials"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "stock_count_lines" AS PERMISSIVE FOR ALL TO public USING ("stock_count_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "stock_counts" AS PERMISSIVE FOR ALL TO public USING ("stock_counts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

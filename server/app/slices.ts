@@ -32,6 +32,8 @@ import { profilesSlice } from '../features/profiles';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
+import { reportsSlice } from '../features/reports';
+import { reportTemplatesSlice } from '../features/reportTemplates';
 import { retentionSlice } from '../features/retention';
 import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
@@ -76,6 +78,8 @@ export const SLICES: ServerSlice[] = withSync([
   progressSlice,
   projectsSlice,
   reconciliationSlice,
+  reportsSlice,
+  reportTemplatesSlice,
   retentionSlice,
   statementsSlice,
   stockSlice,

@@ -9,6 +9,11 @@ export { lockLedger, postEntries, type NewEntry } from './postEntries';
 export { readChain } from './readChain';
 export { isGenuineHead, publicKeyOf, signText } from './signing';
 export { readHead, readSnapshot, type Snapshot } from './snapshot';
-export { ledgerBalances, ledgerEntries, type EntryRow } from './tables';
+export {
+  ledgerBalances,
+  ledgerEntries,
+  ledgerReasons,
+  type EntryRow,
+} from './tables';
 
 export const ledgerSlice: ServerSlice = { routes, listeners };

@@ -1,5 +1,6 @@
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { and, eq, lte, notInArray, sql } from 'drizzle-orm';
 import type { ReconciledMaterial } from '../../../core/contracts/reconciliation';
+import type { Day } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
 import { groupBy } from '../../../core/domain/groupBy';
 import { reconcileMaterial } from '../../../core/domain/reconciliation';
@@ -16,11 +17,12 @@ import {
 } from '../stock';
 import { excessCharges, norms } from './tables';
 
-/** Every material of a project by name, or just one. */
+/** Every material of a project by name, or just one. With `lastDay`, later movements and work are left out. */
 export async function reconcile(
   context: CompanyContext,
   projectId: string,
   onlyMaterialId?: string,
+  lastDay?: Day,
 ): Promise<ReconciledMaterial[]> {
   const { tx, currency } = context;
   const { materialId, kind, purpose, qualityGrade, toPartyId, boqItemId } =
@@ -46,6 +48,7 @@ export async function reconcile(
         stockTransactions,
         eq(stockTransactions.projectId, projectId),
         eqIfGiven(materialId, onlyMaterialId),
+        lastDay ? lte(stockTransactions.date, lastDay) : undefined,
         isStanding,
       ),
     )
@@ -70,6 +73,7 @@ export async function reconcile(
         norms,
         eq(norms.projectId, projectId),
         eqIfGiven(norms.materialId, onlyMaterialId),
+        lastDay ? lte(progressEntries.date, lastDay) : undefined,
       ),
     )
     .groupBy(...Object.values(sameNorm));

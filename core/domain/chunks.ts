@@ -1,0 +1,7 @@
+export const chunksOf = <Item>(
+  items: readonly Item[],
+  size: number,
+): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );

@@ -1,0 +1,59 @@
+import type { Cell, TableLine, ValueKind } from '../contracts/table';
+import type { Formats } from '../locales/formats';
+
+const FIGURE_KINDS: readonly string[] = [
+  'money',
+  'rate',
+  'quantity',
+  'percent',
+  'serial',
+];
+
+export const isFigure = (kind: string): boolean => FIGURE_KINDS.includes(kind);
+
+/** A value as people read it, on screen and on paper. */
+export function showValue(
+  formats: Formats,
+  value: Cell | undefined,
+  kind: ValueKind = 'text',
+): string {
+  if (!value) {
+    return '';
+  }
+  switch (kind) {
+    case 'text':
+    case 'serial':
+    case 'mark':
+    case 'signature':
+      return value;
+    default:
+      return formats[kind](value);
+  }
+}
+
+/** The shorter form for a chart's axes. */
+export function showBriefly(
+  formats: Formats,
+  value: string,
+  kind: ValueKind,
+): string {
+  if (kind === 'money') {
+    return formats.shortMoney(value);
+  }
+  return kind === 'day'
+    ? formats.shortDay(value)
+    : showValue(formats, value, kind);
+}
+
+/** The first run of empty cells, where a line's label stands. */
+export function labelSpan({
+  label,
+  cells,
+}: TableLine): { start: number; end: number } | null {
+  const start = label === undefined ? -1 : cells.indexOf(null);
+  if (start < 0) {
+    return null;
+  }
+  const end = cells.findIndex((cell, at) => at > start && cell !== null);
+  return { start, end: end < 0 ? cells.length : end };
+}

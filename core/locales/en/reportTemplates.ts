@@ -1,0 +1,52 @@
+export const reportTemplates = {
+  title: 'Your company’s templates',
+  add: 'New template',
+  edit: 'Edit template',
+  saveAs: 'Save as a template',
+  remove: 'Delete template',
+  removeText:
+    '“{{name}}” goes for the whole company, and is no longer sent on any schedule. No records are deleted.',
+  addHint: 'Your own columns, filters and totals',
+  madeFrom: 'From {{source}}',
+  source: 'Made from',
+  columns: 'Columns',
+  moveUp: 'Move {{column}} up',
+  moveDown: 'Move {{column}} down',
+  reorder: 'Change their order',
+  filterNumber: 'Filter {{number}}',
+  addFilter: 'Add a filter',
+  removeFilter: 'Remove filter {{number}}',
+  column: 'Column',
+  test: 'Condition',
+  value: 'Value',
+  groupBy: 'Group by',
+  noGroups: 'No groups',
+  totals: 'Columns to total',
+  isSummary: 'Show only each group’s totals',
+  sortBy: 'Order by',
+  usualOrder: 'The usual order',
+  isDescending: 'Largest or latest first',
+  tests: {
+    contains: 'contains',
+    is: 'is',
+    isNot: 'is not',
+    atLeast: 'is at least',
+    atMost: 'is at most',
+  },
+  dateTests: {
+    atLeast: 'is on or after',
+    atMost: 'is on or before',
+  },
+  problems: {
+    templateNameTaken: 'Another template has this name.',
+    noColumns: 'Choose at least one column of text or figures.',
+    columnNotInSource:
+      'A column here is not part of the report that the template is made from.',
+    cannotBeTotalled:
+      'Only amounts and quantities that are shown can be totalled.',
+    groupNotShown: 'Group by a column that is shown and not totalled.',
+    summaryNeedsTotals:
+      'To show only totals, choose a group and a column to total.',
+    filterDoesNotFit: 'This doesn’t fit the filter’s column.',
+  },
+};

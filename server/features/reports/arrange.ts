@@ -1,0 +1,166 @@
+import Big from 'big.js';
+import type { Cell, TableLine } from '../../../core/contracts/table';
+import { toQuantity } from '../../../core/domain/decimal';
+import { toMoney } from '../../../core/domain/money';
+import { daysWorked } from '../../../core/domain/payroll';
+import {
+  COLUMNS,
+  hasValue,
+  MARKS,
+  type ColumnKey,
+  type ReportRow,
+  type ValueKey,
+} from '../../../core/domain/reportColumns';
+import type { Layout } from '../../../core/domain/reportLayout';
+import { isFigure } from '../../../core/domain/table';
+
+export type Batches<Item> = AsyncIterable<Item[]> | Iterable<Item[]>;
+
+export interface Arrangement extends Layout {
+  /** The column that each cell comes from: `marks` once for each day, and no `photos`. */
+  cellKeys: ColumnKey[];
+  currency: string;
+  headingOf(value: Cell): string;
+  totalOf(heading?: string): string;
+}
+
+const MARK_WORTH: Record<string, Big> = {
+  [MARKS.present]: daysWorked({ present: 1, half: 0 }),
+  [MARKS.half]: daysWorked({ present: 0, half: 1 }),
+};
+const collator = new Intl.Collator('en', {
+  numeric: true,
+  sensitivity: 'base',
+});
+
+/** Blanks come last either way. */
+function compare(
+  key: ValueKey,
+  a: ReportRow,
+  b: ReportRow,
+  sign: number,
+): number {
+  const [first, second] = [a[key], b[key]];
+  if (!first || !second) {
+    return Number(!first) - Number(!second);
+  }
+  return (
+    sign *
+    (isFigure(COLUMNS[key].kind)
+      ? Big(first).cmp(second)
+      : collator.compare(first, second))
+  );
+}
+
+/** A row in words, with the id or key that tells its group from one of the same name. */
+export interface WordedRow extends ReportRow {
+  group: string;
+}
+
+export const inOrder = (
+  rows: WordedRow[],
+  { groupBy, sortBy, isDescending }: Layout,
+): WordedRow[] => {
+  const sign = isDescending ? -1 : 1;
+  return rows.sort(
+    (a, b) =>
+      (groupBy && compare(groupBy, a, b, groupBy === sortBy ? sign : 1)) ||
+      Number(a.group > b.group) - Number(a.group < b.group) ||
+      (sortBy ? compare(sortBy, a, b, sign) : 0),
+  );
+};
+
+function startSums({ cellKeys, totals, currency }: Arrangement): {
+  add(cells: Cell[]): void;
+  cells(): Cell[];
+} {
+  const sums = cellKeys.map(key => (totals.includes(key) ? Big(0) : null));
+  return {
+    add: cells =>
+      cells.forEach((cell, at) => {
+        const worth =
+          cell && cellKeys[at] === 'marks' ? MARK_WORTH[cell] : cell;
+        if (worth) {
+          sums[at] &&= sums[at].plus(worth);
+        }
+      }),
+    cells: () =>
+      cellKeys.map((key, at) => {
+        const sum = sums[at] ?? null;
+        const isMoney = COLUMNS[key].kind === 'money';
+        return sum && (isMoney ? toMoney(sum, currency) : toQuantity(sum));
+      }),
+  };
+}
+
+function lineOf(row: ReportRow, { columns }: Layout): TableLine {
+  const cells = columns.flatMap(key => {
+    if (key === 'marks' || key === 'photos') {
+      return (key === 'marks' && row.marks) || [];
+    }
+    return [(hasValue(key) && row[key]) || null];
+  });
+  return columns.includes('photos')
+    ? { cells, photoIds: row.photos }
+    : { cells };
+}
+
+/** Every format draws these lines, so all of them give the same totals. */
+export async function* arrange(
+  batches: Batches<WordedRow>,
+  arrangement: Arrangement,
+): AsyncGenerator<TableLine[]> {
+  const { groupBy, totals, isSummary, cellKeys, headingOf, totalOf } =
+    arrangement;
+  const overall = startSums(arrangement);
+  let open: { first: WordedRow; sums: typeof overall } | undefined;
+  let hasRows = false;
+
+  const closing = (): TableLine[] => {
+    if (!open || !groupBy || totals.length === 0) {
+      return [];
+    }
+    const value = open.first[groupBy] || null;
+    const cells = open.sums.cells();
+    return isSummary
+      ? [
+          {
+            cells: cells.with(cellKeys.indexOf(groupBy), value),
+            label: value ? undefined : headingOf(null),
+          },
+        ]
+      : [{ role: 'subtotal', label: totalOf(headingOf(value)), cells }];
+  };
+
+  for await (const rows of batches) {
+    const lines: TableLine[] = [];
+    for (const row of rows) {
+      if (groupBy && row.group !== open?.first.group) {
+        lines.push(...closing());
+        open = { first: row, sums: startSums(arrangement) };
+        if (!isSummary) {
+          const label = headingOf(row[groupBy] ?? null);
+          lines.push({
+            role: 'heading',
+            label,
+            cells: cellKeys.map(() => null),
+          });
+        }
+      }
+      const line = lineOf(row, arrangement);
+      overall.add(line.cells);
+      open?.sums.add(line.cells);
+      hasRows = true;
+      if (!isSummary) {
+        lines.push(line);
+      }
+    }
+    yield lines;
+  }
+  if (hasRows && totals.length > 0) {
+    yield [
+      ...closing(),
+      { role: 'total', label: totalOf(), cells: overall.cells() },
+    ];
+  }
+}
