@@ -765,6 +765,7 @@ CREATE TABLE "materials" (
 	"wasted_qty" numeric DEFAULT '0' NOT NULL,
 	"last_seq" integer DEFAULT 0 NOT NULL,
 	"last_moved_on" date,
+	"last_counted_on" date,
 	"is_alert_raised" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "materials_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
@@ -777,6 +778,7 @@ CREATE TABLE "stock_count_lines" (
 	"material_id" uuid NOT NULL,
 	"counted_qty" numeric NOT NULL,
 	"book_qty" numeric,
+	"difference_id" uuid,
 	CONSTRAINT "stock_count_lines_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint

@@ -26,7 +26,7 @@ const stockCountSchema = z.object({
     namedMaterial.extend({
       id,
       countedQty: decimal,
-      /** What the movements up to the count add up to. Approval fixes it. */
+      /** What the movements up to the count add up to. */
       bookQty: decimal,
       difference: decimal,
       differenceValue: decimal,

@@ -239,3 +239,26 @@ test('a set of movements ends as the same movements do one by one', async () => 
     { numRuns: 6 },
   );
 });
+
+test('a project can’t have one material twice, by adding or by renaming', async () => {
+  const { admin, material, addMaterial } = await newStore();
+  await expect(addMaterial({ name: ' CEMENT ' })).rejects.toThrow(
+    'materialExists',
+  );
+  const outcomes = await Promise.allSettled(
+    ['Sand', 'sand'].map(name => addMaterial({ name })),
+  );
+  const added = outcomes.flatMap(outcome =>
+    outcome.status === 'fulfilled' ? outcome.value : [],
+  );
+  expect(added).toHaveLength(1);
+  expect(
+    await admin.refused(materialApi.update, {
+      id: added[0].id,
+      name: 'Cement',
+    }),
+  ).toMatchObject({ status: 422, code: 'materialExists' });
+  expect(
+    await admin.call(materialApi.update, { id: material.id, name: 'CEMENT' }),
+  ).toMatchObject({ name: 'CEMENT' });
+});

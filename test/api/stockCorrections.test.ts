@@ -104,21 +104,31 @@ test('both halves of wastage on site are corrected together', async () => {
 });
 
 test('a quantity that a count has settled is not settled twice', async () => {
-  const { admin, move, stock, count, addMember } = await newStore();
+  const { admin, move, stock, count } = await newStore();
   await move('receive', '500');
   const { id } = await move('receive', '100');
-  const { lines } = await admin.call(stockCountApi.approve, {
-    id: (await count('510')).id,
+  const counted = await admin.call(stockCountApi.approve, await count('510'));
+
+  await admin.call(stockApi.correct, { id, qty: '10', reason });
+
+  expect(await stock()).toMatchObject({ onHand: '510' });
+  expect(
+    await admin.call(stockCountApi.read, { id: counted.id }),
+  ).toMatchObject({
+    lines: [{ bookQty: '510', difference: '0', differenceValue: '0.00' }],
   });
+});
+
+test('a count whose difference an admin cancelled no longer holds the stock', async () => {
+  const { admin, move, stock, count, addMember } = await newStore();
+  const { id } = await move('receive', '100');
+  const { lines } = await admin.call(stockCountApi.approve, await count('9'));
   const difference = { id: lines[0].id, reason };
 
-  expect(
-    await admin.refused(stockApi.correct, { id, qty: '10', reason }),
-  ).toMatchObject({ code: 'settledByCount' });
   expect(
     await (await addMember('storekeeper')).refused(stockApi.cancel, difference),
   ).toMatchObject({ code: 'countDifferenceIsFixed' });
   await admin.call(stockApi.cancel, difference);
-  await admin.call(stockApi.correct, { id, qty: '10', reason });
-  expect(await stock()).toMatchObject({ onHand: '510' });
+  await admin.call(stockApi.correct, { id, qty: '90', reason });
+  expect(await stock()).toMatchObject({ onHand: '90' });
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { alertApi } from '../../core/contracts/alerts';
 import { stockTxnKind } from '../../core/contracts/stock';
 import { stockCountApi } from '../../core/contracts/stockCounts';
@@ -59,6 +60,104 @@ test('an issue made offline before the count explains its shortage', async () =>
     lines: [{ difference: '0' }],
   });
   expect(await stock()).toMatchObject({ onHand: '90' });
+});
+
+describe('a movement made before a count and synced after its approval', () => {
+  const offline = payload =>
+    queued(stockTxnKind, payload, {
+      createdAt: new Date(Date.now() - 1000).toISOString(),
+    });
+
+  test.each([
+    ['issue', '10', '90', '0'],
+    ['issue', '98', '2', '0'],
+    ['wastage', '6', '90', '-4'],
+    ['issue', '10', '100', '10'],
+    ['receive', '50', '150', '0'],
+    ['receive', '50', '140', '-10'],
+  ])(
+    'is not taken twice: %s %s, counted %s',
+    async (kind, qty, counted, difference) => {
+      const { admin, entry, stock, count } = await storeOfHundred();
+      const item = offline(entry(kind, qty));
+      const { id } = await admin.call(
+        stockCountApi.approve,
+        await count(counted),
+      );
+
+      expect(await sync(admin, [item])).toMatchObject([
+        { status: 'applied', record: { value: `${qty * 400}.00` } },
+      ]);
+      expect(await stock()).toMatchObject({
+        onHand: counted,
+        stockValue: `${counted * 400}.00`,
+      });
+      expect(await admin.call(stockCountApi.read, { id })).toMatchObject({
+        lines: [{ difference, differenceValue: `${difference * 400}.00` }],
+      });
+    },
+  );
+
+  test('is refused above what the book then held, and later ones take from the count', async () => {
+    const { admin, entry, stock, count } = await storeOfHundred();
+    const before = ['60', '41'].map(qty => offline(entry('issue', qty)));
+    await admin.call(stockCountApi.approve, await count('30'));
+    const after = ['31', '25'].map(qty =>
+      queued(stockTxnKind, entry('issue', qty)),
+    );
+
+    expect(await sync(admin, [...before, ...after])).toMatchObject(
+      ['applied', 'refused', 'refused', 'applied'].map(status => ({ status })),
+    );
+    expect(await stock()).toMatchObject({ onHand: '5', issuedQty: '85' });
+  });
+
+  test('leaves the quantities as if it had come in time', () => {
+    const movement = fc.record({
+      kind: fc.constantFrom('receive', 'issue', 'wastage'),
+      qty: fc.integer({ min: 1, max: 8 }).map(String),
+      age: fc.nat(4),
+      isLate: fc.boolean(),
+    });
+    async function play(early, late) {
+      const { admin, entry, stock, count } = await storeOfHundred();
+      const send = some =>
+        sync(
+          admin,
+          some.map(({ kind, qty, age }) =>
+            offline(entry(kind, qty, { date: daysAgo(age) })),
+          ),
+        );
+      await send(early);
+      await admin.call(stockCountApi.approve, await count('95', daysAgo(3)));
+      await admin.call(stockCountApi.approve, await count('80', daysAgo(1)));
+      await send(late);
+      const { items } = await admin.call(stockCountApi.list, {});
+      const { onHand, stockValue, wastedQty } = await stock();
+      return [
+        onHand,
+        stockValue,
+        wastedQty,
+        items.map(({ lines }) => lines[0].difference),
+      ];
+    }
+    return fc.assert(
+      fc.asyncProperty(
+        fc.array(movement, { minLength: 5, maxLength: 9 }),
+        async all => {
+          const [inTime, late] = await Promise.all([
+            play(all, []),
+            play(
+              all.filter(each => !each.isLate),
+              all.filter(each => each.isLate),
+            ),
+          ]);
+          expect(late).toEqual(inTime);
+        },
+      ),
+      { numRuns: 5 },
+    );
+  });
 });
 
 test('a count of an earlier day covers all of that day, and no more', async () => {

@@ -124,6 +124,8 @@ export const stock = {
     withdraw: 'Withdraw',
     withdrawText: 'The count is deleted, and you can count again.',
   },
+  countRestated:
+    'A movement from before the count was entered or corrected, so the difference was worked out again.',
   problems: {
     insufficientStock:
       'Insufficient stock: at most {{spare, quantity}} {{unit}} can leave the store on this date.',
@@ -139,8 +141,6 @@ export const stock = {
       'Insufficient stock: this would leave the store {{short, quantity}} {{unit}} short of what was issued. Correct the issues first.',
     correctionBelowReturns:
       'More would have been returned than was issued. Correct the returns first.',
-    settledByCount:
-      'The count of {{date, day}} has already settled this quantity. An admin can cancel that count’s difference first.',
     countDifferenceIsFixed:
       'A count’s difference can’t be changed. An admin can cancel it, and you can count again.',
     countIsWaiting:

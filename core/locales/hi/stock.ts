@@ -122,6 +122,8 @@ export const stock: typeof english.stock = {
     withdraw: 'वापस लें',
     withdrawText: 'यह गिनती हट जाएगी और आप दोबारा गिन सकेंगे।',
   },
+  countRestated:
+    'गिनती से पहले की एंट्री बाद में दर्ज या ठीक हुई, इसलिए अंतर दोबारा निकाला गया।',
   problems: {
     insufficientStock:
       'स्टॉक पर्याप्त नहीं: इस तारीख को स्टोर से अधिकतम {{spare, quantity}} {{unit}} निकल सकता है।',
@@ -137,8 +139,6 @@ export const stock: typeof english.stock = {
       'स्टॉक पर्याप्त नहीं: इससे स्टोर में जारी मात्रा से {{short, quantity}} {{unit}} कम रह जाएगा। पहले जारी की एंट्री सुधारें।',
     correctionBelowReturns:
       'इससे वापसी जारी मात्रा से ज़्यादा हो जाएगी। पहले वापसी की एंट्री सुधारें।',
-    settledByCount:
-      '{{date, day}} की गिनती यह मात्रा पहले ही ठीक कर चुकी है। एडमिन पहले उस गिनती का अंतर रद्द कर सकते हैं।',
     countDifferenceIsFixed:
       'गिनती का अंतर बदला नहीं जा सकता। एडमिन इसे रद्द कर सकते हैं, फिर दोबारा गिनें।',
     countIsWaiting:

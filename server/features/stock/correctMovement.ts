@@ -1,24 +1,20 @@
-import Big from 'big.js';
-import { eq, sql } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { stockApi, StockTxn } from '../../../core/contracts/stock';
-import type { Decimal } from '../../../core/domain/decimal';
-import { toMoney } from '../../../core/domain/money';
+import { toQuantity } from '../../../core/domain/decimal';
 import { conflict, Refusal } from '../../../core/domain/refusal';
 import { storeChange } from '../../../core/domain/stock';
-import { rewrite } from '../../../core/domain/stockBook';
+import { firstCountAfter } from '../../../core/domain/stockCounts';
 import type { MemberContext } from '../../shared/context';
-import { givenRows } from '../../shared/database/bulk';
-import { amongIds, findOwned, one, owned } from '../../shared/database/records';
+import { findOwned, one } from '../../shared/database/records';
 import { emit } from '../../shared/events';
-import { isStanding } from './conditions';
+import { readApprovedLines, type CountLine } from './countLines';
 import { prepareChecks, tidied } from './entryRules';
 import { receiptCancelled } from './events';
-import { lockMaterials, watchLevel } from './lockMaterials';
+import { lockMaterials } from './lockMaterials';
 import { readMovements } from './movementQueries';
+import { readStanding, rebook } from './rebook';
 import { stockTransactions, type MovementRow } from './tables';
-import { writeMovements } from './writeMovements';
 
 type Changes = Omit<ParsedInputOf<typeof stockApi.correct>, 'id' | 'reason'>;
 
@@ -65,46 +61,19 @@ function replacementFor(
   return replacement;
 }
 
-/** A count that came later has already put the quantity right, and would do so twice. */
-function refuseIfCountedSince(
-  mistake: MovementRow,
-  replacement: MovementRow | undefined,
-  standing: MovementRow[],
+function shiftBooks(
+  counts: CountLine[],
+  movements: MovementRow[],
+  sign: 1 | -1,
 ): void {
-  const changeBy = (count: MovementRow, movement?: MovementRow): Big =>
-    movement && movement.date <= count.date ? storeChange(movement) : Big(0);
-  const count = standing.find(
-    later =>
-      later.purpose === 'count' &&
-      later.seq > mistake.seq &&
-      (later.date > mistake.date || later.capturedAt >= mistake.capturedAt) &&
-      !changeBy(later, mistake).eq(changeBy(later, replacement)),
-  );
-  if (count && mistake.purpose !== 'siteWastage') {
-    throw new Refusal('settledByCount', { params: { date: count.date } });
+  for (const movement of movements) {
+    const line = firstCountAfter(movement, counts);
+    if (line) {
+      line.bookQty = toQuantity(
+        storeChange(movement).times(sign).plus(line.bookQty),
+      );
+    }
   }
-}
-
-async function adjustCosts(
-  context: MemberContext,
-  kept: MovementRow[],
-  costs: Map<MovementRow, Decimal>,
-): Promise<void> {
-  const adjusted = kept.flatMap(row => {
-    const costAdjustment = toMoney(
-      Big(costs.get(row)!).minus(row.value),
-      context.currency,
-    );
-    return Big(costAdjustment).eq(row.costAdjustment)
-      ? []
-      : { id: row.id, costAdjustment };
-  });
-  const { id, costAdjustment } = stockTransactions;
-  await context.tx
-    .update(stockTransactions)
-    .set({ costAdjustment: sql`given."costAdjustment"` })
-    .from(givenRows({ id, costAdjustment }, adjusted))
-    .where(owned(context, stockTransactions, eq(id, sql`given.id`)));
 }
 
 /**
@@ -125,18 +94,7 @@ export async function correctMovement(
   if (mistake.purpose === 'count' && (changes || context.role !== 'admin')) {
     throw new Refusal('countDifferenceIsFixed');
   }
-  const standing = await context.tx
-    .select()
-    .from(stockTransactions)
-    .where(
-      owned(
-        context,
-        stockTransactions,
-        eq(stockTransactions.materialId, materialId),
-        isStanding,
-      ),
-    )
-    .orderBy(stockTransactions.seq);
+  const standing = await readStanding(context, materialId);
   const cancelled = withItsOtherHalf(mistake, standing);
   const replacements = changes
     ? cancelled.map(row => replacementFor(context, row, changes))
@@ -145,39 +103,21 @@ export async function correctMovement(
   if (replacement) {
     (await prepareChecks(context, [replacement]))(replacement, material);
   }
-  refuseIfCountedSince(mistake, replacement, standing);
   if (mistake.kind === 'receive') {
     await emit(context, receiptCancelled, mistake);
   }
 
-  const kept = standing.filter(row => !cancelled.includes(row));
-  const costs = rewrite(
-    { material, history: [], currency: context.currency },
-    [...kept, ...replacements].sort((a, b) => a.seq - b.seq),
+  const counts = (await readApprovedLines(context, [materialId])).filter(
+    line => line.differenceId !== id,
   );
-  watchLevel(material);
-  await context.tx
-    .update(stockTransactions)
-    .set({
-      cancelledAt: context.now,
-      cancelledBy: context.userId,
-      cancelReason: reason,
-    })
-    .where(
-      owned(
-        context,
-        stockTransactions,
-        amongIds(
-          stockTransactions.id,
-          cancelled.map(row => row.id),
-        ),
-      ),
-    );
-  await adjustCosts(context, kept, costs);
-  await writeMovements(
-    context,
-    [material],
-    replacements.map(row => ({ ...row, value: costs.get(row)! })),
-  );
+  shiftBooks(counts, cancelled, -1);
+  shiftBooks(counts, replacements, 1);
+  await rebook(context, material, {
+    standing,
+    cancelled,
+    added: replacements,
+    counts,
+    reason,
+  });
   return one(readMovements(context, [replacement?.id ?? id]));
 }

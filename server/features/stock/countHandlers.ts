@@ -1,4 +1,4 @@
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import {
   stockCountApi,
@@ -13,7 +13,7 @@ import {
 } from '../../../core/domain/stockCounts';
 import { nextState } from '../../../core/domain/workflow';
 import type { MemberContext } from '../../shared/context';
-import { givenRows, insertMany } from '../../shared/database/bulk';
+import { insertMany } from '../../shared/database/bulk';
 import { readPage } from '../../shared/database/paging';
 import {
   amongIds,
@@ -28,6 +28,7 @@ import {
 import { handle, type Route } from '../../shared/http/route';
 import { raiseAlert, withdrawAlert } from '../alerts';
 import { findProject, refuseIfClosed, todayOn } from '../projects';
+import { saveLines } from './countLines';
 import { countWithNames, readCount, withLines } from './countQueries';
 import { lockMaterials } from './lockMaterials';
 import { refuseForeignMaterials } from './materialNames';
@@ -130,6 +131,11 @@ async function postDifferences(
       params: { name: refused.materialName },
     });
   }
+  const materialIds = lines.map(line => line.materialId);
+  await context.tx
+    .update(materials)
+    .set({ lastCountedOn: date })
+    .where(owned(context, materials, amongIds(materials.id, materialIds)));
 }
 
 async function decideCount(
@@ -146,18 +152,10 @@ async function decideCount(
     waiting.lines.map(line => line.materialId),
   );
   const count = await readCount(context, id);
-  await context.tx
-    .update(stockCountLines)
-    .set({ bookQty: sql`given."bookQty"` })
-    .from(
-      givenRows(
-        { id: stockCountLines.id, bookQty: stockCountLines.bookQty },
-        count.lines,
-      ),
-    )
-    .where(
-      owned(context, stockCountLines, eq(stockCountLines.id, sql`given.id`)),
-    );
+  await saveLines(
+    context,
+    count.lines.map(line => ({ ...line, differenceId: line.id })),
+  );
   if (state === 'approved') {
     await postDifferences(context, count);
   }

@@ -86,7 +86,10 @@ export async function withLines(
     })
     .from(stockCountLines)
     .innerJoin(materials, eq(materials.id, stockCountLines.materialId))
-    .leftJoin(stockTransactions, eq(stockTransactions.id, stockCountLines.id))
+    .leftJoin(
+      stockTransactions,
+      eq(stockTransactions.id, stockCountLines.differenceId),
+    )
     .where(
       owned(
         context,

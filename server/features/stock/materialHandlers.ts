@@ -13,6 +13,7 @@ import { handle, type Route } from '../../shared/http/route';
 import { withdrawAlert } from '../alerts';
 import { lockMaterials, watchLevel } from './lockMaterials';
 import { withFigures } from './materialFigures';
+import { identityOf, refuseKnownMaterial } from './materialNames';
 import { materials } from './tables';
 import { writeMovements } from './writeMovements';
 
@@ -38,6 +39,7 @@ export const materialRoutes: Route[] = [
   ),
 
   handle(materialApi.create, async (context, input) => {
+    await refuseKnownMaterial(context, input);
     const rows = await context.tx
       .insert(materials)
       .values({ ...input, reorderLevel: toQuantity(input.reorderLevel) })
@@ -47,6 +49,10 @@ export const materialRoutes: Route[] = [
 
   handle(materialApi.update, async (context, { id, ...changes }) => {
     const before = await one(lockMaterials(context, [id]));
+    const renamed = { ...before, ...changes };
+    if (identityOf(renamed) !== identityOf(before)) {
+      await refuseKnownMaterial(context, renamed);
+    }
     const reorderLevel = toQuantity(
       changes.reorderLevel ?? before.reorderLevel,
     );

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { notFound } from '../../../core/domain/refusal';
+import { notFound, Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
+import { findProject } from '../projects';
 import { materials, type MaterialRow } from './tables';
 
 /** Two materials of one name and unit would split one pile's stock between them. */
@@ -20,6 +21,17 @@ export async function knownMaterials(
     .from(materials)
     .where(owned(context, materials, eq(materials.projectId, projectId)));
   return new Set(rows.map(identityOf));
+}
+
+export async function refuseKnownMaterial(
+  context: CompanyContext,
+  material: Pick<MaterialRow, 'projectId' | 'name' | 'unit'>,
+): Promise<void> {
+  const { projectId } = material;
+  await findProject(context, projectId, 'lock');
+  if ((await knownMaterials(context, projectId)).has(identityOf(material))) {
+    throw new Refusal('materialExists', { field: 'name' });
+  }
 }
 
 /** The lines must each name a different material. */

@@ -9,16 +9,22 @@ import {
   type CostedMovement,
   type StockBook,
 } from '../../../core/domain/stockBook';
+import {
+  enterBeforeCount,
+  firstCountAfter,
+} from '../../../core/domain/stockCounts';
 import type { MemberContext } from '../../shared/context';
-import { amongIds, owned } from '../../shared/database/records';
+import { amongIds, one, owned } from '../../shared/database/records';
 import { orRefusal, withRecords } from '../../shared/http/queuedRoute';
 import { isStanding, movementTotals } from './conditions';
+import { isOutdated, readApprovedLines, type CountLine } from './countLines';
 import { prepareChecks, tidied, type Posting } from './entryRules';
 import {
   lockMaterials,
   watchLevel,
   type LockedMaterial,
 } from './lockMaterials';
+import { readStanding, rebook } from './rebook';
 import { stockTransactions, type NewMovement } from './tables';
 import { writeMovements } from './writeMovements';
 
@@ -63,6 +69,37 @@ async function readHistories(
   return groupBy(rows, row => row.materialId);
 }
 
+/** By material, wherever an entry may be older than a count. */
+async function readCounts(
+  context: MemberContext,
+  entries: readonly Posting[],
+  locked: Map<string, LockedMaterial>,
+): Promise<Map<string, CountLine[]>> {
+  const materialIds = entries.flatMap(({ materialId, date, purpose }) =>
+    purpose !== 'count' && date <= (locked.get(materialId)?.lastCountedOn ?? '')
+      ? materialId
+      : [],
+  );
+  return groupBy(
+    await readApprovedLines(context, materialIds),
+    line => line.materialId,
+  );
+}
+
+async function restateCounts(
+  context: MemberContext,
+  counts: Map<string, CountLine[]>,
+): Promise<void> {
+  for (const [materialId, lines] of counts) {
+    if (lines.some(isOutdated)) {
+      await rebook(context, await one(lockMaterials(context, [materialId])), {
+        standing: await readStanding(context, materialId),
+        counts: lines,
+      });
+    }
+  }
+}
+
 /** The one way into the stock book. Entries are judged in order, and a refused one writes nothing. */
 export async function postMovements(
   context: MemberContext,
@@ -76,6 +113,7 @@ export async function postMovements(
   );
   const locked = new Map(rows.map(material => [material.id, material]));
   const histories = await readHistories(context, entries, locked);
+  const counts = await readCounts(context, entries, locked);
   const books = new Map(
     rows.map((material): [string, StockBook<LockedMaterial>] => [
       material.id,
@@ -100,11 +138,14 @@ export async function postMovements(
         isFromSite(entry) ? { ...entry, ...sourceOf(entry, history) } : entry,
       );
       const main = movements.find(({ kind }) => kind === entry.kind);
-      for (const movement of movements) {
-        const value = enter(book, movement);
+      const count = firstCountAfter(entry, counts.get(material.id) ?? []);
+      const costs = count
+        ? enterBeforeCount(book, movements, count)
+        : movements.map(movement => enter(book, movement));
+      for (const [at, movement] of movements.entries()) {
         written.push({
           ...movement,
-          value,
+          value: costs[at]!,
           id: movement === main ? entry.id : newId(),
           seq: ++material.lastSeq,
           projectId: material.projectId,
@@ -116,5 +157,9 @@ export async function postMovements(
       return entry;
     }),
   );
-  return withRecords(outcomes, () => writeMovements(context, rows, written));
+  const records = await withRecords(outcomes, () =>
+    writeMovements(context, rows, written),
+  );
+  await restateCounts(context, counts);
+  return records;
 }

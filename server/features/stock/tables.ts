@@ -44,6 +44,7 @@ export const materials = pgTable(
     wastedQty: numeric().notNull().default('0'),
     lastSeq: integer().notNull().default(0),
     lastMovedOn: date(),
+    lastCountedOn: date(),
     isAlertRaised: boolean().notNull().default(false),
   },
   table => [
@@ -134,8 +135,10 @@ export const stockCountLines = pgTable(
     countId: uuid().notNull(),
     materialId: uuid().notNull(),
     countedQty: numeric().notNull(),
-    /** Null until the count is decided. The movement that approval posts takes this line's id. */
+    /** Null until the count is decided. */
     bookQty: numeric(),
+    /** The movement that posts the difference. Once an admin cancels it, the line counts for nothing. */
+    differenceId: uuid(),
   },
   table => [
     ...companyOwned(table),
