@@ -8,7 +8,10 @@ const onNode = {
       { configFile: false, presets: ['@babel/preset-typescript'] },
     ],
   },
-  setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
+  setupFiles: [
+    '<rootDir>/test/support/seedProperties.ts',
+    '<rootDir>/test/support/sideProcesses.ts',
+  ],
 };
 
 const withServer = {

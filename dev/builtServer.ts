@@ -12,13 +12,19 @@ export interface BuiltServer {
   stop(): Promise<void>;
 }
 
+interface Launch {
+  folder?: string;
+  onError?(line: string): void;
+}
+
 /** Runs what `npm run build` made, with the production ports, on loopback. */
 export async function startBuiltServer(
   databaseUrl: string,
   environment: Record<string, string> = {},
+  { folder = 'dist/server', onError = console.error }: Launch = {},
 ): Promise<BuiltServer> {
   const mailbox = await startMailbox();
-  const child = spawn(process.execPath, ['dist/server/main.mjs'], {
+  const child = spawn(process.execPath, [`${folder}/main.mjs`], {
     env: {
       ...process.env,
       ...localEnvironment(databaseUrl, mailbox.smtpUrl),
@@ -36,7 +42,7 @@ export async function startBuiltServer(
       if (address) {
         resolve(address);
       } else if (line.startsWith('{"level":5')) {
-        console.error(line);
+        onError(line);
       }
     });
   });

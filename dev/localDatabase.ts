@@ -51,7 +51,8 @@ export const dropDatabase = (url: string): Promise<void> =>
   );
 
 /** Rethrows a missing server, user or right as one line that says what to do. */
-export function explainSetupFault(error: Error & { code?: string }): never {
+export function explainSetupFault(error: Error): never {
+  const { code = '' } = (error.cause ?? error) as { code?: string };
   const { user, host } = new pg.Client(localDatabaseUrl('postgres'));
   const startServer = `No PostgreSQL server answers at ${host}: start it, or set DATABASE_URL to one that runs.`;
   const remedy = {
@@ -61,6 +62,6 @@ export function explainSetupFault(error: Error & { code?: string }): never {
     '28000': `PostgreSQL does not admit "${user}": run sudo -u postgres createuser --createdb --createrole ${user}`,
     '28P01': `PostgreSQL refused the password of "${user}": put the right one in DATABASE_URL.`,
     '42501': `"${user}" lacks a right: run sudo -u postgres psql -c 'alter role "${user}" createdb createrole'`,
-  }[error.code ?? ''];
+  }[code];
   throw remedy ? new SetupError(remedy) : error;
 }

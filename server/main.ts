@@ -6,6 +6,8 @@ import { scrubError } from './shared/logging';
 import { readSettings, SettingsError } from './shared/settings';
 import { smtpMailer } from './shared/smtpMailer';
 
+const LONGEST_DRAIN_MS = 25_000;
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const server = await startServer(settings, {
@@ -16,9 +18,13 @@ async function main(): Promise<void> {
     payoutRail: bankFileRail,
     webRoot: 'dist/web',
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.stop());
-  }
+  // The listeners stay, since under npm one Ctrl-C arrives twice.
+  await new Promise(stop => process.on('SIGINT', stop).on('SIGTERM', stop));
+  setTimeout(() => {
+    console.error('Stopped before all calls and jobs had finished');
+    process.exit(1);
+  }, LONGEST_DRAIN_MS).unref();
+  await server.stop();
 }
 
 main().catch((error: Error) => {

@@ -4,14 +4,16 @@ import type { FastifyInstance } from 'fastify';
 import type { Operation } from '../../core/contracts/operation';
 import { notFound } from '../../core/domain/refusal';
 import type { Services } from '../shared/context';
+import { isHealthy } from './health';
 import { openApiDocument } from './openApi';
 
 /** What the server offers beside its operations: the browser app, its health and its description. */
 export async function mountSite(
   app: FastifyInstance,
-  { ports, database, settings }: Services,
+  services: Services,
   operations: Operation[],
 ): Promise<void> {
+  const { ports, settings } = services;
   await app.register(staticFiles, {
     root: resolve(ports.webRoot),
     prefix: '/app',
@@ -29,12 +31,13 @@ export async function mountSite(
   });
   app.get('/', (_, reply) => reply.redirect('/app/'));
 
-  app.get('/health', (_, reply) =>
-    database.pool.query('select 1').then(
-      () => reply.send({ ok: true }),
-      () => reply.status(503).send({ ok: false }),
-    ),
-  );
+  app.get('/health', async (_, reply) => {
+    const isOk = await isHealthy(services);
+    return reply
+      .status(isOk ? 200 : 503)
+      .header('cache-control', 'no-store')
+      .send({ ok: isOk });
+  });
 
   let description: object | undefined;
   app.get(

@@ -1,20 +1,22 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as wait } from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
   run,
-  type Runner,
+  type RunnerOptions,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Services } from '../shared/context';
 import type { Job } from '../shared/jobs';
 import { scrubError } from '../shared/logging';
+import { startHeartbeat } from './heartbeat';
 
 const CONCURRENT_JOBS = 3;
+const RESTART_MS = 1_000;
 
-export function runJobs(
-  services: Services,
-  jobs: Job<never>[],
-): Promise<Runner> {
+function optionsFor(services: Services, jobs: Job<never>[]): RunnerOptions {
   const toTask =
     (job: Job<never>): Task =>
     payload =>
@@ -22,10 +24,12 @@ export function runJobs(
         // The queue stores the text of a job's last error.
         throw new Error(scrubError(error).message);
       });
-  return run({
+  return {
     pgPool: services.database.pool,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
+    // Unbatched, a failure to record a job's end is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(jobs.map(job => [job.name, toTask(job)])),
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) =>
@@ -36,5 +40,45 @@ export function runJobs(
       () => (level, message) =>
         services.log[level === 'error' ? 'error' : 'debug'](message),
     ),
-  });
+  };
+}
+
+/** Runs jobs until the returned function is called. A runner gives up when it loses the database, and is started anew. */
+export function runJobs(
+  services: Services,
+  jobs: Job<never>[],
+): () => Promise<void> {
+  const stopping = new AbortController();
+  const stopAsked = once(stopping.signal, 'abort');
+
+  async function runUntilLost(): Promise<void> {
+    let stopHeartbeat: (() => void) | undefined;
+    const events: WorkerEvents = new EventEmitter();
+    events.once('pool:create', ({ workerPool }) => {
+      stopHeartbeat = startHeartbeat(services, workerPool.id);
+    });
+    try {
+      const runner = await run({ ...optionsFor(services, jobs), events });
+      if (await Promise.race([runner.promise, stopAsked])) {
+        await runner.stop();
+      }
+    } finally {
+      stopHeartbeat?.();
+    }
+  }
+
+  async function keepRunning(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      await runUntilLost().catch(async err => {
+        services.log.warn({ err }, 'Could not run jobs');
+        await wait(RESTART_MS);
+      });
+    }
+  }
+
+  const running = keepRunning();
+  return () => {
+    stopping.abort();
+    return running;
+  };
 }

@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
+import type { FastifyInstance } from 'fastify';
 import { LANGUAGES } from '../../core/locales/catalogue';
 import { addLanguage, createTranslator } from '../../core/locales/translator';
 import type { Services } from '../shared/context';
@@ -15,15 +16,23 @@ import {
 import { MEGABYTE } from '../shared/http/readInput';
 import { scrubError } from '../shared/logging';
 import type { ServerPorts } from '../shared/ports';
-import type { Settings } from '../shared/settings';
+import { blame, type Settings } from '../shared/settings';
 import { mountSite } from './mountSite';
 import { runJobs } from './runJobs';
 import { SLICES } from './slices';
+
+const LONGEST_UPLOAD_MS = 300_000;
 
 export interface RunningServer {
   url: string;
   /** Finishes the calls and jobs under way, then lets go of the database. */
   stop(): Promise<void>;
+}
+
+/** Closing ends only the connections that are idle at that moment. The rest would be kept alive after their answer. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  await app.close().finally(() => clearInterval(sweep));
 }
 
 export async function startServer(
@@ -32,6 +41,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = ports.transport({
     bodyLimit: MEGABYTE,
+    requestTimeout: LONGEST_UPLOAD_MS,
     logger: {
       level: settings.LOG_LEVEL,
       // A query string can hold what someone searched for.
@@ -44,7 +54,7 @@ export async function startServer(
   const database = connect(settings.DATABASE_URL, err =>
     app.log.warn({ err }, 'Lost a database connection'),
   );
-  await migrateDatabase(database.pool);
+  await migrateDatabase(database.pool).catch(blame('DATABASE_URL'));
 
   const translator = createTranslator();
   await Promise.all(
@@ -91,14 +101,18 @@ export async function startServer(
     routes.map(route => route.operation),
   );
 
-  const jobs = await runJobs(services, [
+  await app.ready();
+  const url = await app
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch(blame('HOST and PORT'));
+  const stopJobs = runJobs(services, [
     expireIdempotencyKeys,
     ...SLICES.flatMap(slice => slice.jobs ?? []),
   ]);
   return {
-    url: await app.listen({ host: settings.HOST, port: settings.PORT }),
+    url,
     async stop() {
-      await Promise.all([app.close(), jobs.stop()]);
+      await Promise.all([drain(app), stopJobs()]);
       await database.pool.end();
     },
   };

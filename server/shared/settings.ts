@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { scrubError } from './logging';
 
 const FEWEST_DISTINCT_BYTES = 16;
 
@@ -15,16 +16,39 @@ const secret = required
     'is not random: openssl rand -hex 32',
   );
 
+const network = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.literal('loopback'),
+]);
+
 const settingsSchema = z.object({
-  DATABASE_URL: required,
+  DATABASE_URL: required.regex(
+    /^postgres(ql)?:\/\//,
+    'must look like postgresql://user:password@host/database',
+  ),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: z.coerce
+    .number('must be a port number')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(4000),
   PUBLIC_URL: z
     .url('must be the address that people open')
     .transform(url => url.replace(/\/$/, '')),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      list =>
+        list.split(',').every(each => network.safeParse(each.trim()).success),
+      'must be the proxy’s IP address or range, or several with commas between',
+    )
+    .optional(),
   TOKEN_SECRET: secret,
   LEDGER_KEY: secret,
   SMTP_URL: z.url({
@@ -32,13 +56,34 @@ const settingsSchema = z.object({
     error: 'must name the mail server, such as smtps://user:password@host',
   }),
   MAIL_FROM: required.includes('@', 'must be the address that mail comes from'),
-  AUTH_RATE_LIMIT: z.coerce.number().int().min(1).default(60),
-  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+  AUTH_RATE_LIMIT: z.coerce
+    .number('must be a whole number above 0')
+    .int()
+    .min(1)
+    .default(60),
+  LOG_LEVEL: z
+    .enum(
+      ['info', 'warn', 'error', 'silent'],
+      'must be info, warn, error or silent',
+    )
+    .default('info'),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
 
 export class SettingsError extends Error {}
+
+/** Rethrows a failure at start as one line that names the settings behind it. */
+export const blame =
+  (names: string) =>
+  (cause: unknown): never => {
+    // A host with several addresses fails once for each.
+    const first = cause instanceof AggregateError ? cause.errors[0] : cause;
+    throw new SettingsError(
+      `${names} can’t be used: ${scrubError(first).message}`,
+      { cause },
+    );
+  };
 
 export function readSettings(
   environment: Record<string, string | undefined>,

@@ -211,6 +211,41 @@ describe('files that are refused', () => {
     expect((await read(crew(20_000))).records).toHaveLength(20_000);
   });
 
+  test('a sheet that is too long, but not the others of its workbook', async () => {
+    const lengthened = async (first: string[][]) =>
+      withSheetXml(
+        await workbook({
+          Long: first,
+          Crew: [
+            ['Name', 'Wage'],
+            ['Asha', 800],
+          ],
+        }),
+        xml =>
+          xml.replace(
+            '</sheetData>',
+            '<row r="30000"><c r="A30000"><v>1</v></c></row>$&',
+          ),
+      );
+    expect(
+      (await read(await lengthened([['Rain', 'Wind']]))).records,
+    ).toHaveLength(1);
+
+    const alike = await lengthened([
+      ['Name', 'Wage'],
+      ['Ravi', '700'],
+    ]);
+    expect(await read(alike)).toMatchObject({
+      layout: { sheets: ['Long', 'Crew'] },
+      records: [],
+      findings: [{ code: 'tooManySheetRows', outcome: 'skipped' }],
+    });
+    expect((await read(alike, { sheet: 'Crew' })).records).toHaveLength(1);
+    await expect(read(alike, { sheet: 'Long' })).rejects.toThrow(
+      'tooManySheetRows',
+    );
+  });
+
   test('a workbook that is cut short, reaches too far or unpacks too large', async () => {
     const file = await workbook({ Crew: [['Name', 'Wage']] });
     const reaching = (column: string, row: number) =>

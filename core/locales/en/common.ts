@@ -55,6 +55,10 @@ export const common = {
     tooLarge: 'That is too large. The limit is {{megabytes}} MB.',
     keyReused: 'This Idempotency-Key was already used for a different request.',
     httpsOnly: 'This server takes HTTPS requests only.',
+    fileTooHeavy:
+      'This file needs more memory or time than the server allows. Split it into smaller parts.',
+    databaseAway:
+      'The server can’t reach its records just now. Try again in a moment.',
     serverFault: 'Something went wrong on the server. Try again.',
     unreachable:
       'The server could not be reached. Check your connection and try again.',

@@ -1,6 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { Refusal } from '../../../core/domain/refusal';
 
 export type Transaction = NodePgDatabase;
 
@@ -40,10 +41,15 @@ export function connect(
   // A connection keeps its query builder, and with it its prepared statements.
   const builders = new WeakMap<pg.PoolClient, Transaction>();
 
+  function refuseAsAway(cause: Error): never {
+    onLostConnection(cause);
+    throw new Refusal('databaseAway', { status: 503 });
+  }
+
   async function transactOnce<Result>(
     work: (tx: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(refuseAsAway);
     try {
       await client.query('begin');
       const tx =
@@ -57,9 +63,13 @@ export function connect(
       client.release();
       return result;
     } catch (error) {
-      await client
-        .query('rollback')
-        .then(() => client.release(), client.release);
+      await client.query('rollback').then(
+        () => client.release(),
+        lost => {
+          client.release(lost);
+          refuseAsAway(lost);
+        },
+      );
       throw error;
     }
   }

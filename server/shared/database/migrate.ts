@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import type pg from 'pg';
 
-// Roles are not part of a dump, so this runs at every start. The restricted role gets
+// A restore brings no roles or rights, so this runs at every start. The restricted role gets
 // only the tables that row-level security guards: a table without it is out of reach.
 const GRANT_RESTRICTED_ROLE = `
 do $$
@@ -19,6 +19,7 @@ begin
   exception when duplicate_object or unique_violation then
     null; -- A server of another database made it at the same moment.
   end;
+  revoke all on function enqueue_job from public;
   execute format('grant execute on function enqueue_job to %I', tenant);
   for guarded in
     select oid from pg_class

@@ -1,8 +1,22 @@
 import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
 import fastify, { type FastifyServerOptions } from 'fastify';
 import { Refusal } from '../../../core/domain/refusal';
 import type { Transport } from '../ports';
-import { SettingsError, type Settings } from '../settings';
+import { blame, SettingsError, type Settings } from '../settings';
+
+function readTlsFiles(
+  certFile: string,
+  keyFile: string,
+): { cert: Buffer; key: Buffer } {
+  try {
+    const files = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+    createSecureContext(files);
+    return files;
+  } catch (error) {
+    return blame('TLS_CERT_FILE and TLS_KEY_FILE')(error);
+  }
+}
 
 /** Ends TLS here or trusts one proxy to have done so, and refuses plain requests. */
 export function httpsTransport({
@@ -11,9 +25,12 @@ export function httpsTransport({
   TRUST_PROXY,
   PUBLIC_URL,
 }: Settings): Transport {
+  if (!TLS_CERT_FILE !== !TLS_KEY_FILE) {
+    throw new SettingsError('Set both TLS_CERT_FILE and TLS_KEY_FILE');
+  }
   const https =
     TLS_CERT_FILE && TLS_KEY_FILE
-      ? { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }
+      ? readTlsFiles(TLS_CERT_FILE, TLS_KEY_FILE)
       : null;
   if (!https && !TRUST_PROXY) {
     throw new SettingsError(

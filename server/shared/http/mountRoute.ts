@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { fileAnswer, type FileAnswer } from '../../../core/contracts/fields';
 import { successStatus } from '../../../core/contracts/operation';
 import { Refusal } from '../../../core/domain/refusal';
 import type { MemberContext, Services } from '../context';
+import type { Database } from '../database/connect';
 import { readAccessToken } from './accessTokens';
 import { admit } from './admit';
 import { onceForKey } from './idempotency';
@@ -11,8 +13,22 @@ import { translatorFor } from './problems';
 import { readInput } from './readInput';
 import type { Route } from './route';
 
+const UPLOADS_AT_ONCE = 2;
+
+/** Reading a file takes long, so uploads queue for their turn before they take a connection. */
+function transactorFor(
+  { database }: Services,
+  { operation }: Route,
+): Database['transact'] {
+  const inTurn = operation.uploadMegabytes && pLimit(UPLOADS_AT_ONCE);
+  return inTurn
+    ? work => inTurn(() => database.transact(work))
+    : database.transact;
+}
+
 async function answer(
   services: Services,
+  transact: Database['transact'],
   { operation, handler }: Route,
   request: FastifyRequest,
 ): Promise<unknown> {
@@ -32,7 +48,7 @@ async function answer(
   // Read before a connection is taken, but judged after the role: a refused caller learns nothing more.
   const [parsed] = await Promise.allSettled([readInput(request, operation, t)]);
 
-  return services.database.transact(async tx => {
+  return transact(async tx => {
     const opened = { services, tx, now, t, ip: request.ip };
     const context = bearer ? await admit(opened, bearer, access) : opened;
     if (parsed.status === 'rejected') {
@@ -87,11 +103,12 @@ export function mountRoute(
   route: Route,
 ): void {
   const { operation } = route;
+  const transact = transactorFor(services, route);
   app.route({
     method: operation.method,
     url: operation.path,
     handler: async (request, reply) => {
-      const outcome = await answer(services, route, request);
+      const outcome = await answer(services, transact, route, request);
       if (outcome instanceof Refusal) {
         throw outcome;
       }

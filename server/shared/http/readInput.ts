@@ -1,3 +1,5 @@
+import querystring from 'node:querystring';
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import type { TFunction } from 'i18next';
 import type { Operation } from '../../../core/contracts/operation';
@@ -16,6 +18,12 @@ export const tooLarge = (megabytes: number): Refusal =>
 export const malformed = (): Refusal =>
   new Refusal('malformedRequest', { status: 400 });
 
+/** React Native percent-encodes a file's name. */
+const toFile = async (part: MultipartFile): Promise<File> =>
+  new File([await part.toBuffer()], querystring.unescape(part.filename), {
+    type: part.mimetype,
+  });
+
 async function readUpload(
   request: FastifyRequest,
   megabytes: number,
@@ -33,11 +41,7 @@ async function readUpload(
     };
     for await (const part of request.parts({ limits })) {
       fields[part.fieldname] =
-        part.type === 'file'
-          ? new File([await part.toBuffer()], part.filename, {
-              type: part.mimetype,
-            })
-          : part.value;
+        part.type === 'file' ? await toFile(part) : part.value;
     }
   } catch (error) {
     throw error instanceof

@@ -12,6 +12,8 @@ export interface Grid {
   rows: readonly Row[];
   /** What stood between the cells of a CSV file. */
   separator?: string;
+  /** It is longer than the limit, and only its top was read. */
+  isCutShort?: boolean;
 }
 
 export const LAST_ROW = IMPORT_LIMITS.headerRow + IMPORT_LIMITS.rows;

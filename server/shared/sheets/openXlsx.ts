@@ -2,16 +2,11 @@ import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { IMPORT_LIMITS } from '../../../core/contracts/sheets';
 import { Refusal } from '../../../core/domain/refusal';
-import {
-  columnOf,
-  LAST_ROW,
-  NO_RESULT,
-  toCell,
-  tooManyRows,
-  type Grid,
-} from './grid';
+import { columnOf, LAST_ROW, NO_RESULT, toCell, type Grid } from './grid';
 
 const MOST_CELLS = 10_000_000;
+const ROWS_BEFORE_CUT = IMPORT_LIMITS.headerRow + 100;
+const CUT_MARK = '#CUT_SHORT!';
 
 const XML_PART = /\.xml(\.rels)?$/;
 const UNUSED_PART = /^xl\/(externalLinks|drawings|pivot|calcChain|theme)/;
@@ -38,8 +33,8 @@ function unpack(bytes: Uint8Array): Unzipped {
   });
 }
 
-/** read-excel-file fills the whole rectangle up to a sheet's farthest cell, so that is measured first. */
-function countCells(xml: string): number {
+/** read-excel-file fills the whole rectangle up to a sheet's farthest cell, so that is measured first. Null for a sheet that is too long. */
+function countCells(xml: string): number | null {
   const last = { row: 0, filledRow: 0, filledColumn: 0 };
   for (const [, tag, attributes = ''] of xml.matchAll(ROW_OR_CELL)) {
     const [address = '', letters = '', row = 0] =
@@ -53,7 +48,7 @@ function countCells(xml: string): number {
       last.filledColumn = Math.max(last.filledColumn, columnOf(letters) + 1);
     }
     if (last.filledRow > LAST_ROW) {
-      throw tooManyRows();
+      return null;
     }
   }
   return last.row + last.filledRow * last.filledColumn;
@@ -65,14 +60,30 @@ const exposeErrors = (xml: string): string =>
     .replace(ERROR_TYPE, '$1str')
     .replace(FORMULA_WITHOUT_RESULT, `<c $1 t="str"><v>${NO_RESULT}</v></c>`);
 
+/** Leaves enough of a sheet to tell whether it is the wanted one, and a last row that marks the cut. */
+function cutShort(xml: string): string {
+  const end = xml.search(/<\/(\w+:)?sheetData>/);
+  const row = ROWS_BEFORE_CUT + 1;
+  const mark = `<row r="${row}"><c r="A${row}" t="str"><v>${CUT_MARK}</v></c></row>`;
+  for (const match of xml.matchAll(ROW_OR_CELL)) {
+    const [, tag, attributes = ''] = match;
+    if (tag === 'row' && Number(ADDRESS.exec(attributes)?.[2]) >= row) {
+      return xml.slice(0, match.index) + mark + xml.slice(end);
+    }
+  }
+  return xml;
+}
+
 export async function openXlsx(bytes: Uint8Array): Promise<Grid[]> {
   const parts = unpack(bytes);
   let cells = 0;
   for (const [name, content] of Object.entries(parts)) {
     const xml = strFromU8(content);
     if (/<(\w+:)?sheetData\b/.test(xml)) {
-      cells += countCells(xml);
-      parts[name] = strToU8(exposeErrors(xml));
+      const count = countCells(xml);
+      const kept = count === null ? cutShort(xml) : xml;
+      cells += count ?? countCells(kept) ?? Infinity;
+      parts[name] = strToU8(exposeErrors(kept));
     }
   }
   if (cells > MOST_CELLS) {
@@ -85,5 +96,6 @@ export async function openXlsx(bytes: Uint8Array): Promise<Grid[]> {
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map(row => row.map(toCell)),
+    isCutShort: data.at(-1)?.[0] === CUT_MARK,
   }));
 }

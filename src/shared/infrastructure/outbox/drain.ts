@@ -15,7 +15,7 @@ import type { Outbox } from './outbox';
 const MOST_CHARACTERS = 280_000;
 const MOST_FAULTS = 5;
 const BATCH_GROWTH = 8;
-const NOT_THE_ITEMS_FAULT = [401, 429];
+const NOT_THE_ITEMS_FAULT = [401, 429, 503];
 
 export interface DrainNeeds extends Pick<Ports, 'device' | 'locks'> {
   api: Api;

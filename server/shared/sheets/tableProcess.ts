@@ -1,0 +1,4 @@
+import { serveCalls } from '../sideProcesses';
+import { parseTable } from './parseTable';
+
+serveCalls(parseTable);

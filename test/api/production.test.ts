@@ -1,0 +1,131 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import https from 'node:https';
+import pg from 'pg';
+import { localEnvironment } from '../../dev/localEnvironment';
+import { builtServers, eventually } from '../support/builtServers';
+import { newCompany } from '../support/company';
+import { runSql } from '../support/database';
+
+const { folder, databaseUrl, start } = builtServers();
+const database = new URL(databaseUrl).pathname.slice(1);
+
+const healthOf = async ({ url, headers }) =>
+  (await fetch(`${url}/health`, { headers })).status;
+
+function failureToStart(changes) {
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    [`${folder}/main.mjs`],
+    {
+      env: {
+        ...process.env,
+        ...localEnvironment(databaseUrl, 'smtp://127.0.0.1'),
+        TRUST_PROXY: '127.0.0.1',
+        ...changes,
+      },
+      encoding: 'utf8',
+      timeout: 30_000,
+    },
+  );
+  return { status, lines: stderr.trim().split('\n') };
+}
+
+const oneLine = pattern => ({
+  status: 1,
+  lines: [expect.stringMatching(pattern)],
+});
+
+test.each([
+  [{ PORT: 'eighty' }, /^PORT must be a port number$/],
+  [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must be the proxy’s IP address/],
+  [
+    { TLS_CERT_FILE: 'app.json', TLS_KEY_FILE: 'app.json' },
+    /^TLS_CERT_FILE and TLS_KEY_FILE can’t be used/,
+  ],
+  [
+    { DATABASE_URL: 'postgresql://nobody@%2Fno%2Fsuch%2Ffolder/books' },
+    /^DATABASE_URL can’t be used: connect ENOENT/,
+  ],
+])('a start with %j fails in one line', (changes, pattern) => {
+  expect(failureToStart(changes)).toEqual(oneLine(pattern));
+});
+
+test('it serves HTTPS from its own files, and a second server names the port that is taken', async () => {
+  const [cert, key] = [`${folder}/cert.pem`, `${folder}/key.pem`];
+  execFileSync(
+    'openssl',
+    `req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -out ${cert} -keyout ${key}`.split(
+      ' ',
+    ),
+    { stdio: 'pipe' },
+  );
+  const { visitor } = await start({
+    TLS_CERT_FILE: cert,
+    TLS_KEY_FILE: key,
+    TRUST_PROXY: '',
+  });
+
+  const [response] = await once(
+    https.get(`${visitor.url}/health`, { ca: readFileSync(cert) }),
+    'response',
+  );
+  expect(response.resume().statusCode).toBe(200);
+  await expect(fetch(visitor.url.replace('https', 'http'))).rejects.toThrow();
+  expect(failureToStart({ PORT: new URL(visitor.url).port })).toEqual(
+    oneLine(/^HOST and PORT can’t be used: .*already in use/),
+  );
+});
+
+test('behind a proxy, /health is good only while the database takes writes', async () => {
+  const { visitor } = await start();
+  const change = async setting => {
+    await runSql(`alter database ${database} ${setting}`);
+    await runSql(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [database],
+    );
+  };
+  const expectHealth = status =>
+    eventually(async () => expect(await healthOf(visitor)).toBe(status));
+  expect(await healthOf({ url: visitor.url })).toBe(403);
+  const { addParty } = await newCompany({ client: visitor });
+
+  await change('allow_connections false');
+  await expectHealth(503);
+  await expect(addParty()).rejects.toThrow(/503.*databaseAway/);
+  await change('allow_connections true');
+  await expectHealth(200);
+  await change('set default_transaction_read_only = on');
+  await eventually(() => expect(addParty()).rejects.toThrow('500'));
+  expect(await healthOf(visitor)).toBe(503);
+  await change('reset all');
+  await expectHealth(200);
+});
+
+test('told to stop, it takes no new call, answers the one under way and ends well', async () => {
+  const server = await start();
+  const { addParty } = await newCompany({ client: server.visitor });
+  const blocker = new pg.Client(databaseUrl);
+  await blocker.connect();
+  await blocker.query('begin; lock table parties');
+  const underWay = addParty({ name: 'Last Works' });
+  await eventually(async () =>
+    expect(
+      (
+        await blocker.query(
+          `select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`,
+        )
+      ).rowCount,
+    ).not.toBe(0),
+  );
+
+  const exited = once(server.process, 'exit');
+  server.process.kill('SIGTERM');
+  await eventually(() => expect(healthOf(server.visitor)).rejects.toThrow());
+  await blocker.end();
+
+  expect(await underWay).toMatchObject({ name: 'Last Works' });
+  expect(await exited).toEqual([0, null]);
+});
