@@ -1,6 +1,12 @@
-import type { Decimal } from './decimal';
+import Big from 'big.js';
+import { larger, smaller, type Decimal } from './decimal';
 import { groupBy } from './groupBy';
-import { effectOnBalance, isAdvanceTiming, type Figure } from './ledger';
+import {
+  effectOnBalance,
+  isAdvanceTiming,
+  type Figure,
+  type Standing,
+} from './ledger';
 import { totalOf } from './money';
 
 /** In the order that they are best cleared. */
@@ -17,6 +23,13 @@ export const CLOSE_OUT_CHECKS = [
   'balances',
 ] as const;
 export type CloseOutCheck = (typeof CLOSE_OUT_CHECKS)[number];
+
+/** An advance that has fallen due is already in the balance, so it is still out only while the party owes. */
+export const advanceStillOut = (
+  outstanding: Big,
+  { balance, advanceNotYetDue }: Standing,
+): Big =>
+  smaller(outstanding, larger(Big(balance).neg(), '0').plus(advanceNotYetDue));
 
 export const ACCOUNT_HEADS = [
   'bill',

@@ -1,4 +1,5 @@
 import { addBills } from './bills';
+import { addChangeOrders } from './changeOrders';
 import { addFieldNotes } from './fieldNotes';
 import { addLedger } from './ledger';
 import { addPayouts } from './payouts';
@@ -8,6 +9,7 @@ import { addProgress } from './progress';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
 import { addTeamSettings } from './team';
+import { addTender } from './tenders';
 
 /** In order: each step may build on those before it. */
 export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
@@ -17,6 +19,8 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addFieldNotes,
   addMaterials,
   addBills,
+  addChangeOrders,
+  addTender,
   addWorkforce,
   addPayroll,
   addPayouts,

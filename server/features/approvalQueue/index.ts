@@ -3,7 +3,7 @@ import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
 import { readWaitingForMe } from './readWaiting';
 
-export { readUndecided } from './readWaiting';
+export { readUndecided, readWaitingForMe } from './readWaiting';
 
 export const approvalQueueSlice: ServerSlice = {
   routes: [

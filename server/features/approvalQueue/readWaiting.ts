@@ -1,5 +1,6 @@
 import type { Waiting } from '../../../core/contracts/approvalQueue';
 import { TWO_PERSON_APPROVAL } from '../../../core/domain/approval';
+import { toMoney } from '../../../core/domain/money';
 import type { CompanyContext, MemberContext } from '../../shared/context';
 import { SOURCES, type Undecided } from './sources';
 
@@ -12,7 +13,13 @@ export async function readUndecided(
   for (const read of SOURCES) {
     found.push(await read(context, projectId));
   }
-  return found.flat().sort((a, b) => a.since.localeCompare(b.since));
+  return found
+    .flat()
+    .map(item => ({
+      ...item,
+      amount: item.amount && toMoney(item.amount, context.currency),
+    }))
+    .sort((a, b) => a.since.localeCompare(b.since));
 }
 
 /** What the caller verified waits for somebody else. */

@@ -3,6 +3,7 @@ import { eq, gt, ne } from 'drizzle-orm';
 import type { Check } from '../../../core/contracts/closeOut';
 import { outstandingOf } from '../../../core/domain/advances';
 import {
+  advanceStillOut,
   CLOSE_OUT_CHECKS,
   type CloseOutCheck,
 } from '../../../core/domain/closeOut';
@@ -105,7 +106,12 @@ export async function readChecks(
     wages: { count: wages.workerCount, amount: wages.amount },
     approvals: counted((await readUndecided(context, projectId)).length),
     advances: byParty(
-      [...advances.values()].map(open => sum(open.map(outstandingOf))),
+      standings.map(party =>
+        advanceStillOut(
+          sum(advances.get(party.partyId)?.map(outstandingOf) ?? []),
+          party,
+        ),
+      ),
     ),
     retention: byParty(standings.map(party => party.retentionHeld)),
     // What one party owes doesn't settle what another is owed.

@@ -11,7 +11,7 @@ export const plain = (text: string): string =>
   text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .replace(/[^\p{L}\p{M}\p{N}<>≤≥]+/gu, ' ')
     .trim();
 
 // A spreadsheet drops the zeros of "0007".

@@ -54,7 +54,7 @@ function CostFields({ orders }: { orders?: SelectOption[] }): ReactElement {
           {orders && (
             <PartyField
               name="partyId"
-              label={t('ledger.party')}
+              label={t('bills.firm')}
               types={['contractor', 'subcontractor', 'vendor']}
             />
           )}
