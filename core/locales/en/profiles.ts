@@ -8,7 +8,7 @@ export const profiles = {
   emptyHint:
     'Add workers and mark attendance, or log a contractor’s progress. Scores follow from those records.',
   listHint:
-    'Scores are out of 100, with attendance since {{date, day}}. Any score under 50 needs attention.',
+    'Scores are out of 100, with attendance since {{date}}. Any score under 50 needs attention.',
   needsAttention: 'Needs attention',
   overall: 'Overall',
   outOf: '{{score}} / 100',
@@ -29,9 +29,9 @@ export const profiles = {
   },
   working: {
     worker:
-      'Present before 09:30 on {{met}} of {{of}} days marked since {{date, day}}.',
+      'Present before 09:30 on {{met}} of {{of}} days marked since {{date}}.',
     contractor:
-      'The gang was present before 09:30 on {{met}} of {{of}} worker-days marked since {{date, day}}.',
+      'The gang was present before 09:30 on {{met}} of {{of}} worker-days marked since {{date}}.',
     vendor:
       '{{met}} of {{of}} deliveries against indents came by the day they were needed.',
     reliability: '{{met}} of {{of}} field notes resolved by the due date.',
@@ -42,15 +42,15 @@ export const profiles = {
     activity: 'A record on {{met}} of the site’s last {{of}} working days.',
   },
   unscored: {
-    worker: 'No attendance marked on the day itself since {{date, day}}.',
+    worker: 'No attendance marked on the day itself since {{date}}.',
     contractor:
-      'No attendance marked for their gang on the day itself since {{date, day}}.',
+      'No attendance marked for their gang on the day itself since {{date}}.',
     vendor: 'No delivery against an indent yet.',
     reliability: 'No field note is past its due date or resolved yet.',
     activity: 'Not working on this site in its last 14 working days.',
   },
   recent: 'Recent activity',
-  noRecent: 'No records since {{date, day}}.',
+  noRecent: 'No records since {{date}}.',
   workers_one: '{{count}} worker',
   workers_other: '{{count}} workers',
   records: {

@@ -3,6 +3,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Party } from '../../../../core/contracts/parties';
 import { useFormats } from '../../../shared/application/formats';
 import {
@@ -66,7 +67,7 @@ export function PartiesScreen(): ReactElement {
               .join(' · ')}
             onPress={vm.isEditable ? () => editing.open(party) : undefined}
           >
-            {renderProfileLink(party)}
+            <View className="-m-2 flex-row">{renderProfileLink(party)}</View>
           </RowCard>
         )}
         columns={[

@@ -4,9 +4,9 @@ import type {
   PayrollLine,
   RunSummary,
 } from '../../../../core/contracts/payroll';
+import { lineWorking } from '../../../../core/locales/lineWorking';
 import { useFormats } from '../../../shared/application/formats';
 import { DetailRow, Panel, RowCard } from '../../../shared/ui';
-import { useLineWorking } from '../hooks/useLineWorking';
 import { useRunTexts } from '../hooks/useRunTexts';
 
 interface Props {
@@ -17,15 +17,15 @@ interface Props {
 
 export function LineCard({ line, run, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const formats = useFormats();
   const { flagsOf, pillOfLine, workOf } = useRunTexts();
-  const { toNet } = useLineWorking(line, run);
+  const { toNet } = lineWorking(t, formats, line, run);
   const flags = flagsOf(line).join(' · ');
   return (
     <RowCard
       title={line.workerName}
       subtitle={workOf(line)}
-      amount={money(line.net)}
+      amount={formats.money(line.net)}
       pill={pillOfLine(line)}
       strip={flags ? { tone: 'waiting', text: flags } : undefined}
       onPress={onPress}
@@ -34,10 +34,14 @@ export function LineCard({ line, run, onPress }: Props): ReactElement {
         <Panel>
           <DetailRow
             label={t('payroll.figures.gross')}
-            value={money(line.gross)}
+            value={formats.money(line.gross)}
           />
           {toNet.map(({ label, amount }) => (
-            <DetailRow key={label} label={label} value={money(amount)} />
+            <DetailRow
+              key={label}
+              label={label}
+              value={formats.money(amount)}
+            />
           ))}
         </Panel>
       )}

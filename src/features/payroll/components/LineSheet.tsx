@@ -5,6 +5,7 @@ import type {
   PayrollLine,
   RunSummary,
 } from '../../../../core/contracts/payroll';
+import { lineWorking, type Step } from '../../../../core/locales/lineWorking';
 import { useFormats } from '../../../shared/application/formats';
 import { useNavigator } from '../../../shared/application/navigation';
 import {
@@ -17,7 +18,6 @@ import {
   Text,
 } from '../../../shared/ui';
 import { useEntryLink } from '../../ledger';
-import { useLineWorking, type Step } from '../hooks/useLineWorking';
 import { useRunTexts } from '../hooks/useRunTexts';
 
 interface Props {
@@ -54,7 +54,7 @@ function Steps({
 export function LineSheet({ line, run, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { toGross, toNet } = useLineWorking(line, run);
+  const { toGross, toNet } = lineWorking(t, useFormats(), line, run);
   const flags = useRunTexts().flagsOf(line);
   const entryLink = useEntryLink(line.ledgerEntryId);
   const links = [

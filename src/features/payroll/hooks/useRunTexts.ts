@@ -7,6 +7,7 @@ import type {
 import type { Period } from '../../../../core/domain/calendar';
 import { sum, type Decimal } from '../../../../core/domain/decimal';
 import { daysWorked } from '../../../../core/domain/payroll';
+import { periodText } from '../../../../core/locales/periodText';
 import { useFormats } from '../../../shared/application/formats';
 import type { StatusTone } from '../../../shared/ui';
 
@@ -35,21 +36,16 @@ interface RunTexts {
 
 export function useRunTexts(): RunTexts {
   const { t } = useTranslation();
-  const { day, shortDay, money } = useFormats();
+  const formats = useFormats();
   const pill = (state: keyof typeof TONES): StatePill => ({
     label: t(`payroll.states.${state}`),
     tone: TONES[state],
   });
   return {
-    periodOf({ from, to }) {
-      const isOneYear = from.slice(0, 4) === to.slice(0, 4);
-      return from === to
-        ? day(to)
-        : `${isOneYear ? shortDay(from) : day(from)} – ${day(to)}`;
-    },
+    periodOf: period => periodText(formats, period),
     workersIn: ({ workerCount }) =>
       t('payroll.workers', { count: workerCount }),
-    deducted: amount => money(Big(0).minus(amount).toFixed()),
+    deducted: amount => formats.money(Big(0).minus(amount).toFixed()),
     pillOfRun: ({ state, workerCount }) =>
       pill(state !== 'draft' && workerCount === 0 ? 'offset' : state),
     pillOfLine: ({ isOffset, settledAt }) =>

@@ -4,6 +4,7 @@ import type {
   ProfileSummary,
 } from '../../../../core/contracts/profiles';
 import type { ScoreName } from '../../../../core/domain/scores';
+import { useFormats } from '../../../shared/application/formats';
 
 interface ProfileTexts {
   flag: { label: string; tone: 'problem' };
@@ -15,6 +16,7 @@ interface ProfileTexts {
 
 export function useProfileTexts(): ProfileTexts {
   const { t } = useTranslation();
+  const formats = useFormats();
 
   function explainQuality({
     acceptedDeliveries,
@@ -49,7 +51,7 @@ export function useProfileTexts(): ProfileTexts {
       const topic = name === 'punctuality' ? whose : name;
       return t(`profiles.${share.of > 0 ? 'working' : 'unscored'}.${topic}`, {
         ...share,
-        date: since,
+        date: formats.day(since),
       });
     },
   };

@@ -47,11 +47,11 @@ export function useProfiles(): ProfilesViewModel {
   const everyone = list.data?.items;
   const groups = [
     { value: 'all' as const, label: t('common.all') },
+    { value: 'flagged' as const, label: t('profiles.needsAttention') },
     ...PARTICIPANT_KINDS.map(value => ({
       value,
       label: t(`profiles.groups.${value}`),
     })),
-    { value: 'flagged' as const, label: t('profiles.needsAttention') },
   ]
     .map(each => ({
       ...each,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProfileSummary } from '../../../../core/contracts/profiles';
 import { isLowScore, SCORES } from '../../../../core/domain/scores';
+import { useFormats } from '../../../shared/application/formats';
 import {
   Chips,
   ListFrame,
@@ -16,6 +17,7 @@ import { useProfileTexts } from '../hooks/useProfileTexts';
 
 export function ProfilesScreen(): ReactElement {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { figureOf, flag, roleOf } = useProfileTexts();
   const vm = useProfiles();
   const renderScore = (
@@ -47,7 +49,9 @@ export function ProfilesScreen(): ReactElement {
               onChange={vm.profiles.setSearch}
             />
             <Text variant="caption" tone="muted">
-              {t('profiles.listHint', { date: vm.since })}
+              {t('profiles.listHint', {
+                date: vm.since && formats.day(vm.since),
+              })}
             </Text>
           </Toolbar>
         )

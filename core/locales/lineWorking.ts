@@ -1,13 +1,10 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
-import type {
-  PayrollLine,
-  RunSummary,
-} from '../../../../core/contracts/payroll';
-import type { Decimal } from '../../../../core/domain/decimal';
-import { daysWorked } from '../../../../core/domain/payroll';
-import { useFormats } from '../../../shared/application/formats';
-import { useRunTexts } from './useRunTexts';
+import type { TFunction } from 'i18next';
+import type { PayrollLine, RunSummary } from '../contracts/payroll';
+import type { Decimal } from '../domain/decimal';
+import { daysWorked } from '../domain/payroll';
+import type { Formats } from './formats';
+import { periodText } from './periodText';
 
 export interface Step {
   label: string;
@@ -20,13 +17,13 @@ const isSomething = (step: Step): boolean =>
   !Big(step.amount).eq(0) || !!step.sums?.length;
 
 /** A line as a pay slip reads: the steps to its gross, then the steps from there to its net. */
-export function useLineWorking(
+export function lineWorking(
+  t: TFunction,
+  formats: Formats,
   line: PayrollLine,
   { dayHours, overtimeFactor }: RunSummary,
 ): { toGross: Step[]; toNet: Step[] } {
-  const { t } = useTranslation();
-  const { money, quantity, rate } = useFormats();
-  const { periodOf } = useRunTexts();
+  const { money, quantity, rate } = formats;
   const { working } = line;
   const toGross = [
     {
@@ -63,7 +60,7 @@ export function useLineWorking(
       sums: working.arrears
         .map(
           row =>
-            `${t(`payroll.causes.${row.cause}`)}, ${periodOf(row)}: ${money(row.amount)}`,
+            `${t(`payroll.causes.${row.cause}`)}, ${periodText(formats, row)}: ${money(row.amount)}`,
         )
         .concat(
           Big(line.carried).lt(0)
