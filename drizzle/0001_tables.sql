@@ -205,6 +205,31 @@ CREATE TABLE "boq_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "boq_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "accruals" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"party_id" uuid,
+	"amount" numeric NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "accruals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "budget_splits" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"contracts" numeric NOT NULL,
+	"materials" numeric NOT NULL,
+	"labour" numeric NOT NULL,
+	CONSTRAINT "budget_splits_company_id_project_id_pk" PRIMARY KEY("company_id","project_id")
+);
+--> statement-breakpoint
+ALTER TABLE "budget_splits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stale_accruals" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"subject_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "stale_accruals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "change_orders" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -242,6 +267,18 @@ CREATE TABLE "variation_lines" (
 );
 --> statement-breakpoint
 ALTER TABLE "variation_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "client_receipts" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"amount" numeric NOT NULL,
+	"date" date NOT NULL,
+	"reference" text,
+	"note" text,
+	CONSTRAINT "client_receipts_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "client_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "debit_notes" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -393,6 +430,8 @@ CREATE TABLE "ledger_balances" (
 	"balance" numeric NOT NULL,
 	"retention_held" numeric NOT NULL,
 	"advance_not_yet_due" numeric NOT NULL,
+	"cost" numeric NOT NULL,
+	"paid_out" numeric NOT NULL,
 	CONSTRAINT "ledger_balances_company_id_party_id_project_id_pk" PRIMARY KEY("company_id","party_id","project_id")
 );
 --> statement-breakpoint
@@ -1062,11 +1101,13 @@ ALTER TABLE "bills" ADD CONSTRAINT "bills_project_id_fk" FOREIGN KEY ("company_i
 ALTER TABLE "bills" ADD CONSTRAINT "bills_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boq_items" ADD CONSTRAINT "boq_items_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "budget_splits" ADD CONSTRAINT "budget_splits_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_work_order_id_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_orders" ADD CONSTRAINT "change_orders_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variation_lines" ADD CONSTRAINT "variation_lines_change_order_id_fk" FOREIGN KEY ("company_id","change_order_id") REFERENCES "public"."change_orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variation_lines" ADD CONSTRAINT "variation_lines_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_receipts" ADD CONSTRAINT "client_receipts_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "debit_notes" ADD CONSTRAINT "debit_notes_party_id_fk" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "field_notes" ADD CONSTRAINT "field_notes_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1145,8 +1186,12 @@ CREATE UNIQUE INDEX "bill_receipts_billed_once" ON "bill_receipts" USING btree (
 CREATE INDEX "bills_company_id_project_id_created_at_id_index" ON "bills" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bills_company_id_party_id_index" ON "bills" USING btree ("company_id","party_id");--> statement-breakpoint
 CREATE INDEX "boq_items_company_id_project_id_position_id_index" ON "boq_items" USING btree ("company_id","project_id","position","id");--> statement-breakpoint
+CREATE INDEX "accruals_company_id_subject_id_index" ON "accruals" USING btree ("company_id","subject_id");--> statement-breakpoint
+CREATE INDEX "accruals_company_id_project_id_index" ON "accruals" USING btree ("company_id","project_id");--> statement-breakpoint
+CREATE INDEX "stale_accruals_company_id_index" ON "stale_accruals" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "change_orders_company_id_project_id_created_at_id_index" ON "change_orders" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "variation_lines_company_id_boq_item_id_index" ON "variation_lines" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "client_receipts_company_id_project_id_date_id_index" ON "client_receipts" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
 CREATE INDEX "debit_notes_company_id_project_id_created_at_id_index" ON "debit_notes" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_project_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","project_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "field_notes_company_id_party_id_captured_at_id_index" ON "field_notes" USING btree ("company_id","party_id","captured_at","id");--> statement-breakpoint
@@ -1221,8 +1266,12 @@ CREATE POLICY "own_company" ON "bill_lines" AS PERMISSIVE FOR ALL TO public USIN
 CREATE POLICY "own_company" ON "bill_receipts" AS PERMISSIVE FOR ALL TO public USING ("bill_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("bills"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "boq_items" AS PERMISSIVE FOR ALL TO public USING ("boq_items"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "accruals" AS PERMISSIVE FOR ALL TO public USING ("accruals"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "budget_splits" AS PERMISSIVE FOR ALL TO public USING ("budget_splits"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "stale_accruals" AS PERMISSIVE FOR ALL TO public USING ("stale_accruals"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "change_orders" AS PERMISSIVE FOR ALL TO public USING ("change_orders"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "variation_lines" AS PERMISSIVE FOR ALL TO public USING ("variation_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "client_receipts" AS PERMISSIVE FOR ALL TO public USING ("client_receipts"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "debit_notes" AS PERMISSIVE FOR ALL TO public USING ("debit_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "field_notes" AS PERMISSIVE FOR ALL TO public USING ("field_notes"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "note_events" AS PERMISSIVE FOR ALL TO public USING ("note_events"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -39,14 +39,14 @@ const againstNorm = z.object({
   excessQty: decimal,
   excessPct: decimal.nullable(),
   excessCost: decimal,
+  chargedQty: decimal,
+  chargeableQty: decimal,
+  chargeableCost: decimal,
 });
 
 const contractorUse = againstNorm.extend({
   partyId: id,
   partyName: z.string(),
-  chargedQty: decimal,
-  chargeableQty: decimal,
-  chargeableCost: decimal,
 });
 export type ContractorUse = z.infer<typeof contractorUse>;
 

@@ -42,7 +42,7 @@ export const halfwayDay = (startDate: Day, today: Day): Day =>
   addDays(startDate, Math.floor(daysBetween(startDate, today) / 2));
 
 /** The share of its time in which a project on the S-curve 3t² − 2t³ does this share of its work. */
-const timeToReach = (share: number): number =>
+export const timeToReach = (share: number): number =>
   0.5 - Math.sin(Math.asin(1 - 2 * Math.min(1, Math.max(0, share))) / 3);
 
 /**

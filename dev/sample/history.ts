@@ -1,5 +1,6 @@
 import { addBills } from './bills';
 import { addChangeOrders } from './changeOrders';
+import { addBudgets } from './budget';
 import { addFieldNotes } from './fieldNotes';
 import { addLedger } from './ledger';
 import { addPayouts } from './payouts';
@@ -24,4 +25,5 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addWorkforce,
   addPayroll,
   addPayouts,
+  addBudgets,
 ];

@@ -8,7 +8,9 @@ import { beneficiariesSlice } from '../features/beneficiaries';
 import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
+import { budgetSlice } from '../features/budget';
 import { changeOrdersSlice } from '../features/changeOrders';
+import { clientReceiptsSlice } from '../features/clientReceipts';
 import { closeOutSlice } from '../features/closeOut';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
@@ -56,6 +58,8 @@ export const SLICES: ServerSlice[] = withSync([
   boqImportSlice,
   changeOrdersSlice,
   closeOutSlice,
+  budgetSlice,
+  clientReceiptsSlice,
   companiesSlice,
   dashboardSlice,
   debitNotesSlice,

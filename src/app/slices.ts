@@ -8,7 +8,9 @@ import { attendanceSlice } from '../features/attendance';
 import { billsSlice } from '../features/bills';
 import { boqSlice } from '../features/boq';
 import { boqImportSlice } from '../features/boqImport';
+import { budgetSlice } from '../features/budget';
 import { changeOrdersSlice } from '../features/changeOrders';
+import { clientReceiptsSlice } from '../features/clientReceipts';
 import { closeOutSlice } from '../features/closeOut';
 import { companiesSlice } from '../features/companies';
 import { dashboardSlice } from '../features/dashboard';
@@ -78,4 +80,6 @@ export const APP_SLICES: AppSlice[] = [
   tendersSlice,
   workersSlice,
   workOrdersSlice,
+  budgetSlice,
+  clientReceiptsSlice,
 ];

@@ -25,7 +25,7 @@ async function newChain() {
     earlier,
     ours,
     setBalance: balance =>
-      `update ledger_balances set balance = ${balance} where ${ours}`,
+      `update ledger_balances set balance = ${balance}, paid_out = -(${balance}) where ${ours}`,
     breaks: async keptHead =>
       (await ledger.audit(keptHead)).breaks.map(({ seq, reason }) => [
         seq,
@@ -158,6 +158,8 @@ test.each([
   'update ledger_balances set balance = 0',
   'update ledger_balances set retention_held = 50',
   'update ledger_balances set advance_not_yet_due = 50',
+  'update ledger_balances set cost = 50',
+  'update ledger_balances set paid_out = 50',
   'delete from ledger_balances',
 ])('a stored balance is checked against the entries: %s', async change => {
   const { ours, audit, partyId } = await newChain();

@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { sql, type SQL } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import { textToHash, type Head } from '../../../core/domain/chain';
+import { outlayOf } from '../../../core/domain/cost';
 import {
   standingOf,
   type EntrySource,
@@ -107,11 +108,14 @@ const addToBalances = (rows: EntryRow[], currency: string): SQL =>
     [...groupByAccount(rows).values()].map(({ account, items }) => ({
       ...account,
       ...standingOf(items, currency),
+      ...outlayOf(items, currency),
     })),
     sql`on conflict (company_id, party_id, project_id) do update set
       balance = ledger_balances.balance + excluded.balance,
       retention_held = ledger_balances.retention_held + excluded.retention_held,
-      advance_not_yet_due = ledger_balances.advance_not_yet_due + excluded.advance_not_yet_due`,
+      advance_not_yet_due = ledger_balances.advance_not_yet_due + excluded.advance_not_yet_due,
+      cost = ledger_balances.cost + excluded.cost,
+      paid_out = ledger_balances.paid_out + excluded.paid_out`,
   );
 
 /**

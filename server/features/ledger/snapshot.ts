@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { FIRST_PREV_HASH } from '../../../core/domain/chain';
+import type { Outlay } from '../../../core/domain/cost';
 import type { Standing } from '../../../core/domain/ledger';
 import type { CompanyContext } from '../../shared/context';
 import { eqIfGiven, one, owned } from '../../shared/database/records';
@@ -12,7 +13,7 @@ export interface Snapshot {
   head: SignedHead;
   /** The highest number among the stored entries, which should be the head's. */
   lastSeq: number;
-  balances: (Account & Standing)[];
+  balances: (Account & Standing & Outlay)[];
 }
 
 const EMPTY_HEAD: SignedHead = {
@@ -44,7 +45,8 @@ export async function readSnapshot(
         balances: sql<Snapshot['balances']>`(
           select coalesce(json_agg(json_build_object(
             'partyId', party_id, 'projectId', project_id, 'balance', balance::text,
-            'retentionHeld', retention_held::text, 'advanceNotYetDue', advance_not_yet_due::text)), '[]')
+            'retentionHeld', retention_held::text, 'advanceNotYetDue', advance_not_yet_due::text,
+            'cost', cost::text, 'paidOut', paid_out::text)), '[]')
           from ${ledgerBalances} where ${owned(context, ledgerBalances, eqIfGiven(ledgerBalances.partyId, partyId))})`,
       })
       .from(companies)

@@ -94,6 +94,8 @@ export const ledgerBalances = pgTable(
     balance: numeric().notNull(),
     retentionHeld: numeric().notNull(),
     advanceNotYetDue: numeric().notNull(),
+    cost: numeric().notNull(),
+    paidOut: numeric().notNull(),
   },
   table => [
     primaryKey({ columns: [table.companyId, table.partyId, table.projectId] }),

@@ -1,5 +1,6 @@
 import { lte, sql } from 'drizzle-orm';
 import type { ChainBreak } from '../../../core/contracts/ledgerAudit';
+import { outlayOf } from '../../../core/domain/cost';
 import type { Decimal } from '../../../core/domain/decimal';
 import { isSameStanding, standingOf } from '../../../core/domain/ledger';
 import type { CompanyContext } from '../../shared/context';
@@ -33,13 +34,15 @@ export async function checkBalances(
       .groupBy(partyId, projectId, kind, purpose),
   );
   const storedKeys = new Set(balances.map(accountKey));
-  const wrong = balances.filter(
-    stored =>
-      !isSameStanding(
-        stored,
-        standingOf(sums.get(accountKey(stored))?.items ?? [], context.currency),
-      ),
-  );
+  const wrong = balances.filter(stored => {
+    const figures = sums.get(accountKey(stored))?.items ?? [];
+    const { cost, paidOut } = outlayOf(figures, context.currency);
+    return (
+      !isSameStanding(stored, standingOf(figures, context.currency)) ||
+      stored.cost !== cost ||
+      stored.paidOut !== paidOut
+    );
+  });
   const missing = [...sums]
     .filter(([key]) => !storedKeys.has(key))
     .map(([, { account }]) => account);

@@ -20,7 +20,7 @@ import { readUnrunWages } from './readDues';
 import { readWorkerEarnings } from './workerEarnings';
 
 export { restateRun } from './freeOnOffset';
-export { readUnrunWages } from './readDues';
+export { readDues, readUnrunWages } from './readDues';
 export { payrollLines, payrollRuns } from './tables';
 
 export const payrollSlice: ServerSlice = {

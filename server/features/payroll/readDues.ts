@@ -13,7 +13,7 @@ import {
 } from '../../../core/domain/payroll';
 import type { OvertimeSettings } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
-import { eqIfGiven, owned } from '../../shared/database/records';
+import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
 import { readCompany } from '../companies';
 import {
   flagsIn,
@@ -27,18 +27,20 @@ import { arrears, payrollRuns } from './tables';
 interface Scope extends Partial<Period> {
   projectId: string;
   workerId?: string;
+  workerIds?: readonly string[];
 }
 
 type Due = Earnings & { working: Working };
 type OpenArrears = Working['arrears'][number] & { flags: LineFlag[][] | null };
 
 export const unrunIn =
-  ({ projectId, workerId, from, to }: Scope): WorkFilter =>
+  ({ projectId, workerId, workerIds, from, to }: Scope): WorkFilter =>
   table =>
     and(
       isNull(table.payrollRunId),
       eq(table.projectId, projectId),
       eqIfGiven(table.workerId, workerId),
+      workerIds && amongIds(table.workerId, workerIds),
       from ? gte(table.date, from) : undefined,
       to ? lte(table.date, to) : undefined,
     );
@@ -69,6 +71,7 @@ async function readOpenArrears(
         isNull(arrears.payrollRunId),
         eq(arrears.projectId, scope.projectId),
         eqIfGiven(workerId, scope.workerId),
+        scope.workerIds && amongIds(workerId, scope.workerIds),
       ),
     )
     .groupBy(workerId, cause, from, to)

@@ -3,6 +3,6 @@ import { routes } from './handlers';
 
 export { findProject, refuseIfClosed, todayOn } from './findProject';
 export { nextNumberOn } from './nextNumberOn';
-export { projects } from './tables';
+export { projects, type ProjectRow } from './tables';
 
 export const projectsSlice: ServerSlice = { routes };

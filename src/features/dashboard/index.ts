@@ -16,10 +16,19 @@ export const dashboardSlice: AppSlice = {
       ),
     },
   ],
-  offlineReads: [
-    {
-      operation: dashboardApi.read,
-      input: ({ projectId }) => ({ id: projectId }),
-    },
-  ],
+  panels: {
+    portfolioCard: [
+      {
+        roles: SITE_MANAGERS,
+        component: onDemand(
+          () => import('./components/HealthPanel'),
+          'HealthPanel',
+        ),
+      },
+    ],
+  },
+  offlineReads: [dashboardApi.read, dashboardApi.schedule].map(operation => ({
+    operation,
+    input: ({ projectId }) => ({ id: projectId }),
+  })),
 };

@@ -1,8 +1,12 @@
+import type { Project } from '../../../core/contracts/projects';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
 declare module '../../shared/application/slice' {
   interface Routes {
     Projects: undefined;
+  }
+  interface Slots {
+    portfolioCard: { project: Project };
   }
 }
 

@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Dashboard } from '../../../../core/contracts/dashboard';
+import { View } from 'react-native';
+import { roundTo } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
-import { HeroBanner, Text } from '../../../shared/ui';
+import { HeroBanner, Pill, Text } from '../../../shared/ui';
+import type { Standing } from '../hooks/useStanding';
+
+interface CompletionBannerProps {
+  standing: Standing;
+  onPress(): void;
+}
 
 export function CompletionBanner({
-  figures,
-}: {
-  figures: Dashboard;
-}): ReactElement {
+  standing,
+  onPress,
+}: CompletionBannerProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { percentComplete, cappedPercentComplete } = figures;
+  const { percentComplete, cappedPercentComplete, plannedPercent } = standing;
+  const banner = { eyebrow: t('dashboard.complete'), onPress };
   if (percentComplete === null || cappedPercentComplete === null) {
     return (
       <HeroBanner
-        eyebrow={t('dashboard.complete')}
+        {...banner}
         figure="–"
         caption={t('dashboard.noPricedWork')}
       />
@@ -23,15 +30,33 @@ export function CompletionBanner({
   }
   return (
     <HeroBanner
-      eyebrow={t('dashboard.complete')}
+      {...banner}
       figure={formats.percent(percentComplete)}
       caption={t('dashboard.valueOfPlan', {
-        installed: formats.money(figures.installedValue),
-        planned: formats.money(figures.plannedValue),
+        installed: formats.shortMoney(standing.installedValue),
+        planned: formats.shortMoney(standing.plannedValue),
       })}
     >
+      <View className="h-3 justify-center rounded-full bg-on-accent/25">
+        <View
+          className="h-full rounded-full bg-on-accent"
+          style={{ width: `${Math.min(100, Number(percentComplete))}%` }}
+        />
+        <View
+          className="absolute -ml-[3px] h-6 w-[7px] rounded-full border-2 border-primary bg-on-accent"
+          style={{ left: `${Number(plannedPercent)}%` }}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text tone="onAccent">
+          {t('dashboard.planForToday', {
+            pct: formats.percent(roundTo(plannedPercent, 0).toFixed()),
+          })}
+        </Text>
+        <Pill {...standing.health} />
+      </View>
       {cappedPercentComplete !== percentComplete && (
-        <Text variant="body" tone="onAccent">
+        <Text tone="onAccent">
           {t('dashboard.capped', {
             pct: formats.percent(cappedPercentComplete),
           })}

@@ -1,18 +1,23 @@
-import {
-  dashboardApi,
-  type Dashboard,
-} from '../../../../core/contracts/dashboard';
 import type { Project } from '../../../../core/contracts/projects';
+import type { Day } from '../../../../core/domain/calendar';
 import type { Loadable } from '../../../shared/application/loadable';
-import { useProject } from '../../../shared/application/workspace';
-import { useRead } from '../../../shared/infrastructure/query';
+import {
+  useProject,
+  useWorkspace,
+} from '../../../shared/application/workspace';
+import { useStanding, type Standing } from './useStanding';
 
 interface OverviewViewModel {
   project: Project;
-  figures: Loadable<Dashboard>;
+  today: Day;
+  standing: Loadable<Standing>;
 }
 
 export function useOverview(): OverviewViewModel {
   const project = useProject();
-  return { project, figures: useRead(dashboardApi.read, { id: project.id }) };
+  return {
+    project,
+    today: useWorkspace().today,
+    standing: useStanding(project.id),
+  };
 }

@@ -1,54 +1,51 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../../shared/application/formats';
 import { SliceQuickActions } from '../../../shared/slots/SliceQuickActions';
-import { Grid, KpiTile, Loaded, ScrollBody } from '../../../shared/ui';
+import { Grid, Loaded, ScrollBody, useDisclosure } from '../../../shared/ui';
+import { Attention } from '../components/Attention';
 import { CompletionBanner } from '../components/CompletionBanner';
-import { ProductionChart } from '../components/ProductionChart';
+import { FinishCard } from '../components/FinishCard';
+import { FirstSteps } from '../components/FirstSteps';
+import { KeyFigures } from '../components/KeyFigures';
+import { ProgressSheet } from '../components/ProgressSheet';
+import { Trends } from '../components/Trends';
 import { useOverview } from '../hooks/useOverview';
+import type { ProgressFigure } from '../hooks/useProgressWorking';
 
 export function OverviewScreen(): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
   const vm = useOverview();
+  const explaining = useDisclosure<ProgressFigure>();
   return (
     <>
       <ScrollBody>
-        <Loaded source={vm.figures}>
-          {figures => (
+        <FirstSteps />
+        <Loaded source={vm.standing}>
+          {standing => (
             <>
-              <CompletionBanner figures={figures} />
-              <Grid columns={{ phone: 2, desk: 3 }}>
-                {figures.budget !== null && (
-                  <KpiTile
-                    icon={Wallet}
-                    value={formats.shortMoney(figures.budget)}
-                    caption={t('projects.budget')}
-                  />
-                )}
-                <KpiTile
-                  icon={Gauge}
-                  value={formats.shortMoney(figures.productionRate)}
-                  caption={t('dashboard.productionRate')}
-                  hint={t('dashboard.perDay')}
+              <Grid columns={{ phone: 1, desk: 2 }}>
+                <CompletionBanner
+                  standing={standing}
+                  onPress={() => explaining.open('percentComplete')}
                 />
-                <KpiTile
-                  icon={CalendarCheck}
-                  value={
-                    figures.outlook === 'estimated'
-                      ? formats.day(figures.estimatedCompletion ?? '')
-                      : t(`dashboard.outlooks.${figures.outlook}`)
-                  }
-                  caption={t('dashboard.estimatedCompletion')}
-                  hint={t('dashboard.plannedFor', {
-                    date: formats.day(vm.project.plannedEnd),
-                  })}
+                <FinishCard
+                  standing={standing}
+                  project={vm.project}
+                  today={vm.today}
+                  onExplain={explaining.open}
                 />
               </Grid>
-              <ProductionChart figures={figures} />
+              <Attention
+                standing={standing}
+                onExplainFinish={() => explaining.open('likelyFinish')}
+              />
+              <KeyFigures standing={standing} onExplain={explaining.open} />
+              <Trends standing={standing} />
+              {explaining.value && (
+                <ProgressSheet
+                  standing={standing}
+                  figure={explaining.value}
+                  onClose={explaining.close}
+                />
+              )}
             </>
           )}
         </Loaded>

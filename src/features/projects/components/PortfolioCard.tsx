@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Project } from '../../../../core/contracts/projects';
 import { useFormats } from '../../../shared/application/formats';
-import { Card, IconButton, Text } from '../../../shared/ui';
+import { Slot } from '../../../shared/slots/Slot';
+import { Card, IconButton, Text, type PillProps } from '../../../shared/ui';
 
 interface PortfolioCardProps {
   project: Project;
@@ -21,42 +22,35 @@ export function PortfolioCard({
 }: PortfolioCardProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isActive = project.status === 'active';
+  const current: PillProps | undefined = isCurrent
+    ? { label: t('projects.current'), tone: 'moving' }
+    : undefined;
   return (
-    <View>
-      <Card
-        title={project.name}
-        pill={
-          isCurrent && isActive
-            ? { label: t('projects.current'), tone: 'moving' }
-            : {
-                label: t(`projects.statuses.${project.status}`),
-                tone: isActive ? 'done' : 'neutral',
-              }
-        }
-        onPress={onOpen}
-      >
-        <View className="gap-1 pr-12">
-          <Text
-            variant="body"
-            tone="muted"
-          >{`${formats.day(project.startDate)} – ${formats.day(project.plannedEnd)}`}</Text>
+    <Card
+      title={project.name}
+      pill={
+        project.status === 'closed'
+          ? { label: t('projects.statuses.closed'), tone: 'neutral' }
+          : current
+      }
+      onPress={onOpen}
+    >
+      <Slot name="portfolioCard" props={{ project }} />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text tone="muted">{`${formats.day(project.startDate)} – ${formats.day(project.plannedEnd)}`}</Text>
           {project.budget !== null && (
-            <Text variant="cardTitle" isFigure>
-              {formats.money(project.budget)}
-            </Text>
+            <Text tone="muted">{`${t('projects.budget')} ${formats.money(project.budget)}`}</Text>
           )}
         </View>
-      </Card>
-      {onEdit && (
-        <View className="absolute bottom-4 right-4">
+        {onEdit && (
           <IconButton
             icon={Pencil}
             label={t('projects.editNamed', { name: project.name })}
             onPress={onEdit}
           />
-        </View>
-      )}
-    </View>
+        )}
+      </View>
+    </Card>
   );
 }

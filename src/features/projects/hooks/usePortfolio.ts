@@ -4,10 +4,13 @@ import { useNavigator } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
 import { useWholeList } from '../../../shared/infrastructure/query';
+import { useIsDesk } from '../../../shared/ui';
+
+export const PORTFOLIO_COLUMNS = { phone: 1, desk: 2 };
 
 interface PortfolioViewModel {
   companyName: string | undefined;
-  projects: LoadableList<Project>;
+  rows: LoadableList<Project[]>;
   currentId: string | undefined;
   isEditable: boolean;
   open(project: Project): void;
@@ -17,9 +20,16 @@ export function usePortfolio(): PortfolioViewModel {
   const { user, project, can } = useWorkspace();
   const navigator = useNavigator();
   const [, chooseProject] = usePreference('projectId');
+  const projects = useWholeList(projectApi.list, {});
+  const across = PORTFOLIO_COLUMNS[useIsDesk() ? 'desk' : 'phone'];
   return {
     companyName: user.company?.name,
-    projects: useWholeList(projectApi.list, {}),
+    rows: {
+      ...projects,
+      data: projects.data?.flatMap((_, index, all) =>
+        index % across ? [] : [all.slice(index, index + across)],
+      ),
+    },
     currentId: project?.id,
     isEditable: can(projectApi.create),
     open({ id }) {

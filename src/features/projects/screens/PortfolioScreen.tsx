@@ -6,6 +6,7 @@ import type { Project } from '../../../../core/contracts/projects';
 import { HeaderButtons } from '../../../shared/slots/HeaderButtons';
 import {
   DetailHeader,
+  Grid,
   IconButton,
   ListFrame,
   Screen,
@@ -14,7 +15,7 @@ import {
 } from '../../../shared/ui';
 import { PortfolioCard } from '../components/PortfolioCard';
 import { ProjectSheet } from '../components/ProjectSheet';
-import { usePortfolio } from '../hooks/usePortfolio';
+import { PORTFOLIO_COLUMNS, usePortfolio } from '../hooks/usePortfolio';
 
 export function PortfolioScreen(): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +43,8 @@ export function PortfolioScreen(): ReactElement {
       }
     >
       <ListFrame
-        source={vm.projects}
+        source={vm.rows}
+        keyOf={row => row.map(({ id }) => id).join()}
         empty={
           vm.isEditable
             ? {
@@ -57,13 +59,18 @@ export function PortfolioScreen(): ReactElement {
                 hint: t('projects.noneYetHint'),
               }
         }
-        renderRow={project => (
-          <PortfolioCard
-            project={project}
-            isCurrent={project.id === vm.currentId}
-            onOpen={() => vm.open(project)}
-            onEdit={vm.isEditable ? () => editing.open(project) : undefined}
-          />
+        renderRow={row => (
+          <Grid columns={PORTFOLIO_COLUMNS}>
+            {row.map(project => (
+              <PortfolioCard
+                key={project.id}
+                project={project}
+                isCurrent={project.id === vm.currentId}
+                onOpen={() => vm.open(project)}
+                onEdit={vm.isEditable ? () => editing.open(project) : undefined}
+              />
+            ))}
+          </Grid>
         )}
       />
       {adding.isOpen && (

@@ -11,6 +11,8 @@ export interface Preferences {
   /** Null for the address that the app was built with. */
   serverUrl: string | null;
   projectId: string | null;
+  /** Company ids. */
+  firstStepsHiddenFor: string[];
 }
 
 export type PreferenceStore = StoreApi<Preferences> & {
@@ -32,6 +34,7 @@ export const createPreferences = ({
           'en',
         serverUrl: null,
         projectId: null,
+        firstStepsHiddenFor: [],
       }),
       {
         name: 'preferences',

@@ -1,12 +1,16 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
 import { FittedFigure } from './FittedFigure';
 
 interface Props {
   eyebrow: string;
   figure: string;
   caption?: string;
+  onPress?(): void;
   children?: ReactNode;
 }
 
@@ -14,10 +18,15 @@ export function HeroBanner({
   eyebrow,
   figure,
   caption,
+  onPress,
   children,
 }: Props): ReactElement {
+  const Box = onPress ? Touchable : View;
   return (
-    <View className="gap-4 rounded-2xl bg-primary p-[20px]">
+    <Box
+      onPress={onPress}
+      className={`gap-4 rounded-2xl bg-primary p-[20px] ${onPress ? 'grow' : ''}`}
+    >
       <View className="gap-1">
         <Text variant="eyebrow" tone="onAccent">
           {eyebrow}
@@ -26,6 +35,11 @@ export function HeroBanner({
         {!!caption && <Text tone="onAccent">{caption}</Text>}
       </View>
       {children}
-    </View>
+      {onPress && (
+        <View className="absolute right-4 top-5">
+          <Icon icon={ChevronRight} size={16} tone="onAccent" />
+        </View>
+      )}
+    </Box>
   );
 }

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Text } from '../basics/Text';
-import { Panel } from '../cards/Panel';
 import { useColours } from '../theme/colours';
 import { ChartAxes } from './ChartAxes';
 import {
@@ -12,6 +11,7 @@ import {
   layOutChart,
 } from './chartLayout';
 import { ChartMarks } from './ChartMarks';
+import { EmptyChart } from './EmptyChart';
 import { withColours, type ColouredSeries, type Series } from './series';
 import { SeriesKey } from './SeriesKey';
 
@@ -40,13 +40,7 @@ export function Chart({
     .flatMap(one => one.values)
     .filter(value => value !== null);
   if (!values.some(Boolean)) {
-    return (
-      <Panel>
-        <Text tone="muted" className="py-10 text-center">
-          {emptyText}
-        </Text>
-      </Panel>
-    );
+    return <EmptyChart text={emptyText} />;
   }
 
   const coloured = withColours(series, colours);

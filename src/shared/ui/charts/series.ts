@@ -4,6 +4,8 @@ export interface Series {
   label: string;
   kind: 'bar' | 'line' | 'dashed';
   values: readonly (number | null)[];
+  /** Which of the chart colours it takes, if not the next in turn. */
+  colourIndex?: number;
 }
 
 export interface ColouredSeries extends Series {
@@ -20,5 +22,6 @@ export const withColours = (
 ): ColouredSeries[] =>
   series.map((one, index) => ({
     ...one,
-    colour: colours[ROLES[index % ROLES.length] ?? 'series1'],
+    colour:
+      colours[ROLES[(one.colourIndex ?? index) % ROLES.length] ?? 'series1'],
   }));

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+export function useLatenessText(): (daysLate: number | null) => string {
+  const { t } = useTranslation();
+  return daysLate =>
+    daysLate
+      ? t(daysLate > 0 ? 'dashboard.daysLate' : 'dashboard.daysEarly', {
+          count: Math.abs(daysLate),
+        })
+      : t('dashboard.onTime');
+}

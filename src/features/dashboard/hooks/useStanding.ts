@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import {
+  dashboardApi,
+  type Dashboard,
+  type Schedule,
+} from '../../../../core/contracts/dashboard';
+import { healthOf, type Health } from '../../../../core/domain/concerns';
+import type { Loadable } from '../../../shared/application/loadable';
+import { useRead } from '../../../shared/infrastructure/query';
+import type { PillProps, StatusTone } from '../../../shared/ui';
+
+export type Standing = Dashboard & Schedule & { health: PillProps };
+
+const TONES: Record<Health, StatusTone> = {
+  lateAndOver: 'problem',
+  overBudget: 'problem',
+  late: 'waiting',
+  onTrack: 'done',
+  complete: 'done',
+  tooEarly: 'neutral',
+};
+
+/** A project's key figures and its forecast, once both are here. */
+export function useStanding(id: string): Loadable<Standing> {
+  const { t } = useTranslation();
+  const figures = useRead(dashboardApi.read, { id });
+  const schedule = useRead(dashboardApi.schedule, { id });
+  const both = figures.data &&
+    schedule.data && { ...figures.data, ...schedule.data };
+  const health = both && healthOf(both, both.outlook === 'complete');
+  return {
+    data: health && {
+      ...both,
+      health: { label: t(`dashboard.health.${health}`), tone: TONES[health] },
+    },
+    problem: figures.problem ?? schedule.problem,
+    isRefreshing: figures.isRefreshing || schedule.isRefreshing,
+    refresh() {
+      figures.refresh();
+      schedule.refresh();
+    },
+  };
+}
