@@ -504,6 +504,7 @@ CREATE TABLE "invites" (
 	"party_id" uuid,
 	"code_digest" text NOT NULL,
 	"created_by" uuid NOT NULL,
+	"is_held" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invites_company_id_id_pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "invites_one_per_address" UNIQUE("email","company_id"),
@@ -1041,6 +1042,7 @@ CREATE TABLE "members" (
 	"party_id" uuid,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone,
+	"is_in_doubt" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "members_company_id_id_pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "members_role_check" CHECK ("members"."role" in ('admin', 'engineer', 'storekeeper', 'supervisor', 'contractor'))
 );

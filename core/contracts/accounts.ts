@@ -46,6 +46,8 @@ export const userSchema = z.object({
   companyId: id.nullable(),
   role: z.enum(ROLES).nullable(),
   partyId: id.nullable(),
+  /** The company was made or joined before the address was confirmed. Its owner has yet to keep or leave it. */
+  isPlaceInDoubt: z.boolean(),
   company: z.object({ id, name: z.string(), currency: z.string() }).nullable(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -57,6 +57,23 @@ export const memberApi = {
     output: noContent,
     changes: ['members', 'account'],
   }),
+  keep: defineOperation({
+    summary:
+      'Keep a company that was made or joined before one’s address was confirmed',
+    method: 'POST',
+    path: '/companies/:id/keep',
+    access: 'account',
+    input: byId,
+    output: tokensSchema,
+  }),
+  leave: defineOperation({
+    summary: 'Leave a company',
+    method: 'POST',
+    path: '/companies/:id/leave',
+    access: 'account',
+    input: byId,
+    output: tokensSchema,
+  }),
 };
 
 export const inviteApi = {

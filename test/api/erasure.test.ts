@@ -4,7 +4,7 @@ import { advanceApi } from '../../core/contracts/advances';
 import { companyApi } from '../../core/contracts/companies';
 import { ledgerApi } from '../../core/contracts/ledger';
 import { ledgerAuditApi } from '../../core/contracts/ledgerAudit';
-import { inviteApi } from '../../core/contracts/members';
+import { inviteApi, memberApi } from '../../core/contracts/members';
 import { partyApi } from '../../core/contracts/parties';
 import { progressApi } from '../../core/contracts/progress';
 import {
@@ -92,6 +92,35 @@ test('a party turns anonymous with its last login, and its ledger stays whole', 
     ok: true,
     checked: 1,
   });
+});
+
+test('a party turns anonymous with a last login that was removed earlier', async () => {
+  const { admin, addMember, addParty } = await newCompany();
+  const { id, name } = await addParty({ name: newName() });
+  const [first, last] = await Promise.all([
+    addMember('contractor', id),
+    addMember('contractor', id),
+  ]);
+  await admin.call(memberApi.remove, { id: first.user.id });
+  await admin.call(memberApi.remove, { id: last.user.id });
+
+  await erase(first);
+  expect(await admin.call(partyApi.read, { id })).toMatchObject({ name });
+  await erase(last);
+  expect(await tablesHolding([name])).toEqual([]);
+});
+
+test('a party can be deleted once its login is removed, who can still delete their data', async () => {
+  const { admin, addMember, addParty } = await newCompany();
+  const { id } = await addParty();
+  const login = await addMember('contractor', id);
+  expect(await admin.refused(partyApi.remove, { id })).toMatchObject({
+    code: 'inUse',
+  });
+  expect(await login.call(accountApi.me, {})).toMatchObject({ partyId: id });
+  await admin.call(memberApi.remove, { id: login.user.id });
+  await admin.call(partyApi.remove, { id });
+  await erase(login);
 });
 
 test('the last admin has to hand over, and nothing is lost meanwhile', async () => {

@@ -40,7 +40,23 @@ test('someone signs in with a code that came by mail', async ({ page }) => {
   await fill(page, { 'E-mail': ` ${email.toUpperCase()} ` });
   await enterMailedCode(page, email);
   await press(page, 'Sign in');
+  await press(page, 'Yes, that was me');
   await expect(shown(page, 'Lake View')).toBeVisible();
+});
+
+test('the owner of an address sees who is in a company that they never made, and leaves it', async ({
+  page,
+}) => {
+  const { admin, addMember } = await newCompany();
+  const stranger = await addMember('admin');
+  await open(page);
+  await fill(page, { 'E-mail': admin.user.email });
+  await enterMailedCode(page, admin.user.email);
+  await press(page, 'Sign in');
+  await expect(shown(page, stranger.user.email)).toBeVisible();
+  await press(page, 'No, I don’t know it');
+  await press(page, 'Leave');
+  await expect(shown(page, 'Create or join a company')).toBeVisible();
 });
 
 test('an invited engineer joins with the mailed code, and is out once removed', async ({

@@ -5,7 +5,15 @@ import { right } from '../support/rights/right';
 const invite = ({ admin }, email = newEmail()) =>
   admin.call(inviteApi.create, { email, role: 'engineer' });
 
+const joined = async world => {
+  const { code } = await invite(world, world.caller.user.email);
+  const { user } = await world.caller.call(inviteApi.accept, { code });
+  return { id: user.companyId };
+};
+
 export const rights = [
+  right(memberApi.keep, 'signedIn', joined),
+  right(memberApi.leave, 'signedIn', joined),
   right(memberApi.list, ['admin']),
   right(memberApi.update, ['admin'], async ({ addMember, addParty }) => ({
     id: (await addMember('engineer')).user.id,

@@ -33,6 +33,19 @@ export const members = {
   revoke: 'Revoke',
   revokeTitle: 'Revoke this invite?',
   revokeText: 'The code sent to {{email}} will stop working.',
+  recognise: {
+    title: 'Is this your company?',
+    why: 'It was made or joined with your address before the address was confirmed. If that wasn’t you, leave it: its other members could read all that you enter.',
+    others: 'Others in it',
+    invited: 'Invited',
+    yes: 'Yes, that was me',
+    no: 'No, I don’t know it',
+    leaveTitle: 'Leave {{name}}?',
+    leaveText: 'You can come back only if another of its admins invites you.',
+    leave: 'Leave',
+    cleared:
+      'To keep others out, this account’s password and PIN were cleared. You can set new ones in Settings.',
+  },
   inviteMail: {
     subject: 'Join {{company}} on Plinthbook',
     text: 'Your Plinthbook invite code is:\n\n{{code}}\n\nOpen the app or {{url}}, sign in or create an account as {{email}}, and enter the code. It works once, for 7 days.\n\nRole: {{role}}\nCompany: {{company}}',

@@ -43,6 +43,7 @@ export const readUser = (
         companyId: members.companyId,
         role: members.role,
         partyId: members.partyId,
+        isPlaceInDoubt: sql<boolean>`${members.isInDoubt} is true`,
         company: {
           id: companies.id,
           name: companies.name,

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, gt, isNull, or } from 'drizzle-orm';
 import type { Proof } from '../../../core/contracts/accounts';
+import type { Instant } from '../../../core/domain/calendar';
 import { Refusal } from '../../../core/domain/refusal';
 import type { AccountContext, CompanyContext } from '../../shared/context';
 import { findOwned, owned, updateOwned } from '../../shared/database/records';
@@ -14,6 +15,21 @@ import { hasMember, invites } from '../members';
 import { anonymiseParty, closeCompany } from './anonymise';
 import { accountErased } from './events';
 
+const hadLoginSince = async (
+  context: CompanyContext,
+  partyId: string,
+  time: Instant,
+): Promise<boolean> =>
+  (await context.tx.$count(
+    members,
+    owned(
+      context,
+      members,
+      eq(members.partyId, partyId),
+      or(isNull(members.removedAt), gt(members.removedAt, time)),
+    ),
+  )) > 0;
+
 async function giveUpPlace(
   context: CompanyContext,
   userId: string,
@@ -23,18 +39,26 @@ async function giveUpPlace(
   await context.tx
     .delete(invites)
     .where(owned(context, invites, eq(invites.createdBy, userId)));
-  const { removedAt, partyId } = await findOwned(context, members, userId);
-  if (removedAt) {
-    return;
+  const { removedAt, role, partyId } = await findOwned(
+    context,
+    members,
+    userId,
+  );
+  if (!removedAt) {
+    await updateOwned(context, members, userId, { removedAt: context.now });
+    if (!(await hasMember(context))) {
+      return closeCompany(context);
+    }
+    if (
+      role === 'admin' &&
+      !(await hasMember(context, eq(members.role, 'admin')))
+    ) {
+      throw new Refusal('handOverFirst', { params: { company: company.name } });
+    }
   }
-  await updateOwned(context, members, userId, { removedAt: context.now });
-  if (!(await hasMember(context))) {
-    await closeCompany(context);
-  } else if (!(await hasMember(context, eq(members.role, 'admin')))) {
-    throw new Refusal('handOverFirst', { params: { company: company.name } });
-  } else if (
+  if (
     partyId &&
-    !(await hasMember(context, eq(members.partyId, partyId)))
+    !(await hadLoginSince(context, partyId, removedAt ?? context.now))
   ) {
     await anonymiseParty(context, partyId);
   }

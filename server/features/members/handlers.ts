@@ -7,6 +7,7 @@ import { members, users } from '../../shared/database/tables';
 import { handle, type Route } from '../../shared/http/route';
 import { parties } from '../parties';
 import { acceptInvite, createInvite } from './invites';
+import { keepPlace, leavePlace } from './ownPlaces';
 import { currentMembers, movePlace, removeMember } from './places';
 import { invites } from './tables';
 
@@ -48,6 +49,8 @@ export const routes: Route[] = [
   }),
 
   handle(memberApi.remove, (context, { id }) => removeMember(context, id)),
+  handle(memberApi.keep, (context, { id }) => keepPlace(context, id)),
+  handle(memberApi.leave, (context, { id }) => leavePlace(context, id)),
 
   handle(inviteApi.list, (context, page) =>
     readPage(

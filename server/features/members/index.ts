@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
 import { accountReclaimed } from '../accounts';
 import { routes } from './handlers';
+import { doubtPlaces } from './ownPlaces';
 import { invites } from './tables';
 
 export { hasMember } from './places';
@@ -10,9 +10,5 @@ export { invites };
 
 export const membersSlice: ServerSlice = {
   routes,
-  listeners: [
-    on(accountReclaimed, async ({ tx }, { userId }) => {
-      await tx.delete(invites).where(eq(invites.createdBy, userId));
-    }),
-  ],
+  listeners: [on(accountReclaimed, doubtPlaces)],
 };

@@ -97,6 +97,7 @@ export async function acceptInvite(
     .where(
       and(
         eq(invites.email, email),
+        eq(invites.isHeld, false),
         eq(invites.codeDigest, digestOfCode(context, code)),
       ),
     )
@@ -112,7 +113,13 @@ export async function acceptInvite(
     throw new Refusal('inviteExpired', { field: 'code' });
   }
   const { companyId, role, partyId } = invite;
-  const place = { role, partyId, joinedAt: now, removedAt: null };
+  const place = {
+    role,
+    partyId,
+    joinedAt: now,
+    removedAt: null,
+    isInDoubt: false,
+  };
   await tx
     .insert(members)
     .values({ ...place, companyId, id: userId })

@@ -109,7 +109,6 @@ export async function removeMember(
 ): Promise<void> {
   const { role } = await changeMember(context, subjectId, {
     removedAt: context.now,
-    partyId: null,
   });
   await recordActivity(context, { kind: 'removed', subjectId, after: role });
 }

@@ -1,4 +1,11 @@
-import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ROLES } from '../../../core/domain/roles';
 import {
   companyKey,
@@ -19,6 +26,8 @@ export const invites = pgTable(
     partyId: uuid(),
     codeDigest: text().notNull(),
     createdBy: uuid().notNull(),
+    /** Unusable while its sender's place is in doubt. */
+    isHeld: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
   table => [

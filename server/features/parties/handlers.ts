@@ -93,12 +93,12 @@ export const routes: Route[] = [
   }),
 
   handle(partyApi.remove, async (context, { id }) => {
-    if (
-      await context.tx.$count(
-        members,
-        owned(context, members, eq(members.partyId, id)),
-      )
-    ) {
+    const logins = await context.tx
+      .update(members)
+      .set({ partyId: null })
+      .where(owned(context, members, eq(members.partyId, id)))
+      .returning();
+    if (logins.some(login => !login.removedAt)) {
       throw new Refusal('inUse');
     }
     await deleteOwned(context, parties, id);

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   json,
@@ -74,6 +75,8 @@ export const members = pgTable(
     partyId: uuid(),
     joinedAt: instant().notNull(),
     removedAt: instant(),
+    /** Taken before the address's owner proved it theirs, so perhaps by someone else. */
+    isInDoubt: boolean().notNull().default(false),
   },
   table => [
     ...companyOwned(table),

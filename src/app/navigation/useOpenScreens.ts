@@ -14,6 +14,7 @@ type Stage = Exclude<When, 'always' | 'signedIn'>;
 const STAGES: Record<Stage, { home: keyof Routes; opens: When[] }> = {
   signedOut: { home: 'SignIn', opens: ['always', 'signedOut'] },
   noCompany: { home: 'Welcome', opens: ['always', 'signedIn', 'noCompany'] },
+  inDoubt: { home: 'RecogniseCompany', opens: ['always', 'inDoubt'] },
   inCompany: { home: 'Projects', opens: ['always', 'signedIn', 'inCompany'] },
   inProject: {
     home: 'Tabs',
@@ -34,7 +35,7 @@ export function useOpenScreens(): OpenScreens {
   const stage: Stage =
     (workspace?.project && 'inProject') ??
     (workspace && 'inCompany') ??
-    (user && 'noCompany') ??
+    (user && (user.isPlaceInDoubt ? 'inDoubt' : 'noCompany')) ??
     'signedOut';
   const { home, opens } = STAGES[stage];
   const screens = useSlices()

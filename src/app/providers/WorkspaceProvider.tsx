@@ -45,7 +45,7 @@ export function WorkspaceProvider({
   );
   const workspace = useMemo((): Workspace | null => {
     const role = user?.role;
-    return role && projects
+    return role && projects && !user.isPlaceInDoubt
       ? {
           user,
           role,

@@ -7,6 +7,7 @@ declare module '../../shared/application/slice' {
   interface Routes {
     Members: undefined;
     Invites: undefined;
+    RecogniseCompany: undefined;
   }
 }
 
@@ -30,6 +31,15 @@ export const membersSlice: AppSlice = {
       component: onDemand(
         () => import('./screens/InvitesScreen'),
         'InvitesScreen',
+      ),
+    },
+    {
+      name: 'RecogniseCompany',
+      path: 'your-company',
+      when: 'inDoubt',
+      component: onDemand(
+        () => import('./screens/RecogniseCompanyScreen'),
+        'RecogniseCompanyScreen',
       ),
     },
   ],

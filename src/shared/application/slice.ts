@@ -43,6 +43,7 @@ export interface SliceScreen extends ForRoles {
     | 'signedOut'
     | 'signedIn'
     | 'noCompany'
+    | 'inDoubt'
     | 'inCompany'
     | 'inProject';
   component: ComponentType;
