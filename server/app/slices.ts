@@ -13,6 +13,7 @@ import { changeOrdersSlice } from '../features/changeOrders';
 import { clientReceiptsSlice } from '../features/clientReceipts';
 import { closeOutSlice } from '../features/closeOut';
 import { companiesSlice } from '../features/companies';
+import { companyExportSlice } from '../features/companyExport';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
 import { erasureSlice } from '../features/erasure';
@@ -61,6 +62,7 @@ export const SLICES: ServerSlice[] = withSync([
   budgetSlice,
   clientReceiptsSlice,
   companiesSlice,
+  companyExportSlice,
   dashboardSlice,
   debitNotesSlice,
   erasureSlice,

@@ -13,6 +13,7 @@ import { changeOrdersSlice } from '../features/changeOrders';
 import { clientReceiptsSlice } from '../features/clientReceipts';
 import { closeOutSlice } from '../features/closeOut';
 import { companiesSlice } from '../features/companies';
+import { companyExportSlice } from '../features/companyExport';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
 import { fieldNotesSlice } from '../features/fieldNotes';
@@ -47,6 +48,7 @@ export const APP_SLICES: AppSlice[] = [
   changeOrdersSlice,
   closeOutSlice,
   companiesSlice,
+  companyExportSlice,
   payoutsSlice,
   adjustmentsSlice,
   advancesSlice,

@@ -8,8 +8,7 @@ import { builtServers, eventually } from '../support/builtServers';
 import { newCompany } from '../support/company';
 import { runSql } from '../support/database';
 
-const { folder, databaseUrl, start } = builtServers();
-const database = new URL(databaseUrl).pathname.slice(1);
+const { folder, database, databaseUrl, start, cutConnections } = builtServers();
 
 const healthOf = async ({ url, headers }) =>
   (await fetch(`${url}/health`, { headers })).status;
@@ -82,10 +81,7 @@ test('behind a proxy, /health is good only while the database takes writes', asy
   const { visitor } = await start();
   const change = async setting => {
     await runSql(`alter database ${database} ${setting}`);
-    await runSql(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
-      [database],
-    );
+    await cutConnections();
   };
   const expectHealth = status =>
     eventually(async () => expect(await healthOf(visitor)).toBe(status));

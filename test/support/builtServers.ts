@@ -4,6 +4,7 @@ import { rmSync } from 'node:fs';
 import { setTimeout as wait } from 'node:timers/promises';
 import { startBuiltServer } from '../../dev/builtServer';
 import { dropDatabase, ensureDatabase } from '../../dev/localDatabase';
+import { runSql } from './database';
 import { newDatabaseUrl } from './testServer';
 
 /** Gives a group of tests the production build and an empty database, and clears both away afterwards. */
@@ -11,7 +12,7 @@ export function builtServers() {
   const folder = `.cache/server-${randomUUID()}`;
   const databaseUrl = newDatabaseUrl();
   const started = [];
-  const errors = [];
+  const database = new URL(databaseUrl).pathname.slice(1);
 
   beforeAll(async () => {
     execFileSync('npm', ['run', 'build:server', '--', `--outdir=${folder}`], {
@@ -32,12 +33,17 @@ export function builtServers() {
 
   return {
     folder,
+    database,
     databaseUrl,
-    errors,
+    cutConnections: () =>
+      runSql(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+        [database],
+      ),
     async start(environment = {}) {
       const server = await startBuiltServer(databaseUrl, environment, {
         folder,
-        onError: line => errors.push(line),
+        onError: () => {},
       });
       started.push(server);
       return server;
@@ -45,9 +51,9 @@ export function builtServers() {
   };
 }
 
-/** Tries again until nothing is thrown. After half a minute the failure stands. */
-export async function eventually(attempt) {
-  const deadline = Date.now() + 30_000;
+/** Tries again until nothing is thrown. When the time is up, the failure stands. */
+export async function eventually(attempt, seconds = 30) {
+  const deadline = Date.now() + seconds * 1000;
   for (;;) {
     try {
       return await attempt();

@@ -15,6 +15,7 @@ export * from './clientReceipts';
 export * from './closeOut';
 export * from './common';
 export * from './companies';
+export * from './companyExport';
 export * from './dashboard';
 export * from './debitNotes';
 export * from './fieldNotes';

@@ -10,6 +10,7 @@ import { uploadPhoto } from './uploadPhoto';
 export { attachPhotos, detachPhotos } from './attachPhotos';
 export { databasePhotoStorage } from './databaseStorage';
 export { showPhotosOf } from './readPhoto';
+export { photos } from './tables';
 
 export const photosSlice: ServerSlice = {
   routes: [

@@ -7,6 +7,7 @@ import { SignUpScreen } from './screens/SignUpScreen';
 
 export { EntranceFrame } from './components/EntranceFrame';
 export { LanguageChoice } from './components/LanguageChoice';
+export { OwnerProofFields } from './components/OwnerProofFields';
 export { PinSheet } from './components/PinSheet';
 export { UnconfirmedNotice } from './components/UnconfirmedNotice';
 export { useSignOut } from './hooks/useSignOut';

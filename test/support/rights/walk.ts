@@ -33,7 +33,7 @@ const faultUnless = (isRight, attempt, { status, text }) =>
   isRight ? [] : [`${attempt}: ${status} ${text.slice(0, 300)}`];
 
 /** A caller who is allowed, with an input that is good for them. */
-async function prepare(row, world, role) {
+export async function prepare(row, world, role) {
   const caller =
     world[role] ?? (role === 'anyone' ? visitor() : await signUp());
   return { caller, input: await row.makeInput({ ...world, caller, role }) };
