@@ -55,7 +55,7 @@ export const chartSchema = z.object({
   series: z.array(
     z.object({
       label: z.string(),
-      kind: z.enum(['bar', 'line']),
+
       values: z.array(cell),
     }),
   ),

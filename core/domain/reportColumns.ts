@@ -1,5 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { Cell, ValueKind } from '../contracts/table';
+import { APPROVAL_STATES } from './approval';
+import { CHANGE_SORTS } from './changeOrders';
 import { NOTE_OUTCOMES, NOTE_STATES, NOTE_TYPES } from './fieldNotes';
 import { ENTRY_KINDS } from './ledger';
 
@@ -42,7 +44,8 @@ export const COLUMNS = {
     'place',
   ]),
   ...all('party', ['party', 'worker', 'gang']),
-  ...all('day', ['date', 'dueDate', 'runFrom', 'runTo']),
+  ...all('day', ['date', 'dueDate', 'from', 'to']),
+  ...all('month', ['month']),
   ...all('serial', ['number']),
   ...all('quantity', [
     'quantity',
@@ -70,10 +73,20 @@ export const COLUMNS = {
     'overNorm',
     'wastedInStore',
     'unexplained',
+    'joined',
+    'left',
+    'averageHeadcount',
+    'extraDays',
+    'approvedDays',
   ]),
-  ...all('percent', ['percentDone', 'wastagePct', 'overNormPct']),
+  ...all('percent', [
+    'percentDone',
+    'wastagePct',
+    'overNormPct',
+    'turnoverPct',
+  ]),
   // A running balance is written like a rate, and like a rate it can't be added up.
-  ...all('rate', ['rate', 'balance']),
+  ...all('rate', ['rate', 'balance', 'valuePerDay']),
   ...all('money', [
     'amount',
     'valueInPeriod',
@@ -91,6 +104,13 @@ export const COLUMNS = {
     'penalty',
     'charged',
     'lossCost',
+    'cashIn',
+    'payouts',
+    'advances',
+    'fees',
+    'paid',
+    'netCash',
+    'approvedAmount',
   ]),
   ...all('marks', ['marks']),
   ...all('photos', ['photos']),
@@ -100,6 +120,12 @@ export const COLUMNS = {
   noteState: choice(NOTE_STATES, state => `fieldNotes.states.${state}`),
   outcome: choice(NOTE_OUTCOMES, outcome => `fieldNotes.outcomes.${outcome}`),
   payState: choice(['approved', 'paid'], state => `payroll.states.${state}`),
+  changeSort: choice(CHANGE_SORTS, sort => `changeOrders.sorts.${sort}`),
+  changeState: choice(APPROVAL_STATES, state => `approvals.states.${state}`),
+  crew: choice(
+    ['contractors', 'own', 'pieceWorkers'],
+    crew => `reports.crews.${crew}`,
+  ),
   record: choice(
     [
       'labour',

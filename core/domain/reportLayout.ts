@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type { ParseKeys } from 'i18next';
 import {
   COLUMNS,
+  hasValue,
   type ColumnKey,
   type ReportRow,
   type ValueKey,
@@ -68,9 +69,20 @@ export function maySee(role: Role, layout: Layout & { id?: string }): boolean {
   return (
     // A saved template's name and filters can speak of other parties.
     !(layout.id && role === 'contractor') &&
-    layout.columns.some(key => key !== 'photos' && allowed.includes(key)) &&
+    layout.columns.some(key => hasValue(key) && allowed.includes(key)) &&
     steeringColumns(layout).every(key => allowed.includes(key))
   );
+}
+
+export function layoutFor(role: Role, layout: Layout): Layout {
+  const allowed = columnsFor(role, layout.source);
+  const totals = layout.totals.filter(key => allowed.includes(key));
+  return {
+    ...layout,
+    totals,
+    columns: layout.columns.filter(key => allowed.includes(key)),
+    isSummary: layout.isSummary && totals.length > 0,
+  };
 }
 
 export function testsFor(column: ValueKey): FilterTest[] {

@@ -1,7 +1,7 @@
 import { LEDGER_READERS } from '../contracts/ledger';
 import { MUSTER_READERS } from '../contracts/workers';
 import type { ColumnKey, ValueKey } from './reportColumns';
-import { SITE_MANAGERS, type Role } from './roles';
+import { ADMINS, SITE_MANAGERS, type Role } from './roles';
 import { STORE_ROLES } from './stock';
 
 export const REPORT_KEYS = [
@@ -11,6 +11,10 @@ export const REPORT_KEYS = [
   'payroll',
   'ledger',
   'quality',
+  'cashFlow',
+  'productivity',
+  'turnover',
+  'variations',
   'reconciliation',
   'daily',
 ] as const;
@@ -88,8 +92,8 @@ export const REPORT_SOURCES: Record<ReportKey, ReportSource> = {
     roles: MUSTER_READERS,
     columns: [
       'worker',
-      'runFrom',
-      'runTo',
+      'from',
+      'to',
       'daysWorked',
       'otHours',
       'gross',
@@ -142,6 +146,53 @@ export const REPORT_SOURCES: Record<ReportKey, ReportSource> = {
     ],
     totals: ['penalty', 'charged'],
     spare: ['dueDate'],
+    isByParty: true,
+  },
+  cashFlow: {
+    roles: ADMINS,
+    columns: [
+      'month',
+      'cashIn',
+      'payouts',
+      'advances',
+      'fees',
+      'paid',
+      'netCash',
+    ],
+    totals: ['cashIn', 'payouts', 'advances', 'fees', 'paid', 'netCash'],
+  },
+  productivity: {
+    roles: SITE_MANAGERS,
+    columns: ['crew', 'party', 'valueInPeriod', 'daysWorked', 'valuePerDay'],
+    totals: [],
+  },
+  turnover: {
+    roles: SITE_MANAGERS,
+    columns: [
+      'from',
+      'to',
+      'joined',
+      'left',
+      'averageHeadcount',
+      'turnoverPct',
+    ],
+    totals: ['joined', 'left'],
+  },
+  variations: {
+    roles: LEDGER_READERS,
+    columns: [
+      'date',
+      'number',
+      'party',
+      'changeSort',
+      'reason',
+      'changeState',
+      'amount',
+      'extraDays',
+      'approvedAmount',
+      'approvedDays',
+    ],
+    totals: ['approvedAmount', 'approvedDays'],
     isByParty: true,
   },
   reconciliation: {

@@ -1,4 +1,9 @@
-import type { Cell, TableLine, ValueKind } from '../contracts/table';
+import type {
+  Cell,
+  TableColumn,
+  TableLine,
+  ValueKind,
+} from '../contracts/table';
 import type { Formats } from '../locales/formats';
 
 const FIGURE_KINDS: readonly string[] = [
@@ -37,13 +42,17 @@ export function showBriefly(
   value: string,
   kind: ValueKind,
 ): string {
-  if (kind === 'money') {
+  if (kind === 'money' || kind === 'rate') {
     return formats.shortMoney(value);
   }
   return kind === 'day'
     ? formats.shortDay(value)
     : showValue(formats, value, kind);
 }
+
+/** A muster roll heads each day with its number alone. */
+export const headOf = ({ kind, label }: TableColumn): string =>
+  kind === 'mark' ? String(Number(label.slice(-2))) : label;
 
 /** The first run of empty cells, where a line's label stands. */
 export function labelSpan({

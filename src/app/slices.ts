@@ -31,6 +31,7 @@ import { profilesSlice } from '../features/profiles';
 import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
+import { reportsSlice } from '../features/reports';
 import { retentionSlice } from '../features/retention';
 import { settingsSlice } from '../features/settings';
 import { statementsSlice } from '../features/statements';
@@ -73,6 +74,7 @@ export const APP_SLICES: AppSlice[] = [
   profilesSlice,
   progressSlice,
   projectsSlice,
+  reportsSlice,
   retentionSlice,
   statementsSlice,
   stockSlice,

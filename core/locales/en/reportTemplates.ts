@@ -12,6 +12,7 @@ export const reportTemplates = {
   columns: 'Columns',
   moveUp: 'Move {{column}} up',
   moveDown: 'Move {{column}} down',
+  order: 'Order of columns',
   reorder: 'Change their order',
   filterNumber: 'Filter {{number}}',
   addFilter: 'Add a filter',

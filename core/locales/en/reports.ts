@@ -1,6 +1,7 @@
 export const reports = {
   title: 'Reports',
   report: 'Report',
+  totals: 'Totals',
   summary: 'Summary',
   company: 'Company',
   project: 'Project',
@@ -20,7 +21,7 @@ export const reports = {
   emptyHint: 'Choose a longer period, or another project.',
   linesLeftOut: 'More rows are in the file: {{rows}}. Totals count them all.',
   formats: {
-    pdf: 'PDF',
+    pdf: 'Share PDF',
     csv: 'CSV',
     xlsx: 'Excel',
   },
@@ -73,6 +74,12 @@ export const reports = {
       'Notes made in this period, as they stand today. Charged is what remains on the ledger after any offset.',
     reconciliation:
       'Counted from the start of the project to the end of this period, since material is often used days after it is issued.',
+    productivity:
+      'Work is valued at BOQ rates. A piece worker’s work is also part of their crew’s, so the rows don’t add up.',
+    turnover:
+      'Turnover is the workers who left, as a share of the average daily headcount.',
+    variations:
+      'A change order is dated by its approval, or while it waits, by the day it was raised.',
   },
   facts: {
     plannedValue: 'Value of planned work',
@@ -81,6 +88,8 @@ export const reports = {
     closingBalance: 'Closing balance',
     headSeq: 'Head of the chain: entry',
     headHash: 'Head of the chain: hash',
+    amountWaiting: 'Amount waiting',
+    daysWaiting: 'Extra days waiting',
   },
   charts: {
     workDone: 'Value of work done',
@@ -91,6 +100,11 @@ export const reports = {
     half: '{{figure}} for half the day',
     absent: '{{figure}} absent',
     otHours: '{{figure}} h overtime',
+  },
+  crews: {
+    contractors: 'Contractor',
+    own: 'The company’s own',
+    pieceWorkers: 'Piece worker',
   },
   records: {
     labour: 'Labour',
@@ -118,8 +132,8 @@ export const reports = {
     gang: 'Contractor',
     date: 'Date',
     dueDate: 'Due',
-    runFrom: 'From',
-    runTo: 'To',
+    from: 'From',
+    to: 'To',
     number: 'No.',
     quantity: 'Quantity',
     plannedQty: 'Planned',
@@ -176,6 +190,24 @@ export const reports = {
     outcome: 'Outcome',
     payState: 'State',
     record: 'Record',
+    month: 'Month',
+    joined: 'Joined',
+    left: 'Left',
+    averageHeadcount: 'Average headcount',
+    turnoverPct: 'Turnover %',
+    extraDays: 'Extra days',
+    approvedDays: 'Days approved',
+    approvedAmount: 'Amount approved',
+    valuePerDay: 'Value per day worked',
+    cashIn: 'From the client',
+    payouts: 'Payouts',
+    advances: 'Advances',
+    fees: 'Fees',
+    paid: 'Paid in all',
+    netCash: 'Net cash',
+    changeSort: 'Type',
+    changeState: 'State',
+    crew: 'Crew',
   },
   problems: {
     unknownReport: 'Name a ready-made report, or give a saved template’s id.',

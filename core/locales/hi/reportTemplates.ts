@@ -14,6 +14,7 @@ export const reportTemplates: typeof english.reportTemplates = {
   columns: 'कॉलम',
   moveUp: '{{column}} को ऊपर करें',
   moveDown: '{{column}} को नीचे करें',
+  order: 'कॉलम का क्रम',
   reorder: 'क्रम बदलें',
   filterNumber: 'फ़िल्टर {{number}}',
   addFilter: 'फ़िल्टर जोड़ें',

@@ -3,6 +3,7 @@ import type * as english from '../en';
 export const reports: typeof english.reports = {
   title: 'रिपोर्ट',
   report: 'रिपोर्ट',
+  totals: 'कुल जोड़',
   summary: 'सारांश',
   company: 'कंपनी',
   project: 'प्रोजेक्ट',
@@ -22,7 +23,7 @@ export const reports: typeof english.reports = {
   emptyHint: 'लंबी अवधि या कोई दूसरा प्रोजेक्ट चुनें।',
   linesLeftOut: 'फ़ाइल में {{rows}} और पंक्तियाँ हैं। कुल में सभी शामिल हैं।',
   formats: {
-    pdf: 'PDF',
+    pdf: 'PDF भेजें',
     csv: 'CSV',
     xlsx: 'Excel',
   },
@@ -75,6 +76,11 @@ export const reports: typeof english.reports = {
       'इस अवधि में बने नोट, आज की स्थिति में। वसूली वह रकम है जो पलटने के बाद खाते में बची है।',
     reconciliation:
       'गिनती प्रोजेक्ट की शुरुआत से इस अवधि के अंत तक है, क्योंकि सामग्री अक्सर जारी होने के कई दिन बाद लगती है।',
+    productivity:
+      'काम का मूल्य BOQ दरों पर है। ठेके के मज़दूर का काम उसकी टोली में भी गिना जाता है, इसलिए पंक्तियाँ जोड़ी नहीं जातीं।',
+    turnover: 'यह छोड़कर गए मज़दूरों का, रोज़ की औसत संख्या में हिस्सा है।',
+    variations:
+      'बदलाव के ऑर्डर की तारीख उसकी मंज़ूरी का दिन है, और मंज़ूरी से पहले उसके बनने का दिन।',
   },
   facts: {
     plannedValue: 'नियोजित काम का मूल्य',
@@ -83,6 +89,8 @@ export const reports: typeof english.reports = {
     closingBalance: 'अंतिम बाकी',
     headSeq: 'चेन का सिरा: एंट्री',
     headHash: 'चेन का सिरा: हैश',
+    amountWaiting: 'मंज़ूरी के लिए बाकी रकम',
+    daysWaiting: 'मंज़ूरी के लिए बाकी दिन',
   },
   charts: {
     workDone: 'हुए काम का मूल्य',
@@ -93,6 +101,11 @@ export const reports: typeof english.reports = {
     half: '{{figure}} आधा दिन',
     absent: '{{figure}} अनुपस्थित',
     otHours: '{{figure}} घंटे ओवरटाइम',
+  },
+  crews: {
+    contractors: 'ठेकेदार',
+    own: 'कंपनी की अपनी',
+    pieceWorkers: 'ठेके का मज़दूर',
   },
   records: {
     labour: 'मज़दूर',
@@ -120,8 +133,8 @@ export const reports: typeof english.reports = {
     gang: 'ठेकेदार',
     date: 'तारीख',
     dueDate: 'आख़िरी तारीख',
-    runFrom: 'से',
-    runTo: 'तक',
+    from: 'से',
+    to: 'तक',
     number: 'क्रमांक',
     quantity: 'मात्रा',
     plannedQty: 'नियोजित',
@@ -178,6 +191,24 @@ export const reports: typeof english.reports = {
     outcome: 'नतीजा',
     payState: 'स्थिति',
     record: 'रिकॉर्ड',
+    month: 'महीना',
+    joined: 'आए',
+    left: 'गए',
+    averageHeadcount: 'औसत संख्या',
+    turnoverPct: 'छोड़ने की दर %',
+    extraDays: 'अतिरिक्त दिन',
+    approvedDays: 'मंज़ूर दिन',
+    approvedAmount: 'मंज़ूर रकम',
+    valuePerDay: 'हर दिहाड़ी पर मूल्य',
+    cashIn: 'ग्राहक से मिला',
+    payouts: 'भुगतान',
+    advances: 'अग्रिम',
+    fees: 'शुल्क',
+    paid: 'कुल दिया',
+    netCash: 'शुद्ध नकदी',
+    changeSort: 'प्रकार',
+    changeState: 'स्थिति',
+    crew: 'टोली',
   },
   problems: {
     unknownReport: 'किसी तैयार रिपोर्ट का नाम या सहेजे गए टेम्पलेट की id दें।',

@@ -7,11 +7,12 @@ import type {
 } from '../../../core/contracts/table';
 import { notAllowed, notFound, Refusal } from '../../../core/domain/refusal';
 import {
+  layoutFor,
   maySee,
   meetsAll,
   type Layout,
 } from '../../../core/domain/reportLayout';
-import { columnsFor, REPORT_SOURCES } from '../../../core/domain/reportSources';
+import { REPORT_SOURCES } from '../../../core/domain/reportSources';
 import { showValue } from '../../../core/domain/table';
 import type { CompanyContext } from '../../shared/context';
 import { findOwned } from '../../shared/database/records';
@@ -66,13 +67,7 @@ export async function openReport(
   if (!maySee(role, found)) {
     throw notAllowed();
   }
-  const allowed = columnsFor(role, found.source);
-  const layout = {
-    ...found,
-    columns: found.columns.filter(key => allowed.includes(key)),
-    totals: found.totals.filter(key => allowed.includes(key)),
-  };
-  layout.isSummary &&= layout.totals.length > 0;
+  const layout = layoutFor(role, found);
   const { source, filters, groupBy, sortBy } = layout;
   const project = await findProject(context, projectId);
   const party = await partyAskedFor(context, layout, partyId);
@@ -123,7 +118,7 @@ export async function openReport(
   const hasChart =
     isWhole && chart?.series.some(({ values }) => values.some(Number));
   return {
-    title: layout.name,
+    title: found.name,
     project,
     facts: [
       ...(party

@@ -5,8 +5,9 @@ import {
   type FormatSettings,
 } from '../../../core/locales/formats';
 import type { CompanyContext } from '../context';
-import type { Block, Paper, XlsxOrder } from './paper';
-import { sendToPress, type PressOrder } from './press';
+import { sideProcess } from '../sideProcesses';
+import type { Block, Paper, PressOrder, XlsxOrder } from './paper';
+import type { print } from './pressProcess';
 import { writeCsv, type CsvOrder } from './writeCsv';
 
 export type { Block, Paper } from './paper';
@@ -17,6 +18,11 @@ export interface WrittenFile extends FileAnswer {
 }
 
 const LONGEST_NAME_BYTES = 240;
+const MOST_LINES_OF_A_SHORT_FILE = 1000;
+
+// Two presses, so that a wage slip never waits for a long statement.
+const shortPress = sideProcess<typeof print>('pressProcess', import.meta.url);
+const longPress = sideProcess<typeof print>('pressProcess', import.meta.url);
 
 /** Keeps any script, and drops only what a file system would refuse. */
 function fileNameOf(name: string, extension: string): string {
@@ -39,7 +45,13 @@ export const formatsFor = (
 ): Formats => createFormats(settingsFor(context, timeZone));
 
 async function* printed(order: PressOrder): AsyncGenerator<Uint8Array> {
-  yield await sendToPress(order);
+  const parts = 'pdf' in order ? order.pdf.blocks : [order.xlsx.sheet];
+  const length = parts.reduce(
+    (sum, part) => sum + ('lines' in part ? part.lines.length : 1),
+    0,
+  );
+  const press = length > MOST_LINES_OF_A_SHORT_FILE ? longPress : shortPress;
+  yield await press(order);
 }
 
 function photoIdsOf(block: Block): string[] {

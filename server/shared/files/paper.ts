@@ -43,3 +43,5 @@ export interface XlsxOrder {
   sheet: Sheet;
   summary: { name: string; facts: Fact[] };
 }
+
+export type PressOrder = { pdf: PdfOrder } | { xlsx: XlsxOrder };

@@ -1,17 +1,9 @@
+import { serveCalls } from '../sideProcesses';
+import type { PressOrder } from './paper';
 import { writePdf } from './pdf/writePdf';
-import type { PressAnswer, PressOrder } from './press';
 import { writeXlsx } from './writeXlsx';
 
-async function answer(number: number, order: PressOrder): Promise<void> {
-  const [outcome] = await Promise.allSettled([
-    'pdf' in order ? writePdf(order.pdf) : writeXlsx(order.xlsx),
-  ]);
-  process.send?.({ number, outcome } satisfies PressAnswer);
-}
+export const print = async (order: PressOrder): Promise<Uint8Array> =>
+  'pdf' in order ? writePdf(order.pdf) : writeXlsx(order.xlsx);
 
-process.on(
-  'message',
-  ({ number, order }: { number: number; order: PressOrder }) =>
-    void answer(number, order),
-);
-process.once('disconnect', () => process.exit());
+serveCalls(print);

@@ -46,7 +46,7 @@ export function chartOverTime(
     categoryKind: isByMonth ? 'month' : 'day',
     categories,
     valueKind,
-    series: [{ label, kind: 'bar', values }],
+    series: [{ label, values }],
   };
 }
 
@@ -65,6 +65,6 @@ export function chartOfTopMaterials(
     categoryKind: 'text',
     categories: top.map(row => row.material ?? ''),
     valueKind: 'percent',
-    series: [{ label, kind: 'bar', values: top.map(row => row[pct] ?? null) }],
+    series: [{ label, values: top.map(row => row[pct] ?? null) }],
   };
 }

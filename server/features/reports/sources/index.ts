@@ -8,6 +8,8 @@ import { readProgress } from './progress';
 import { readQuality } from './quality';
 import { readReconciliation } from './reconciliation';
 import type { Source } from './source';
+import { readCash, readLeavers, readOutput } from './trends';
+import { readVariations } from './variations';
 
 export const SOURCES: Record<ReportKey, Source> = {
   progress: readProgress,
@@ -16,6 +18,10 @@ export const SOURCES: Record<ReportKey, Source> = {
   payroll: readPayroll,
   ledger: readLedger,
   quality: readQuality,
+  cashFlow: readCash,
+  productivity: readOutput,
+  turnover: readLeavers,
+  variations: readVariations,
   reconciliation: readReconciliation,
   daily: readDaily,
 };

@@ -1,6 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
-import type { Cell, TableChart } from '../../../../core/contracts/table';
+import type { TableChart } from '../../../../core/contracts/table';
 import { showBriefly } from '../../../../core/domain/table';
 import { rule, shade, type Band, type Canvas } from './canvas';
 import { BODY, CAPTION, COLOURS, type TextStyle } from './look';
@@ -57,22 +56,10 @@ function drawPlot(canvas: Canvas, chart: TableChart, top: number): void {
     }
   });
 
-  const bars = chart.series.filter(series => series.kind === 'bar');
-  const width = Math.min(WIDEST_BAR, (step * 0.7) / bars.length);
-  const pathOf = line<Cell>()
-    .defined(value => value !== null)
-    .x((_, at) => middleOf(at))
-    .y(value => y(Number(value)));
+  const count = chart.series.length;
+  const width = Math.min(WIDEST_BAR, (step * 0.7) / count);
   chart.series.forEach((series, index) => {
-    if (series.kind === 'line') {
-      pdf.save().lineWidth(1.5).lineCap('round');
-      pdf
-        .path(pathOf(series.values) ?? '')
-        .stroke(colourOf(index))
-        .restore();
-      return;
-    }
-    const offset = (bars.indexOf(series) - bars.length / 2) * width;
+    const offset = (index - count / 2) * width;
     series.values.map(Number).forEach((value, at) => {
       if (value !== 0) {
         const box = { x: middleOf(at) + offset, width };

@@ -1,6 +1,5 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
 import type { Table, TableLine } from '../../../../core/contracts/table';
-import { labelSpan, showValue } from '../../../../core/domain/table';
+import { headOf, labelSpan, showValue } from '../../../../core/domain/table';
 import { photoBands } from './blocks';
 import { rule, shade, type Band, type Canvas } from './canvas';
 import { fitColumns, type GridColumn } from './gridColumns';
@@ -21,7 +20,6 @@ interface RowLook {
 
 /** A taller row is cut into bands, so that it can run over the page. */
 const LINES_TO_A_BAND = 12;
-const ROWS_TO_A_TURN = 200;
 const FILLS = {
   heading: COLOURS.subtle,
   subtotal: undefined,
@@ -93,7 +91,7 @@ const ruledBelow = (canvas: Canvas, band: Band): Band => ({
   },
 });
 
-export async function gridBands(canvas: Canvas, table: Table): Promise<Band[]> {
+export function gridBands(canvas: Canvas, table: Table): Band[] {
   const texts = table.lines.map(({ cells }) =>
     table.columns.map(({ kind }, at) =>
       showValue(canvas.formats, cells[at], kind),
@@ -101,10 +99,7 @@ export async function gridBands(canvas: Canvas, table: Table): Promise<Band[]> {
   );
   const { size, columns } = fitColumns(
     canvas,
-    table.columns.map(({ kind, label }) => ({
-      kind,
-      label: kind === 'mark' ? String(Number(label.slice(-2))) : label,
-    })),
+    table.columns.map(column => ({ ...column, label: headOf(column) })),
     texts,
   );
   const isSigned = columns.some(column => column.kind === 'signature');
@@ -142,9 +137,6 @@ export async function gridBands(canvas: Canvas, table: Table): Promise<Band[]> {
             : index + 2 === parts.length,
       }),
     );
-    if (at % ROWS_TO_A_TURN === 0) {
-      await giveWay();
-    }
   }
   return bands;
 }

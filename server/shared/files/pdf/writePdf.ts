@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as giveWay } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { createFormats } from '../../../../core/locales/formats';
 import type { Block, PdfOrder } from '../paper';
@@ -20,7 +19,7 @@ const MARGIN = 32;
 const FOOT_HEIGHT = 14;
 const GAP: Band = { height: 10 };
 
-async function bandsOf(canvas: Canvas, block: Block): Promise<Band[]> {
+function bandsOf(canvas: Canvas, block: Block): Band[] {
   switch (block.type) {
     case 'heading':
       return [...textBands(canvas, block.text, STRONG), { height: 4 }].map(
@@ -36,7 +35,7 @@ async function bandsOf(canvas: Canvas, block: Block): Promise<Band[]> {
     case 'sum':
       return [...sumBands(canvas, block.facts), GAP];
     case 'table':
-      return [...(await gridBands(canvas, block)), GAP];
+      return [...gridBands(canvas, block), GAP];
     case 'chart':
       return [chartBand(canvas, block.chart), GAP];
     case 'photos':
@@ -64,13 +63,10 @@ export async function writePdf(order: PdfOrder): Promise<Uint8Array> {
     formats: createFormats(order.formatSettings),
     photos: order.photos,
   };
-  const bands: Band[][] = [];
-  for (const block of order.blocks) {
-    bands.push(await bandsOf(canvas, block));
-  }
+  const bands = order.blocks.flatMap(block => bandsOf(canvas, block));
   const head = letterhead(canvas, order);
   const bottom = pdf.page.height - MARGIN - FOOT_HEIGHT;
-  const pages = paginate(bands.flat(), bottom - MARGIN - head.height);
+  const pages = paginate(bands, bottom - MARGIN - head.height);
 
   for (const [at, page] of pages.entries()) {
     (at === 0 ? pdf : pdf.addPage()).lineWidth(0.5).fillColor(COLOURS.ink);
@@ -81,8 +77,6 @@ export async function writePdf(order: PdfOrder): Promise<Uint8Array> {
     }
     const number = `${order.pageWord} ${at + 1} / ${pages.length}`;
     drawFoot(canvas, bottom + 10, order.footer, number);
-    // A wage slip need not wait for a long statement to finish.
-    await giveWay();
   }
   pdf.end();
   return content;

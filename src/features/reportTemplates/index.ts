@@ -1,0 +1,2 @@
+export { TemplateSheet } from './components/TemplateSheet';
+export { useTemplates, type Template } from './hooks/useTemplates';

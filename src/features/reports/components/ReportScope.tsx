@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PERIOD_PRESETS } from '../../../../core/domain/reportPeriods';
+import type { ReportKey } from '../../../../core/domain/reportSources';
+import { Chips, DayPicker, Grid, Select } from '../../../shared/ui';
+import { usePartyOptions } from '../hooks/usePartyOptions';
+import type { Choice, ReportViewModel } from '../hooks/useReport';
+
+function PartySelect({
+  source,
+  ...choice
+}: Choice & { source: ReportKey | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const options = usePartyOptions(source);
+  return (
+    <Select
+      {...choice}
+      isOptional
+      label={t('reports.columns.party')}
+      placeholder={t('reports.everyone')}
+      options={options}
+    />
+  );
+}
+
+export function ReportScope({
+  template,
+  period,
+  project,
+  party,
+}: ReportViewModel): ReactElement {
+  const { t } = useTranslation();
+  const { from, to } = period;
+  return (
+    <View className="gap-4">
+      <Chips
+        label={t('reports.period')}
+        options={PERIOD_PRESETS.map(value => ({
+          value,
+          label: t(`reports.presets.${value}`),
+        }))}
+        value={period.preset}
+        onChange={period.choosePreset}
+      />
+      <Grid columns={{ phone: 2, desk: 4 }}>
+        <DayPicker
+          label={t('reports.from')}
+          value={from}
+          onChange={period.changeFrom}
+        />
+        <DayPicker
+          label={t('reports.to')}
+          value={to}
+          error={from > to ? t('problems.endsBeforeStart') : undefined}
+          onChange={period.changeTo}
+        />
+        {project.options.length > 1 && (
+          <Select {...project} label={t('reports.project')} />
+        )}
+        {party && <PartySelect {...party} source={template?.source} />}
+      </Grid>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import type { ReportKey } from '../../../../core/domain/reportSources';
+import { useFirms } from '../../parties';
+import { useWorkerOptions } from '../../workers';
+
+/** Firms, and for the ledger workers too. */
+export function usePartyOptions(
+  source: ReportKey | undefined,
+): { value: string; label: string; hint: string }[] {
+  const { t } = useTranslation();
+  const { data: firms = [] } = useFirms();
+  const workers = useWorkerOptions({ gives: 'partyId' });
+  return [
+    ...firms.map(({ id, name, type }) => ({
+      value: id,
+      label: name,
+      hint: t(`parties.types.${type}`),
+    })),
+    ...(source === 'ledger' ? workers : []),
+  ];
+}
