@@ -30,10 +30,10 @@ export const budget = {
   splitOutgrown:
     'The categories add up to more than the budget. Split it again.',
   parts: {
-    posted: 'Bills, lump sums and payroll, less charges',
-    unbilledReceipts: 'Deliveries not yet billed',
-    unbilledOrders: 'Orders not yet billed',
-    unbilledWork: 'Measured work not yet billed',
+    posted: 'Bills and payroll',
+    unbilledReceipts: 'Unbilled deliveries',
+    unbilledOrders: 'Unbilled orders',
+    unbilledWork: 'Unbilled work',
     unrunWages: 'Wages not yet run',
     stockOnHand: 'Stock on hand',
     costOfWorkDone: 'Cost of work done',
@@ -48,7 +48,7 @@ export const budget = {
       'What you plan to spend on the whole project. It is set with the project, and can be split by category.',
     committed: 'What is spent, and what open work orders still bind you to.',
     spent:
-      'What the project has cost so far, paid or not. Tax is left out; penalties and debit notes are taken off.',
+      'What the project has cost so far, paid or not. Lump sums count and tax does not; penalties and debit notes are taken off.',
     paid: 'Money that has left the company. Payouts still on their way are not counted.',
   },
   bases: {

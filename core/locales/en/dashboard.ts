@@ -57,8 +57,9 @@ export const dashboard = {
   },
   attention: {
     title: 'Needs attention',
+    showAll: 'Show all {{all}}',
     none: 'Nothing needs your attention.',
-    overrun: 'Cost is heading {{amount}} over budget',
+    overrun: 'Heading {{amount}} over budget',
     overrunHint: 'Projected {{projected}} against {{budget}}',
     slipping: 'The finish is slipping by {{days}}',
     slippingHint: 'Likely {{likely}}, planned for {{planned}}',

@@ -58,6 +58,7 @@ export const dashboard: typeof english.dashboard = {
   },
   attention: {
     title: 'ध्यान दें',
+    showAll: 'सभी {{all}} देखें',
     none: 'अभी ध्यान देने की कोई बात नहीं।',
     overrun: 'लागत बजट से {{amount}} ऊपर जा रही है',
     overrunHint: '{{budget}} के मुक़ाबले अनुमान {{projected}}',

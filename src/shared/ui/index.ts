@@ -63,6 +63,7 @@ export type { Column } from './lists/column';
 export { ListFrame } from './lists/ListFrame';
 export { Table } from './lists/Table';
 export { Toolbar } from './lists/Toolbar';
+export { usePullToRefresh } from './lists/usePullToRefresh';
 export { EmptyState } from './states/EmptyState';
 export { Loaded } from './states/Loaded';
 export { ProblemNotice } from './states/ProblemNotice';

@@ -2,6 +2,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -52,12 +53,14 @@ export function BudgetScreen(): ReactElement {
               {costs.categories.some(({ budget }) => Number(budget) < 0) && (
                 <Notice tone="waiting" text={t('budget.splitOutgrown')} />
               )}
-              <Button
-                variant="secondary"
-                icon={ChartPie}
-                label={t('budget.split')}
-                onPress={splitting.open}
-              />
+              <View className="lg:self-start">
+                <Button
+                  variant="secondary"
+                  icon={ChartPie}
+                  label={t('budget.split')}
+                  onPress={splitting.open}
+                />
+              </View>
             </Card>
             <CategoryFigures categories={costs.categories} />
             {splitting.isOpen && (

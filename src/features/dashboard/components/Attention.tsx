@@ -16,9 +16,13 @@ import {
   Section,
   Text,
   Touchable,
+  useDisclosure,
+  useIsDesk,
 } from '../../../shared/ui';
 import { useAttention, type AttentionRow } from '../hooks/useAttention';
 import type { Standing } from '../hooks/useStanding';
+
+const FIRST_ON_PHONE = 3;
 
 const ICONS = {
   overrun: TrendingUp,
@@ -68,15 +72,28 @@ export function Attention({
 }: AttentionProps): ReactElement {
   const { t } = useTranslation();
   const source = useAttention(standing, onExplainFinish);
+  const rest = useDisclosure();
+  const all = source.data?.length ?? 0;
+  const shown = useIsDesk() || rest.isOpen ? all : FIRST_ON_PHONE;
   return (
-    <Section title={t('dashboard.attention.title')}>
+    <Section
+      title={t('dashboard.attention.title')}
+      action={
+        shown < all
+          ? {
+              label: t('dashboard.attention.showAll', { all }),
+              onPress: rest.open,
+            }
+          : undefined
+      }
+    >
       <Loaded source={source}>
         {rows =>
           rows.length === 0 ? (
             <Notice tone="done" text={t('dashboard.attention.none')} />
           ) : (
             <Grid columns={{ phone: 1, desk: 2 }}>
-              {rows.map(row => (
+              {rows.slice(0, shown).map(row => (
                 <Row key={row.kind} {...row} />
               ))}
             </Grid>

@@ -12,8 +12,8 @@ import {
   useSectionLink,
 } from '../../../shared/application/navigation';
 import { useProject } from '../../../shared/application/workspace';
-import { useRead } from '../../../shared/infrastructure/query';
 import type { Standing } from './useStanding';
+import { useReadInView } from './useReadInView';
 
 export interface AttentionRow extends Pick<RankedConcern, 'kind' | 'isUrgent'> {
   title: string;
@@ -30,7 +30,7 @@ export function useAttention(
   const project = useProject();
   const navigator = useNavigator();
   const link = useSectionLink();
-  const onSite = useRead(dashboardApi.concerns, { id: project.id });
+  const onSite = useReadInView(dashboardApi.concerns, { id: project.id });
   const { costs, forecast } = standing;
 
   function toRow(concern: RankedConcern): AttentionRow {

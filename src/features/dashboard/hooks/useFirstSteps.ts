@@ -12,7 +12,7 @@ import {
   useWorkspace,
 } from '../../../shared/application/workspace';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
-import { useRead } from '../../../shared/infrastructure/query';
+import { useReadInView } from './useReadInView';
 
 interface FirstStepsViewModel {
   steps: { key: FirstStep; isTaken: boolean; open(): void }[];
@@ -29,8 +29,8 @@ export function useFirstSteps(): FirstStepsViewModel | null {
   const isWanted =
     useWorkspace().can(dashboardApi.firstSteps) &&
     !hiddenFor.includes(companyId);
-  const taken = useRead(dashboardApi.firstSteps, isWanted ? {} : null).data
-    ?.taken;
+  const taken = useReadInView(dashboardApi.firstSteps, isWanted ? {} : null)
+    .data?.taken;
   if (!taken || taken.length === FIRST_STEPS.length) {
     return null;
   }

@@ -6,8 +6,8 @@ import {
 } from '../../../../core/contracts/dashboard';
 import { healthOf, type Health } from '../../../../core/domain/concerns';
 import type { Loadable } from '../../../shared/application/loadable';
-import { useRead } from '../../../shared/infrastructure/query';
 import type { PillProps, StatusTone } from '../../../shared/ui';
+import { useReadInView } from './useReadInView';
 
 export type Standing = Dashboard & Schedule & { health: PillProps };
 
@@ -23,8 +23,8 @@ const TONES: Record<Health, StatusTone> = {
 /** A project's key figures and its forecast, once both are here. */
 export function useStanding(id: string): Loadable<Standing> {
   const { t } = useTranslation();
-  const figures = useRead(dashboardApi.read, { id });
-  const schedule = useRead(dashboardApi.schedule, { id });
+  const figures = useReadInView(dashboardApi.read, { id });
+  const schedule = useReadInView(dashboardApi.schedule, { id });
   const both = figures.data &&
     schedule.data && { ...figures.data, ...schedule.data };
   const health = both && healthOf(both, both.outlook === 'complete');

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import type { InputOf, OutputOf } from '../../../../core/contracts/operation';
 import type { trendApi } from '../../../../core/contracts/trends';
@@ -6,7 +5,7 @@ import type { Range } from '../../../../core/domain/periods';
 import type { Loadable } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useProject } from '../../../shared/application/workspace';
-import { useRead } from '../../../shared/infrastructure/query';
+import { useReadInView } from './useReadInView';
 
 type TrendOperation = (typeof trendApi)[keyof typeof trendApi];
 
@@ -25,11 +24,12 @@ export function useTrend<Op extends TrendOperation>(
   const { id } = useProject();
   const navigator = useNavigator();
   const [range, setRange] = useState(firstRange);
+  const source = useReadInView(operation, { id, range } as InputOf<Op>);
   return {
-    source: useRead(operation, { id, range } as InputOf<Op>),
+    source,
     range,
     setRange,
     openReport: () =>
-      navigator.dispatch(CommonActions.navigate('Report', { template })),
+      navigator.navigate('Report', { template, ...source.data?.period }),
   };
 }

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { SliceQuickActions } from '../../../shared/slots/SliceQuickActions';
-import { Grid, Loaded, ScrollBody, useDisclosure } from '../../../shared/ui';
+import {
+  Grid,
+  Loaded,
+  ScrollBody,
+  useDisclosure,
+  usePullToRefresh,
+} from '../../../shared/ui';
 import { Attention } from '../components/Attention';
 import { CompletionBanner } from '../components/CompletionBanner';
 import { FinishCard } from '../components/FinishCard';
@@ -14,9 +20,13 @@ import type { ProgressFigure } from '../hooks/useProgressWorking';
 export function OverviewScreen(): ReactElement {
   const vm = useOverview();
   const explaining = useDisclosure<ProgressFigure>();
+  const refreshControl = usePullToRefresh({
+    ...vm.standing,
+    refresh: vm.refresh,
+  });
   return (
     <>
-      <ScrollBody>
+      <ScrollBody refreshControl={refreshControl}>
         <FirstSteps />
         <Loaded source={vm.standing}>
           {standing => (

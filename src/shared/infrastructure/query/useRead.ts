@@ -61,21 +61,28 @@ function useShapedRead<Data>(
   operation: Operation,
   input: Read['input'] | null,
   shape: Read['shape'],
+  isPaused: boolean = false,
 ): Loadable<Data> {
   const options = queryOf<Data>(useReader(), {
     operation,
     input: input ?? {},
     shape,
   });
-  const query = useQuery({ ...options, enabled: input !== null });
+  const query = useQuery({
+    ...options,
+    enabled: input !== null,
+    subscribed: !isPaused,
+  });
   return { ...useStatus(query), data: input ? query.data : undefined };
 }
 
-/** A cached read. With null for input it waits. */
+/** A cached read. With null for input it waits; while paused it keeps its data and is not read again. */
 export const useRead = <Op extends Operation>(
   operation: Op,
   input: InputOf<Op> | null,
-): Loadable<OutputOf<Op>> => useShapedRead(operation, input, 'record');
+  { isPaused }: { isPaused?: boolean } = {},
+): Loadable<OutputOf<Op>> =>
+  useShapedRead(operation, input, 'record', isPaused);
 
 /** Every page of a bounded list, for pickers and for searching offline. */
 export const useWholeList = <Op extends Operation>(
