@@ -11,8 +11,9 @@ import { refuseChangeToBilledReceipt } from './receipts';
 import { billLines, bills } from './tables';
 import { freeOnOffset } from './takeBack';
 
+export { readBill } from './readBill';
 export { bills } from './tables';
-export { readUnbilled } from './unbilled';
+export { readOpenSums, readUnbilled } from './unbilled';
 
 async function blankFreeText(context: CompanyContext): Promise<void> {
   await context.tx

@@ -11,7 +11,7 @@ import { workOrders } from './tables';
 export { createWorkOrder, setOrderClosed } from './lifecycle';
 export { lockBilling, refuseUnlessOpen, refuseWorker } from './locks';
 export { readItemWork } from './measured';
-export { readOrderLines } from './queries';
+export { readOrderLines, readWorkOrder } from './queries';
 export { workOrderLines, workOrders } from './tables';
 export { moveQuantities, varyOrder } from './writeLines';
 

@@ -14,7 +14,7 @@ import { workOrderLines, workOrders } from './tables';
 interface Scope {
   projectId: string;
   partyId?: string | null;
-  boqItemId?: string;
+  boqItemIds?: readonly string[];
 }
 
 /** One party's work on one BOQ item. Several orders may share it. */
@@ -69,7 +69,8 @@ export async function readItemWork(
         eq(workOrders.projectId, scope.projectId),
         eq(workOrders.state, 'approved'),
         eqIfGiven(partyId, scope.partyId),
-        eqIfGiven(workOrderLines.boqItemId, scope.boqItemId),
+        scope.boqItemIds &&
+          amongIds(workOrderLines.boqItemId, scope.boqItemIds),
       ),
     )
     .orderBy(workOrders.number);
@@ -94,7 +95,11 @@ export async function refuseCorrectionBelowBilled(
     return;
   }
   await lockBilling(context, partyId);
-  const [work] = await readItemWork(context, { projectId, partyId, boqItemId });
+  const [work] = await readItemWork(context, {
+    projectId,
+    partyId,
+    boqItemIds: [boqItemId],
+  });
   if (work?.unclaimedQty.lt(0)) {
     throw new Refusal('correctionBelowBilled', {
       field: 'qty',
