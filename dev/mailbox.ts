@@ -15,12 +15,26 @@ export interface Mailbox {
   stop(): Promise<void>;
 }
 
-/** An SMTP server on loopback that keeps what it gets and passes nothing on. */
+const refusal = (responseCode: number): Error =>
+  Object.assign(new Error('Not taken'), { responseCode });
+
+/**
+ * An SMTP server on loopback that keeps what it gets and passes nothing on.
+ * An address at busy.example is put off once, and one at gone.example is refused for good.
+ */
 export async function startMailbox(): Promise<Mailbox> {
   const messages: ReceivedMail[] = [];
+  const putOff = new Set<string>();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, done) {
+      if (address.endsWith('@busy.example') && !putOff.has(address)) {
+        putOff.add(address);
+        return done(refusal(451));
+      }
+      return done(address.endsWith('@gone.example') ? refusal(550) : null);
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', attachments }) => {
         messages.unshift({

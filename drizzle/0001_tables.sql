@@ -785,6 +785,38 @@ CREATE TABLE "norms" (
 );
 --> statement-breakpoint
 ALTER TABLE "norms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_deliveries" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"schedule_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "report_deliveries_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "report_deliveries_once" UNIQUE("company_id","schedule_id","to","from","recipient_id"),
+	CONSTRAINT "report_deliveries_state_check" CHECK ("report_deliveries"."state" in ('waiting', 'retrying', 'sent', 'gaveUp', 'rejected', 'unconfirmed', 'notAllowed', 'tooLong'))
+);
+--> statement-breakpoint
+ALTER TABLE "report_deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_schedules" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"template" text NOT NULL,
+	"frequency" text NOT NULL,
+	"recipients" uuid[] NOT NULL,
+	"format" text DEFAULT 'pdf' NOT NULL,
+	"next_period_end" date NOT NULL,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "report_schedules_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "report_schedules_frequency_check" CHECK ("report_schedules"."frequency" in ('weekly', 'monthly')),
+	CONSTRAINT "report_schedules_format_check" CHECK ("report_schedules"."format" in ('pdf', 'csv', 'xlsx'))
+);
+--> statement-breakpoint
+ALTER TABLE "report_schedules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "report_templates" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -1149,6 +1181,8 @@ ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_boq_item_id_fk" FOREIGN KE
 ALTER TABLE "item_checks" ADD CONSTRAINT "item_checks_field_note_id_fk" FOREIGN KEY ("company_id","field_note_id") REFERENCES "public"."field_notes"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "norms" ADD CONSTRAINT "norms_boq_item_id_fk" FOREIGN KEY ("company_id","boq_item_id") REFERENCES "public"."boq_items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "norms" ADD CONSTRAINT "norms_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_deliveries" ADD CONSTRAINT "report_deliveries_schedule_id_fk" FOREIGN KEY ("company_id","schedule_id") REFERENCES "public"."report_schedules"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD CONSTRAINT "report_schedules_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_project_id_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_count_lines" ADD CONSTRAINT "stock_count_lines_count_id_fk" FOREIGN KEY ("company_id","count_id") REFERENCES "public"."stock_counts"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_count_lines" ADD CONSTRAINT "stock_count_lines_material_id_fk" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."materials"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1238,6 +1272,7 @@ CREATE INDEX "item_checks_company_id_boq_item_id_index" ON "item_checks" USING b
 CREATE INDEX "item_checks_company_id_project_id_checked_at_index" ON "item_checks" USING btree ("company_id","project_id","checked_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "norms_company_id_boq_item_id_material_id_index" ON "norms" USING btree ("company_id","boq_item_id","material_id");--> statement-breakpoint
 CREATE INDEX "norms_company_id_project_id_index" ON "norms" USING btree ("company_id","project_id");--> statement-breakpoint
+CREATE INDEX "report_schedules_next_period_end_index" ON "report_schedules" USING btree ("next_period_end");--> statement-breakpoint
 CREATE INDEX "report_templates_company_id_name_id_index" ON "report_templates" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "materials_company_id_project_id_name_id_index" ON "materials" USING btree ("company_id","project_id","name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stock_count_lines_company_id_count_id_material_id_index" ON "stock_count_lines" USING btree ("company_id","count_id","material_id");--> statement-breakpoint
@@ -1305,6 +1340,8 @@ CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "own_company" ON "excess_charges" AS PERMISSIVE FOR ALL TO public USING ("excess_charges"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "item_checks" AS PERMISSIVE FOR ALL TO public USING ("item_checks"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "norms" AS PERMISSIVE FOR ALL TO public USING ("norms"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "report_deliveries" AS PERMISSIVE FOR ALL TO public USING ("report_deliveries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "report_schedules" AS PERMISSIVE FOR ALL TO public USING ("report_schedules"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "report_templates" AS PERMISSIVE FOR ALL TO public USING ("report_templates"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "materials" AS PERMISSIVE FOR ALL TO public USING ("materials"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "stock_count_lines" AS PERMISSIVE FOR ALL TO public USING ("stock_count_lines"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

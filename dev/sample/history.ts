@@ -7,6 +7,7 @@ import { addPayouts } from './payouts';
 import { addPayroll } from './payroll';
 import { addMaterials } from './materials';
 import { addProgress } from './progress';
+import { addReportSchedules } from './reportSchedules';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
 import { addTeamSettings } from './team';
@@ -26,4 +27,5 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addPayroll,
   addPayouts,
   addBudgets,
+  addReportSchedules,
 ];

@@ -17,6 +17,7 @@ import { companyExportSlice } from '../features/companyExport';
 import { dashboardSlice } from '../features/dashboard';
 import { debitNotesSlice } from '../features/debitNotes';
 import { erasureSlice } from '../features/erasure';
+import { documentsSlice } from '../features/documents';
 import { fieldNotesSlice } from '../features/fieldNotes';
 import { indentsSlice } from '../features/indents';
 import { incentivesSlice } from '../features/incentives';
@@ -37,6 +38,7 @@ import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
 import { reportsSlice } from '../features/reports';
 import { reportTemplatesSlice } from '../features/reportTemplates';
+import { reportSchedulesSlice } from '../features/reportSchedules';
 import { retentionSlice } from '../features/retention';
 import { statementsSlice } from '../features/statements';
 import { stockSlice } from '../features/stock';
@@ -66,6 +68,7 @@ export const SLICES: ServerSlice[] = withSync([
   dashboardSlice,
   debitNotesSlice,
   erasureSlice,
+  documentsSlice,
   fieldNotesSlice,
   indentsSlice,
   incentivesSlice,
@@ -86,6 +89,7 @@ export const SLICES: ServerSlice[] = withSync([
   reconciliationSlice,
   reportsSlice,
   reportTemplatesSlice,
+  reportSchedulesSlice,
   retentionSlice,
   statementsSlice,
   stockSlice,

@@ -7,6 +7,8 @@ export interface Job<Payload> {
   name: string;
   /** A crontab pattern, in UTC, for a job that starts by itself. */
   schedule?: string;
+  /** Lets other jobs go first, so that a pile of these never holds up a sign-in code. */
+  isUnhurried?: boolean;
   run(services: Services, payload: Payload): Promise<void>;
 }
 
@@ -18,6 +20,6 @@ export async function enqueue<Payload>(
   { runAt, key }: { runAt?: Instant; key?: string } = {},
 ): Promise<void> {
   await tx.execute(
-    sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${runAt ?? null}, ${key ?? null})`,
+    sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${runAt ?? null}, ${key ?? null}, ${job.isUnhurried ? 1 : 0})`,
   );
 }

@@ -32,6 +32,7 @@ import { progressSlice } from '../features/progress';
 import { projectsSlice } from '../features/projects';
 import { reconciliationSlice } from '../features/reconciliation';
 import { reportsSlice } from '../features/reports';
+import { reportSchedulesSlice } from '../features/reportSchedules';
 import { retentionSlice } from '../features/retention';
 import { settingsSlice } from '../features/settings';
 import { statementsSlice } from '../features/statements';
@@ -75,6 +76,7 @@ export const APP_SLICES: AppSlice[] = [
   progressSlice,
   projectsSlice,
   reportsSlice,
+  reportSchedulesSlice,
   retentionSlice,
   statementsSlice,
   stockSlice,

@@ -9,6 +9,7 @@ import { recordOffset } from './lifecycle';
 import { debitNotes } from './tables';
 
 export { draftDebitNote } from './lifecycle';
+export { readDebitNote } from './queries';
 export { debitNotes } from './tables';
 
 export const debitNotesSlice: ServerSlice = {

@@ -21,6 +21,7 @@ import { readWorkerEarnings } from './workerEarnings';
 
 export { restateRun } from './freeOnOffset';
 export { readDues, readUnrunWages } from './readDues';
+export { readRun } from './queries';
 export { payrollLines, payrollRuns } from './tables';
 
 export const payrollSlice: ServerSlice = {

@@ -53,16 +53,17 @@ function activeDaysOf(
   if (kind !== 'worker' && !isTakingPart(participant, site, tallies)) {
     return NO_SHARE;
   }
-  const expected = site.workingDays.filter(
-    day => kind !== 'worker' || crew.some(worker => isOnRoll(worker, day)),
-  );
   const recorded = subjectIdsOf(participant).map(id =>
     tallies.activeDays.get(id),
   );
-  const active = expected.filter(day =>
-    recorded.some(days => days?.includes(day)),
-  );
-  return { met: active.length, of: expected.length };
+  const share = { ...NO_SHARE };
+  site.workingDays.forEach((day, index) => {
+    if (kind !== 'worker' || crew.some(worker => isOnRoll(worker, day))) {
+      share.of += 1;
+      share.met += Number(recorded.some(days => days?.[index] === '1'));
+    }
+  });
+  return share;
 }
 
 function evidenceOf(

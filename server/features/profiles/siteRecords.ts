@@ -15,6 +15,7 @@ export interface ScoredSite {
   timeZone: string;
   today: Day;
   since: Day;
+  /** The latest first. */
   workingDays: Day[];
 }
 
@@ -43,7 +44,7 @@ export async function findScoredSite(
       ), taken + 1
       from steps where day is not null and taken < ${ACTIVITY_DAYS}
     )
-    select day::text from steps where taken > 0 and day is not null`);
+    select day::text from steps where taken > 0 and day is not null order by taken`);
   const workingDays = rows.map(row => row.day);
   return {
     companyId,

@@ -1,5 +1,5 @@
 import { eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { dayIn, type Day } from '../../../core/domain/calendar';
+import { dayIn } from '../../../core/domain/calendar';
 import { groupBy } from '../../../core/domain/groupBy';
 import type { ScoredNote, Share } from '../../../core/domain/scores';
 import { isOpenOrder } from '../../../core/domain/workOrders';
@@ -21,8 +21,8 @@ export interface Tallies {
   onTimeDeliveries: ById<Share>;
   acceptedDeliveries: ById<Share>;
   notes: ById<ScoredNote[]>;
-  /** The site's working days with a record by or for them. */
-  activeDays: ById<Day[]>;
+  /** A digit for each of the site's working days: 1 if it has a record by or for them. */
+  activeDays: ById<string>;
   withOpenOrder: Set<string>;
 }
 
@@ -149,13 +149,14 @@ const readNotes: Tally<'notes'> = async (context, site, only) => {
 };
 
 const tallyActiveDays: Tally<'activeDays'> = async ({ tx }, site, only) => {
-  const { rows } = await tx.execute<{ id: string | null; days: Day[] }>(sql`
-    select id, json_agg(date) as days from (
-      select coalesce(subject_id, author_id) as id, date
-      from ${siteRecords(site)}
-      where date = any(${sql.param(site.workingDays)}::date[]) and kind <> 'absent' and ${only ? concerns(only) : sql`true`}
-      group by grouping sets ((subject_id, date), (author_id, date))
-    ) as active group by id`);
+  const workingDays = sql`${sql.param(site.workingDays)}::date[]`;
+  const firstDay = '1'.padEnd(site.workingDays.length, '0');
+  const { rows } = await tx.execute<{ id: string | null; days: string }>(sql`
+    select coalesce(subject_id, author_id) as id,
+      bit_or(${firstDay}::varbit >> (array_position(${workingDays}, date) - 1)) as days
+    from ${siteRecords({ ...site, since: site.workingDays.at(-1) ?? site.today })}
+    where date = any(${workingDays}) and kind <> 'absent' and ${only ? concerns(only) : sql`true`}
+    group by grouping sets (subject_id, author_id)`);
   return new Map(rows.map(({ id, days }) => [id, days]));
 };
 

@@ -19,6 +19,7 @@ import {
   ApprovalTimeline,
   useApprovalPill,
 } from '../../approvals';
+import { DocumentButton } from '../../documents';
 import { DebitNoteSheet } from '../components/DebitNoteSheet';
 import { useDebitNote } from '../hooks/useDebitNote';
 
@@ -34,7 +35,11 @@ export function DebitNoteScreen(): ReactElement {
         <DetailHeader
           title={t('debitNotes.one')}
           onEdit={vm.isEditable ? editing.open : undefined}
-        />
+        >
+          {vm.note.data && (
+            <DocumentButton kind="debitNote" id={vm.note.data.id} />
+          )}
+        </DetailHeader>
       }
     >
       <ScrollBody isNarrow>

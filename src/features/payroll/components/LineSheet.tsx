@@ -17,6 +17,7 @@ import {
   Sheet,
   Text,
 } from '../../../shared/ui';
+import { DocumentButton } from '../../documents';
 import { useEntryLink } from '../../ledger';
 import { useRunTexts } from '../hooks/useRunTexts';
 
@@ -95,6 +96,12 @@ export function LineSheet({ line, run, onClose }: Props): ReactElement {
       <Steps
         steps={toNet}
         result={{ label: t('payroll.figures.net'), amount: line.net }}
+      />
+      <DocumentButton
+        kind="wageSlips"
+        id={run.id}
+        workerId={line.workerId}
+        label={t('documents.wageSlip')}
       />
     </Sheet>
   );

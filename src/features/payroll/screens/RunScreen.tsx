@@ -14,6 +14,7 @@ import {
   useDisclosure,
   type Column,
 } from '../../../shared/ui';
+import { DocumentButton } from '../../documents';
 import { DraftButtons } from '../components/DraftParts';
 import { LineCard } from '../components/LineCard';
 import { LineSheet } from '../components/LineSheet';
@@ -70,7 +71,17 @@ export function RunScreen(): ReactElement {
   const opened = useDisclosure<PayrollLine>();
   return (
     <Screen
-      header={<DetailHeader title={t('payroll.run')} />}
+      header={
+        <DetailHeader title={t('payroll.run')}>
+          {!!run?.workerCount && (
+            <DocumentButton
+              kind="wageSlips"
+              id={run.id}
+              label={t('documents.wageSlips')}
+            />
+          )}
+        </DetailHeader>
+      }
       footer={run && vm.hasDraftButtons && <DraftButtons run={run} />}
     >
       <ListFrame

@@ -18,6 +18,7 @@ import {
   TextField,
   useDisclosure,
 } from '../../../shared/ui';
+import { DocumentButton } from '../../documents';
 import { MovementFacts } from '../components/MovementFacts';
 import { MovementFields } from '../components/MovementFields';
 import { useMovementDetail } from '../hooks/useMovementDetail';
@@ -32,7 +33,9 @@ export function MovementScreen(): ReactElement {
   return (
     <Screen
       header={
-        <DetailHeader title={data?.materialName ?? t('stock.movement')} />
+        <DetailHeader title={data?.materialName ?? t('stock.movement')}>
+          {data && <DocumentButton kind="stockMovement" id={data.id} />}
+        </DetailHeader>
       }
       footer={
         vm.isCancellable && (

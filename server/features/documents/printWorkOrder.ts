@@ -1,0 +1,75 @@
+import Big from 'big.js';
+import type { FileAnswer } from '../../../core/contracts/fields';
+import type { MemberContext } from '../../shared/context';
+import { findOwned } from '../../shared/database/records';
+import { parties } from '../parties';
+import { readWorkOrder } from '../workOrders/queries';
+import {
+  itemText,
+  knownFacts,
+  letterheadOf,
+  signatures,
+  STATE_WARNINGS,
+  warning,
+} from './parts';
+
+export async function printWorkOrder(
+  context: MemberContext,
+  { id }: { id: string },
+): Promise<FileAnswer> {
+  const { t } = context;
+  const order = await readWorkOrder(context, id);
+  const { phone, retentionPct } = await findOwned(
+    context,
+    parties,
+    order.partyId,
+  );
+  const { formats, dayOf, signerOf, print } = await letterheadOf(
+    context,
+    order.projectId,
+  );
+  const retention = Big(retentionPct).gt(0)
+    ? t('documents.says.retention', { pct: formats.percent(retentionPct) })
+    : '';
+  return print({
+    title: t('documents.workOrder', { number: order.number }),
+    subtitle: [dayOf(order.createdAt)],
+    about: order.partyName,
+    parts: [
+      warning(t, order.isClosed ? 'closed' : STATE_WARNINGS[order.state]),
+      knownFacts(
+        { label: t('documents.to'), value: order.partyName },
+        { label: t('parties.phone'), value: phone },
+        { label: t('documents.usedFor'), value: order.title },
+      ),
+      {
+        type: 'table',
+        columns: [
+          { label: t('documents.serial'), kind: 'serial' },
+          { label: t('common.description'), kind: 'text' },
+          { label: t('common.unit'), kind: 'text' },
+          { label: t('common.quantity'), kind: 'quantity' },
+          { label: t('common.rate'), kind: 'rate' },
+          { label: t('common.amount'), kind: 'money' },
+        ],
+        lines: order.lines.map(
+          ({ unit, qty, rate, amount, ...item }, index) => ({
+            cells: [String(index + 1), itemText(item), unit, qty, rate, amount],
+          }),
+        ),
+      },
+      {
+        type: 'sum',
+        facts: [
+          {
+            label: t('documents.orderValue'),
+            value: order.amount,
+            kind: 'money',
+          },
+        ],
+      },
+      { type: 'text', text: `${t('documents.says.order')} ${retention}` },
+      signatures(t, ['accepted', order.partyName], signerOf(order, 'approved')),
+    ],
+  });
+}

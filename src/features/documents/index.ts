@@ -1,0 +1,1 @@
+export { DocumentButton } from './components/DocumentButton';
