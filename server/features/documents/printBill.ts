@@ -12,7 +12,7 @@ import type { Formats } from '../../../core/locales/formats';
 import type { MemberContext } from '../../shared/context';
 import { findOwned } from '../../shared/database/records';
 import type { Block } from '../../shared/files';
-import { readBill } from '../bills/readBill';
+import { readBill } from '../bills';
 import { workOrders } from '../workOrders';
 import {
   itemText,

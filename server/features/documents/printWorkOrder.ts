@@ -3,7 +3,7 @@ import type { FileAnswer } from '../../../core/contracts/fields';
 import type { MemberContext } from '../../shared/context';
 import { findOwned } from '../../shared/database/records';
 import { parties } from '../parties';
-import { readWorkOrder } from '../workOrders/queries';
+import { readWorkOrder } from '../workOrders';
 import {
   itemText,
   knownFacts,
