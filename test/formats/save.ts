@@ -33,7 +33,7 @@ async function fillCompany() {
     await response.text();
     goodReads.push(...(response.ok ? [path] : []));
   }
-  const { seq, hash } = await world.admin.call(ledgerAuditApi.head, {});
+  const { seq, hash } = await world.admin.call(ledgerAuditApi.seal, {});
   return { email: user.email, head: { seq, hash }, reads: goodReads };
 }
 

@@ -36,13 +36,12 @@ export async function onceForKey(
     input.file instanceof Blob
       ? Buffer.from(await input.file.arrayBuffer())
       : '';
-  // Loaded here because drizzle-kit, which reaches this file from the tables, can't require it.
-  const { default: canonicalize } = await import('canonicalize');
   const claim = {
     route: `${operation.method} ${operation.path}`,
     key: digest(key),
     fingerprint: digest(
-      canonicalize({ ...input, ...SECRET_FIELDS }) ?? '',
+      // Parsing has put the fields in the contract's order.
+      JSON.stringify({ ...input, ...SECRET_FIELDS }),
       upload,
     ),
   };
