@@ -1,4 +1,4 @@
-import { and, eq, gt, max, or, type SQL } from 'drizzle-orm';
+import { and, gt, or, type SQL } from 'drizzle-orm';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type {
   WorkOrder,
@@ -11,7 +11,6 @@ import {
   deleteOwned,
   findOwned,
   one,
-  owned,
   updateOwned,
 } from '../../shared/database/records';
 import { withdrawAlert } from '../alerts';
@@ -22,7 +21,7 @@ import {
   type ApprovalSubject,
 } from '../approvals';
 import { parties } from '../parties';
-import { findProject, refuseIfClosed } from '../projects';
+import { findProject, nextNumberOn, refuseIfClosed } from '../projects';
 import { lockOrder, refuseWorker } from './locks';
 import { readWorkOrder } from './queries';
 import { workOrderLines, workOrders, type OrderRow } from './tables';
@@ -50,14 +49,9 @@ export async function createWorkOrder(
     lines,
   }: ParsedInputOf<typeof workOrderApi.create>,
 ): Promise<WorkOrder> {
-  refuseIfClosed(await findProject(context, projectId, 'lock'), context.now);
+  const number = await nextNumberOn(context, projectId, workOrders);
+  refuseIfClosed(await findProject(context, projectId), context.now);
   refuseWorker(await findOwned(context, parties, partyId));
-  const last = await one(
-    context.tx
-      .select({ number: max(workOrders.number) })
-      .from(workOrders)
-      .where(owned(context, workOrders, eq(workOrders.projectId, projectId))),
-  );
   const draft = asNewDraft(context);
   const order = await one(
     context.tx
@@ -66,7 +60,7 @@ export async function createWorkOrder(
         projectId,
         partyId,
         title: title || null,
-        number: (last.number ?? 0) + 1,
+        number,
         ...draft,
         ...(context.role === 'admin' && {
           state: 'approved',

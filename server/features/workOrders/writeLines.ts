@@ -4,12 +4,12 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { NewOrderLine } from '../../../core/contracts/workOrders';
 import { toQuantity, type Decimal } from '../../../core/domain/decimal';
 import { lineAmount, toMoney } from '../../../core/domain/money';
-import { notFound, Refusal } from '../../../core/domain/refusal';
+import { Refusal } from '../../../core/domain/refusal';
 import { qtyOnBills } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { givenRows, insertMany } from '../../shared/database/bulk';
-import { amongIds, owned, ownedById } from '../../shared/database/records';
-import { boqItems } from '../boq';
+import { owned, ownedById } from '../../shared/database/records';
+import { refuseForeignItems } from '../boq';
 import { lockOrder, refuseUnlessOpen } from './locks';
 import { readOrderLines } from './queries';
 import { workOrderLines, workOrders, type OrderRow } from './tables';
@@ -35,18 +35,7 @@ export async function putLines(
   order: OrderRow,
   lines: NewOrderLine[],
 ): Promise<void> {
-  const ofThisProject = owned(
-    context,
-    boqItems,
-    eq(boqItems.projectId, order.projectId),
-    amongIds(
-      boqItems.id,
-      lines.map(line => line.boqItemId),
-    ),
-  );
-  if ((await context.tx.$count(boqItems, ofThisProject)) < lines.length) {
-    throw notFound();
-  }
+  await refuseForeignItems(context, order.projectId, lines);
   await insertMany(
     context,
     workOrderLines,
