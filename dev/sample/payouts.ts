@@ -159,11 +159,15 @@ async function takeToBank(
 export async function addPayouts(sample: Sample): Promise<void> {
   const today = sampleToday();
   const adminOn = (day: Day): Client => sample.admin.at(siteTime(day, '10:40'));
+  const isOnMainSite = ({ projectId }: { projectId: string }): boolean =>
+    projectId === sample.sites[0]!.project.id;
   await openAccounts(sample);
 
   const runs = await sample.admin.call(payrollApi.list, { state: 'approved' });
-  // The latest run is left to pay.
-  for (const { id, to } of runs.items.slice(1).reverse()) {
+  const leftToPay = runs.items.find(isOnMainSite);
+  for (const { id, to } of runs.items
+    .filter(run => run !== leftToPay)
+    .reverse()) {
     const day = addDays(to, 3);
     await takeToBank(
       sample,
@@ -187,10 +191,7 @@ export async function addPayouts(sample: Sample): Promise<void> {
     }
   }
   const yesterday = addDays(today, -1);
-  const onMainSite = latest.filter(
-    bill => bill.projectId === sample.sites[0]!.project.id,
-  );
-  const halves = onMainSite.map(bill => ({
+  const halves = latest.filter(isOnMainSite).map(bill => ({
     ...bill,
     net: Big(bill.net).div(2).round(-3).toFixed(),
   }));

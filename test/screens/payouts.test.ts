@@ -1,11 +1,26 @@
 import { expect, it } from '@jest/globals';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { newPayer, PIN } from '../support/payouts';
+import { billApi } from '../../core/contracts/bills';
+import { payoutApi } from '../../core/contracts/payouts';
+import { securityApi } from '../../core/contracts/security';
+import { newCompany, PASSWORD } from '../support/company';
 import { fill, openTab, press, signIn } from '../support/screens';
 import { createTestPorts } from '../support/testPorts';
 
-it('confirms a payout with the secret that a recognised finger releases', async () => {
-  const world = await newPayer();
+const PIN = '482913';
+
+it('confirms a payment with the secret that a recognised finger releases', async () => {
+  const { admin, projectId, addParty, addMember } = await newCompany();
+  const partyId = (await addParty()).id;
+  const { id } = await admin.call(billApi.create, {
+    projectId,
+    partyId,
+    amount: '10000',
+  });
+  await (await addMember('engineer')).call(billApi.verify, { id });
+  await admin.call(billApi.approve, { id });
+  await admin.call(securityApi.setPin, { pin: PIN, password: PASSWORD });
+  const listPayouts = async () => (await admin.call(payoutApi.list, {})).items;
   const secrets = new Map();
   let isRecognised = false;
   const biometrics = {
@@ -15,11 +30,11 @@ it('confirms a payout with the secret that a recognised finger releases', async 
     release: async name => (isRecognised ? secrets.get(name) : null),
     forget: async name => void secrets.delete(name),
   };
-  await signIn(world.admin, createTestPorts({ biometrics }));
+  await signIn(admin, createTestPorts({ biometrics }));
 
   await press('Settings');
   await press(/^Payouts/);
-  await fireEventAsync.press(await screen.findByRole('switch'));
+  await fireEventAsync(await screen.findByRole('switch'), 'valueChange', true);
   await fill({ 'Payout PIN': PIN });
   await press('Turn on');
   await waitFor(() => expect(screen.queryByLabelText('Payout PIN')).toBeNull());
@@ -29,17 +44,18 @@ it('confirms a payout with the secret that a recognised finger releases', async 
   await openTab('Finance');
   await press(/Contractor A/);
   await press('Pay');
-  await fill({ Amount: '8000' });
+  await press('Cash', 'radio');
+  await fill({ Amount: '8000', 'Voucher number': 'V-7' });
   await press('Review');
   await screen.findByText(/Leave it empty/);
   await press('Pay');
   await screen.findByText(/could not use your fingerprint/);
-  expect(await world.listPayouts()).toEqual([]);
+  expect(await listPayouts()).toEqual([]);
 
   isRecognised = true;
   await press('Pay');
-  await screen.findByText(/The amount is set aside/);
-  expect(await world.listPayouts()).toMatchObject([
-    { amount: '8000.00', state: 'pending' },
+  await screen.findByText('Entries that it pays');
+  expect(await listPayouts()).toMatchObject([
+    { amount: '8000.00', state: 'paid' },
   ]);
 });

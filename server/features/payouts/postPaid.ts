@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import type { Instant } from '../../../core/domain/calendar';
 import { groupBy } from '../../../core/domain/groupBy';
 import type { CompanyContext } from '../../shared/context';
@@ -50,7 +50,7 @@ async function tellParties(
   const logins = await context.tx
     .select({ partyId: members.partyId })
     .from(members)
-    .where(owned(context, members));
+    .where(owned(context, members, isNull(members.removedAt)));
   const reachable = new Set(logins.map(({ partyId }) => partyId));
   await raiseAlert(
     context,

@@ -17,6 +17,7 @@ export function PayoutFacts({
   const titleOf = useEntryTitle();
   const entryLink = useEntryLink(payout.ledgerEntryId);
   const { beneficiary, batchId, payrollRunId } = payout;
+  const hasCost = payout.state !== 'failed';
   return (
     <>
       <DetailCard
@@ -41,8 +42,8 @@ export function PayoutFacts({
             label: t('beneficiaries.account'),
             value: `${beneficiary.accountNumber} · ${beneficiary.bankCode}`,
           },
-          { label: t('payouts.fee'), value: money(payout.fee) },
-          payout.state !== 'failed' && {
+          hasCost && { label: t('payouts.fee'), value: money(payout.fee) },
+          hasCost && {
             label: t('payouts.total'),
             value: money(payout.total),
             isStrong: true,

@@ -87,7 +87,7 @@ export function PayoutList({
         { label: t('payouts.method'), cell: howOf, flex: 1.1 },
         {
           label: t('payouts.fee'),
-          cell: payout => money(payout.fee),
+          cell: payout => (payout.state === 'failed' ? '–' : money(payout.fee)),
           isFigure: true,
           flex: 0.6,
         },

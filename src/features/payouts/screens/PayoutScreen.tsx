@@ -12,6 +12,7 @@ import {
   ScrollBody,
   useDisclosure,
 } from '../../../shared/ui';
+import { DocumentButton } from '../../documents';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { OutcomeFields } from '../components/OutcomeFields';
 import { PayoutFacts } from '../components/PayoutFacts';
@@ -27,7 +28,15 @@ export function PayoutScreen(): ReactElement {
   const vm = usePayout();
   const settling = useDisclosure();
   return (
-    <Screen header={<DetailHeader title={t('payouts.one')} />}>
+    <Screen
+      header={
+        <DetailHeader title={t('payouts.one')}>
+          {vm.payout.data && (
+            <DocumentButton kind="payout" id={vm.payout.data.id} />
+          )}
+        </DetailHeader>
+      }
+    >
       <ScrollBody isNarrow>
         <Loaded source={vm.payout}>
           {payout => (
