@@ -55,9 +55,7 @@ async function figureMeasuredWork(
   { projectId, ids }: Subjects,
 ): Promise<Accrual[]> {
   const { currency } = context;
-  const work = (await readItemWork(context, { projectId })).filter(each =>
-    ids.includes(each.boqItemId),
-  );
+  const work = await readItemWork(context, { projectId, boqItemIds: ids });
   return work.map(({ partyId, boqItemId, measuredQty, lines }) => ({
     projectId,
     partyId,

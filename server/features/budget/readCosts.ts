@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { lessOnAccount } from '../../../core/domain/bills';
 import type { WorkValues } from '../../../core/domain/completion';
 import {
   CATEGORY_OF_PARTY,
@@ -9,7 +10,7 @@ import {
 import type { Decimal } from '../../../core/domain/decimal';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, one, owned } from '../../shared/database/records';
-import { readUnbilled } from '../bills';
+import { readOpenSums } from '../bills';
 import { ledgerBalances } from '../ledger';
 import { parties } from '../parties';
 import { payouts } from '../payouts';
@@ -44,7 +45,7 @@ async function readUnposted(
   context: CompanyContext,
   projectId: string,
 ): Promise<CostFact[]> {
-  const { tx } = context;
+  const { tx, currency } = context;
   const accrued = await tx
     .select({
       partyId: accruals.partyId,
@@ -57,7 +58,7 @@ async function readUnposted(
     accrued.map(({ partyId, amount }) => [partyId, amount]),
   );
   const openSums = new Map(
-    (await readUnbilled(context, { projectId })).map(sums => [
+    (await readOpenSums(context, { projectId })).map(sums => [
       sums.partyId,
       sums,
     ]),
@@ -68,7 +69,11 @@ async function readUnposted(
     .where(owned(context, parties, amongIds(parties.id, [...openSums.keys()])));
   const unbilled = firms.map(({ id, type }): CostFact => {
     const open = openSums.get(id)!;
-    const { orders, receipts, measured } = open;
+    const { orders, receipts, measured } = lessOnAccount(
+      { ...open, measured: accruedBy.get(id) ?? '0' },
+      open.onAccount,
+      currency,
+    );
     return {
       category: CATEGORY_OF_PARTY[type],
       unbilledOrders: orders,
