@@ -51,7 +51,10 @@ export const boqApi = {
     method: 'GET',
     path: '/boq-items',
     access: STAFF,
-    input: pageInput.extend({ projectId: id, search: text(200).optional() }),
+    input: pageInput.extend({
+      projectId: id.optional(),
+      search: text(200).optional(),
+    }),
     output: pageOf(boqItemSchema),
     reads: ['boq', 'progress'],
   }),

@@ -79,7 +79,13 @@ describe('the inbox', () => {
 
     const { items } = await inboxOf(contractor);
 
-    expect(items).toMatchObject([{ kind: 'noteAssigned', refId: note.id }]);
+    expect(items).toMatchObject([
+      {
+        kind: 'noteAssigned',
+        refId: note.id,
+        text: `To put right: ${note.text}`,
+      },
+    ]);
     expect((await inboxOf(rival)).items).toEqual([]);
     expect(
       (await rival.refused(alertApi.markRead, { id: items[0].id })).status,

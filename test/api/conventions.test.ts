@@ -118,3 +118,15 @@ test('the API describes itself', async () => {
       .required,
   ).toContain('budget');
 });
+
+test('an empty query parameter counts as left out', async () => {
+  const { id } = await company.addBoqItem();
+  const { url, headers } = company.admin;
+  const response = await fetch(`${url}/boq-items?projectId=&limit=&cursor=`, {
+    headers,
+  });
+  expect(await response.json()).toMatchObject({
+    items: [{ id }],
+    nextCursor: null,
+  });
+});

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { alertApi } from '../../core/contracts/alerts';
-import { stockTxnKind } from '../../core/contracts/stock';
+import { stockApi, stockTxnKind } from '../../core/contracts/stock';
 import { stockCountApi } from '../../core/contracts/stockCounts';
 import { daysAgo } from '../support/company';
 import { newStore } from '../support/stock';
@@ -110,6 +110,30 @@ describe('a movement made before a count and synced after its approval', () => {
       ['applied', 'refused', 'refused', 'applied'].map(status => ({ status })),
     );
     expect(await stock()).toMatchObject({ onHand: '5', issuedQty: '85' });
+  });
+
+  test('takes the place of a surplus that was issued since, at its own rate', async () => {
+    const { admin, entry, move, stock, count } = await storeOfHundred();
+    await move('issue', '20', { date: daysAgo(2) });
+    const late = [
+      entry('return', '10', { date: daysAgo(1) }),
+      entry('receive', '10', { rate: '500' }),
+    ].map(offline);
+    await admin.call(stockCountApi.approve, await count('100'));
+    await move('issue', '95');
+
+    await sync(admin, late);
+
+    const { items } = await admin.call(stockApi.list, {});
+    const issued = items
+      .filter(({ kind }) => kind === 'issue')
+      .reduce((total, row) => total + +row.value + +row.costAdjustment, 0);
+    const { onHand, returnedQty, stockValue } = await stock();
+    const { value, costAdjustment } = items.find(
+      ({ kind }) => kind === 'return',
+    );
+    expect([onHand, returnedQty]).toEqual(['5', '10']);
+    expect(issued - value - costAdjustment + +stockValue).toBeCloseTo(45000);
   });
 
   test('leaves the quantities as if it had come in time', () => {

@@ -61,27 +61,27 @@ export const alertKinds = {
   },
   noteAssigned: {
     title: 'Field note assigned',
-    text: '{{party}} has something to put right on site.',
+    text: 'To put right: {{note}}',
   },
   noteCharged: {
     title: 'Penalty charged',
-    text: '{{amount, money}} was charged to your ledger for a field note.',
+    text: '{{amount, money}} was charged to your ledger for: {{note}}',
   },
   noteDisputed: {
     title: 'Field note disputed',
-    text: '{{party}} disagrees with a note.',
+    text: '{{party}} disagrees with: {{note}}',
   },
   noteFixReported: {
     title: 'Fix ready to check',
-    text: '{{party}} says that a fault is put right.',
+    text: '{{party}} says that this is put right: {{note}}',
   },
   noteReplied: {
     title: 'Reply to a field note',
-    text: '{{person}} wrote a reply.',
+    text: '{{person}} replied to: {{note}}',
   },
   noteOverdue: {
     title: 'Field note overdue',
-    text: 'It was due on {{date, day}} and is not resolved.',
+    text: 'Due on {{date, day}} and not resolved: {{note}}',
   },
   payoutPaid: {
     title: 'Payout paid',

@@ -5,6 +5,8 @@ export const boq = {
   add: 'Add item',
   edit: 'Edit item',
   import: 'Import',
+  noneToPick:
+    'An engineer or admin adds or imports the items under Site, in BOQ.',
   emptyTitle: 'Start with the bill of quantities',
   emptyHint: 'Import it from Excel or CSV, or add the items one by one.',
   importFile: 'Import a file',

@@ -11,6 +11,7 @@ export const workers = {
     piece: 'Piece rate',
     left: 'Left',
   },
+  noneToPick: 'Add them first under Workforce, in Workers.',
   emptyTitle: 'No workers yet',
   emptyHint: 'Add your workers one by one, or import the list from a sheet.',
   emptyHintForReaders: 'A supervisor or an admin adds the site’s workers.',

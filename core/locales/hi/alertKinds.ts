@@ -63,24 +63,27 @@ export const alertKinds: typeof english.alertKinds = {
   },
   noteAssigned: {
     title: 'फ़ील्ड नोट सौंपा गया',
-    text: '{{party}} को साइट पर एक कमी ठीक करनी है।',
+    text: 'ठीक करना है: {{note}}',
   },
   noteCharged: {
     title: 'जुर्माना चार्ज हुआ',
-    text: 'एक फ़ील्ड नोट के लिए आपके खाते में {{amount, money}} चार्ज हुए।',
+    text: 'इसके लिए आपके खाते में {{amount, money}} चार्ज हुए: {{note}}',
   },
   noteDisputed: {
     title: 'फ़ील्ड नोट पर आपत्ति',
-    text: '{{party}} ने एक नोट पर आपत्ति की है।',
+    text: '{{party}} ने इस पर आपत्ति की है: {{note}}',
   },
   noteFixReported: {
     title: 'सुधार जाँच के लिए तैयार',
-    text: '{{party}} के अनुसार कमी ठीक हो गई है।',
+    text: '{{party}} के अनुसार यह ठीक हो गया है: {{note}}',
   },
-  noteReplied: { title: 'फ़ील्ड नोट पर जवाब', text: '{{person}} ने जवाब लिखा है।' },
+  noteReplied: {
+    title: 'फ़ील्ड नोट पर जवाब',
+    text: '{{person}} ने इस पर जवाब लिखा है: {{note}}',
+  },
   noteOverdue: {
     title: 'फ़ील्ड नोट की तारीख़ निकल गई',
-    text: 'इसे {{date, day}} तक ठीक होना था, पर अभी बाकी है।',
+    text: 'इसे {{date, day}} तक ठीक होना था, पर अभी बाकी है: {{note}}',
   },
   payoutPaid: {
     title: 'भुगतान हो गया',

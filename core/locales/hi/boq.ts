@@ -7,6 +7,7 @@ export const boq: typeof english.boq = {
   add: 'आइटम जोड़ें',
   edit: 'आइटम बदलें',
   import: 'इम्पोर्ट',
+  noneToPick: 'इंजीनियर या एडमिन इन्हें साइट में BOQ के नीचे जोड़ते हैं।',
   emptyTitle: 'BOQ से शुरू करें',
   emptyHint: 'Excel या CSV से इम्पोर्ट करें, या आइटम एक-एक करके जोड़ें।',
   importFile: 'फ़ाइल इम्पोर्ट करें',

@@ -13,6 +13,7 @@ export const workers: typeof english.workers = {
     piece: 'पीस रेट',
     left: 'छोड़ चुके',
   },
+  noneToPick: 'पहले उन्हें मज़दूरों की सूची में जोड़ें।',
   emptyTitle: 'अभी कोई मज़दूर नहीं',
   emptyHint: 'मज़दूरों को एक-एक करके जोड़ें, या शीट से पूरी सूची लाएँ।',
   emptyHintForReaders: 'साइट के मज़दूरों को सुपरवाइज़र या एडमिन जोड़ते हैं।',

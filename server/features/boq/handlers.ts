@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { boqApi, type BoqItem } from '../../../core/contracts/boq';
 import { SITE_MANAGERS } from '../../../core/domain/roles';
 import { recordActivity } from '../../shared/activity/recordActivity';
@@ -7,6 +6,7 @@ import { readPage } from '../../shared/database/paging';
 import {
   containsText,
   deleteOwned,
+  eqIfGiven,
   findOwned,
   one,
   owned,
@@ -27,7 +27,7 @@ export const routes: Route[] = [
         where: owned(
           context,
           boqItems,
-          eq(boqItems.projectId, projectId),
+          eqIfGiven(boqItems.projectId, projectId),
           containsText(
             search,
             boqItems.code,

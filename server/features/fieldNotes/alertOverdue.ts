@@ -7,6 +7,7 @@ import { inCompany, inTransaction } from '../../shared/database/tenancy';
 import type { Job } from '../../shared/jobs';
 import { raiseAlert } from '../alerts';
 import { projects, todayOn } from '../projects';
+import { excerptOf } from './noteAlerts';
 import { fieldNotes } from './tables';
 
 const dueAndUntold = ({ now }: Context): SQL | undefined =>
@@ -44,7 +45,7 @@ async function alertCompany(context: CompanyContext): Promise<void> {
     );
   await raiseAlert(
     context,
-    overdue.map(({ id, projectId, partyId, dueDate, createdBy }) => ({
+    overdue.map(({ id, projectId, partyId, dueDate, createdBy, text }) => ({
       kind: 'noteOverdue',
       refId: id,
       projectId,
@@ -53,7 +54,7 @@ async function alertCompany(context: CompanyContext): Promise<void> {
         userIds: [createdBy],
         partyId: partyId ?? undefined,
       },
-      params: { date: dueDate ?? '' },
+      params: { date: dueDate ?? '', note: excerptOf(text) },
     })),
   );
 }

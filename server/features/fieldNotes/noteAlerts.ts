@@ -16,9 +16,18 @@ const TOLD_CHANGES: Partial<Record<NoteEvent['kind'], AlertKind>> = {
   charged: 'noteCharged',
 };
 
-type Subject = Pick<FieldNote, 'id' | 'projectId'> & {
+type Subject = Pick<FieldNote, 'id' | 'projectId' | 'text'> & {
   partyId?: string | null;
 };
+
+const EXCERPT_LENGTH = 80;
+
+/** Enough of a note to tell its alert from the others. */
+export function excerptOf(text: string): string {
+  const letters = [...text.replace(/\s+/g, ' ')];
+  const start = letters.slice(0, EXCERPT_LENGTH).join('');
+  return letters.length > EXCERPT_LENGTH ? `${start}…` : start;
+}
 
 /** Tells each party of the note that is now theirs to put right. */
 export const alertResponsible = (
@@ -27,7 +36,7 @@ export const alertResponsible = (
 ): Promise<void> =>
   raiseAlert(
     context,
-    notes.flatMap(({ id, projectId, partyId }) =>
+    notes.flatMap(({ id, projectId, partyId, text }) =>
       partyId
         ? [
             {
@@ -35,7 +44,7 @@ export const alertResponsible = (
               refId: id,
               projectId,
               to: { partyId },
-              params: { partyId },
+              params: { note: excerptOf(text) },
             },
           ]
         : [],
@@ -91,7 +100,12 @@ export async function alertOfChange(
         role === 'contractor'
           ? { roles: ['admin'], userIds: [createdBy] }
           : { partyId },
-      params: { partyId, userId, amount: penalty ?? '0' },
+      params: {
+        partyId,
+        userId,
+        amount: penalty ?? '0',
+        note: excerptOf(note.text),
+      },
     });
   }
 }

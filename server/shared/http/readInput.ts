@@ -52,6 +52,12 @@ async function readUpload(
   return fields;
 }
 
+/** A parameter with nothing after its `=` counts as left out. */
+const readQuery = ({ query }: FastifyRequest): object =>
+  Object.fromEntries(
+    Object.entries(query as object).filter(([, value]) => value !== ''),
+  );
+
 export async function readInput(
   request: FastifyRequest,
   operation: Operation,
@@ -60,7 +66,7 @@ export async function readInput(
   const body = operation.uploadMegabytes
     ? await readUpload(request, operation.uploadMegabytes)
     : request.body;
-  const sent = operation.method === 'GET' ? request.query : (body ?? {});
+  const sent = operation.method === 'GET' ? readQuery(request) : (body ?? {});
   if (typeof sent !== 'object' || Array.isArray(sent)) {
     throw malformed();
   }

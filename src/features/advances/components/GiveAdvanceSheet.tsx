@@ -31,6 +31,7 @@ export function GiveAdvanceSheet({
       name="partyId"
       label={t('advances.worker')}
       options={workers}
+      emptyHint={t('workers.noneToPick')}
     />
   ) : (
     <AnyPartyField />

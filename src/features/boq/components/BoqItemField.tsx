@@ -16,6 +16,7 @@ export function BoqItemField({
       name={name}
       label={t('boq.item')}
       options={useBoqOptions()}
+      emptyHint={t('boq.noneToPick')}
       isOptional={isOptional}
     />
   );

@@ -13,6 +13,7 @@ export function BoqItemPicker(props: {
       {...props}
       role="radio"
       title={t('boq.item')}
+      emptyHint={t('boq.noneToPick')}
       options={useBoqOptions()}
       chosen={[]}
     />

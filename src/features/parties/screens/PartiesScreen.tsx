@@ -60,7 +60,8 @@ export function PartiesScreen(): ReactElement {
             title={party.name}
             subtitle={[
               t(`parties.types.${party.type}`),
-              t('parties.retentionOf', { pct: retentionOf(party) }),
+              (party.retentionPct ?? '0') !== '0' &&
+                t('parties.retentionOf', { pct: retentionOf(party) }),
               party.phone,
             ]
               .filter(Boolean)

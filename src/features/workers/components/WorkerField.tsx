@@ -16,6 +16,7 @@ export function WorkerField({ name, label, ...choice }: Props): ReactElement {
       name={name}
       label={label ?? t('workers.worker')}
       options={options}
+      emptyHint={t('workers.noneToPick')}
     />
   );
 }

@@ -34,6 +34,8 @@ interface Props<Value> {
   onPick(value: Value): void;
   onClose(): void;
   footer?: ReactNode;
+  /** Where the first option comes from. */
+  emptyHint?: string;
 }
 
 /**
@@ -48,6 +50,7 @@ export function OptionSheet<Value>({
   onPick,
   onClose,
   footer,
+  emptyHint,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
@@ -106,7 +109,7 @@ export function OptionSheet<Value>({
               hint={t('ui.noMatchesHint')}
             />
           ) : (
-            <EmptyState title={t('ui.noOptions')} />
+            <EmptyState title={t('ui.noOptions')} hint={emptyHint} />
           ))}
       </ScrollView>
     </Sheet>

@@ -12,6 +12,7 @@ export interface SelectChoices<Value> {
   options: readonly SelectOption<Value>[];
   /** What an empty select says, such as "All projects". */
   placeholder?: string;
+  emptyHint?: string;
   /** Draws the sheet that makes a new option, which is then chosen. */
   renderAddNew?(sheet: {
     onAdded(value: Value): void;
@@ -30,6 +31,7 @@ export function Select<Value>({
   value,
   onChange,
   renderAddNew,
+  emptyHint,
   ...box
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +53,7 @@ export function Select<Value>({
       />
       {list.isOpen && (
         <OptionSheet<Value | null>
+          emptyHint={emptyHint}
           role="radio"
           title={box.label}
           options={

@@ -1,10 +1,16 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Icon } from '../basics/Icon';
 import { Pill } from '../basics/Pill';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import type { ChipsProps } from '../inputs/Chips';
 import { useGutter } from './gutter';
+
+/** The row's last gutter, which may lie out of sight with no tab in it. */
+const END_SLACK = 24;
 
 export function SectionTabs<Value>({
   options,
@@ -12,9 +18,14 @@ export function SectionTabs<Value>({
   onChange,
   label,
 }: ChipsProps<Value>): ReactElement {
+  const { t } = useTranslation();
   const gutter = useGutter();
   const row = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<number, number>>({});
+  const [width, setWidth] = useState(Infinity);
+  const [fullWidth, setFullWidth] = useState(0);
+  const [scrolled, setScrolled] = useState(0);
+  const hasMore = scrolled + width < fullWidth - END_SLACK;
   // Scrolling to the tab before the chosen one shows that there is more on both sides.
   const start =
     starts[options.findIndex(option => option.value === value) - 1] ?? 0;
@@ -28,6 +39,10 @@ export function SectionTabs<Value>({
         ref={row}
         horizontal
         showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={contentWidth => setFullWidth(contentWidth)}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={16}
         className="w-full max-w-page grow-0 self-center"
       >
         <View
@@ -59,6 +74,15 @@ export function SectionTabs<Value>({
           })}
         </View>
       </ScrollView>
+      {hasMore && (
+        <Touchable
+          aria-label={t('ui.moreSections')}
+          onPress={() => row.current?.scrollTo({ x: scrolled + width * 0.7 })}
+          className="absolute inset-y-0 right-0 w-11 items-center justify-center border-l border-line bg-page"
+        >
+          <Icon icon={ChevronRight} tone="muted" />
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { ListHeading, ListRow } from './ListLineView';
 import { TABLE_ROW_HEIGHT } from './ListTableRow';
 import { ListWithoutRows } from './ListWithoutRows';
 import { TableCell } from './TableCell';
+import { EmptyActionContext } from './Toolbar';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const ROW_GAP = 12;
@@ -55,6 +56,8 @@ export function ListFrame<Item>({
     [data, lineHeight, keyOf, groupOf],
   );
   const hasKnownHeights = rowHeight > 0 && fontScale === 1;
+  const isEmpty =
+    data?.length === 0 && !source.hasMore && !source.search?.trim();
 
   const renderLine = (line: ListLine<Item>): ReactElement =>
     'heading' in line ? (
@@ -92,7 +95,11 @@ export function ListFrame<Item>({
           <PageColumn className="pt-4">
             {(!!header || problem) && (
               <View className="gap-3 pb-3">
-                {header}
+                <EmptyActionContext
+                  value={isEmpty ? empty.action?.label : undefined}
+                >
+                  {header}
+                </EmptyActionContext>
                 <ProblemNotice problem={problem} onRetry={source.refresh} />
               </View>
             )}
