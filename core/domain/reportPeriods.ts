@@ -1,12 +1,12 @@
 import { addDays, periodAround, type Day, type Period } from './calendar';
 
 export const PERIOD_PRESETS = [
-  'today',
-  'yesterday',
-  'thisWeek',
-  'lastWeek',
   'thisMonth',
   'lastMonth',
+  'thisWeek',
+  'lastWeek',
+  'today',
+  'yesterday',
   'toDate',
 ] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];

@@ -96,6 +96,7 @@ export const REPORT_SOURCES: Record<ReportKey, ReportSource> = {
       'to',
       'daysWorked',
       'otHours',
+      'pieces',
       'gross',
       'incentives',
       'arrears',
@@ -112,7 +113,7 @@ export const REPORT_SOURCES: Record<ReportKey, ReportSource> = {
       'advanceRecovery',
       'net',
     ],
-    spare: ['trade', 'gang', 'pieces', 'payState'],
+    spare: ['trade', 'gang', 'payState'],
   },
   ledger: {
     roles: LEDGER_READERS,

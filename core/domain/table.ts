@@ -1,5 +1,6 @@
 import type {
   Cell,
+  Table,
   TableColumn,
   TableLine,
   ValueKind,
@@ -35,6 +36,18 @@ export function showValue(
       return formats[kind](value);
   }
 }
+
+/** A ratio that can't be worked out shows a dash. */
+export const showLines = (
+  formats: Formats,
+  { columns, lines }: Table,
+): string[][] =>
+  lines.map(({ role, cells }) =>
+    columns.map(({ kind }, at) => {
+      const isRatio = !role && (kind === 'percent' || kind === 'rate');
+      return showValue(formats, cells[at], kind) || (isRatio ? '–' : '');
+    }),
+  );
 
 /** The shorter form for a chart's axes. */
 export function showBriefly(

@@ -8,6 +8,7 @@ import { addPayroll } from './payroll';
 import { addMaterials } from './materials';
 import { addProgress } from './progress';
 import { addReportSchedules } from './reportSchedules';
+import { addReportTemplates } from './reportTemplates';
 import type { Sample } from './sample';
 import { addWorkforce } from './workforce';
 import { addTeamSettings } from './team';
@@ -27,5 +28,6 @@ export const HISTORY: ((sample: Sample) => Promise<void>)[] = [
   addPayroll,
   addPayouts,
   addBudgets,
+  addReportTemplates,
   addReportSchedules,
 ];

@@ -16,7 +16,7 @@ export const reports = {
   totalOf: 'Total: {{group}}',
   noLocation: 'Location unavailable',
   workers: 'Workers',
-  days: 'days',
+  days: 'worker-day',
   emptyTitle: 'Nothing to report for this period',
   emptyHint: 'Choose a longer period, or another project.',
   linesLeftOut: 'More rows are in the file: {{rows}}. Totals count them all.',
@@ -51,11 +51,11 @@ export const reports = {
   },
   hints: {
     progress: 'Work done on each BOQ item',
-    materials: 'Opening stock, in, out and closing',
+    materials: 'Stock in, out and left',
     attendance: 'The muster roll, day by day',
     payroll: 'The wage register, ready to sign',
-    ledger: 'A statement with opening and closing balance',
-    quality: 'Field notes with photos and outcomes',
+    ledger: 'A statement, with balances',
+    quality: 'Notes, photos and outcomes',
     cashFlow: 'Money in and out, by month',
     productivity: 'Work done for each day of labour',
     turnover: 'Workers who joined and left',
@@ -64,6 +64,8 @@ export const reports = {
     daily: 'Labour, work, materials and notes of a day',
   },
   notes: {
+    materials:
+      'Wastage % is what was wasted against what was issued. A dash means that nothing was issued.',
     attendance:
       'P is present, H half a day, A absent. A blank day was not marked. Under each day, the total is the days worked.',
     payroll:
@@ -75,7 +77,7 @@ export const reports = {
     reconciliation:
       'Counted from the start of the project to the end of this period, since material is often used days after it is issued.',
     productivity:
-      'Work is valued at BOQ rates. A piece worker’s work is also part of their crew’s, so the rows don’t add up.',
+      'Work is valued at BOQ rates. A piece worker’s work is also part of their crew’s, so the rows don’t add up. A dash means that the crew has no days on the muster.',
     turnover:
       'Turnover is the workers who left, as a share of the average daily headcount.',
     variations:

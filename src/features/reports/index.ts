@@ -4,7 +4,7 @@ import { onDemand, type AppSlice } from '../../shared/application/slice';
 declare module '../../shared/application/slice' {
   interface Routes {
     /** A built-in report's key, or a saved template's id. */
-    Report: { template: string; partyId?: string; from?: string; to?: string };
+    Report: { template: string; from?: string; to?: string };
   }
   interface Slots {
     /** Above the list of reports. */

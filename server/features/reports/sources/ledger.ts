@@ -1,6 +1,7 @@
 import type Big from 'big.js';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { dayIn } from '../../../../core/domain/calendar';
+import { chunksOf } from '../../../../core/domain/chunks';
 import type { Decimal } from '../../../../core/domain/decimal';
 import {
   effectOnBalance,
@@ -9,11 +10,18 @@ import {
   type Figure,
 } from '../../../../core/domain/ledger';
 import { toMoney } from '../../../../core/domain/money';
+import type { ReportRow } from '../../../../core/domain/reportColumns';
 import { entryTitle } from '../../../../core/locales/entryTitle';
-import { eqIfGiven, lookUp, owned } from '../../../shared/database/records';
+import type { CompanyContext } from '../../../shared/context';
+import {
+  eqIfGiven,
+  lookUp,
+  one,
+  owned,
+} from '../../../shared/database/records';
 import { readCompany } from '../../companies';
 import { ledgerEntries, ledgerReasons, readSnapshot } from '../../ledger';
-import { beforeTheEnd, timedIn, type Source } from './source';
+import { beforeTheEnd, partByPart, timedIn, type Source } from './source';
 
 const ENTRIES_TO_A_BATCH = 1000;
 
@@ -61,7 +69,16 @@ export const readLedger: Source = async (context, scope) => {
   earlier.forEach(balanceAfter);
   const closing = standingOf(sums, currency);
   const titles: Record<string, string> = {};
-  let lastRead = 0;
+  const { order } = await one(
+    context.tx
+      .select({
+        order: sql<
+          number[] | null
+        >`json_agg(${seq} order by ${postedAt}, ${seq})`,
+      })
+      .from(ledgerEntries)
+      .where(and(account, inPeriod)),
+  );
 
   return {
     note: t('reports.notes.ledger'),
@@ -93,44 +110,52 @@ export const readLedger: Source = async (context, scope) => {
       },
       { label: t('reports.facts.headHash'), value: head.hash },
     ],
-    async readMore({ tx }) {
-      const entries = await tx
-        .select({
-          seq,
-          partyId,
-          kind,
-          purpose,
-          amount,
-          reversesId,
-          postedAt,
-          reason: lookUp(ledgerReasons.reason, ledgerEntries.id),
-        })
-        .from(ledgerEntries)
-        .where(and(account, inPeriod, gt(seq, lastRead)))
-        .orderBy(seq)
-        .limit(ENTRIES_TO_A_BATCH);
-      lastRead = entries.at(-1)?.seq ?? lastRead;
-      const rows = entries.map(entry => {
-        const effect = effectOnBalance(entry);
-        const sort = `${entry.kind} ${entry.purpose} ${!entry.reversesId}`;
-        titles[sort] ??= entryTitle(
-          t,
-          entry,
-          entry.purpose && ownNames[entry.purpose],
-        );
-        return {
-          date: dayIn(scope.project.timeZone, entry.postedAt),
-          number: String(entry.seq),
-          party: entry.partyId,
-          entry: titles[sort],
-          entryKind: entry.kind,
-          reason: entry.reason,
-          amount: toMoney(effect, currency),
-          [effect.gt(0) ? 'credit' : 'debit']: toMoney(effect.abs(), currency),
-          balance: toMoney(balanceAfter(entry), currency),
-        };
-      });
-      return rows.length > 0 ? rows : null;
-    },
+    readMore: partByPart(chunksOf(order ?? [], ENTRIES_TO_A_BATCH), readRows),
   };
+
+  async function readRows(
+    later: CompanyContext,
+    seqs: number[],
+  ): Promise<ReportRow[]> {
+    const entries = await later.tx
+      .select({
+        seq,
+        partyId,
+        kind,
+        purpose,
+        amount,
+        reversesId,
+        postedAt,
+        reason: lookUp(ledgerReasons.reason, ledgerEntries.id),
+      })
+      .from(ledgerEntries)
+      .where(
+        owned(
+          later,
+          ledgerEntries,
+          sql`${seq} = any(${sql.param(seqs)}::int[])`,
+        ),
+      )
+      .orderBy(postedAt, seq);
+    return entries.map(entry => {
+      const effect = effectOnBalance(entry);
+      const sort = `${entry.kind} ${entry.purpose} ${!entry.reversesId}`;
+      titles[sort] ??= entryTitle(
+        t,
+        entry,
+        entry.purpose && ownNames[entry.purpose],
+      );
+      return {
+        date: dayIn(scope.project.timeZone, entry.postedAt),
+        number: String(entry.seq),
+        party: entry.partyId,
+        entry: titles[sort],
+        entryKind: entry.kind,
+        reason: entry.reason,
+        amount: toMoney(effect, currency),
+        [effect.gt(0) ? 'credit' : 'debit']: toMoney(effect.abs(), currency),
+        balance: toMoney(balanceAfter(entry), currency),
+      };
+    });
+  }
 };

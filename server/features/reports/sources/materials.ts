@@ -100,6 +100,7 @@ export const readMaterials: Source = async (context, { project, from, to }) => {
     ...figuresOf(movedOf.get(id) ?? [], currency),
   }));
   return {
+    note: t('reports.notes.materials'),
     chart: chartOfTopMaterials(t, rows, 'wastagePct'),
     readMore: allAtOnce(rows),
   };

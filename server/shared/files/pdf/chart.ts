@@ -38,7 +38,10 @@ function drawPlot(canvas: Canvas, chart: TableChart, top: number): void {
   const step = plot.width / chart.categories.length;
   const middleOf = (at: number): number => plot.x + (at + 0.5) * step;
 
-  for (const tick of y.ticks(4)) {
+  const isCount = values.every(Number.isInteger);
+  for (const tick of y
+    .ticks(4)
+    .filter(at => !isCount || Number.isInteger(at))) {
     const text = showBriefly(formats, String(tick), chart.valueKind);
     const box = { x: canvas.x, width: AXIS_WIDTH - 6 };
     write(pdf, [text], box, y(tick) - 5, { ...CAPTION, align: 'right' });

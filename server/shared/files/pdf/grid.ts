@@ -1,5 +1,5 @@
 import type { Table, TableLine } from '../../../../core/contracts/table';
-import { headOf, labelSpan, showValue } from '../../../../core/domain/table';
+import { headOf, labelSpan, showLines } from '../../../../core/domain/table';
 import { photoBands } from './blocks';
 import { rule, shade, type Band, type Canvas } from './canvas';
 import { fitColumns, type GridColumn } from './gridColumns';
@@ -92,11 +92,7 @@ const ruledBelow = (canvas: Canvas, band: Band): Band => ({
 });
 
 export function gridBands(canvas: Canvas, table: Table): Band[] {
-  const texts = table.lines.map(({ cells }) =>
-    table.columns.map(({ kind }, at) =>
-      showValue(canvas.formats, cells[at], kind),
-    ),
-  );
+  const texts = showLines(canvas.formats, table);
   const { size, columns } = fitColumns(
     canvas,
     table.columns.map(column => ({ ...column, label: headOf(column) })),

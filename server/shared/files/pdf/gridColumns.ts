@@ -1,5 +1,6 @@
 import type { TableColumn } from '../../../../core/contracts/table';
 import { isFigure } from '../../../../core/domain/table';
+import { shareWidth, totalWidth } from '../../../../core/domain/tableWidths';
 import type { Canvas } from './canvas';
 import type { TextStyle } from './look';
 import { widthOf, type Box } from './text';
@@ -10,13 +11,11 @@ export interface GridColumn extends Box, TableColumn {
 }
 
 const SIZE = 8;
-const NARROWEST_TEXT = 64;
+const NARROWEST_TEXT = 80;
 const WIDEST_TEXT = 320;
 const SIGNATURE_WIDTH = 84;
-/** The longest texts are measured, since the longest need not be the widest. */
+/** Several of the longest texts are measured, since the longest need not be the widest. */
 const MEASURED = 8;
-
-const total = (numbers: number[]): number => numbers.reduce((a, b) => a + b, 0);
 
 function needsOf(
   { pdf }: Canvas,
@@ -28,15 +27,21 @@ function needsOf(
       0,
       ...some.map(text => widthOf(pdf, text, { size: SIZE, isBold: true })),
     );
-  const padding = kind === 'mark' ? 1 : 4;
-  const head = widest(label.split(/\s/));
+  const padding = kind === 'mark' ? 1.5 : 4;
   const longest = [...new Set(texts)].sort((a, b) => b.length - a.length);
   const body =
     kind === 'signature' ? SIGNATURE_WIDTH : widest(longest.slice(0, MEASURED));
-  const upTo = (limit: number): number =>
-    Math.max(head, kind === 'text' ? Math.min(body, limit) : body) +
+  const fitting = (heads: string[], textLimit: number): number =>
+    Math.max(
+      widest(heads),
+      kind === 'text' ? Math.min(body, textLimit) : body,
+    ) +
     2 * padding;
-  return { least: upTo(NARROWEST_TEXT), most: upTo(WIDEST_TEXT), padding };
+  return {
+    least: fitting(label.split(/\s/), NARROWEST_TEXT),
+    most: fitting([label], WIDEST_TEXT),
+    padding,
+  };
 }
 
 /** Figures never wrap. Text takes the room that is left, and the type shrinks when there is none. */
@@ -45,34 +50,26 @@ export function fitColumns(
   columns: TableColumn[],
   rows: string[][],
 ): { size: number; columns: GridColumn[] } {
-  const needs = columns.map((column, at) => ({
-    column,
-    ...needsOf(
-      canvas,
-      column,
-      rows.map(row => row[at] ?? ''),
-    ),
-  }));
-  const least = total(needs.map(need => need.least));
-  const wanted = total(needs.map(need => need.most)) - least;
-  const scale = Math.min(1, canvas.width / least);
-  const spare = Math.max(0, canvas.width - least);
-  const granted = wanted && Math.min(1, spare / wanted);
-  const extra = Math.max(0, spare - wanted) / columns.length;
+  const needs = columns.map((column, at) => {
+    const texts = rows.map(row => row[at] ?? '');
+    return { ...column, ...needsOf(canvas, column, texts) };
+  });
+  const shared = shareWidth(needs, canvas.width);
+  const scale = canvas.width / totalWidth(shared);
   let x = canvas.x;
   return {
     size: SIZE * scale,
-    columns: needs.map(({ column, ...need }) => {
-      const width =
-        need.least * scale + (need.most - need.least) * granted + extra;
-      const side = isFigure(column.kind) ? 'right' : 'left';
+    columns: shared.map(({ label, kind, ...column }) => {
+      const width = column.width * scale;
+      const side = isFigure(kind) ? 'right' : 'left';
       x += width;
       return {
-        ...column,
-        x: x - width,
+        label,
+        kind,
         width,
-        padding: need.padding * scale,
-        align: column.kind === 'mark' ? 'center' : side,
+        x: x - width,
+        padding: column.padding * scale,
+        align: kind === 'mark' || kind === 'signature' ? 'center' : side,
       };
     }),
   };

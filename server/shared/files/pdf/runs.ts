@@ -56,6 +56,9 @@ function inReadingOrder(text: string, runs: Run[]): Run[] {
     .flatMap(index => startingAt.get(index) ?? []);
 }
 
+/** Such letters are joined and moved about as they are drawn. */
+export const isShaped = (text: string): boolean => SCRIPT_RUN.test(text);
+
 /** One line's runs, from left to right. */
 export function runsOf(text: string): Run[] {
   // Shaping is slow and is remembered word by word. No two amounts are alike, but their pieces are.
@@ -64,7 +67,7 @@ export function runsOf(text: string): Run[] {
       text: piece,
     }));
   }
-  if (!SCRIPT_RUN.test(text)) {
+  if (!isShaped(text)) {
     return [{ text }];
   }
   const runs = text

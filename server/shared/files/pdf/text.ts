@@ -1,5 +1,5 @@
 import { COLOURS, lineHeightOf, type TextStyle } from './look';
-import { runsOf, type Run } from './runs';
+import { isShaped, runsOf, type Run } from './runs';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -88,6 +88,15 @@ function writeLine(
   });
 }
 
+/** Keeps the typed text for searching and copying. Readers place it by the axes at the mark, which pdfkit keeps upside down. */
+function asTyped(pdf: Pdf, actual: string, draw: () => void): void {
+  const flip = (): Pdf => pdf.save().transform(1, 0, 0, -1, 0, pdf.page.height);
+  flip().markContent('Span', { actual });
+  flip();
+  draw();
+  pdf.restore().endMarkedContent().restore();
+}
+
 /** Writes in the page's ink, unless the style has a colour. */
 export function write(
   pdf: Pdf,
@@ -100,8 +109,11 @@ export function write(
     pdf.fillColor(style.colour);
   }
   lines.forEach((line, at) => {
-    if (line) {
-      writeLine(pdf, line, box, top + at * lineHeightOf(style), style);
+    const y = top + at * lineHeightOf(style);
+    if (isShaped(line)) {
+      asTyped(pdf, line, () => writeLine(pdf, line, box, y, style));
+    } else if (line) {
+      writeLine(pdf, line, box, y, style);
     }
   });
   if (style.colour) {

@@ -7,7 +7,7 @@ import { isFigure } from '../../../../core/domain/table';
 import {
   DateField,
   DecimalField,
-  FieldRow,
+  Grid,
   IconButton,
   Panel,
   Select,
@@ -68,7 +68,7 @@ export function FilterFields({
           onPress={onRemove}
         />
       </View>
-      <FieldRow>
+      <Grid columns={{ phone: 1, desk: 3 }}>
         <Select
           label={t('reportTemplates.column')}
           options={columns}
@@ -80,16 +80,17 @@ export function FilterFields({
           label={t('reportTemplates.test')}
           options={tests}
         />
-      </FieldRow>
-      {column && (
-        <ValueField
-          key={column}
-          name={`${name}.value`}
-          label={t('reportTemplates.value')}
-          column={column}
-          options={values}
-        />
-      )}
+
+        {column && (
+          <ValueField
+            key={column}
+            name={`${name}.value`}
+            label={t('reportTemplates.value')}
+            column={column}
+            options={values}
+          />
+        )}
+      </Grid>
     </Panel>
   );
 }

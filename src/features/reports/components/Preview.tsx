@@ -69,16 +69,15 @@ export function Preview({ preview }: { preview: ReportPreview }): ReactElement {
   ));
   return (
     <>
-      {chart && cards.length > 0 ? (
+      {(chart || cards.length > 0) && (
         <Grid columns={{ phone: 1, desk: 2 }}>
-          <View className="gap-3">{figures}</View>
-          <PreviewChart chart={chart} />
-        </Grid>
-      ) : (
-        <>
-          {figures}
+          {chart && cards.length > 1 ? (
+            <View className="gap-3">{figures}</View>
+          ) : (
+            figures
+          )}
           {chart && <PreviewChart chart={chart} />}
-        </>
+        </Grid>
       )}
       <View className="gap-2">
         {lines.length > 0 ? (

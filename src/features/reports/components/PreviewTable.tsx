@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ReportPreview } from '../../../../core/contracts/reports';
 import { MARKS } from '../../../../core/domain/reportColumns';
@@ -9,7 +9,8 @@ import { Text } from '../../../shared/ui';
 import { layOutPreview, type PreviewCell } from './previewLayout';
 
 const FILLS = { heading: 'bg-subtle', subtotal: '', total: 'bg-tint' };
-const MOST_LINES_OF_TEXT = 3;
+const MOST_LINES_OF_TEXT = 4;
+const BORDERS = 2;
 
 interface RowProps {
   cells: PreviewCell[];
@@ -24,7 +25,7 @@ function Row({ cells, role, isStrong }: RowProps): ReactElement {
         <View key={at} role={role} style={{ flex: width }}>
           {!!text && (
             <Text
-              variant={isStrong ? 'label' : 'body'}
+              variant={isStrong ? 'pill' : 'caption'}
               tone={
                 kind === 'mark' && text === MARKS.absent ? 'danger' : 'default'
               }
@@ -33,7 +34,7 @@ function Row({ cells, role, isStrong }: RowProps): ReactElement {
               className={
                 kind === 'mark'
                   ? 'text-center'
-                  : `px-2 ${isFigure(kind) ? 'text-right' : ''}`
+                  : `px-1.5 ${isFigure(kind) ? 'text-right' : ''}`
               }
             >
               {text}
@@ -47,11 +48,16 @@ function Row({ cells, role, isStrong }: RowProps): ReactElement {
 
 function WholeTable({ preview }: { preview: ReportPreview }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { width, head, rows } = layOutPreview(preview, useFormats(), fontScale);
+  const [room, setRoom] = useState(0);
+  const { width, head, rows } = layOutPreview(preview, useFormats(), {
+    room,
+    fontScale,
+  });
   return (
     <ScrollView
       horizontal
       tabIndex={0}
+      onLayout={event => setRoom(event.nativeEvent.layout.width - BORDERS)}
       className="grow-0 rounded-xl border border-line bg-card"
       contentContainerClassName="grow"
     >
@@ -72,7 +78,7 @@ function WholeTable({ preview }: { preview: ReportPreview }): ReactElement {
             <Row isStrong={!!role} role="cell" cells={cells} />
             {photoIds.length > 0 && (
               <View role="row">
-                <View role="cell" className="px-2 pb-3">
+                <View role="cell" className="px-1.5 pb-3">
                   <PhotoStrip ids={photoIds} />
                 </View>
               </View>

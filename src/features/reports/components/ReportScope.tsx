@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PERIOD_PRESETS } from '../../../../core/domain/reportPeriods';
 import type { ReportKey } from '../../../../core/domain/reportSources';
-import { Chips, DayPicker, Grid, Select } from '../../../shared/ui';
+import { Chips, DayPicker, FieldRow, Grid, Select } from '../../../shared/ui';
 import { usePartyOptions } from '../hooks/usePartyOptions';
 import type { Choice, ReportViewModel } from '../hooks/useReport';
 
@@ -36,25 +35,27 @@ export function ReportScope({
     <View className="gap-4">
       <Chips
         label={t('reports.period')}
-        options={PERIOD_PRESETS.map(value => ({
+        options={period.presets.map(value => ({
           value,
           label: t(`reports.presets.${value}`),
         }))}
         value={period.preset}
         onChange={period.choosePreset}
       />
-      <Grid columns={{ phone: 2, desk: 4 }}>
-        <DayPicker
-          label={t('reports.from')}
-          value={from}
-          onChange={period.changeFrom}
-        />
-        <DayPicker
-          label={t('reports.to')}
-          value={to}
-          error={from > to ? t('problems.endsBeforeStart') : undefined}
-          onChange={period.changeTo}
-        />
+      <Grid columns={{ phone: 1, desk: 3 }}>
+        <FieldRow>
+          <DayPicker
+            label={t('reports.from')}
+            value={from}
+            onChange={period.changeFrom}
+          />
+          <DayPicker
+            label={t('reports.to')}
+            value={to}
+            error={from > to ? t('problems.endsBeforeStart') : undefined}
+            onChange={period.changeTo}
+          />
+        </FieldRow>
         {project.options.length > 1 && (
           <Select {...project} label={t('reports.project')} />
         )}

@@ -3,7 +3,8 @@ import type {
   TableLine,
   ValueKind,
 } from '../../../../core/contracts/table';
-import { headOf, labelSpan, showValue } from '../../../../core/domain/table';
+import { headOf, labelSpan, showLines } from '../../../../core/domain/table';
+import { shareWidth, totalWidth } from '../../../../core/domain/tableWidths';
 import type { Formats } from '../../../../core/locales/formats';
 
 export interface PreviewCell {
@@ -18,55 +19,58 @@ interface PreviewLayout {
   rows: (Omit<TableLine, 'cells'> & { cells: PreviewCell[] })[];
 }
 
-const LETTER_WIDTH = 9.5;
-const PADDING = 16;
-const WIDEST_TEXT = 220;
-const SHORTEST_TEXT = 8;
+const LETTER_WIDTH = 7.2;
+const PADDING = 18;
+const FEWEST_LETTERS = 12;
+const MOST_LETTERS = 60;
 
 const longestOf = (texts: string[]): number =>
-  Math.max(...texts.map(text => text.length));
+  texts.reduce((most, text) => Math.max(most, text.length), 0);
 
-const widthOf = (cells: PreviewCell[]): number =>
-  cells.reduce((sum, cell) => sum + cell.width, 0);
-
-/** Each column is as wide as its longest figure, or as its text up to a point. */
+/** Text can't be measured before it is drawn, so widths go by counts of letters. */
 export function layOutPreview(
-  { columns, lines }: Table,
+  table: Table,
   formats: Formats,
-  fontScale: number,
+  { room, fontScale }: { room: number; fontScale: number },
 ): PreviewLayout {
-  const head = columns.map((column, at) => {
-    const { kind } = column;
+  const texts = showLines(formats, table);
+  const widthOf = (letters: number): number =>
+    Math.min(letters, MOST_LETTERS) * LETTER_WIDTH * fontScale + PADDING;
+  const needs = table.columns.map((column, at) => {
     const text = headOf(column);
-    const letters = longestOf([
-      ...text.split(' '),
-      ...lines.map(line => showValue(formats, line.cells[at], kind)),
-    ]);
-    const width =
-      kind === 'text'
-        ? Math.min(WIDEST_TEXT, Math.max(letters, SHORTEST_TEXT) * LETTER_WIDTH)
-        : (letters + 0.5) * LETTER_WIDTH;
-    return { text, kind, width: Math.ceil(width * fontScale) + PADDING };
+    const own = [...text.split(' '), ...texts.map(row => row[at] ?? '')];
+    const most = longestOf(own);
+    const least =
+      column.kind === 'text'
+        ? Math.max(
+            longestOf(own.flatMap(each => each.split(/\s/))),
+            Math.min(most, FEWEST_LETTERS),
+            Math.min(most, MOST_LETTERS) / 3,
+          )
+        : most;
+    return {
+      text,
+      kind: column.kind,
+      least: widthOf(least),
+      most: widthOf(Math.max(most, text.length)),
+    };
   });
-  const cellsOf = (line: TableLine): PreviewCell[] => {
+  const head: PreviewCell[] = shareWidth(needs, room);
+  const rows = table.lines.map((line, row) => {
     const cells = head.map((cell, at) => ({
       ...cell,
-      text: showValue(formats, line.cells[at], cell.kind),
+      text: texts[row]?.[at] ?? '',
     }));
     const span = labelSpan(line);
     if (span) {
-      const width = widthOf(head.slice(span.start, span.end));
+      const width = totalWidth(head.slice(span.start, span.end));
       cells.splice(span.start, span.end - span.start, {
         text: line.label ?? '',
         kind: 'text',
         width,
       });
     }
-    return cells;
-  };
-  return {
-    head,
-    width: widthOf(head),
-    rows: lines.map(line => ({ ...line, cells: cellsOf(line) })),
-  };
+    return { ...line, cells };
+  });
+  return { head, rows, width: Math.floor(totalWidth(head)) };
 }

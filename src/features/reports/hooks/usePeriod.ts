@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { day as dayField } from '../../../../core/contracts/fields';
 import type { Day, Period } from '../../../../core/domain/calendar';
 import {
+  PERIOD_PRESETS,
   presetPeriod,
   type PeriodPreset,
 } from '../../../../core/domain/reportPeriods';
@@ -15,6 +16,8 @@ import {
 export interface PeriodChoice extends Period {
   /** Null once a date has been picked by hand. */
   preset: PeriodPreset | null;
+  /** The report's usual one comes first, where a phone shows it. */
+  presets: PeriodPreset[];
   choosePreset(preset: PeriodPreset | null): void;
   changeFrom(day: Day): void;
   changeTo(day: Day): void;
@@ -39,7 +42,8 @@ export function usePeriod(source: ReportKey | undefined): PeriodChoice {
     );
     return first && last ? { from: first, to: last } : null;
   });
-  const choice = chosen ?? (source && FIRST_PRESETS[source]) ?? 'thisMonth';
+  const usual = (source && FIRST_PRESETS[source]) ?? 'thisMonth';
+  const choice = chosen ?? usual;
   const isPreset = typeof choice === 'string';
   const { from, to } = isPreset
     ? presetPeriod(choice, today, startDate)
@@ -48,6 +52,7 @@ export function usePeriod(source: ReportKey | undefined): PeriodChoice {
     from,
     to,
     preset: isPreset ? choice : null,
+    presets: [...new Set([usual, ...PERIOD_PRESETS])],
     choosePreset: choose,
     changeFrom: day => choose({ from: day, to }),
     changeTo: day => choose({ from, to: day }),

@@ -48,7 +48,7 @@ export function useReport(): ReportViewModel {
   );
   const period = usePeriod(template?.source);
   const [projectId, setProjectId] = useState<string | null>(null);
-  const [partyId, setPartyId] = useState(asked.partyId ?? null);
+  const [partyId, setPartyId] = useState<string | null>(null);
   const [lastFormat, setLastFormat] = useState<ReportFormat | null>(null);
   const action = useAction();
   const shareFile = useFileShare(reportApi.file);
