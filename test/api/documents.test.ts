@@ -85,7 +85,7 @@ describe('documents', () => {
     expect(await printed(admin, 'payout', payout)).toContain('NOT PAID YET');
 
     const text = await printed(admin, 'payout', await settle(payout));
-    expect(text).toMatch(/UTR1.*7891.*Amount ₹8,000.00/);
+    expect(text).toMatch(/UTR1.*7891.*Bill 1.*Amount ₹8,000.00/);
     expect(text).not.toContain('NOT PAID');
     expect(text).not.toContain(ACCOUNT.accountNumber);
   });

@@ -91,6 +91,17 @@ describe('report schedules', () => {
     expect([names.length, new Set(names).size]).toEqual([4, 4]);
   });
 
+  it('skips no missed week when it is changed before catching up', async () => {
+    const { admin, schedule, statesOf } = await newSite();
+    const { id } = await schedule(
+      {},
+      admin.at(siteClock(daysAgo(14), '12:00')),
+    );
+    expect(await statesOf(await admin.call(api.update, { id }))).toHaveLength(
+      3,
+    );
+  });
+
   it.each([
     ['tries again when the mail server is busy', 'busy.example', 'sent', 1],
     ['shows that an address was refused', 'gone.example', 'rejected', 0],

@@ -111,7 +111,8 @@ export async function updateSchedule(
     ...changes
   }: ParsedInputOf<typeof reportScheduleApi.update>,
 ): Promise<ScheduleRow> {
-  const before = await findSchedule(context, id);
+  // What is overdue is queued first, so that a change skips no period.
+  const before = await queueDue(context, await findSchedule(context, id));
   const changed = await updateOwned(context, reportSchedules, id, {
     ...changes,
     template: template && (await checkedTemplate(context, template)),

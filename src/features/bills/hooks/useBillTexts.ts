@@ -4,12 +4,15 @@ import type {
   BillSummary,
 } from '../../../../core/contracts/bills';
 import { companyApi } from '../../../../core/contracts/companies';
+import {
+  billTitle,
+  taxNamesOf,
+  type TaxNames,
+} from '../../../../core/locales/billWording';
 import { useFormats } from '../../../shared/application/formats';
 import { useRead } from '../../../shared/infrastructure/query';
 
-interface BillTexts {
-  taxName: string;
-  withholdingName: string;
+interface BillTexts extends TaxNames {
   titleOf(bill: BillSummary): string;
   describeReceipt(receipt: BilledReceipt): string;
 }
@@ -19,12 +22,8 @@ export function useBillTexts(): BillTexts {
   const formats = useFormats();
   const company = useRead(companyApi.read, {}).data;
   return {
-    taxName: company?.taxName ?? t('bills.tax'),
-    withholdingName: company?.withholdingName ?? t('bills.withholding'),
-    titleOf({ number, basis, isFinal, isOnAccount }) {
-      const sort = isOnAccount ? 'onAccount' : basis;
-      return t(`bills.titles.${isFinal ? 'final' : sort}`, { number });
-    },
+    ...taxNamesOf(t, company),
+    titleOf: bill => billTitle(t, bill),
     describeReceipt: ({ qty, unit, date, deliveryNote }) =>
       [formats.quantity(qty, unit), formats.shortDay(date), deliveryNote]
         .filter(Boolean)

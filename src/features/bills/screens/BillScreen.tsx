@@ -12,6 +12,7 @@ import {
   useDisclosure,
 } from '../../../shared/ui';
 import { ApprovalButtons } from '../../approvals';
+import { DocumentButton } from '../../documents';
 import { BillLines } from '../components/BillLines';
 import { BillOverview } from '../components/BillOverview';
 import { BillReceipts } from '../components/BillReceipts';
@@ -33,7 +34,9 @@ export function BillScreen(): ReactElement {
         <DetailHeader
           title={bill ? titleOf(bill) : t('bills.one')}
           onEdit={vm.isEditable ? editing.open : undefined}
-        />
+        >
+          {bill && <DocumentButton kind="bill" id={bill.id} />}
+        </DetailHeader>
       }
       footer={
         bill &&

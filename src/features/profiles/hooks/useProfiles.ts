@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -43,7 +44,11 @@ export function useProfiles(): ProfilesViewModel {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [chosen, setGroup] = useState<Group>('all');
-  const list = useRead(profileApi.list, { projectId: useProject().id });
+  const list = useRead(
+    profileApi.list,
+    { projectId: useProject().id },
+    { isPaused: !useIsFocused() },
+  );
   const everyone = list.data?.items;
   const groups = [
     { value: 'all' as const, label: t('common.all') },

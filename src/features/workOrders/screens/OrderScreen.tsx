@@ -8,6 +8,7 @@ import {
   SectionTabs,
   useDisclosure,
 } from '../../../shared/ui';
+import { DocumentButton } from '../../documents';
 import { OrderItems } from '../components/OrderItems';
 import { OrderOverview } from '../components/OrderOverview';
 import { OrderSheet } from '../components/OrderSheet';
@@ -27,7 +28,11 @@ export function OrderScreen(): ReactElement {
             number ? t('workOrders.numbered', { number }) : t('workOrders.one')
           }
           onEdit={vm.isEditable ? editing.open : undefined}
-        />
+        >
+          {vm.order.data && (
+            <DocumentButton kind="workOrder" id={vm.order.data.id} />
+          )}
+        </DetailHeader>
       }
     >
       <SectionTabs
