@@ -12,8 +12,8 @@ const EXTERNAL_WORKS = [
 ] as const;
 
 const BIDS = {
-  'Sahyadri Infra': ['1940', '705', '1290', '61500'],
-  'Kulkarni & Sons': ['2080', '690', '1215', '66000'],
+  'Indrayani Infra': ['1940', '705', '1290', '61500'],
+  'Gaikwad & Sons': ['2080', '690', '1215', '66000'],
   'Mulshi Pavers': ['2110', '655', '1340', null],
 };
 

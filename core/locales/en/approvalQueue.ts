@@ -21,8 +21,8 @@ export const approvalQueue = {
     payrollRun: 'Payroll',
   },
   dates: {
-    indent: 'Needed by {{date, day}}',
-    stockCount: 'Counted on {{date, day}}',
-    payrollRun: 'Wages to {{date, day}}',
+    indent: 'Needed by {{date}}',
+    stockCount: 'Counted on {{date}}',
+    payrollRun: 'Wages to {{date}}',
   },
 };

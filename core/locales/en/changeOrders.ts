@@ -29,7 +29,7 @@ export const changeOrders = {
   endDate: 'Effect on end date',
   cost: 'Effect on cost',
   time: 'Time',
-  nowEnds: 'Now {{date, day}}',
+  nowEnds: 'Now {{date}}',
   waiting: '{{figure}} waiting',
   qtyChange: 'Change',
   addLine: 'Add an item',
@@ -42,7 +42,7 @@ export const changeOrders = {
     variation:
       'The order of {{name}} changes by {{amount}}, and the BOQ’s quantities with it.',
   },
-  endMoves: 'The planned end moves to {{date, day}}.',
+  endMoves: 'The planned end moves to {{date}}.',
   remove: 'Delete change order',
   removeText: 'It has changed nothing yet, and will be gone for good.',
   problems: {

@@ -31,8 +31,8 @@ export const closeOut = {
     unbilled_other: '{{count}} firms have yet to bill',
     onAccount_one: '{{count}} firm needs a measured bill',
     onAccount_other: '{{count}} firms need a measured bill',
-    wages_one: '{{count}} worker is not run yet',
-    wages_other: '{{count}} workers are not run yet',
+    wages_one: '{{count}} worker awaits payroll',
+    wages_other: '{{count}} workers await payroll',
     approvals_one: '{{count}} is waiting',
     approvals_other: '{{count}} are waiting',
     advances_one: 'To recover from {{count}} party',
@@ -78,7 +78,7 @@ export const closeOut = {
   standings: {
     owed: 'To pay',
     owes: 'To recover',
-    unbilled: 'To bill',
+    unbilled: 'More to bill',
     settled: 'Settled',
   },
   unbilledText:

@@ -40,7 +40,7 @@ export const tenders = {
   unpriced_other: '{{count}} items have no rate',
   unpricedItems: 'Items with no rate',
   aboveLowest: 'Above the lowest',
-  margin: 'Margin on the BOQ',
+  margin: 'BOQ margin',
   boqValue: 'At BOQ rates',
   lowestByLine: 'Each item at its lowest',
   award: 'Award',

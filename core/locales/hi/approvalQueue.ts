@@ -22,8 +22,8 @@ export const approvalQueue: typeof english.approvalQueue = {
     payrollRun: 'पेरोल',
   },
   dates: {
-    indent: '{{date, day}} तक चाहिए',
-    stockCount: '{{date, day}} को गिना',
-    payrollRun: '{{date, day}} तक की मज़दूरी',
+    indent: '{{date}} तक चाहिए',
+    stockCount: '{{date}} को गिना',
+    payrollRun: '{{date}} तक की मज़दूरी',
   },
 };

@@ -28,7 +28,7 @@ export const changeOrders: typeof english.changeOrders = {
   endDate: 'समाप्ति पर असर',
   cost: 'लागत पर असर',
   time: 'समय',
-  nowEnds: 'अब {{date, day}}',
+  nowEnds: 'अब {{date}}',
   waiting: '{{figure}} लंबित',
   qtyChange: 'बदलाव',
   addLine: 'मद जोड़ें',
@@ -41,7 +41,7 @@ export const changeOrders: typeof english.changeOrders = {
     variation:
       '{{name}} का ऑर्डर {{amount}} से बदलेगा, और साथ में BOQ की मात्राएँ भी।',
   },
-  endMoves: 'समाप्ति की तारीख {{date, day}} हो जाएगी।',
+  endMoves: 'समाप्ति की तारीख {{date}} हो जाएगी।',
   remove: 'चेंज ऑर्डर हटाएँ',
   removeText: 'इससे अभी कुछ नहीं बदला है। यह हमेशा के लिए हट जाएगा।',
   problems: {

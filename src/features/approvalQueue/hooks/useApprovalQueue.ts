@@ -5,6 +5,7 @@ import {
   type Waiting,
 } from '../../../../core/contracts/approvalQueue';
 import { groupBy } from '../../../../core/domain/groupBy';
+import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
@@ -36,6 +37,7 @@ interface ApprovalQueueViewModel {
 
 export function useApprovalQueue(): ApprovalQueueViewModel {
   const { t } = useTranslation();
+  const formats = useFormats();
   const dialogs = useDialogs();
   const navigator = useNavigator();
   const currentId = useProject().id;
@@ -57,7 +59,7 @@ export function useApprovalQueue(): ApprovalQueueViewModel {
     nameOf: ({ name }) => name ?? t('common.deletedUser'),
     detailOf: ({ kind, text, date }) =>
       kind === 'indent' || kind === 'stockCount' || kind === 'payrollRun'
-        ? t(`approvalQueue.dates.${kind}`, { date })
+        ? t(`approvalQueue.dates.${kind}`, { date: date && formats.day(date) })
         : (text ?? ''),
     pillOf: ({ step }) => ({
       label: t(`approvalQueue.steps.${step}`),

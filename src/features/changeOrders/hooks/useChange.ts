@@ -6,6 +6,7 @@ import {
 } from '../../../../core/contracts/changeOrders';
 import { isUndecided } from '../../../../core/domain/approval';
 import { addDays } from '../../../../core/domain/calendar';
+import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
   useNavigator,
@@ -35,6 +36,7 @@ export function useChange(): ChangeViewModel {
   const { projects, can } = useWorkspace();
   const { run } = useAction();
   const navigator = useNavigator();
+  const formats = useFormats();
   const words = useChangeWords();
   const change = useRead(changeOrderApi.read, { id });
   const remove = useWrite(changeOrderApi.remove);
@@ -56,7 +58,7 @@ export function useChange(): ChangeViewModel {
         project &&
           extraDays &&
           t('changeOrders.endMoves', {
-            date: addDays(project.plannedEnd, extraDays),
+            date: formats.day(addDays(project.plannedEnd, extraDays)),
           }),
       ]
         .filter(Boolean)

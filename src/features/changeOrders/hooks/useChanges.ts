@@ -3,7 +3,7 @@ import {
   type ChangeEffect,
   type ChangeSummary,
 } from '../../../../core/contracts/changeOrders';
-import type { Day } from '../../../../core/domain/calendar';
+import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import {
@@ -15,7 +15,7 @@ import { usePagedList, useRead } from '../../../shared/infrastructure/query';
 interface ChangesViewModel {
   changes: LoadableList<ChangeSummary>;
   effect: ChangeEffect | undefined;
-  plannedEnd: Day;
+  plannedEnd: string;
   isAddable: boolean;
   open(change: ChangeSummary): void;
 }
@@ -30,7 +30,7 @@ export function useChanges(): ChangesViewModel {
       changeOrderApi.effect,
       can(changeOrderApi.effect) ? { id: projectId } : null,
     ).data,
-    plannedEnd,
+    plannedEnd: useFormats().day(plannedEnd),
     isAddable: can(changeOrderApi.create),
     open: ({ id }) => navigator.navigate('ChangeOrder', { id }),
   };

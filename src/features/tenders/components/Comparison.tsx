@@ -36,7 +36,12 @@ function PriceCell({ price }: { price?: Price | null }): ReactElement {
         {formats.money(amount)}
       </Text>
       {!!caption && (
-        <Text isFigure variant="caption" tone={isLowest ? 'done' : 'muted'}>
+        <Text
+          isFigure
+          variant="caption"
+          className="text-right"
+          tone={isLowest ? 'done' : 'muted'}
+        >
           {caption}
         </Text>
       )}
@@ -58,12 +63,12 @@ export function Comparison({
     <PriceCell price={row.prices[place]} />
   );
   const columns = [
-    { label: t('boq.item'), cell: (row: ComparedRow) => row.title, flex: 1.8 },
+    { label: t('boq.item'), cell: (row: ComparedRow) => row.title, flex: 1.4 },
     {
       label: t('common.quantity'),
       cell: quantityOf,
       isFigure: true,
-      flex: 0.7,
+      flex: 0.6,
     },
     ...names.map((label, place) => ({
       label,
