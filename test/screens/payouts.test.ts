@@ -42,18 +42,20 @@ it('confirms a payment with the secret that a recognised finger releases', async
   await press('Back');
 
   await openTab('Finance');
-  await press(/Contractor A/);
-  await press('Pay');
+  await press('Payouts', 'tab');
+  await press('New payout');
+  await press(/Party/, 'combobox');
+  await press(/Contractor A/, 'radio');
   await press('Cash', 'radio');
   await fill({ Amount: '8000', 'Voucher number': 'V-7' });
   await press('Review');
   await screen.findByText(/Leave it empty/);
-  await press('Pay');
+  await press('Record payment');
   await screen.findByText(/could not use your fingerprint/);
   expect(await listPayouts()).toEqual([]);
 
   isRecognised = true;
-  await press('Pay');
+  await press('Record payment');
   await screen.findByText('Entries that it pays');
   expect(await listPayouts()).toMatchObject([
     { amount: '8000.00', state: 'paid' },
