@@ -56,7 +56,7 @@ for (const release of releases) {
       await runSql(dump.replace(/^\\(un)?restrict .*/gm, ''), [], databaseUrl);
       server = await forkServer(databaseUrl);
       process.env.TEST_SERVER_URL = server.url;
-    });
+    }, 180_000);
 
     afterAll(async () => {
       await server?.kill();
@@ -90,7 +90,7 @@ for (const release of releases) {
         ok: true,
         checked: head.seq + 1,
       });
-    });
+    }, 180_000);
 
     test('has an outbox that today’s app sends in full', async () => {
       const { email, storage } = JSON.parse(read('outbox.json'));

@@ -11,7 +11,7 @@ import { newWorld } from '../support/rights/world';
 import { startSharedServer } from '../support/testServer';
 import { addWorker } from '../support/workforce';
 
-/** A company in which every operation has been tried once, so that every table has rows. */
+/** A company in which every operation has been tried once, so that nearly every table has rows. */
 async function fillCompany() {
   const world = await newWorld('Keeper');
   const reads = [];
@@ -88,6 +88,7 @@ try {
       `${JSON.stringify(content, null, 2)}\n`,
     );
   }
+  execFileSync('npx', ['prettier', '--write', folder]);
   console.log(`Saved ${folder}`);
 } finally {
   await stop();
