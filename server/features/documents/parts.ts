@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Approval } from '../../../core/contracts/approvals';
 import type { FileAnswer } from '../../../core/contracts/fields';
-import type { Fact } from '../../../core/contracts/table';
+import type { Fact, TableColumn } from '../../../core/contracts/table';
 import type { ApprovalState } from '../../../core/domain/approval';
 import { dayIn, type Instant } from '../../../core/domain/calendar';
 import type { documents } from '../../../core/locales/en';
@@ -12,10 +12,7 @@ import { readCompany } from '../companies';
 import { findProject } from '../projects';
 
 type Warning = keyof typeof documents.warnings;
-export type Signer = [
-  role: keyof typeof documents.signers,
-  caption?: string | null,
-];
+type Signer = [role: keyof typeof documents.signers, caption?: string | null];
 /** A block, or nothing where it doesn't apply. */
 export type Part = Block | false | null | undefined;
 
@@ -27,7 +24,7 @@ interface Document {
   parts: Part[];
 }
 
-export interface Letterhead {
+interface Letterhead {
   company: Awaited<ReturnType<typeof readCompany>>;
   formats: Formats;
   dayOf(instant: Instant): string;
@@ -106,3 +103,14 @@ export const itemText = ({
   code: string;
   description: string;
 }): string => `${code} ${description}`.trim();
+
+export const itemColumns = (t: TFunction): TableColumn[] => [
+  { label: t('documents.serial'), kind: 'serial' },
+  { label: t('common.description'), kind: 'text' },
+  { label: t('common.unit'), kind: 'text' },
+];
+
+export const priceColumns = (t: TFunction): TableColumn[] => [
+  { label: t('common.rate'), kind: 'rate' },
+  { label: t('common.amount'), kind: 'money' },
+];

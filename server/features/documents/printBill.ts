@@ -15,9 +15,11 @@ import type { Block } from '../../shared/files';
 import { readBill } from '../bills';
 import { workOrders } from '../workOrders';
 import {
+  itemColumns,
   itemText,
   knownFacts,
   letterheadOf,
+  priceColumns,
   signatures,
   STATE_WARNINGS,
   warning,
@@ -31,14 +33,11 @@ function measuredWork(t: TFunction, formats: Formats, { lines }: Bill): Block {
   return {
     type: 'table',
     columns: [
-      { label: t('documents.serial'), kind: 'serial' },
-      { label: t('common.description'), kind: 'text' },
-      { label: t('common.unit'), kind: 'text' },
+      ...itemColumns(t),
       { label: t('bills.toDate'), kind: 'quantity' },
       { label: t('bills.previous'), kind: 'quantity' },
       { label: t('bills.thisBill'), kind: 'quantity' },
-      { label: t('common.rate'), kind: 'rate' },
-      { label: t('common.amount'), kind: 'money' },
+      ...priceColumns(t),
     ],
     lines: lines.map((line, index) => ({
       cells: [
@@ -63,8 +62,7 @@ const deliveries = (t: TFunction, { receipts }: Bill): Block => ({
     { label: t('stock.material'), kind: 'text' },
     { label: t('common.unit'), kind: 'text' },
     { label: t('common.quantity'), kind: 'quantity' },
-    { label: t('common.rate'), kind: 'rate' },
-    { label: t('common.amount'), kind: 'money' },
+    ...priceColumns(t),
   ],
   lines: receipts.map(
     ({ date, deliveryNote, materialName, unit, qty, rate, value }) => ({

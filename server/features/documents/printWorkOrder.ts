@@ -5,9 +5,11 @@ import { findOwned } from '../../shared/database/records';
 import { parties } from '../parties';
 import { readWorkOrder } from '../workOrders';
 import {
+  itemColumns,
   itemText,
   knownFacts,
   letterheadOf,
+  priceColumns,
   signatures,
   STATE_WARNINGS,
   warning,
@@ -45,12 +47,9 @@ export async function printWorkOrder(
       {
         type: 'table',
         columns: [
-          { label: t('documents.serial'), kind: 'serial' },
-          { label: t('common.description'), kind: 'text' },
-          { label: t('common.unit'), kind: 'text' },
+          ...itemColumns(t),
           { label: t('common.quantity'), kind: 'quantity' },
-          { label: t('common.rate'), kind: 'rate' },
-          { label: t('common.amount'), kind: 'money' },
+          ...priceColumns(t),
         ],
         lines: order.lines.map(
           ({ unit, qty, rate, amount, ...item }, index) => ({
