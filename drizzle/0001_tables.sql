@@ -1217,7 +1217,7 @@ CREATE INDEX "alerts_company_id_ref_id_index" ON "alerts" USING btree ("company_
 CREATE INDEX "alerts_company_id_created_at_id_index" ON "alerts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unmailed" ON "alerts" USING btree ("created_at") WHERE "alerts"."mailed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendance_company_id_project_id_date_id_index" ON "attendance" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
-CREATE INDEX "attendance_unrun" ON "attendance" USING btree ("company_id","project_id","date") WHERE "attendance"."payroll_run_id" is null;--> statement-breakpoint
+CREATE INDEX "attendance_unrun" ON "attendance" USING btree ("company_id","project_id","worker_id") WHERE "attendance"."payroll_run_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bill_receipts_billed_once" ON "bill_receipts" USING btree ("company_id","receipt_id") WHERE not "bill_receipts"."is_freed";--> statement-breakpoint
 CREATE INDEX "bills_company_id_project_id_created_at_id_index" ON "bills" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bills_company_id_party_id_index" ON "bills" USING btree ("company_id","party_id");--> statement-breakpoint

@@ -16,7 +16,7 @@ export const BUDGETED_CATEGORIES = [
   'labour',
 ] as const;
 export const COST_CATEGORIES = [...BUDGETED_CATEGORIES, 'other'] as const;
-export type CostCategory = (typeof COST_CATEGORIES)[number];
+type CostCategory = (typeof COST_CATEGORIES)[number];
 export type BudgetSplit = Record<(typeof BUDGETED_CATEGORIES)[number], Decimal>;
 
 export const CATEGORY_OF_PARTY = {

@@ -59,7 +59,7 @@ export const attendance = pgTable(
     ),
     index().on(table.companyId, table.projectId, table.date, table.id),
     index('attendance_unrun')
-      .on(table.companyId, table.projectId, table.date)
+      .on(table.companyId, table.projectId, table.workerId)
       .where(isNull(table.payrollRunId)),
   ],
 );
