@@ -38,7 +38,6 @@ const recipientSchema = z.object({
   role: z.enum(ROLES),
   isConfirmed: z.boolean(),
 });
-export type ReportRecipient = z.infer<typeof recipientSchema>;
 
 const scheduleFields = z.object({
   template: templateKey,
