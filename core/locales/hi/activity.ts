@@ -22,7 +22,7 @@ export const activity: typeof english.activity = {
     currency: 'मुद्रा बदली',
     overtimeFactor: 'ओवरटाइम गुणक बदला',
     dayHours: 'दिन के घंटे बदले',
-    recoveryCapPct: 'अग्रिम वसूली की सीमा बदली',
+    recoveryCapPct: 'एडवांस वसूली की सीमा बदली',
     taxName: 'कर का नाम बदला',
     withholdingName: 'कर कटौती का नाम बदला',
     payoutFeeFlat: 'तय भुगतान शुल्क बदला',

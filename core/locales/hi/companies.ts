@@ -21,7 +21,7 @@ export const companies: typeof english.companies = {
   dayHours: 'एक दिन में काम के घंटे',
   overtimeFactor: 'ओवरटाइम गुणक',
   overtimeHint: 'ओवरटाइम के एक घंटे पर इतने सामान्य घंटों का पैसा मिलता है।',
-  recoveryCap: 'अग्रिम वसूली की सीमा',
+  recoveryCap: 'एडवांस वसूली की सीमा',
   recoveryHint: 'एक पेरोल में मज़दूर की कमाई से ज़्यादा से ज़्यादा इतना काटा जाएगा।',
   taxName: 'कर का नाम',
   taxHint: 'जैसा बिल पर छपना चाहिए, जैसे GST या VAT।',

@@ -98,11 +98,11 @@ export const fieldNotes: typeof english.fieldNotes = {
   proposedPenalty: 'प्रस्तावित जुर्माना',
   standing: 'बाकी चार्ज',
   location: 'जगह',
-  noLocation: 'जगह उपलब्ध नहीं',
+  noLocation: 'लोकेशन उपलब्ध नहीं',
   locating: 'आपकी जगह खोजी जा रही है…',
   locateAgain: 'मेरी जगह फिर खोजें',
   located: 'जगह और समय जुड़ गए',
-  noLocationHint: 'जगह उपलब्ध नहीं। नोट उसके बिना सहेजा जाएगा।',
+  noLocationHint: 'लोकेशन उपलब्ध नहीं। नोट उसके बिना सहेजा जाएगा।',
   received: 'सर्वर पर पहुँचा',
   clockAhead: 'डिवाइस की घड़ी आगे थी, इसलिए यह पहुँचने का समय है।',
   pendingHint:

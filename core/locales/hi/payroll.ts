@@ -28,7 +28,7 @@ export const payroll: typeof english.payroll = {
     gross: 'कुल मज़दूरी',
     incentives: 'प्रोत्साहन',
     arrears: 'बकाया',
-    advanceRecovery: 'अग्रिम वसूली',
+    advanceRecovery: 'एडवांस वसूली',
     net: 'शुद्ध भुगतान',
   },
   recovery: 'वसूली',
@@ -69,7 +69,7 @@ export const payroll: typeof english.payroll = {
   earnings: 'कमाई',
   earned: 'अब तक की कमाई',
   ofItUnrun: '{{amount}} का पेरोल बाकी',
-  advanceOutstanding: 'बकाया अग्रिम',
+  advanceOutstanding: 'बकाया एडवांस',
   latestRuns: 'हाल का शुद्ध भुगतान',
   problems: {
     payrollStale: 'इस पूर्वावलोकन के बाद आँकड़े बदल गए हैं। मंज़ूरी से पहले फिर से देखें।',
