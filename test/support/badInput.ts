@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getIn, setIn } from 'final-form';
 import { NUMBER_LIMIT } from '../../core/domain/decimal';
 
+const HALF_A_CHARACTER = '\ud800';
 const LARGEST = String(Number(NUMBER_LIMIT) - 1);
 
 const asCursor = value =>
@@ -26,7 +27,7 @@ const NUMBERS = [
 const TEXTS = [
   ' ',
   'a\0b',
-  '\ud800',
+  HALF_A_CHARACTER,
   `𝕏%_\\'"{{x}}$t(y)`,
   '__proto__',
   'x'.repeat(5000),
@@ -99,20 +100,22 @@ function spoilersOf(path, good, values) {
  * Ways to spoil one field of a good input. Most end at the contract, which the server shares with
  * this test, so each field gets one of those, by turns, and every value that reaches the handler.
  */
-export function findSpoilers({ input: schema, path: route }, good) {
+export function findSpoilers({ input: schema, path: route, method }, good) {
   const paths = new Set([...Object.keys(schema.shape), ...pathsIn(good)]);
   return [...paths].flatMap((path, index) => {
+    // Half a character can't be put into a URL.
+    const isInUrl = method === 'GET' || route.includes(`:${path}`);
     const spoilers = spoilersOf(
       path,
       getIn(good, path),
-      valuesFor(path, schema, good),
+      valuesFor(path, schema, good).filter(
+        value => !isInUrl || value !== HALF_A_CHARACTER,
+      ),
     );
     const stopped = spoilers.filter(
       ({ spoil }) => !schema.safeParse(spoil(good)).success,
     );
-    // Half a character can't be put into a URL.
-    const sendable = stopped.filter(({ name }) => !name.includes('ud800'));
-    const sample = sendable[(route.length + index * 7) % sendable.length];
+    const sample = stopped[(route.length + index * 7) % stopped.length];
     return spoilers.filter(each => each === sample || !stopped.includes(each));
   });
 }
