@@ -3,17 +3,20 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { createClient, type Client } from './client';
 import { localEnvironment } from './localEnvironment';
-import { startMailbox } from './mailbox';
+import { startMailbox, type Mailbox } from './mailbox';
 
 export interface BuiltServer {
   process: ChildProcess;
   /** Calls as the proxy that ends TLS would. */
   visitor: Client;
+  mailbox: Mailbox;
   stop(): Promise<void>;
 }
 
 interface Launch {
   folder?: string;
+  /** Where the server finds dist/web, drizzle and assets. */
+  cwd?: string;
   onError?(line: string): void;
 }
 
@@ -21,10 +24,11 @@ interface Launch {
 export async function startBuiltServer(
   databaseUrl: string,
   environment: Record<string, string> = {},
-  { folder = 'dist/server', onError = console.error }: Launch = {},
+  { folder = 'dist/server', cwd, onError = console.error }: Launch = {},
 ): Promise<BuiltServer> {
   const mailbox = await startMailbox();
   const child = spawn(process.execPath, [`${folder}/main.mjs`], {
+    cwd,
     env: {
       ...process.env,
       ...localEnvironment(databaseUrl, mailbox.smtpUrl),
@@ -48,6 +52,7 @@ export async function startBuiltServer(
   });
   return {
     process: child,
+    mailbox,
     visitor: createClient(url, { 'x-forwarded-proto': 'https' }),
     async stop() {
       child.kill();

@@ -1,10 +1,10 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
 import pg from 'pg';
 import { localEnvironment } from '../../dev/localEnvironment';
-import { builtServers, eventually } from '../support/builtServers';
+import { builtServers, eventually, ownHttps } from '../support/builtServers';
 import { newCompany } from '../support/company';
 import { runSql } from '../support/database';
 
@@ -52,22 +52,13 @@ test.each([
 });
 
 test('it serves HTTPS from its own files, and a second server names the port that is taken', async () => {
-  const [cert, key] = [`${folder}/cert.pem`, `${folder}/key.pem`];
-  execFileSync(
-    'openssl',
-    `req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -out ${cert} -keyout ${key}`.split(
-      ' ',
-    ),
-    { stdio: 'pipe' },
-  );
-  const { visitor } = await start({
-    TLS_CERT_FILE: cert,
-    TLS_KEY_FILE: key,
-    TRUST_PROXY: '',
-  });
+  const settings = ownHttps(folder);
+  const { visitor } = await start(settings);
 
   const [response] = await once(
-    https.get(`${visitor.url}/health`, { ca: readFileSync(cert) }),
+    https.get(`${visitor.url}/health`, {
+      ca: readFileSync(settings.TLS_CERT_FILE),
+    }),
     'response',
   );
   expect(response.resume().statusCode).toBe(200);

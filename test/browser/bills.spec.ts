@@ -5,23 +5,18 @@ import { fieldNoteApi } from '../../core/contracts/fieldNotes';
 import { newBilling } from '../support/bills';
 import {
   choose,
+  confirm,
   fill,
   open,
   openTab,
   press,
+  see,
   sheet,
   shown,
   signIn,
   submit,
 } from '../support/browser';
 import { noteInput } from '../support/fieldNotes';
-
-async function confirm(page, action) {
-  await press(page, action);
-  await press(sheet(page, action), action);
-}
-
-const see = (page, text) => expect(shown(page, text)).toBeVisible();
 
 test('acceptance: whoever verified a bill cannot approve it', async ({
   page,

@@ -3,10 +3,10 @@ import { expect, test } from '@playwright/test';
 import { openingBalanceApi } from '../../core/contracts/openingBalances';
 import {
   choose,
+  confirm,
   open,
   openTab,
   press,
-  sheet,
   shown,
   signIn,
   submit,
@@ -25,11 +25,6 @@ async function pickFile(page, button, content) {
     mimeType: 'application/json',
     buffer: Buffer.from(content),
   });
-}
-
-async function confirm(page, action) {
-  await press(page, action);
-  await press(sheet(page, action), action);
 }
 
 test('acceptance: the audit reports a tampered amount', async ({ page }) => {

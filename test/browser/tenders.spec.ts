@@ -2,23 +2,18 @@ import { expect, test } from '@playwright/test';
 import { newBilling } from '../support/bills';
 import {
   choose,
+  confirm,
   fill,
   open,
   openTab,
   press,
+  see,
   sheet,
   shown,
   signIn,
   submit,
 } from '../support/browser';
 import { chooseFile, csv } from '../support/sheetFiles';
-
-async function confirm(page, action) {
-  await press(page, action);
-  await press(sheet(page, action), action);
-}
-
-const see = (page, text) => expect(shown(page, text)).toBeVisible();
 
 test('a tender takes a typed and an imported bid, and its award makes the order', async ({
   page,

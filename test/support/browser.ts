@@ -16,6 +16,14 @@ export const sheet = (page, name) => page.getByRole('dialog', { name });
 export const shown = (within, text) =>
   within.getByText(text).filter({ visible: true }).first();
 
+export const see = (within, text) => expect(shown(within, text)).toBeVisible();
+
+/** Presses a button, then its namesake in the question that follows. */
+export async function confirm(page, action) {
+  await press(page, action);
+  await press(sheet(page, action), action);
+}
+
 export async function fill(within, values) {
   for (const [label, value] of Object.entries(values)) {
     await within.getByRole('textbox', { name: label }).first().fill(value);
