@@ -1,6 +1,6 @@
 export const clientReceipts = {
   title: 'Client receipts',
-  hint: 'Money that the client has paid you',
+  hint: 'What the client has paid',
   add: 'Record client receipt',
   edit: 'Edit client receipt',
   delete: 'Delete receipt',

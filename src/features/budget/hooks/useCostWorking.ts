@@ -2,7 +2,10 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { Costs } from '../../../../core/contracts/budget';
 import { useFormats } from '../../../shared/application/formats';
-import { useSectionLink } from '../../../shared/application/navigation';
+import {
+  useNavigator,
+  useSectionLink,
+} from '../../../shared/application/navigation';
 
 export const COST_FIGURES = [
   'budget',
@@ -33,6 +36,7 @@ export interface Working {
 export function useCostWorking(costs: Costs, figure: CostFigure): Working {
   const { t } = useTranslation();
   const { money } = useFormats();
+  const navigator = useNavigator();
   const link = useSectionLink();
   const part = (name: CostPart, onPress?: () => void): WorkingRow => ({
     label: t(`budget.parts.${name}`),
@@ -65,7 +69,7 @@ export function useCostWorking(costs: Costs, figure: CostFigure): Working {
                 value: money(budget),
               },
         ),
-        whole('budget', toBudget),
+        whole('budget', () => navigator.navigate('Projects')),
       ],
     ],
     committed: [

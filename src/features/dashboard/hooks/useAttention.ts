@@ -26,7 +26,7 @@ export function useAttention(
   explainFinish: () => void,
 ): Loadable<AttentionRow[]> {
   const { t } = useTranslation();
-  const { shortMoney, shortDay } = useFormats();
+  const { shortMoney, day } = useFormats();
   const project = useProject();
   const navigator = useNavigator();
   const link = useSectionLink();
@@ -59,8 +59,8 @@ export function useAttention(
       slipping: {
         hints: [
           t('dashboard.attention.slippingHint', {
-            likely: shortDay(forecast?.likely ?? project.plannedEnd),
-            planned: shortDay(project.plannedEnd),
+            likely: day(forecast?.likely ?? project.plannedEnd),
+            planned: day(project.plannedEnd),
           }),
         ],
         open: explainFinish,
