@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { attendanceApi } from '../../core/contracts/attendance';
 import { lastFullPeriod } from '../../core/domain/reportPeriods';
 import { newCompany, today } from '../support/company';
-import { openTab, press, signIn } from '../support/screens';
+import { press, signIn } from '../support/screens';
 import { createTestPorts } from '../support/testPorts';
 import { addWorker, markOf } from '../support/workforce';
 
@@ -25,7 +25,7 @@ it('last week’s attendance is saved as a PDF, which opens in the share sheet',
   });
 
   await signIn(await addMember('supervisor'), phone);
-  await openTab('Reports');
+  await press('Reports', 'tab');
   await press(/The muster roll/);
   await press('Last week', 'radio');
   expect(await screen.findByText('P')).toBeOnTheScreen();

@@ -33,23 +33,23 @@ const collator = new Intl.Collator('en', {
   sensitivity: 'base',
 });
 
-/** Blanks come last either way. */
-function compare(
-  key: ValueKey,
-  a: ReportRow,
-  b: ReportRow,
+/** Each row's place by one column, found by sorting its distinct values once. Blanks come last either way. */
+function ranking(
+  rows: ReportRow[],
+  key: ValueKey | null,
   sign: number,
-): number {
-  const [first, second] = [a[key], b[key]];
-  if (!first || !second) {
-    return Number(!first) - Number(!second);
+): (row: ReportRow) => number {
+  if (!key) {
+    return () => 0;
   }
-  return (
-    sign *
-    (isFigure(COLUMNS[key].kind)
-      ? Big(first).cmp(second)
-      : collator.compare(first, second))
+  const compare = isFigure(COLUMNS[key].kind)
+    ? (a: string, b: string): number => Number(a) - Number(b) || Big(a).cmp(b)
+    : collator.compare;
+  const values = [...new Set(rows.flatMap(row => row[key] || []))].sort(
+    compare,
   );
+  const places = new Map(values.map((value, at) => [value, sign * at]));
+  return row => places.get(row[key] ?? '') ?? values.length;
 }
 
 /** A row in words, with the id or key that tells its group from one of the same name. */
@@ -57,18 +57,23 @@ export interface WordedRow extends ReportRow {
   group: string;
 }
 
-export const inOrder = (
+export function inOrder(
   rows: WordedRow[],
   { groupBy, sortBy, isDescending }: Layout,
-): WordedRow[] => {
+): WordedRow[] {
   const sign = isDescending ? -1 : 1;
-  return rows.sort(
-    (a, b) =>
-      (groupBy && compare(groupBy, a, b, groupBy === sortBy ? sign : 1)) ||
-      Number(a.group > b.group) - Number(a.group < b.group) ||
-      (sortBy ? compare(sortBy, a, b, sign) : 0),
-  );
-};
+  const outerOf = ranking(rows, groupBy, groupBy === sortBy ? sign : 1);
+  const innerOf = ranking(rows, sortBy, sign);
+  return rows
+    .map(row => ({ row, outer: outerOf(row), inner: innerOf(row) }))
+    .sort(
+      (a, b) =>
+        a.outer - b.outer ||
+        Number(a.row.group > b.row.group) - Number(a.row.group < b.row.group) ||
+        a.inner - b.inner,
+    )
+    .map(({ row }) => row);
+}
 
 function startSums({ cellKeys, totals, currency }: Arrangement): {
   add(cells: Cell[]): void;
