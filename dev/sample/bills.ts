@@ -10,6 +10,7 @@ import { groupBy } from '../../core/domain/groupBy';
 import {
   sampleToday,
   siteTime,
+  type Happening,
   type Sample,
   type SampleFirm,
   type SampleSite,
@@ -144,7 +145,7 @@ async function raise(
   }
 }
 
-export async function addBills(sample: Sample): Promise<void> {
+export async function planBills(sample: Sample): Promise<Happening[]> {
   const { sites, firms } = sample;
   const planned: Planned[] = [
     {
@@ -166,8 +167,10 @@ export async function addBills(sample: Sample): Promise<void> {
       planned.push(...(await planInvoices(sample, site, vendor)));
     }
   }
-  planned.sort((a, b) => a.input.date.localeCompare(b.input.date));
-  for (const sameDay of groupBy(planned, bill => bill.input.date).values()) {
-    await Promise.all(sameDay.map(bill => raise(sample, bill)));
-  }
+  return [...groupBy(planned, bill => bill.input.date)].map(
+    ([day, sameDay]) => ({
+      date: addDays(day, 2),
+      act: () => Promise.all(sameDay.map(bill => raise(sample, bill))),
+    }),
+  );
 }

@@ -1,6 +1,12 @@
 import { changeOrderApi } from '../../core/contracts/changeOrders';
 import { addDays } from '../../core/domain/calendar';
-import { sampleToday, siteTime, type Sample, type Trade } from './sample';
+import {
+  sampleToday,
+  siteTime,
+  type Happening,
+  type Sample,
+  type Trade,
+} from './sample';
 
 interface Story {
   site: number;
@@ -64,43 +70,38 @@ const STORIES: Story[] = [
   },
 ];
 
-export async function addChangeOrders({
-  admin,
-  engineer,
-  firms,
-  sites,
-}: Sample): Promise<void> {
-  for (const {
-    site,
-    firm,
-    daysAgo,
-    quantities,
-    stopsAt,
-    ...terms
-  } of STORIES) {
-    const { project, items } = sites[site]!;
-    const day = addDays(sampleToday(), -daysAgo);
-    const { id } = await engineer
-      .at(siteTime(day, '10:40'))
-      .call(changeOrderApi.create, {
-        ...terms,
-        projectId: project.id,
-        partyId: firms[firm].id,
-        lines:
-          quantities &&
-          items
-            .filter(({ code }) => code in quantities)
-            .map(item => ({ boqItemId: item.id, qty: quantities[item.code]! })),
-      });
-    if (stopsAt !== 'draft') {
-      await engineer
-        .at(siteTime(day, '16:15'))
-        .call(changeOrderApi.verify, { id });
-    }
-    if (!stopsAt) {
-      await admin
-        .at(siteTime(addDays(day, 1), '09:50'))
-        .call(changeOrderApi.approve, { id });
-    }
+async function tell(
+  { admin, engineer, firms, sites }: Sample,
+  { site, firm, daysAgo, quantities, stopsAt, ...terms }: Story,
+): Promise<void> {
+  const { project, items } = sites[site]!;
+  const day = addDays(sampleToday(), -daysAgo);
+  const { id } = await engineer
+    .at(siteTime(day, '10:40'))
+    .call(changeOrderApi.create, {
+      ...terms,
+      projectId: project.id,
+      partyId: firms[firm].id,
+      lines:
+        quantities &&
+        items
+          .filter(({ code }) => code in quantities)
+          .map(item => ({ boqItemId: item.id, qty: quantities[item.code]! })),
+    });
+  if (stopsAt !== 'draft') {
+    await engineer
+      .at(siteTime(day, '16:15'))
+      .call(changeOrderApi.verify, { id });
+  }
+  if (!stopsAt) {
+    await admin
+      .at(siteTime(addDays(day, 1), '09:50'))
+      .call(changeOrderApi.approve, { id });
   }
 }
+
+export const planChangeOrders = (sample: Sample): Happening[] =>
+  STORIES.map(story => ({
+    date: addDays(sampleToday(), 1 - story.daysAgo),
+    act: () => tell(sample, story),
+  }));

@@ -3,7 +3,13 @@ import { ledgerApi } from '../../core/contracts/ledger';
 import { addDays } from '../../core/domain/calendar';
 import { NOTE_STORIES, type NoteStory } from './fieldNoteStories';
 import { uploadPhoto } from './photos';
-import { sampleToday, siteTime, type Sample, type SampleSite } from './sample';
+import {
+  sampleToday,
+  siteTime,
+  type Happening,
+  type Sample,
+  type SampleSite,
+} from './sample';
 
 const DEGREES_PER_METRE = 1 / 111_000;
 
@@ -52,15 +58,13 @@ async function tell(
   }
 }
 
-export async function addFieldNotes(sample: Sample): Promise<void> {
-  await Promise.all(
-    sample.sites.flatMap((site, siteIndex) =>
-      NOTE_STORIES.map(
-        (story, index) =>
-          index % (3 * siteIndex + 1) === 0 &&
-          addDays(sampleToday(), -story.daysAgo) >= site.project.startDate &&
-          tell(sample, site, story, index),
-      ),
+export const planFieldNotes = (sample: Sample): Happening[] =>
+  sample.sites.flatMap((site, siteIndex) =>
+    NOTE_STORIES.map((story, index) => ({
+      date: addDays(sampleToday(), -story.daysAgo),
+      act: () => tell(sample, site, story, index),
+    })).filter(
+      ({ date }, index) =>
+        index % (3 * siteIndex + 1) === 0 && date >= site.project.startDate,
     ),
   );
-}

@@ -4,7 +4,7 @@ import type { Client } from '../client';
 import { confirmAddress } from '../mail';
 import { createRandom } from '../random';
 import { addFirms } from './firms';
-import { HISTORY } from './history';
+import { addHistory } from './history';
 import { joinByInvite, SAMPLE_PASSWORD, SAMPLE_PEOPLE } from './people';
 import { addSites } from './sites';
 
@@ -40,7 +40,5 @@ export async function seedSampleOnce(visitor: Client): Promise<void> {
     firms,
     sites: await addSites(admin),
   };
-  for (const addHistory of HISTORY) {
-    await addHistory(sample);
-  }
+  await addHistory(sample);
 }

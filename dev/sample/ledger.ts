@@ -6,6 +6,7 @@ import type { InputOf } from '../../core/contracts/operation';
 import { addDays } from '../../core/domain/calendar';
 import {
   siteTime,
+  type Happening,
   type Sample,
   type SampleFirm,
   type SampleSite,
@@ -41,9 +42,9 @@ const DEBITS: [
   amount: string,
   reason: string,
 ][] = [
-  ['civil', 4, '18500', 'Tower crane, 10 hours for unloading shuttering'],
-  ['masonry', 9, '6400', 'Scaffold pipes and couplers not returned'],
-  ['civil', 15, '12000', 'Water tankers for curing'],
+  ['civil', 16, '18500', 'Tower crane, 10 hours for unloading shuttering'],
+  ['masonry', 21, '6400', 'Scaffold pipes and couplers not returned'],
+  ['civil', 25, '12000', 'Water tankers for curing'],
 ];
 
 async function openAccounts(
@@ -96,7 +97,7 @@ async function addDebits(
       .call(debitNoteApi.approve, { id });
   }
   await admin
-    .at(siteTime(addDays(startDate, 18), '10:30'))
+    .at(siteTime(addDays(startDate, 28), '10:30'))
     .call(ledgerApi.offset, {
       id: last!.ledgerEntryId!,
       amount: '3000',
@@ -110,9 +111,13 @@ async function addDebits(
   });
 }
 
-export async function addLedger(sample: Sample): Promise<void> {
-  for (const site of sample.sites) {
-    await openAccounts(sample, site);
-  }
-  await addDebits(sample, sample.sites[0]!);
-}
+export const planLedger = (sample: Sample): Happening[] => [
+  ...sample.sites.map(site => ({
+    date: site.project.startDate,
+    act: () => openAccounts(sample, site),
+  })),
+  {
+    date: addDays(sample.sites[0]!.project.startDate, 16),
+    act: () => addDebits(sample, sample.sites[0]!),
+  },
+];

@@ -9,17 +9,17 @@ import { payoutBatchApi } from '../../core/contracts/payoutBatches';
 import { payoutApi, type Payout } from '../../core/contracts/payouts';
 import { payrollApi } from '../../core/contracts/payroll';
 import { securityApi } from '../../core/contracts/security';
-import { addDays, type Day } from '../../core/domain/calendar';
+import { addDays, daysOf, type Day } from '../../core/domain/calendar';
 import { smaller } from '../../core/domain/decimal';
-import { groupBy } from '../../core/domain/groupBy';
 import { payableOf } from '../../core/domain/payouts';
 import { ACCOUNT_ENDINGS } from '../bank';
 import type { Client } from '../client';
 import { SAMPLE_PASSWORD, SAMPLE_PIN as pin } from './people';
-import { sampleToday, siteTime, type Sample } from './sample';
+import { sampleToday, siteTime, type Happening, type Sample } from './sample';
 
 const BANK_CODES = ['HDFC0000437', 'SBIN0011701', 'ICIC0000321', 'MAHB0000150'];
 const BANKED_WORKERS = 12;
+const DAYS_OF_CREDIT = 9;
 
 interface Due {
   projectId: string;
@@ -156,50 +156,74 @@ async function takeToBank(
   await admin.call(payoutBatchApi.commitResults, { id, pin });
 }
 
-export async function addPayouts(sample: Sample): Promise<void> {
-  const today = sampleToday();
-  const adminOn = (day: Day): Client => sample.admin.at(siteTime(day, '10:40'));
-  const isOnMainSite = ({ projectId }: { projectId: string }): boolean =>
-    projectId === sample.sites[0]!.project.id;
-  await openAccounts(sample);
+const adminOn = ({ admin }: Sample, day: Day): Client =>
+  admin.at(siteTime(day, '10:40'));
 
+const isOnMainSite = (
+  { sites }: Sample,
+  { projectId }: { projectId: string },
+): boolean => projectId === sites[0]!.project.id;
+
+async function readPostedBills({
+  admin,
+}: Sample): Promise<(Due & { date: Day })[]> {
+  return (await admin.call(billApi.list, { state: 'posted', limit: 500 }))
+    .items;
+}
+
+/** The main site's latest run is left for the user to pay. */
+async function payRuns(sample: Sample, day: Day): Promise<void> {
+  const isLatest = addDays(day, 31) > sampleToday();
   const runs = await sample.admin.call(payrollApi.list, { state: 'approved' });
-  const leftToPay = runs.items.find(isOnMainSite);
-  for (const { id, to } of runs.items
-    .filter(run => run !== leftToPay)
-    .reverse()) {
-    const day = addDays(to, 3);
-    await takeToBank(
-      sample,
-      day,
-      await payWages(adminOn(day), id, `WV-${digits(sample, 4)}`),
-    );
-  }
-
-  const bills = await sample.admin.call(billApi.list, {
-    state: 'posted',
-    limit: 500,
-  });
-  const latest: Due[] = [];
-  for (const [day, due] of groupBy(bills.items.reverse(), bill =>
-    addDays(bill.date, 9),
-  )) {
-    if (day < today) {
-      await takeToBank(sample, day, await payBills(adminOn(day), due));
-    } else {
-      latest.push(...due);
+  for (const run of runs.items) {
+    if (!isLatest || !isOnMainSite(sample, run)) {
+      await takeToBank(
+        sample,
+        day,
+        await payWages(adminOn(sample, day), run.id, `WV-${digits(sample, 4)}`),
+      );
     }
   }
+}
+
+async function payWhatFallsDue(sample: Sample, day: Day): Promise<void> {
+  const due = (await readPostedBills(sample)).filter(
+    bill => addDays(bill.date, DAYS_OF_CREDIT) === day,
+  );
+  await takeToBank(sample, day, await payBills(adminOn(sample, day), due));
+  if (day.endsWith('-03')) {
+    await payRuns(sample, day);
+  }
+}
+
+/** Leaves payouts pending, processing and failed. */
+async function startLatestPayouts(sample: Sample, today: Day): Promise<void> {
   const yesterday = addDays(today, -1);
-  const halves = latest.filter(isOnMainSite).map(bill => ({
-    ...bill,
-    net: Big(bill.net).div(2).round(-3).toFixed(),
-  }));
+  const halves = (await readPostedBills(sample))
+    .filter(
+      bill =>
+        isOnMainSite(sample, bill) &&
+        addDays(bill.date, DAYS_OF_CREDIT) >= today,
+    )
+    .map(bill => ({ ...bill, net: Big(bill.net).div(2).round(-3).toFixed() }));
   await takeToBank(
     sample,
     yesterday,
-    await payBills(adminOn(yesterday), halves),
+    await payBills(adminOn(sample, yesterday), halves),
     ['Rejected'],
   );
-  await payBills(adminOn(today), halves.slice(0, 2));
+  await payBills(adminOn(sample, today), halves.slice(0, 2));
+}
+
+export async function planPayouts(sample: Sample): Promise<Happening[]> {
+  const today = sampleToday();
+  const [from = today] = sample.sites
+    .map(site => site.project.startDate)
+    .sort();
+  await openAccounts(sample);
+  return daysOf({ from, to: today }).map(date => ({
+    date,
+    act: () =>
+      (date === today ? startLatestPayouts : payWhatFallsDue)(sample, date),
+  }));
 }

@@ -5,10 +5,16 @@ import { payrollApi } from '../../core/contracts/payroll';
 import { pieceWorkApi } from '../../core/contracts/pieceWork';
 import { progressApi } from '../../core/contracts/progress';
 import { workerApi, type Worker } from '../../core/contracts/workers';
-import { addDays, periodAround, type Day } from '../../core/domain/calendar';
+import { addDays, periodAround } from '../../core/domain/calendar';
 import { smaller } from '../../core/domain/decimal';
 import { isOnRoll } from '../../core/domain/stints';
-import { sampleToday, siteTime, type Sample, type SampleSite } from './sample';
+import {
+  sampleToday,
+  siteTime,
+  type Happening,
+  type Sample,
+  type SampleSite,
+} from './sample';
 
 const ITEM_OF_TRADE: Record<string, string> = {
   Plasterer: 'Cement plaster',
@@ -26,11 +32,6 @@ const ADVANCES = [
   { daysAgo: 35, amount: '3000', note: 'Travel home' },
   { daysAgo: 0, amount: '1500', note: 'Doctor’s bill' },
 ];
-
-interface Happening {
-  date: Day;
-  act(): Promise<unknown>;
-}
 
 /** About a day's wage of each day's measured work. */
 async function logPieceWork(
@@ -126,7 +127,7 @@ function monthlyRuns(
     });
 }
 
-export async function addPayroll(sample: Sample): Promise<void> {
+export async function planPayroll(sample: Sample): Promise<Happening[]> {
   const happenings: Happening[] = [];
   for (const site of sample.sites) {
     const projectId = site.project.id;
@@ -153,9 +154,5 @@ export async function addPayroll(sample: Sample): Promise<void> {
       happenings.push(...monthlyRuns(sample, site));
     }
   }
-  for (const { act } of happenings.sort((a, b) =>
-    a.date.localeCompare(b.date),
-  )) {
-    await act();
-  }
+  return happenings;
 }

@@ -33,6 +33,12 @@ export interface Sample extends Record<Role, Client> {
   sites: SampleSite[];
 }
 
+/** Something that moves money. These are played in date order, so that ledgers read as real ones do. */
+export interface Happening {
+  date: Day;
+  act(): Promise<unknown>;
+}
+
 export const sampleToday = (): Day =>
   dayIn(SAMPLE_TIME_ZONE, new Date().toISOString());
 
