@@ -44,6 +44,12 @@ export async function ensureDatabase(url: string): Promise<void> {
   }
 }
 
+export const copyDatabase = (fromUrl: string, toUrl: string): Promise<void> =>
+  runOnce(
+    localDatabaseUrl('postgres'),
+    `create database ${nameIn(toUrl)} template ${nameIn(fromUrl)} strategy file_copy`,
+  );
+
 export const dropDatabase = (url: string): Promise<void> =>
   runOnce(
     localDatabaseUrl('postgres'),

@@ -54,6 +54,11 @@ export async function newCompany({
     timeZone: TIME_ZONE,
     ...projectFields,
   });
+  return companyOf(admin, project, client);
+}
+
+/** Short ways to add to a company that exists. */
+export function companyOf(admin, project, client) {
   return {
     admin,
     project,

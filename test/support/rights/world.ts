@@ -5,10 +5,14 @@ import { newCompany, PASSWORD, signUp } from '../company';
 const PIN = '482913';
 
 /** A company with a member in every role, and a second contractor who must see nothing of the first. */
-export async function newWorld(surname) {
-  const company = await newCompany();
+export async function newWorld(
+  surname,
+  givenCompany = undefined,
+  givenParty = undefined,
+) {
+  const company = givenCompany ?? (await newCompany());
   const [party, rivalParty] = await Promise.all([
-    company.addParty({ name: `${surname} Works` }),
+    givenParty ?? company.addParty({ name: `${surname} Works` }),
     company.addParty({ name: 'Rival Works' }),
   ]);
   const [engineer, storekeeper, supervisor, contractor, rival, outsider] =
