@@ -3,6 +3,19 @@ const typescript = require('typescript-eslint');
 
 const SOURCE = ['App.tsx', '{core,src,web,server,dev}/**/*.{ts,tsx}'];
 
+const WORDS = '/[A-Za-z]{2}/';
+const COPY =
+  '/^(aria-label|caption|eyebrow|hint|label|placeholder|subtitle|text|title)$|[a-z](Hint|Label|Text|Title)$/';
+const SHOWN = `:matches(JSXElement, JSXFragment, JSXAttribute[name.name=${COPY}]) > JSXExpressionContainer`;
+const LITERAL_COPY = [
+  `JSXText[value=${WORDS}]`,
+  `JSXAttribute[name.name=${COPY}] > Literal[value=${WORDS}]`,
+  `JSXAttribute Property[key.name=${COPY}] > Literal.value[value=${WORDS}]`,
+  `${SHOWN} > Literal[value=${WORDS}]`,
+  `${SHOWN} > :matches(ConditionalExpression, LogicalExpression) > Literal[raw=/^["'].*[A-Za-z]{2}/]`,
+  `${SHOWN} > TemplateLiteral > TemplateElement[value.cooked=${WORDS}]`,
+];
+
 module.exports = [
   { ignores: ['android/', 'ios/', 'dist/', '.cache/', 'test-results/'] },
   ...reactNative,
@@ -47,6 +60,18 @@ module.exports = [
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['{src,web}/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...LITERAL_COPY.map(selector => ({
+          selector,
+          message: 'Put words that users read in core/locales.',
+        })),
       ],
     },
   },

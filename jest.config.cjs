@@ -42,7 +42,7 @@ module.exports = {
         ],
       },
       transformIgnorePatterns: [
-        'node_modules/(?![^/]*react-native|@react-navigation|nativewind|standard-navigation|uuid|d3-|internmap)',
+        'node_modules/(?![^/]*react-native|@react-navigation|nativewind|standard-navigation|uuid|canonicalize|@noble|d3-|internmap)',
         'test/support/jest(Setup|Teardown)',
       ],
       setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],

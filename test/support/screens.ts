@@ -27,7 +27,10 @@ export async function fill(values) {
 
 export async function signIn(member, ports = createTestPorts()) {
   await openApp(ports);
-  await fill({ 'E-mail': member.user.email, Password: PASSWORD });
+  await fill({
+    'E-mail': member.user.email,
+    Password: member.password ?? PASSWORD,
+  });
   await press('Sign in');
   await waitForElementToBeRemoved(() => screen.queryByLabelText('Password'));
   return ports;

@@ -31,6 +31,9 @@ export const device: Device = {
   },
   label: () => [...firstNamed(BROWSERS), ...firstNamed(SYSTEMS)].join(', '),
   locale: () => Intl.NumberFormat().resolvedOptions().locale,
+  declareLanguage(language) {
+    document.documentElement.lang = language;
+  },
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   now: () => new Date().toISOString(),
 };

@@ -7,7 +7,7 @@ export const ui = {
   clear: 'Clear',
   none: 'None',
   optional: 'Optional',
-  moreSections: 'More sections',
+  allSections: 'All sections',
   noMatches: 'Nothing matches',
   noMatchesHint: 'Check the spelling, or try fewer words.',
   noOptions: 'Nothing to choose from yet',

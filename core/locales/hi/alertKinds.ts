@@ -10,7 +10,7 @@ export const alertKinds: typeof english.alertKinds = {
     text: '{{person}} को {{date, day}} तक सामग्री चाहिए।',
   },
   indentRejected: {
-    title: 'इंडेंट {{number}} अस्वीकार हुआ',
+    title: 'इंडेंट {{number}} नामंज़ूर हुआ',
     text: 'कारण देखने के लिए खोलें। इसे बदलकर दोबारा भेज सकते हैं।',
   },
   countToApprove: {
@@ -99,7 +99,7 @@ export const alertKinds: typeof english.alertKinds = {
   },
   auditFailed: {
     title: 'खाता-बही की जाँच में गड़बड़ी मिली',
-    text: 'कोई दर्ज प्रविष्टि बदली या हटाई गई है। किसी को भुगतान करने से पहले इसे जाँचें।',
+    text: 'कोई दर्ज एंट्री बदली या हटाई गई है। किसी को भुगतान करने से पहले इसे जाँचें।',
   },
   bankDetailsChanged: {
     title: 'बैंक विवरण बदला गया',

@@ -39,7 +39,7 @@ export const bills: typeof english.bills = {
   photoCount_other: '{{count}} फ़ोटो',
   receipts: 'डिलीवरी',
   invoiceNumber: 'इनवॉइस नंबर',
-  tax: 'कर',
+  tax: 'टैक्स',
   withholding: 'स्रोत पर कटौती',
   retention: 'रिटेंशन',
   atPct: '{{name}} {{pct, quantity}}%',
@@ -78,8 +78,8 @@ export const bills: typeof english.bills = {
   refresh: 'सारा बाकी काम जोड़ें',
   refreshText:
     'हर आइटम में वह सारा नापा गया काम आएगा जो किसी और बिल में नहीं है। बदले हुए आइटम फिर से प्रमाणित करने होंगे।',
-  entries: 'प्रगति की प्रविष्टियाँ',
-  moreEntries: 'पुरानी प्रविष्टियाँ देखें',
+  entries: 'प्रगति की एंट्रियाँ',
+  moreEntries: 'पुरानी एंट्रियाँ देखें',
   approveText:
     'इससे बिल {{name}} के खाते में दर्ज होगा और {{amount}} देय होगा। इसे केवल उलटकर ही वापस लिया जा सकता है।',
   remove: 'बिल हटाएँ',
@@ -119,6 +119,6 @@ export const bills: typeof english.bills = {
     receiptIsOnBill:
       'यह डिलीवरी विक्रेता के बिल में है। पहले इसे उस बिल से हटाना या बिल को उलटना होगा।',
     onAccountAlreadyDeducted: 'यह रकम बाद के बिल से कट चुकी है। पहले वह बिल वापस लें।',
-    billNeedsOffset: 'यह बिल खाते में दर्ज है। इसकी प्रविष्टि उलटें।',
+    billNeedsOffset: 'यह बिल खाते में दर्ज है। इसकी एंट्री उलटें।',
   },
 };

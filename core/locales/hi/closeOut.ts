@@ -25,8 +25,8 @@ export const closeOut: typeof english.closeOut = {
   left: {
     notes_one: '{{count}} बंद नहीं हुआ',
     notes_other: '{{count}} बंद नहीं हुए',
-    handover_one: '{{count}} मद पास होनी बाकी',
-    handover_other: '{{count}} मदें पास होनी बाकी',
+    handover_one: '{{count}} आइटम पास होना बाकी',
+    handover_other: '{{count}} आइटम पास होने बाकी',
     stock_one: '{{count}} सामग्री बची है',
     stock_other: '{{count}} सामग्रियाँ बची हैं',
     unbilled_one: '{{count}} फ़र्म का बिल बाकी',
@@ -55,7 +55,7 @@ export const closeOut: typeof english.closeOut = {
   accountsHint: 'हर पार्टी की कमाई, कटौती और भुगतान',
   noAccounts: 'अभी कोई हिसाब नहीं',
   noAccountsHint:
-    'इस प्रोजेक्ट में पहले ऑर्डर, डिलीवरी या खाते की प्रविष्टि के साथ पार्टी यहाँ दिखेगी।',
+    'इस प्रोजेक्ट में पहले ऑर्डर, डिलीवरी या खाते की एंट्री के साथ पार्टी यहाँ दिखेगी।',
   groups: {
     firms: 'फ़र्में',
     workers: 'मज़दूर',
@@ -85,7 +85,7 @@ export const closeOut: typeof english.closeOut = {
   },
   unbilledText:
     '{{amount}} का काम और डिलीवरी अभी किसी दर्ज बिल में नहीं है, इसलिए इस हिसाब में नहीं है।',
-  entries: 'खाते की प्रविष्टियाँ',
+  entries: 'खाते की एंट्रियाँ',
   release: 'रिटेंशन लौटाएँ',
   callIn: 'एडवांस देय करें',
   callInText: 'किस्तों में वसूले जाने वाले {{amount}} अभी बकाया से घट जाएँगे।',

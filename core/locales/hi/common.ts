@@ -4,7 +4,7 @@ export const common: typeof english.common = {
   appName: 'Plinthbook',
   add: 'जोड़ें',
   all: 'सभी',
-  amount: 'राशि',
+  amount: 'रकम',
   approve: 'मंज़ूर करें',
   back: 'वापस',
   cancel: 'रद्द करें',
@@ -41,7 +41,7 @@ export const common: typeof english.common = {
     Dashboard: 'डैशबोर्ड',
     Site: 'साइट',
     Materials: 'सामग्री',
-    Workforce: 'कामगार',
+    Workforce: 'मज़दूर',
     Finance: 'हिसाब',
   },
   problems: {
@@ -67,7 +67,7 @@ export const common: typeof english.common = {
     unexpected: 'इस डिवाइस पर कुछ गड़बड़ हुई। फिर कोशिश करें।',
     futureDate: 'तारीख़ आज के बाद की नहीं हो सकती।',
     tooPreciseForCurrency:
-      '{{currency}} की राशि में अधिकतम {{digits}} दशमलव अंक होते हैं।',
+      '{{currency}} की रकम में अधिकतम {{digits}} दशमलव अंक होते हैं।',
   },
 };
 

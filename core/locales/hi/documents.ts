@@ -12,7 +12,7 @@ export const documents: typeof english.documents = {
   method: 'तरीक़ा',
   slips: {
     receive: 'माल प्राप्ति पर्ची',
-    reject: 'माल अस्वीकृति पर्ची',
+    reject: 'माल नामंज़ूरी पर्ची',
     issue: 'निर्गम पर्ची',
     return: 'वापसी पर्ची',
     wastage: 'बर्बादी पर्ची',
@@ -21,14 +21,14 @@ export const documents: typeof english.documents = {
   from: 'से',
   usedFor: 'किस काम के लिए',
   orderValue: 'ऑर्डर मूल्य, कर से पहले',
-  debited: 'डेबिट की गई राशि',
+  debited: 'डेबिट की गई रकम',
   takenBack: 'बाद में वापस ली गई',
   paidAgainst: 'किसके लिए',
   paidPart: 'इस भुगतान में',
   warnings: {
     draft: 'ड्राफ़्ट: मंज़ूर नहीं है, आँकड़े बदल सकते हैं',
     verified: 'अभी मंज़ूर नहीं: केवल सत्यापित है, आँकड़े बदल सकते हैं',
-    rejected: 'अस्वीकृत: यह दस्तावेज़ लागू नहीं है',
+    rejected: 'नामंज़ूर: यह दस्तावेज़ लागू नहीं है',
     cancelled: 'रद्द: यह दस्तावेज़ लागू नहीं है',
     closed: 'बंद: इस ऑर्डर पर और काम का बिल नहीं बन सकता',
     unpaid: 'अभी भुगतान नहीं हुआ: बैंक ने पुष्टि नहीं की है',
@@ -44,7 +44,7 @@ export const documents: typeof english.documents = {
     order:
       'काम का भुगतान इन्हीं दरों पर, माप और प्रमाणन के अनुसार, ऑर्डर की मात्रा तक होगा।',
     retention: 'हर बिल से {{pct}} रिटेंशन रोका जाता है।',
-    debited: 'यह राशि इस प्रोजेक्ट पर आपके बकाया से घटा दी गई है।',
+    debited: 'यह रकम इस प्रोजेक्ट पर आपके बकाया से घटा दी गई है।',
   },
   signers: {
     prepared: 'तैयार करने वाले',

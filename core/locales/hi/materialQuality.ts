@@ -2,14 +2,14 @@ import type * as english from '../en';
 
 export const materialQuality: typeof english.materialQuality = {
   deliveries: 'लगी हुई डिलीवरी',
-  noDeliveries: 'इस मद को सामग्री जारी करें, फिर देखें इसमें कौन-सी डिलीवरी लगीं।',
+  noDeliveries: 'इस आइटम को सामग्री जारी करें, फिर देखें इसमें कौन-सी डिलीवरी लगीं।',
   deliveryCount_one: '{{count}} डिलीवरी',
   deliveryCount_other: '{{count}} डिलीवरी',
   ofGradeB: '{{qty}} ग्रेड B',
   whereItWent: 'माल कहाँ गया',
   stillInStore: 'अभी स्टोर में',
   checks: 'गुणवत्ता जाँच',
-  noChecks: 'यह मद लगने पर जाँचें, और हैंडओवर पर दोबारा।',
+  noChecks: 'यह आइटम लगने पर जाँचें, और हैंडओवर पर दोबारा।',
   record: 'जाँच दर्ज करें',
   stage: 'चरण',
   stages: {
@@ -31,6 +31,6 @@ export const materialQuality: typeof english.materialQuality = {
   problems: {
     faultNotDescribed: 'लिखें कि क्या कमी है।',
     installationNotPassed:
-      'हैंडओवर पास होने से पहले मद की इंस्टॉलेशन जाँच पास होनी चाहिए।',
+      'हैंडओवर पास होने से पहले आइटम की इंस्टॉलेशन जाँच पास होनी चाहिए।',
   },
 };

@@ -19,9 +19,9 @@ export const parties: typeof english.parties = {
     contractor: 'ठेकेदार',
     subcontractor: 'उप-ठेकेदार',
     vendor: 'विक्रेता',
-    worker: 'कामगार',
+    worker: 'मज़दूर',
   },
   problems: {
-    partyIsWorker: 'यह पार्टी कामगार है। इसे कामगार टैब में बदलें।',
+    partyIsWorker: 'यह पार्टी मज़दूर है। इसे मज़दूर टैब में बदलें।',
   },
 };

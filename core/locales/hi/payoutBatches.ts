@@ -29,7 +29,7 @@ export const payoutBatches: typeof english.payoutBatches = {
   importHint:
     'बैंक की CSV या Excel फ़ाइल, जिसमें हर भुगतान का हमारा संदर्भ, स्थिति और बैंक का संदर्भ हो।',
   settle: 'भुगतान निपटाएँ',
-  settleHint: 'सफल भुगतान खाते में दर्ज होंगे। विफल की राशि फिर उपलब्ध होगी।',
+  settleHint: 'सफल भुगतान खाते में दर्ज होंगे। विफल की रकम फिर उपलब्ध होगी।',
   problems: {
     payoutNotPending: 'इनमें से एक भुगतान अब लंबित नहीं है, इसलिए बैच नहीं बना।',
     batchSettled: 'इस बैच के सभी भुगतान निपट चुके हैं, भेजने को कुछ नहीं है।',
@@ -42,11 +42,10 @@ export const payoutBatches: typeof english.payoutBatches = {
     resultRecordedBefore: 'यह जवाब पहले से दर्ज है।',
     resultIsOfDuplicate:
       'डुप्लिकेट बताकर मना किया गया, यानी पहला भुगतान हो चुका हो सकता है। बैंक से पूछें।',
-    resultAgainstPaid:
-      'यह भुगतान हुआ दर्ज है। पैसा वापस आया हो तो इसकी प्रविष्टि पलटें।',
+    resultAgainstPaid: 'यह भुगतान हुआ दर्ज है। पैसा वापस आया हो तो इसकी एंट्री उलटें।',
     resultAgainstFailed:
       'बैंक ने यह भुगतान कर दिया, पर यह विफल दर्ज है। दोबारा न दें: बैंक के संदर्भ के साथ इसे चेक भुगतान की तरह दर्ज करें।',
-    resultAmountDiffers: 'राशि भुगतान के {{amount, money}} से अलग है।',
+    resultAmountDiffers: 'रकम भुगतान के {{amount, money}} से अलग है।',
     resultLacksReference: 'भुगतान हुआ लिखा है, पर बैंक का संदर्भ नहीं है।',
     resultsStale: 'झलक के बाद इनमें से कुछ भुगतान निपट गए। फ़ाइल फिर से चुनें।',
   },

@@ -62,7 +62,7 @@ export const profiles: typeof english.profiles = {
     return: 'सामग्री वापस',
     wastage: 'बर्बादी',
     progress: 'प्रगति',
-    pieceWork: 'पीस का काम',
+    pieceWork: 'पीस वर्क',
     note: 'फ़ील्ड नोट',
   },
 };

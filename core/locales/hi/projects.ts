@@ -3,7 +3,7 @@ import type * as english from '../en';
 export const projects: typeof english.projects = {
   title: 'प्रोजेक्ट',
   emptyTitle: 'अपना पहला प्रोजेक्ट बनाएँ',
-  emptyHint: 'एक प्रोजेक्ट में एक साइट का BOQ, स्टॉक, कामगार और हिसाब रहता है।',
+  emptyHint: 'एक प्रोजेक्ट में एक साइट का BOQ, स्टॉक, मज़दूर और हिसाब रहता है।',
   noneYetTitle: 'अभी कोई प्रोजेक्ट नहीं',
   noneYetHint: 'एडमिन के बनाने पर वे यहाँ दिखेंगे।',
   create: 'प्रोजेक्ट बनाएँ',

@@ -1,11 +1,11 @@
 import type * as english from '../en';
 
 export const retention: typeof english.retention = {
-  release: 'रिटेंशन छोड़ें',
+  release: 'रिटेंशन लौटाएँ',
   submit: 'छोड़ें',
   held: 'इस प्रोजेक्ट पर रोकी गई रकम',
   hint: 'यह उनके बैलेंस में जुड़ेगी, फिर इसका भुगतान हो सकता है।',
-  released: 'रिटेंशन छोड़ा गया',
+  released: 'रिटेंशन लौटाया गया',
   problems: {
     releaseAboveHeld: 'इस प्रोजेक्ट पर केवल {{held, money}} रोका गया है।',
   },

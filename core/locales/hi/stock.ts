@@ -65,12 +65,12 @@ export const stock: typeof english.stock = {
   grades: {
     A: 'ग्रेड A',
     B: 'ग्रेड B',
-    reject: 'अस्वीकृत',
+    reject: 'नामंज़ूर',
   },
-  rejectHint: 'अस्वीकृत डिलीवरी स्टॉक में नहीं जुड़ती और विक्रेता के खिलाफ़ गिनी जाती है।',
+  rejectHint: 'नामंज़ूर डिलीवरी स्टॉक में नहीं जुड़ती और विक्रेता के खिलाफ़ गिनी जाती है।',
   acceptedQty: 'स्वीकृत मात्रा',
   rejectedQty: 'लौटाया गया हिस्सा',
-  rejectedQtyHint: 'उसी खेप से अस्वीकृत, ऊपर की मात्रा के अलावा।',
+  rejectedQtyHint: 'उसी खेप से नामंज़ूर, ऊपर की मात्रा के अलावा।',
   deliveryNote: 'चालान नंबर',
   remarks: 'टिप्पणी',
   wastedWhere: 'बर्बादी कहाँ हुई',
@@ -95,8 +95,8 @@ export const stock: typeof english.stock = {
   import: {
     title: 'सामग्री आयात करें',
     hint: 'हर सामग्री की एक पंक्ति, इकाई के साथ। हों तो रीऑर्डर स्तर, शुरुआती स्टॉक और दर भी।',
-    asOn: 'शुरुआती स्टॉक की तारीख',
-    asOnHint: 'इससे पहले की तारीख में यह जारी नहीं हो सकता।',
+    asOn: 'शुरुआती स्टॉक की तारीख़',
+    asOnHint: 'इससे पहले की तारीख़ में यह जारी नहीं हो सकता।',
   },
   counts: {
     title: 'गिनती',
@@ -115,10 +115,10 @@ export const stock: typeof english.stock = {
     states: {
       submitted: 'भेजी गई',
       approved: 'दर्ज',
-      rejected: 'अस्वीकृत',
+      rejected: 'नामंज़ूर',
     },
     approveText: 'हर अंतर दर्ज होगा और स्टॉक गिनती के बराबर हो जाएगा।',
-    reject: 'गिनती अस्वीकार करें',
+    reject: 'गिनती नामंज़ूर करें',
     withdraw: 'वापस लें',
     withdrawText: 'यह गिनती हट जाएगी और आप दोबारा गिन सकेंगे।',
   },
@@ -126,13 +126,13 @@ export const stock: typeof english.stock = {
     'गिनती से पहले की एंट्री बाद में दर्ज या ठीक हुई, इसलिए अंतर दोबारा निकाला गया।',
   problems: {
     insufficientStock:
-      'स्टॉक पर्याप्त नहीं: इस तारीख को स्टोर से अधिकतम {{spare, quantity}} {{unit}} निकल सकता है।',
+      'स्टॉक पर्याप्त नहीं: इस तारीख़ को स्टोर से अधिकतम {{spare, quantity}} {{unit}} निकल सकता है।',
     returnAboveIssued:
-      'यह जारी मात्रा से ज़्यादा है: इस तारीख को अधिकतम {{spare, quantity}} {{unit}}।',
+      'यह जारी मात्रा से ज़्यादा है: इस तारीख़ को अधिकतम {{spare, quantity}} {{unit}}।',
     vendorMissing: 'विक्रेता चुनें।',
     receiptRateMissing: 'दर लिखें।',
     gradeMissing: 'ग्रेड चुनें।',
-    destinationMissing: 'ठेकेदार, BOQ मद या दोनों चुनें।',
+    destinationMissing: 'ठेकेदार, BOQ आइटम या दोनों चुनें।',
     noMaterialLines: 'कम से कम एक सामग्री जोड़ें।',
     materialRepeated: 'एक सामग्री दो पंक्तियों में है। एक ही रखें।',
     correctionLeavesShortage:
@@ -144,9 +144,9 @@ export const stock: typeof english.stock = {
     countIsWaiting:
       '{{name}} की एक गिनती मंज़ूरी के इंतज़ार में है। उसे वापस लें या पहले उस पर फ़ैसला कराएँ।',
     countedLater:
-      '{{name}} की गिनती इस तारीख के बाद, {{date, day}} को हो चुकी है।',
+      '{{name}} की गिनती इस तारीख़ के बाद, {{date, day}} को हो चुकी है।',
     countContradicted:
-      'गिनती में जितना {{name}} मिला, उससे ज़्यादा उसके बाद निकल चुका है। गिनती अस्वीकार करके दोबारा गिनें।',
+      'गिनती में जितना {{name}} मिला, उससे ज़्यादा उसके बाद निकल चुका है। गिनती नामंज़ूर करके दोबारा गिनें।',
     materialExists: 'प्रोजेक्ट में यह सामग्री पहले से है।',
     materialOnEarlierRow: 'यह सामग्री पंक्ति {{row}} में पहले से है।',
     materialAddedSince: '{{name}} इस झलक के बाद जोड़ी गई है। फ़ाइल दोबारा चुनें।',

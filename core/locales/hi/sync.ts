@@ -21,7 +21,7 @@ export const sync: typeof english.sync = {
   needsYou: 'आपका ध्यान चाहिए',
   needsYouCount_one: '{{count}} एंट्री स्वीकार नहीं हुई',
   needsYouCount_other: '{{count}} एंट्री स्वीकार नहीं हुईं',
-  refused: 'अस्वीकृत',
+  refused: 'नामंज़ूर',
   conflict: 'टकराव',
   attempts_one: '{{count}} बार कोशिश हुई। फिर कोशिश होगी।',
   attempts_other: '{{count}} बार कोशिश हुई। फिर कोशिश होगी।',

@@ -9,7 +9,7 @@ export const ui: typeof english.ui = {
   clear: 'साफ़ करें',
   none: 'कोई नहीं',
   optional: 'वैकल्पिक',
-  moreSections: 'और हिस्से',
+  allSections: 'सभी हिस्से',
   noMatches: 'कुछ नहीं मिला',
   noMatchesHint: 'वर्तनी जाँचें या कम शब्द लिखें।',
   noOptions: 'चुनने के लिए अभी कुछ नहीं है',

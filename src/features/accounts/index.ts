@@ -1,6 +1,7 @@
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
+import { FIRST_ADDRESS, OpenFirstAddress } from './hooks/firstAddress';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
@@ -71,6 +72,8 @@ export const accountsSlice: AppSlice = {
       ),
     },
   ],
+  register: provide => provide(FIRST_ADDRESS, () => ({})),
+  companions: [OpenFirstAddress],
   settingsRows: [
     {
       group: 'account',

@@ -7,11 +7,13 @@ import { EntranceFrame } from '../components/EntranceFrame';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { ProofFields } from '../components/ProofFields';
 import { ServerAddressRow } from '../components/ServerAddressRow';
+import { useHoldFirstAddress } from '../hooks/firstAddress';
 import { useEntrance } from '../hooks/useEntrance';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const vm = useEntrance();
+  useHoldFirstAddress();
   if (vm.newcomer) {
     return (
       <EntranceFrame key="newcomer" title={t('accounts.signUp')}>

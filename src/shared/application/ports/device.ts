@@ -7,6 +7,8 @@ export interface Device {
   label(): string;
   /** A BCP 47 tag, such as "en-IN". */
   locale(): string;
+  /** Tells a browser which language the page is in, for its screen reader and translator. */
+  declareLanguage?(language: string): void;
   timeZone(): string;
   now(): Instant;
 }

@@ -1,4 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import List from 'lucide-react-native/icons/list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -6,7 +6,10 @@ import { Icon } from '../basics/Icon';
 import { Pill } from '../basics/Pill';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
+import { Sheet } from '../dialogs/Sheet';
+import { useDisclosure } from '../dialogs/useDisclosure';
 import type { ChipsProps } from '../inputs/Chips';
+import { OptionRow } from '../inputs/OptionRow';
 import { useGutter } from './gutter';
 
 /** The row's last gutter, which may lie out of sight with no tab in it. */
@@ -24,8 +27,8 @@ export function SectionTabs<Value>({
   const [starts, setStarts] = useState<Record<number, number>>({});
   const [width, setWidth] = useState(Infinity);
   const [fullWidth, setFullWidth] = useState(0);
-  const [scrolled, setScrolled] = useState(0);
-  const hasMore = scrolled + width < fullWidth - END_SLACK;
+  const menu = useDisclosure();
+  const hasMore = width < fullWidth - END_SLACK;
   // Scrolling to the tab before the chosen one shows that there is more on both sides.
   const start =
     starts[options.findIndex(option => option.value === value) - 1] ?? 0;
@@ -34,16 +37,16 @@ export function SectionTabs<Value>({
   }, [start]);
 
   return (
-    <View className="border-b border-line">
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      className="flex-row justify-center border-b border-line"
+    >
       <ScrollView
         ref={row}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onContentSizeChange={contentWidth => setFullWidth(contentWidth)}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
-        scrollEventThrottle={16}
-        className="w-full max-w-page grow-0 self-center"
+        className="max-w-page flex-1"
       >
         <View
           role="tablist"
@@ -76,12 +79,30 @@ export function SectionTabs<Value>({
       </ScrollView>
       {hasMore && (
         <Touchable
-          aria-label={t('ui.moreSections')}
-          onPress={() => row.current?.scrollTo({ x: scrolled + width * 0.7 })}
-          className="absolute inset-y-0 right-0 w-11 items-center justify-center border-l border-line bg-page"
+          aria-label={t('ui.allSections')}
+          onPress={menu.open}
+          className="w-[48px] items-center justify-center border-l border-line web:-outline-offset-2"
         >
-          <Icon icon={ChevronRight} tone="muted" />
+          <Icon icon={List} tone="muted" />
         </Touchable>
+      )}
+      {menu.isOpen && (
+        <Sheet title={t('ui.allSections')} onClose={menu.close}>
+          <View role="radiogroup" className="-mx-[12px]">
+            {options.map(option => (
+              <OptionRow
+                key={String(option.value)}
+                role="radio"
+                label={option.label}
+                isChosen={option.value === value}
+                onPress={() => {
+                  menu.close();
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
       )}
     </View>
   );
