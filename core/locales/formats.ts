@@ -39,6 +39,10 @@ const WESTERN_SCALES = [
   [1e3, 'K'],
 ] as const;
 
+/** Figures are written in Latin digits, so a locale with digits of its own lends them no marks. */
+const hasLatinDigits = (locale: string): boolean =>
+  new Intl.NumberFormat(locale).format(1) === '1';
+
 export function createFormats({
   locale,
   numberLocale = locale,
@@ -47,7 +51,8 @@ export function createFormats({
 }: FormatSettings): Formats {
   const isRupees = currency === 'INR';
   const region = isRupees ? `${locale.slice(0, 2)}-IN` : locale;
-  const numberRegion = isRupees ? region : numberLocale;
+  const numberRegion =
+    isRupees || !hasLatinDigits(numberLocale) ? region : numberLocale;
   const [groupMark = ',', ...marks] =
     new Intl.NumberFormat(numberRegion).format(123456.5).match(/\D/g) ?? [];
   const decimalMark = marks.at(-1) === ',' ? ',' : '.';

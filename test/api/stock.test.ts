@@ -262,3 +262,21 @@ test('a project can’t have one material twice, by adding or by renaming', asyn
     await admin.call(materialApi.update, { id: material.id, name: 'CEMENT' }),
   ).toMatchObject({ name: 'CEMENT' });
 });
+
+test('a material keeps its unit for as long as a movement stands', async () => {
+  const { admin, material, move } = await newStore();
+  const { id } = material;
+  const receipt = await move('receive', '10');
+
+  expect(
+    await admin.refused(materialApi.update, { id, unit: 'tonnes' }),
+  ).toMatchObject({ status: 422, code: 'unitInUse' });
+  expect(
+    await admin.call(materialApi.update, { id, name: 'OPC 53', unit: 'Bags' }),
+  ).toMatchObject({ unit: 'Bags', onHand: '10' });
+
+  await admin.call(stockApi.cancel, { id: receipt.id, reason: 'Wrong unit' });
+  expect(
+    await admin.call(materialApi.update, { id, unit: 'tonnes' }),
+  ).toMatchObject({ unit: 'tonnes', onHand: '0' });
+});

@@ -11,7 +11,7 @@ export const stock = {
   deleteText:
     'Delete {{name}}? Only a material with no movements, counts or indents can be deleted.',
   unitPlaceholder: 'bags, kg, m³',
-  unitHint: 'Renaming the unit converts no quantities.',
+  unitHint: 'It can’t change once stock has moved.',
   reorderLevel: 'Reorder level',
   reorderHint: 'Storekeepers and admins are alerted when stock falls to this.',
   reorderAt: 'Reorder at {{level}}',
@@ -149,6 +149,8 @@ export const stock = {
     countContradicted:
       'More {{name}} has left the store since than the count found. Reject the count and count again.',
     materialExists: 'The project already has this material.',
+    unitInUse:
+      'Stock has been recorded in this unit. Add a new material for another unit.',
     materialOnEarlierRow: 'This material is already on row {{row}}.',
     materialAddedSince:
       '{{name}} was added after this preview. Choose the file again.',

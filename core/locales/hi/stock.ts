@@ -12,7 +12,7 @@ export const stock: typeof english.stock = {
   deleteText:
     '{{name}} हटाएँ? वही सामग्री हट सकती है जिसकी कोई एंट्री, गिनती या इंडेंट न हो।',
   unitPlaceholder: 'बोरी, kg, m³',
-  unitHint: 'इकाई का नाम बदलने से मात्राएँ नहीं बदलतीं।',
+  unitHint: 'स्टॉक दर्ज होने के बाद इसे बदला नहीं जा सकता।',
   reorderLevel: 'रीऑर्डर स्तर',
   reorderHint: 'स्टॉक इतना रह जाने पर स्टोरकीपर और एडमिन को सूचना मिलती है।',
   reorderAt: '{{level}} पर दोबारा मँगाएँ',
@@ -148,6 +148,7 @@ export const stock: typeof english.stock = {
     countContradicted:
       'गिनती में जितना {{name}} मिला, उससे ज़्यादा उसके बाद निकल चुका है। गिनती नामंज़ूर करके दोबारा गिनें।',
     materialExists: 'प्रोजेक्ट में यह सामग्री पहले से है।',
+    unitInUse: 'इस इकाई में स्टॉक दर्ज हो चुका है। दूसरी इकाई के लिए नई सामग्री जोड़ें।',
     materialOnEarlierRow: 'यह सामग्री पंक्ति {{row}} में पहले से है।',
     materialAddedSince: '{{name}} इस झलक के बाद जोड़ी गई है। फ़ाइल दोबारा चुनें।',
     openingStockUnpriced: 'दर नहीं है, इसलिए इस स्टॉक का मूल्य 0 रहेगा।',

@@ -4,7 +4,7 @@ import type { Bill, billApi } from '../../../core/contracts/bills';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import { mayChangeBill, mayChangeClaim } from '../../../core/domain/bills';
 import { exactMoney } from '../../../core/domain/money';
-import { notAllowed, notFound, Refusal } from '../../../core/domain/refusal';
+import { notAllowed, Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
 import {
   deleteOwned,
@@ -22,8 +22,9 @@ import {
   stepOf,
 } from '../approvals';
 import { boqItems } from '../boq';
+import { refuseOtherParty, refuseWorker } from '../parties';
 import { findProject, todayOn } from '../projects';
-import { lockBilling, moveQuantities, refuseWorker } from '../workOrders';
+import { lockBilling, moveQuantities } from '../workOrders';
 import { billApproval } from './approval';
 import { fillBill, finishDraft, refuseOtherBasis } from './fillBill';
 import { putLines } from './lines';
@@ -39,10 +40,7 @@ export async function draftBill(
     ...fields
   }: ParsedInputOf<typeof billApi.create>,
 ): Promise<Bill> {
-  const isClaim = context.role === 'contractor';
-  if (isClaim && partyId !== context.partyId) {
-    throw notFound();
-  }
+  refuseOtherParty(context, partyId);
   const project = await findProject(context, projectId);
   const party = await lockBilling(context, partyId);
   refuseWorker(party);
@@ -67,7 +65,7 @@ export async function draftBill(
         projectId,
         partyId,
         workOrderId,
-        isClaim,
+        isClaim: context.role === 'contractor',
         number: (last.number ?? 0) + 1,
         basis: workOrderId ? 'measured' : unmeasured,
         date: todayOn(context, project),

@@ -27,9 +27,8 @@ import {
   readAndAlert,
   refuseIfDecided,
 } from '../approvals';
-import { parties } from '../parties';
+import { parties, refuseWorker } from '../parties';
 import { nextNumberOn } from '../projects';
-import { refuseWorker } from '../workOrders';
 import { changeApproval, changeRevised } from './approval';
 import { changeOrders, variationLines } from './tables';
 import { orderToVary, priceLines, type PricedLine } from './variations';

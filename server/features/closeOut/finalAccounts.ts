@@ -10,13 +10,12 @@ import type { Decimal } from '../../../core/domain/decimal';
 import { groupBy } from '../../../core/domain/groupBy';
 import { finalAccountOf } from '../../../core/domain/ledger';
 import { toMoney, totalOf } from '../../../core/domain/money';
-import { notFound } from '../../../core/domain/refusal';
 import type { CompanyContext, MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import { amongIds, one, owned } from '../../shared/database/records';
 import { readUnbilled } from '../bills';
 import { ledgerBalances, ledgerEntries, readBalances } from '../ledger';
-import { parties } from '../parties';
+import { parties, refuseOtherParty } from '../parties';
 import { findProject } from '../projects';
 
 async function readUnbilledByParty(
@@ -117,9 +116,7 @@ export async function readFinalAccount(
   account: ParsedInputOf<typeof closeOutApi.account>,
 ): Promise<FinalAccount> {
   const { projectId, partyId } = account;
-  if (context.role === 'contractor' && partyId !== context.partyId) {
-    throw notFound();
-  }
+  refuseOtherParty(context, partyId);
   await findProject(context, projectId);
   return one(
     drawUp(

@@ -1,6 +1,6 @@
 import { ledgerApi } from '../../../core/contracts/ledger';
-import { notFound } from '../../../core/domain/refusal';
 import { handle, type Route } from '../../shared/http/route';
+import { refuseOtherParty } from '../parties';
 import { findProject } from '../projects';
 import { listBalances, readBalance, readTotals } from './balances';
 import { listEntries, readEntryDetail } from './entries';
@@ -8,9 +8,7 @@ import { offsetEntry } from './offsetEntry';
 
 export const routes: Route[] = [
   handle(ledgerApi.balance, async (context, { id, projectId }) => {
-    if (context.role === 'contractor' && context.partyId !== id) {
-      throw notFound();
-    }
+    refuseOtherParty(context, id);
     if (projectId) {
       await findProject(context, projectId);
     }

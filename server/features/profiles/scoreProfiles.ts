@@ -20,6 +20,7 @@ import {
 } from '../../../core/domain/scores';
 import { isOnRoll } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
+import { refuseOtherParty } from '../parties';
 import { readParticipants, type Participant } from './participants';
 import { readRecentActivity } from './recentActivity';
 import { findScoredSite, type ScoredSite } from './siteRecords';
@@ -118,11 +119,9 @@ export async function readProfile(
   { projectId, id }: ParsedInputOf<typeof profileApi.read>,
 ): Promise<Profile> {
   const site = await findScoredSite(context, projectId);
+  refuseOtherParty(context, id);
   const [participant] = await readParticipants(context, projectId, id);
-  if (
-    !participant ||
-    (context.role === 'contractor' && id !== context.partyId)
-  ) {
+  if (!participant) {
     throw notFound();
   }
   const evidence = evidenceOf(

@@ -11,7 +11,7 @@ import { loggedQuantity } from '../../../core/domain/measurement';
 import { notFound, type Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
 import { givenRows, insertMany } from '../../shared/database/bulk';
-import { owned } from '../../shared/database/records';
+import { amongIds, owned } from '../../shared/database/records';
 import {
   orRefusal,
   withoutRefusals,
@@ -19,6 +19,7 @@ import {
   type Captured,
 } from '../../shared/http/queuedRoute';
 import { boqItems } from '../boq';
+import { parties, refuseWorker } from '../parties';
 import { attachPhotos } from '../photos';
 import { refuseIfClosed } from '../projects';
 import { lockTargets, type Target } from './lockTargets';
@@ -33,9 +34,13 @@ function accept(
   { userId, now }: MemberContext,
   { input, id, capturedAt, isClockAhead }: Logged,
   target: Target | undefined,
+  party: { type: string } | undefined,
 ): NewEntry {
   if (!target) {
     throw notFound();
+  }
+  if (party) {
+    refuseWorker(party);
   }
   refuseIfClosed(target, capturedAt);
   refuseFutureDay(input.date, target.today);
@@ -55,6 +60,21 @@ function accept(
   };
 }
 
+async function readNamedParties(
+  context: MemberContext,
+  items: Logged[],
+): Promise<Map<unknown, { type: string }>> {
+  const ids = new Set(items.flatMap(({ input }) => input.partyId ?? []));
+  if (ids.size === 0) {
+    return new Map();
+  }
+  const rows = await context.tx
+    .select({ id: parties.id, type: parties.type })
+    .from(parties)
+    .where(owned(context, parties, amongIds(parties.id, [...ids])));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
 export async function logProgress(
   context: MemberContext,
   items: Logged[],
@@ -63,8 +83,16 @@ export async function logProgress(
     context,
     items.map(({ input }) => input.boqItemId),
   );
+  const named = await readNamedParties(context, items);
   const outcomes = items.map(item =>
-    orRefusal(() => accept(context, item, targets.get(item.input.boqItemId))),
+    orRefusal(() =>
+      accept(
+        context,
+        item,
+        targets.get(item.input.boqItemId),
+        named.get(item.input.partyId),
+      ),
+    ),
   );
   const entries = withoutRefusals(outcomes);
   await insertMany(context, progressEntries, entries);

@@ -6,7 +6,7 @@ import type { StockEntry } from '../../../core/domain/stock';
 import type { MemberContext } from '../../shared/context';
 import { ownedAmongIds, prepared } from '../../shared/database/prepared';
 import { boqItems } from '../boq';
-import { parties } from '../parties';
+import { parties, refuseWorker } from '../parties';
 import { refuseIfClosed, todayOn } from '../projects';
 import type { LockedMaterial } from './lockMaterials';
 import type { NewMovement } from './tables';
@@ -18,12 +18,20 @@ const REFERENCES = ['vendorId', 'toPartyId', 'boqItemId'] as const;
 
 const selectReferences = prepared('stock_references', tx =>
   tx
-    .select({ id: parties.id, projectId: sql<string | null>`null` })
+    .select({
+      id: parties.id,
+      type: sql<string | null>`${parties.type}`,
+      projectId: sql<string | null>`null`,
+    })
     .from(parties)
     .where(ownedAmongIds(parties))
     .unionAll(
       tx
-        .select({ id: boqItems.id, projectId: boqItems.projectId })
+        .select({
+          id: boqItems.id,
+          type: sql<string | null>`null`,
+          projectId: boqItems.projectId,
+        })
         .from(boqItems)
         .where(ownedAmongIds(boqItems)),
     ),
@@ -47,15 +55,19 @@ export async function prepareChecks(
     entries.flatMap(entry => REFERENCES.flatMap(field => entry[field] ?? [])),
   );
   const rows = await selectReferences(context, { ids: [...ids] });
-  const projectOf = new Map(rows.map(row => [row.id, row.projectId]));
+  const known = new Map(rows.map(row => [row.id, row]));
 
   return (entry, material) => {
     refuseIfClosed(material, entry.capturedAt);
     refuseFutureDay(entry.date, todayOn(context, material));
     for (const field of REFERENCES) {
       const expected = field === 'boqItemId' ? material.projectId : null;
-      if (entry[field] && projectOf.get(entry[field]) !== expected) {
+      const named = known.get(entry[field] ?? '');
+      if (entry[field] && named?.projectId !== expected) {
         throw new Refusal('notFound', { status: 404, field });
+      }
+      if (named) {
+        refuseWorker(named, field);
       }
     }
   };

@@ -13,7 +13,11 @@ import { handle, type Route } from '../../shared/http/route';
 import { withdrawAlert } from '../alerts';
 import { lockMaterials, watchLevel } from './lockMaterials';
 import { withFigures } from './materialFigures';
-import { identityOf, refuseKnownMaterial } from './materialNames';
+import {
+  identityOf,
+  refuseKnownMaterial,
+  refuseNewUnit,
+} from './materialNames';
 import { materials } from './tables';
 import { writeMovements } from './writeMovements';
 
@@ -51,6 +55,7 @@ export const materialRoutes: Route[] = [
     const before = await one(lockMaterials(context, [id]));
     const renamed = { ...before, ...changes };
     if (identityOf(renamed) !== identityOf(before)) {
+      await refuseNewUnit(context, before, renamed.unit);
       await refuseKnownMaterial(context, renamed);
     }
     const reorderLevel = toQuantity(

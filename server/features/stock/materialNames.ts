@@ -3,7 +3,8 @@ import { notFound, Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
 import { findProject } from '../projects';
-import { materials, type MaterialRow } from './tables';
+import { isStanding } from './conditions';
+import { materials, stockTransactions, type MaterialRow } from './tables';
 
 /** Two materials of one name and unit would split one pile's stock between them. */
 export const identityOf = ({
@@ -31,6 +32,26 @@ export async function refuseKnownMaterial(
   await findProject(context, projectId, 'lock');
   if ((await knownMaterials(context, projectId)).has(identityOf(material))) {
     throw new Refusal('materialExists', { field: 'name' });
+  }
+}
+
+/** Its quantities were counted in the old unit, so only its capitals and spaces may change while a movement stands. */
+export async function refuseNewUnit(
+  context: CompanyContext,
+  material: MaterialRow,
+  unit: string,
+): Promise<void> {
+  const itsMovements = owned(
+    context,
+    stockTransactions,
+    eq(stockTransactions.materialId, material.id),
+    isStanding,
+  );
+  if (
+    identityOf({ ...material, unit }) !== identityOf(material) &&
+    (await context.tx.$count(stockTransactions, itsMovements))
+  ) {
+    throw new Refusal('unitInUse', { field: 'unit' });
   }
 }
 

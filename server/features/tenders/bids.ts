@@ -6,8 +6,7 @@ import { Refusal } from '../../../core/domain/refusal';
 import { MOST_BIDS } from '../../../core/domain/tenders';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, findOwned, one, owned } from '../../shared/database/records';
-import { parties } from '../parties';
-import { refuseWorker } from '../workOrders';
+import { parties, refuseWorker } from '../parties';
 import { lockOpenTender } from './queries';
 import { bids, tenderLines } from './tables';
 

@@ -9,7 +9,7 @@ import { refuseCorrectionBelowBilled } from './measured';
 import { workOrders } from './tables';
 
 export { createWorkOrder, setOrderClosed } from './lifecycle';
-export { lockBilling, refuseUnlessOpen, refuseWorker } from './locks';
+export { lockBilling, refuseUnlessOpen } from './locks';
 export { readItemWork } from './measured';
 export { readOrderLines, readWorkOrder } from './queries';
 export { workOrderLines, workOrders } from './tables';

@@ -20,9 +20,9 @@ import {
   stepOf,
   type ApprovalSubject,
 } from '../approvals';
-import { parties } from '../parties';
+import { parties, refuseWorker } from '../parties';
 import { findProject, nextNumberOn, refuseIfClosed } from '../projects';
-import { lockOrder, refuseWorker } from './locks';
+import { lockOrder } from './locks';
 import { readWorkOrder } from './queries';
 import { workOrderLines, workOrders, type OrderRow } from './tables';
 import { linesOf, putLines } from './writeLines';

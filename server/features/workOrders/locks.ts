@@ -24,12 +24,6 @@ export async function lockOrder(
   return findOwned(context, workOrders, id, 'lock');
 }
 
-export function refuseWorker({ type }: { type: string }): void {
-  if (type === 'worker') {
-    throw new Refusal('workersAreNotBilled', { field: 'partyId' });
-  }
-}
-
 export function refuseUnlessOpen(order: OrderRow): void {
   if (!isOpenOrder(order)) {
     throw new Refusal(order.isClosed ? 'orderClosed' : 'orderNotInForce');
