@@ -53,9 +53,9 @@ export async function addBudgets(sample: Sample): Promise<void> {
       Big(site.project.budget!).times(share).toFixed(0);
     await sample.admin.call(budgetApi.split, {
       id: site.project.id,
-      contracts: part(0.4),
-      materials: part(0.42),
-      labour: part(0.15),
+      contracts: part(0.36),
+      materials: part(0.53),
+      labour: part(0.09),
     });
     await addReceipts(sample, site);
   }

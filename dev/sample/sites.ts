@@ -131,7 +131,7 @@ const SITES = [
     daysIn: 130,
     daysLong: 230,
     size: 1,
-    budget: '15500000',
+    budget: '16800000',
     pace: 0.92,
   },
   {
@@ -141,7 +141,7 @@ const SITES = [
     daysIn: 150,
     daysLong: 170,
     size: 0.4,
-    budget: '6400000',
+    budget: '6800000',
     pace: 1.02,
   },
   {
