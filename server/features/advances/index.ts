@@ -1,7 +1,6 @@
-import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
-import { companyClosed } from '../erasure';
+import { blankOnClose } from '../erasure';
 import { entriesOffset } from '../ledger';
 import { workerLeft } from '../workers';
 import { routes } from './handlers';
@@ -24,11 +23,6 @@ export const advancesSlice: ServerSlice = {
     on(workerLeft, (context, { projectId, partyId }) =>
       callInAdvances(context, projectId, partyId),
     ),
-    on(companyClosed, async context => {
-      await context.tx
-        .update(advances)
-        .set({ note: null })
-        .where(owned(context, advances));
-    }),
+    blankOnClose(advances, { note: null }),
   ],
 };

@@ -4,6 +4,7 @@ import {
   type RecoveryPlan,
   type RecoveryStep,
 } from '../../../core/domain/advances';
+import { groupBy } from '../../../core/domain/groupBy';
 import type { EntrySource } from '../../../core/domain/ledger';
 import type { CompanyContext } from '../../shared/context';
 import { givenRows, insertMany } from '../../shared/database/bulk';
@@ -46,9 +47,7 @@ export async function readOpenAdvances(
       ),
     )
     .orderBy(advances.date, advances.id);
-  const byParty = new Map(rows.map(row => [row.partyId, [] as AdvanceRow[]]));
-  rows.forEach(row => byParty.get(row.partyId)?.push(row));
-  return byParty;
+  return groupBy(rows, row => row.partyId);
 }
 
 async function applySteps(

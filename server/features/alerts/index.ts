@@ -1,7 +1,5 @@
-import { owned } from '../../shared/database/records';
-import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
-import { companyClosed } from '../erasure';
+import { deleteOnClose } from '../erasure';
 import { routes } from './handlers';
 import { jobs } from './jobs';
 import { mountSocket } from './socket';
@@ -18,9 +16,5 @@ export const alertsSlice: ServerSlice = {
   routes,
   jobs,
   extend: mountSocket,
-  listeners: [
-    on(companyClosed, async context => {
-      await context.tx.delete(alerts).where(owned(context, alerts));
-    }),
-  ],
+  listeners: [deleteOnClose(alerts)],
 };

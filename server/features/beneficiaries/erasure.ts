@@ -1,7 +1,6 @@
 import type { CompanyContext, Listener } from '../../shared/context';
-import { owned } from '../../shared/database/records';
 import { defineEvent, emit, on } from '../../shared/events';
-import { companyClosed, partyAnonymised } from '../erasure';
+import { deleteOnClose, partyAnonymised } from '../erasure';
 import { dropBeneficiary } from './handlers';
 import { payingAccounts } from './tables';
 
@@ -17,9 +16,5 @@ export const listeners: Listener[] = [
     await dropBeneficiary(context, party.partyId);
     await emit(context, beneficiaryErased, party);
   }),
-  on(companyClosed, async context => {
-    await context.tx
-      .delete(payingAccounts)
-      .where(owned(context, payingAccounts));
-  }),
+  deleteOnClose(payingAccounts),
 ];

@@ -2,7 +2,6 @@ import type { ServerSlice } from '../../shared/slice';
 import { routes } from './handlers';
 
 export { appendBoqItems } from './positions';
-export { refuseForeignItems } from './refuseForeignItems';
 export { boqItems } from './tables';
 
 export const boqSlice: ServerSlice = { routes };

@@ -14,7 +14,8 @@ import {
   findOwned,
   owned,
 } from '../../shared/database/records';
-import { boqItems, refuseForeignItems } from '../boq';
+import { boqItems } from '../boq';
+import { refuseForeign } from '../projects';
 import {
   lockBilling,
   readOrderLines,
@@ -66,7 +67,12 @@ export async function priceLines(
 ): Promise<PricedLine[]> {
   const order = await findOwned(context, workOrders, workOrderId);
   refuseUnlessOpen(order);
-  await refuseForeignItems(context, order.projectId, lines);
+  await refuseForeign(
+    context,
+    order.projectId,
+    boqItems,
+    lines.map(line => line.boqItemId),
+  );
   const orderLines = new Map(
     (await readOrderLines(context, order)).map(line => [line.boqItemId, line]),
   );

@@ -1,7 +1,5 @@
-import { owned } from '../../shared/database/records';
-import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
-import { companyClosed } from '../erasure';
+import { blankOnClose } from '../erasure';
 import { routes } from './handlers';
 import { clientReceipts } from './tables';
 
@@ -9,12 +7,5 @@ export { clientReceipts } from './tables';
 
 export const clientReceiptsSlice: ServerSlice = {
   routes,
-  listeners: [
-    on(companyClosed, async context => {
-      await context.tx
-        .update(clientReceipts)
-        .set({ reference: null, note: null })
-        .where(owned(context, clientReceipts));
-    }),
-  ],
+  listeners: [blankOnClose(clientReceipts, { reference: null, note: null })],
 };

@@ -1,8 +1,7 @@
-import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
 import { stepsWithoutReasons } from '../approvals';
-import { companyClosed } from '../erasure';
+import { blankOnClose } from '../erasure';
 import { entriesOffset } from '../ledger';
 import { routes } from './handlers';
 import { recordOffset } from './lifecycle';
@@ -16,11 +15,6 @@ export const debitNotesSlice: ServerSlice = {
   routes,
   listeners: [
     on(entriesOffset, recordOffset),
-    on(companyClosed, async context => {
-      await context.tx
-        .update(debitNotes)
-        .set({ reason: '', steps: stepsWithoutReasons })
-        .where(owned(context, debitNotes));
-    }),
+    blankOnClose(debitNotes, { reason: '', steps: stepsWithoutReasons }),
   ],
 };

@@ -5,6 +5,7 @@ import { eraseAccount } from './eraseAccount';
 
 export { anonymiseParty } from './anonymise';
 export { accountErased, companyClosed, partyAnonymised } from './events';
+export { blankOnClose, deleteOnClose } from './onClose';
 
 export const erasureSlice: ServerSlice = {
   routes: [handle(accountApi.erase, eraseAccount)],

@@ -1,13 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { NOTE_READERS } from '../../../core/domain/fieldNotes';
-import type {
-  CompanyContext,
-  Listener,
-  MemberContext,
-} from '../../shared/context';
+import type { Listener, MemberContext } from '../../shared/context';
 import { owned, visibleParty } from '../../shared/database/records';
 import { on } from '../../shared/events';
-import { companyClosed } from '../erasure';
+import { deleteOnClose } from '../erasure';
 import { entriesOffset } from '../ledger';
 import { showPhotosOf } from '../photos';
 import { showOffsetOnNote } from './chargeNote';
@@ -27,14 +23,10 @@ const isVisibleIn =
       ),
     )) > 0;
 
-async function deleteAllNotes(context: CompanyContext): Promise<void> {
-  await context.tx.delete(noteEvents).where(owned(context, noteEvents));
-  await context.tx.delete(fieldNotes).where(owned(context, fieldNotes));
-}
-
 export const listeners: Listener[] = [
   showPhotosOf('fieldNote', isVisibleIn(fieldNotes)),
   showPhotosOf('noteEvent', isVisibleIn(noteEvents)),
   on(entriesOffset, showOffsetOnNote),
-  on(companyClosed, deleteAllNotes),
+  deleteOnClose(noteEvents),
+  deleteOnClose(fieldNotes),
 ];

@@ -1,12 +1,18 @@
-import { eq, max } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Indent, indentApi } from '../../../core/contracts/indents';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import { suggestedDay, suggestedOrder } from '../../../core/domain/indents';
 import type { MemberContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { findOwned, one, owned } from '../../shared/database/records';
-import { findProject, refuseIfClosed, todayOn } from '../projects';
-import { materials, refuseForeignMaterials, withFigures } from '../stock';
+import {
+  findProject,
+  nextNumberOn,
+  refuseForeign,
+  refuseIfClosed,
+  todayOn,
+} from '../projects';
+import { materials, withFigures } from '../stock';
 import { toQuantity } from '../../../core/domain/decimal';
 import { moveIndent } from './moveIndent';
 import { listIndents, readIndent } from './queries';
@@ -19,7 +25,12 @@ async function writeLines(
   { id, projectId }: Pick<Indent, 'id' | 'projectId'>,
   lines: NewIndent['lines'],
 ): Promise<void> {
-  await refuseForeignMaterials(context, projectId, lines);
+  await refuseForeign(
+    context,
+    projectId,
+    materials,
+    lines.map(line => line.materialId),
+  );
   await context.tx
     .delete(indentLines)
     .where(owned(context, indentLines, eq(indentLines.indentId, id)));
@@ -34,22 +45,14 @@ export async function draftIndent(
   context: MemberContext,
   { lines, ...fields }: NewIndent,
 ): Promise<Indent> {
-  refuseIfClosed(
-    await findProject(context, fields.projectId, 'lock'),
-    context.now,
-  );
-  const { last } = await one(
-    context.tx
-      .select({ last: max(indents.number) })
-      .from(indents)
-      .where(owned(context, indents, eq(indents.projectId, fields.projectId))),
-  );
+  const number = await nextNumberOn(context, fields.projectId, indents);
+  refuseIfClosed(await findProject(context, fields.projectId), context.now);
   const indent = await one(
     context.tx
       .insert(indents)
       .values({
         ...fields,
-        number: (last ?? 0) + 1,
+        number,
         requestedBy: context.userId,
         createdAt: context.now,
       })

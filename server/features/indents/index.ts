@@ -1,7 +1,6 @@
-import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
-import { companyClosed } from '../erasure';
+import { blankOnClose } from '../erasure';
 import { deliveriesAccepted, receiptCancelled } from '../stock';
 import { fillIndents, unfillIndents } from './fillIndents';
 import { routes } from './handlers';
@@ -14,11 +13,6 @@ export const indentsSlice: ServerSlice = {
   listeners: [
     on(deliveriesAccepted, fillIndents),
     on(receiptCancelled, unfillIndents),
-    on(companyClosed, async context => {
-      await context.tx
-        .update(indents)
-        .set({ remarks: null, reason: null })
-        .where(owned(context, indents));
-    }),
+    blankOnClose(indents, { remarks: null, reason: null }),
   ],
 };

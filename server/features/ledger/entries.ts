@@ -18,7 +18,6 @@ import type {
 } from '../../../core/contracts/ledger';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { Decimal } from '../../../core/domain/decimal';
-import { EARNING_KINDS } from '../../../core/domain/ledger';
 import type { MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import {
@@ -31,6 +30,7 @@ import {
 import { users } from '../../shared/database/tables';
 import { parties } from '../parties';
 import { projects } from '../projects';
+import { signedAmount } from './direction';
 import { ledgerEntries, ledgerReasons, type EntryRow } from './tables';
 
 export type NamedEntry = EntryRow & LedgerEntry;
@@ -102,15 +102,14 @@ async function withRunningBalance(
   account: SQL | undefined,
   entries: LedgerEntry[],
 ): Promise<LedgerEntry[]> {
-  const { seq, kind, amount } = ledgerEntries;
+  const { seq } = ledgerEntries;
   const seqs = entries.map(entry => entry.seq);
   const history = tx
     .select({
       seq,
-      balance:
-        sql<Decimal>`sum(case when ${inArray(kind, EARNING_KINDS)} then ${amount} else -${amount} end) over (order by ${seq})`.as(
-          'balance',
-        ),
+      balance: sql<Decimal>`sum(${signedAmount}) over (order by ${seq})`.as(
+        'balance',
+      ),
     })
     .from(ledgerEntries)
     .where(and(account, lte(seq, Math.max(0, ...seqs))))

@@ -1,10 +1,9 @@
 import { finalAccountOf } from '../../../core/domain/ledger';
 import { ADMINS } from '../../../core/domain/roles';
 import type { Listener } from '../../shared/context';
-import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import { raiseAlert } from '../alerts';
-import { companyClosed, partyAnonymised } from '../erasure';
+import { deleteOnClose, partyAnonymised } from '../erasure';
 import { readBalance } from './balances';
 import { ledgerReasons } from './tables';
 
@@ -20,7 +19,5 @@ export const listeners: Listener[] = [
       });
     }
   }),
-  on(companyClosed, async context => {
-    await context.tx.delete(ledgerReasons).where(owned(context, ledgerReasons));
-  }),
+  deleteOnClose(ledgerReasons),
 ];

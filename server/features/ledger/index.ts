@@ -4,6 +4,7 @@ import { routes } from './handlers';
 
 export { accountKey, groupByAccount } from './accounts';
 export { readBalance, readBalances, reservationsWanted } from './balances';
+export { isEarning, signedAmount } from './direction';
 export { entriesOffset, type Offset } from './offsetEntry';
 export { lockLedger, postEntries, type NewEntry } from './postEntries';
 export { readChain } from './readChain';

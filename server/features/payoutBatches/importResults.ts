@@ -1,4 +1,4 @@
-import { eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type {
   BankResult,
@@ -9,19 +9,17 @@ import type {
   SheetPreview,
 } from '../../../core/contracts/sheets';
 import { Refusal } from '../../../core/domain/refusal';
-import type { CompanyContext, MemberContext } from '../../shared/context';
+import type { MemberContext } from '../../shared/context';
 import { findOwned, lookUp, owned } from '../../shared/database/records';
 import type { BankAnswer } from '../../shared/ports/payoutRail';
 import { previewStore } from '../../shared/sheets/previews';
-import { sheetImports } from '../../shared/sheets/tables';
 import { verifyPinOrDevice } from '../accounts';
 import { lockLedger } from '../ledger';
 import { parties } from '../parties';
 import { applyAnswers, payoutBatches, payouts } from '../payouts';
 import { readResults, type BatchedPayout } from './readResults';
 
-const IMPORT_KIND = 'payoutResults';
-const previews = previewStore<BankAnswer>(IMPORT_KIND);
+export const previews = previewStore<BankAnswer>('payoutResults');
 
 function readBatched(
   context: MemberContext,
@@ -87,20 +85,4 @@ export async function commitResults(
       }
     },
   );
-}
-
-/** A bank's reasons can name the account's holder. */
-export async function discardOpenResults(
-  context: CompanyContext,
-): Promise<void> {
-  await context.tx
-    .delete(sheetImports)
-    .where(
-      owned(
-        context,
-        sheetImports,
-        eq(sheetImports.kind, IMPORT_KIND),
-        isNull(sheetImports.committedAt),
-      ),
-    );
 }

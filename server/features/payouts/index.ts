@@ -1,13 +1,8 @@
-import { payoutApi } from '../../../core/contracts/payouts';
-import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
+import { routes } from './handlers';
 import { listeners } from './listeners';
-import { payRun, quoteRun } from './payRun';
-import { listPayouts, readInFlight, readPayoutDetail } from './queries';
-import { confirmQuote, dropOldQuotes, quotePayout } from './quotes';
-import { recordPayment } from './recordPayment';
+import { dropOldQuotes } from './quotes';
 import { chasePayouts, sendPayouts } from './sendPayouts';
-import { cancelPayout, settlePayout } from './settlePayout';
 
 export { applyAnswers } from './applyAnswers';
 export { lockSoundLedger } from './lockSoundLedger';
@@ -17,18 +12,7 @@ export { newBatchReference, PAYOUT_REFERENCE } from './references';
 export { payoutBatches, payouts } from './tables';
 
 export const payoutsSlice: ServerSlice = {
-  routes: [
-    handle(payoutApi.list, listPayouts),
-    handle(payoutApi.inFlight, readInFlight),
-    handle(payoutApi.read, readPayoutDetail),
-    handle(payoutApi.quote, quotePayout),
-    handle(payoutApi.confirm, confirmQuote),
-    handle(payoutApi.record, recordPayment),
-    handle(payoutApi.cancel, cancelPayout),
-    handle(payoutApi.settle, settlePayout),
-    handle(payoutApi.quoteRun, quoteRun),
-    handle(payoutApi.payRun, payRun),
-  ],
+  routes,
   listeners,
   jobs: [sendPayouts, chasePayouts, dropOldQuotes],
 };

@@ -1,10 +1,9 @@
-import { eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { eq, ne, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '../../../core/domain/groupBy';
-import { EARNING_KINDS } from '../../../core/domain/ledger';
 import type { EntryPart } from '../../../core/domain/payouts';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
-import { ledgerEntries } from '../ledger';
+import { isEarning, ledgerEntries, signedAmount } from '../ledger';
 import { isStanding, payouts } from './tables';
 
 /**
@@ -27,7 +26,7 @@ export async function readUnpaidEntries(
       amongIds(table.partyId, partyIds),
       condition,
     );
-  const isEarning = inArray(ledgerEntries.kind, [...EARNING_KINDS]);
+
   const { rows } = await context.tx.execute<{
     partyId: string;
     entryId: string;
@@ -36,7 +35,7 @@ export async function readUnpaidEntries(
     select party_id as "partyId", entry_id as "entryId", sum(amount) as amount
     from (
       select party_id, (array_agg(id order by ${isEarning} desc, seq))[1] as entry_id, min(seq) as seq,
-        sum(case when ${isEarning} then amount else -amount end) as amount
+        sum(${signedAmount}) as amount
       from ${ledgerEntries}
       where ${theirs(ledgerEntries, ne(ledgerEntries.kind, 'payout'))}
       group by party_id, coalesce(ref_id, reverses_id, id)

@@ -12,7 +12,8 @@ import {
 } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
 import { boqItems } from '../boq';
-import { materials, refuseForeignMaterials } from '../stock';
+import { refuseForeign } from '../projects';
+import { materials } from '../stock';
 import { norms } from './tables';
 
 const withNames = {
@@ -37,7 +38,7 @@ export const normRoutes: Route[] = [
 
   handle(normApi.set, async (context, input) => {
     const { projectId } = await findOwned(context, boqItems, input.boqItemId);
-    await refuseForeignMaterials(context, projectId, [input]);
+    await refuseForeign(context, projectId, materials, [input.materialId]);
     const figures = {
       qtyPerUnit: toQuantity(input.qtyPerUnit),
       allowedWastePct: toQuantity(input.allowedWastePct ?? '0'),

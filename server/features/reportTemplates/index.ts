@@ -1,9 +1,7 @@
 import { reportTemplateApi } from '../../../core/contracts/reportTemplates';
-import { owned } from '../../shared/database/records';
-import { on } from '../../shared/events';
 import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
-import { companyClosed } from '../erasure';
+import { deleteOnClose } from '../erasure';
 import { listTemplates, readTemplate } from './queries';
 import { reportTemplates } from './tables';
 import {
@@ -25,11 +23,5 @@ export const reportTemplatesSlice: ServerSlice = {
     handle(reportTemplateApi.update, updateTemplate),
     handle(reportTemplateApi.remove, removeTemplate),
   ],
-  listeners: [
-    on(companyClosed, async context => {
-      await context.tx
-        .delete(reportTemplates)
-        .where(owned(context, reportTemplates));
-    }),
-  ],
+  listeners: [deleteOnClose(reportTemplates)],
 };

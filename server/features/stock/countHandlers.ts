@@ -27,11 +27,15 @@ import {
 } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
 import { raiseAlert, withdrawAlert } from '../alerts';
-import { findProject, refuseIfClosed, todayOn } from '../projects';
+import {
+  findProject,
+  refuseForeign,
+  refuseIfClosed,
+  todayOn,
+} from '../projects';
 import { saveLines } from './countLines';
 import { countWithNames, readCount, withLines } from './countQueries';
 import { lockMaterials } from './lockMaterials';
-import { refuseForeignMaterials } from './materialNames';
 import { postMovements } from './postMovements';
 import { materials, stockCountLines, stockCounts } from './tables';
 
@@ -82,7 +86,12 @@ async function submitCount(
   refuseIfClosed(project, context.now);
   const today = todayOn(context, project);
   refuseFutureDay(date, today);
-  await refuseForeignMaterials(context, projectId, lines);
+  await refuseForeign(
+    context,
+    projectId,
+    materials,
+    lines.map(line => line.materialId),
+  );
   await refuseOverlap(context, input);
   const { id } = await one(
     context.tx

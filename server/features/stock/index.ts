@@ -17,7 +17,6 @@ export {
   type AcceptedDelivery,
 } from './events';
 export { readStock, withFigures } from './materialFigures';
-export { refuseForeignMaterials } from './materialNames';
 export { readMovements } from './movementQueries';
 export { materials, stockCounts, stockTransactions } from './tables';
 

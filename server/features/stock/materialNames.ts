@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { notFound, Refusal } from '../../../core/domain/refusal';
+import { Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext } from '../../shared/context';
-import { amongIds, owned } from '../../shared/database/records';
+import { owned } from '../../shared/database/records';
 import { findProject } from '../projects';
 import { isStanding } from './conditions';
 import { materials, stockTransactions, type MaterialRow } from './tables';
@@ -52,24 +52,5 @@ export async function refuseNewUnit(
     (await context.tx.$count(stockTransactions, itsMovements))
   ) {
     throw new Refusal('unitInUse', { field: 'unit' });
-  }
-}
-
-/** The lines must each name a different material. */
-export async function refuseForeignMaterials(
-  context: CompanyContext,
-  projectId: string,
-  lines: readonly { materialId: string }[],
-): Promise<void> {
-  const isListed = amongIds(
-    materials.id,
-    lines.map(line => line.materialId),
-  );
-  const found = await context.tx.$count(
-    materials,
-    owned(context, materials, eq(materials.projectId, projectId), isListed),
-  );
-  if (found < lines.length) {
-    throw notFound();
   }
 }

@@ -10,8 +10,13 @@ import {
   owned,
   updateOwned,
 } from '../../shared/database/records';
-import { refuseForeignItems } from '../boq';
-import { findProject, nextNumberOn, refuseIfClosed } from '../projects';
+import { boqItems } from '../boq';
+import {
+  findProject,
+  nextNumberOn,
+  refuseForeign,
+  refuseIfClosed,
+} from '../projects';
 import { lockOpenTender, readTender } from './queries';
 import { tenderLines, tenders, type TenderRow } from './tables';
 
@@ -22,7 +27,12 @@ async function replaceLines(
   { id, projectId }: TenderRow,
   lines: NewTender['lines'],
 ): Promise<void> {
-  await refuseForeignItems(context, projectId, lines);
+  await refuseForeign(
+    context,
+    projectId,
+    boqItems,
+    lines.map(line => line.boqItemId),
+  );
   await context.tx
     .delete(tenderLines)
     .where(owned(context, tenderLines, eq(tenderLines.tenderId, id)));

@@ -1,38 +1,9 @@
-import { tenderApi } from '../../../core/contracts/tenders';
-import { owned } from '../../shared/database/records';
-import { on } from '../../shared/events';
-import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
-import { companyClosed } from '../erasure';
-import { awardTender, undoAward } from './award';
-import { writeBidForm } from './bidForm';
-import { saveBid, withdrawBid } from './bids';
-import { createTender, deleteTender, editTender } from './drafts';
-import { commitBid, previewBid } from './importBid';
-import { listTenders, readTender } from './queries';
+import { deleteOnClose } from '../erasure';
+import { routes } from './handlers';
 import { tenders } from './tables';
 
 export const tendersSlice: ServerSlice = {
-  routes: [
-    handle(tenderApi.list, listTenders),
-    handle(tenderApi.read, (context, { id }) => readTender(context, id)),
-    handle(tenderApi.create, createTender),
-    handle(tenderApi.update, editTender),
-    handle(tenderApi.remove, deleteTender),
-    handle(tenderApi.form, writeBidForm),
-    handle(tenderApi.putBid, async (context, bid) => {
-      await saveBid(context, bid, 'dropped');
-      return readTender(context, bid.id);
-    }),
-    handle(tenderApi.removeBid, withdrawBid),
-    handle(tenderApi.previewBid, previewBid),
-    handle(tenderApi.commitBid, commitBid),
-    handle(tenderApi.award, awardTender),
-    handle(tenderApi.reopen, undoAward),
-  ],
-  listeners: [
-    on(companyClosed, async context => {
-      await context.tx.delete(tenders).where(owned(context, tenders));
-    }),
-  ],
+  routes,
+  listeners: [deleteOnClose(tenders)],
 };

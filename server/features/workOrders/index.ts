@@ -1,8 +1,7 @@
-import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
 import { stepsWithoutReasons } from '../approvals';
-import { companyClosed } from '../erasure';
+import { blankOnClose } from '../erasure';
 import { progressCorrected } from '../progress';
 import { routes } from './handlers';
 import { refuseCorrectionBelowBilled } from './measured';
@@ -19,11 +18,6 @@ export const workOrdersSlice: ServerSlice = {
   routes,
   listeners: [
     on(progressCorrected, refuseCorrectionBelowBilled),
-    on(companyClosed, async context => {
-      await context.tx
-        .update(workOrders)
-        .set({ title: null, steps: stepsWithoutReasons })
-        .where(owned(context, workOrders));
-    }),
+    blankOnClose(workOrders, { title: null, steps: stepsWithoutReasons }),
   ],
 };

@@ -4,14 +4,12 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { NewOrderLine } from '../../../core/contracts/workOrders';
 import { toQuantity, type Decimal } from '../../../core/domain/decimal';
 import { lineAmount, toMoney } from '../../../core/domain/money';
-import { Refusal } from '../../../core/domain/refusal';
-import { qtyOnBills } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { givenRows, insertMany } from '../../shared/database/bulk';
 import { owned, ownedById } from '../../shared/database/records';
-import { refuseForeignItems } from '../boq';
-import { lockOrder, refuseUnlessOpen } from './locks';
-import { readOrderLines } from './queries';
+import { boqItems } from '../boq';
+import { refuseForeign } from '../projects';
+import { lockOrder } from './locks';
 import { workOrderLines, workOrders, type OrderRow } from './tables';
 
 export const linesOf = (context: CompanyContext, id: string): SQL | undefined =>
@@ -35,7 +33,12 @@ export async function putLines(
   order: OrderRow,
   lines: NewOrderLine[],
 ): Promise<void> {
-  await refuseForeignItems(context, order.projectId, lines);
+  await refuseForeign(
+    context,
+    order.projectId,
+    boqItems,
+    lines.map(line => line.boqItemId),
+  );
   await insertMany(
     context,
     workOrderLines,
@@ -52,42 +55,26 @@ export async function putLines(
   await addUp(context, order.id);
 }
 
-interface QuantityChange {
-  boqItemId: string;
-  /** What is added. An omission is negative. */
-  qty: Decimal;
-  /** For an item that is new to the order. Others keep their rate. */
-  rate?: Decimal | null;
-}
-
-/** Varies an open order, each item at most once. No line goes below what is on bills, open or posted. */
+/** Adds to an order's quantities; an omission is negative. The caller has checked the changes under `lockBilling`. */
 export async function varyOrder(
   context: CompanyContext,
   id: string,
-  changes: QuantityChange[],
+  changes: NewOrderLine[],
 ): Promise<void> {
   const order = await lockOrder(context, id);
-  refuseUnlessOpen(order);
-  const lines = await readOrderLines(context, order);
-  const lineOf = new Map(lines.map(line => [line.boqItemId, line]));
-  const varied = changes.map(({ boqItemId, ...change }) => {
-    const line = lineOf.get(boqItemId);
-    const qty = Big(line?.qty ?? 0).plus(change.qty);
-    const rate = line?.rate ?? change.rate;
-    if (line && qty.lt(qtyOnBills(line))) {
-      throw new Refusal('omissionBelowBilled', {
-        params: {
-          item: line.code || line.description,
-          left: toQuantity(Big(line.qty).minus(qtyOnBills(line))),
-        },
-      });
-    }
-    if (!rate || qty.lt(0)) {
-      throw new Refusal('itemNotOnOrder');
-    }
-    return { boqItemId, qty: toQuantity(qty), rate };
-  });
-  await putLines(context, order, varied);
+  const lines = await context.tx
+    .select()
+    .from(workOrderLines)
+    .where(linesOf(context, id));
+  const qtyOf = new Map(lines.map(line => [line.boqItemId, line.qty]));
+  await putLines(
+    context,
+    order,
+    changes.map(change => ({
+      ...change,
+      qty: toQuantity(Big(change.qty).plus(qtyOf.get(change.boqItemId) ?? 0)),
+    })),
+  );
 }
 
 /** Where a bill's quantities count: nowhere, on an open bill, or on a posted one. */

@@ -7,7 +7,7 @@ import { anonymiseParty } from '../erasure';
 import { lockLedger } from '../ledger';
 import { findProject, todayOn } from '../projects';
 import { workerLeft } from './changeStints';
-import { discardOpenPreviews } from './importWorkers';
+import { previews } from './importWorkers';
 import { workers, type WorkerRow } from './tables';
 
 export const workerErased = defineEvent<WorkerRow, void, CompanyContext>(
@@ -47,7 +47,7 @@ export async function forgetWorker(
     .returning();
   if (worker) {
     await eraseAnswersMentioning(context, [worker.id]);
-    await discardOpenPreviews(context);
+    await previews.discardOpen(context);
     await emit(context, workerErased, worker);
   }
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, isNull } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type {
@@ -8,11 +8,10 @@ import type {
 } from '../../../core/contracts/sheets';
 import type { workerImportApi } from '../../../core/contracts/workerImport';
 import type { WorkerFacts } from '../../../core/contracts/workers';
-import type { CompanyContext, MemberContext } from '../../shared/context';
+import type { MemberContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { lookUp, owned } from '../../shared/database/records';
 import { previewStore } from '../../shared/sheets/previews';
-import { sheetImports } from '../../shared/sheets/tables';
 import { findingAt } from '../../shared/sheets/tableSpec';
 import { toWords } from '../../shared/sheets/titles';
 import { parties } from '../parties';
@@ -21,8 +20,7 @@ import { addWorkers } from './addWorkers';
 import { readWorkerSheet } from './readWorkerSheet';
 import { workers } from './tables';
 
-const IMPORT_KIND = 'workers';
-const previews = previewStore<WorkerFacts>(IMPORT_KIND);
+export const previews = previewStore<WorkerFacts>('workers');
 
 /** Each contractor's id by name, with case and punctuation set aside. */
 async function readContractors(
@@ -122,19 +120,3 @@ export const commitImport = (
     await insertMany(context, parties, newContractors);
     await addWorkers(context, projectId, given);
   });
-
-/** A preview that was never committed still holds its names. */
-export async function discardOpenPreviews(
-  context: CompanyContext,
-): Promise<void> {
-  await context.tx
-    .delete(sheetImports)
-    .where(
-      owned(
-        context,
-        sheetImports,
-        eq(sheetImports.kind, IMPORT_KIND),
-        isNull(sheetImports.committedAt),
-      ),
-    );
-}

@@ -40,6 +40,8 @@ interface PreviewStore<Item> {
     input: SheetCommit,
     add: (targetId: string, items: Item[]) => Promise<unknown>,
   ): Promise<SheetImported>;
+  /** A preview that was never committed still holds the sheet's names. */
+  discardOpen(context: CompanyContext): Promise<void>;
 }
 
 const SHOWN_ITEMS = 1000;
@@ -141,6 +143,19 @@ export const previewStore = <Item>(kind: string): PreviewStore<Item> => ({
       committedAt: context.now,
     });
     return { id, itemCount: preview.itemCount, committedAt: context.now };
+  },
+
+  async discardOpen(context) {
+    await context.tx
+      .delete(sheetImports)
+      .where(
+        owned(
+          context,
+          sheetImports,
+          eq(sheetImports.kind, kind),
+          isNull(sheetImports.committedAt),
+        ),
+      );
   },
 });
 
