@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../domain/calendar';
+import { clockTimeIn, dayIn, type Day, type Instant } from '../domain/calendar';
 import { QUANTITY_DECIMALS, roundTo, type Decimal } from '../domain/decimal';
 import { toMoney } from '../domain/money';
 import type { DecimalMark } from '../domain/typedNumber';
@@ -85,7 +85,13 @@ export function createFormats({
       })).format(new Date(value));
   };
   const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-  const clock = { hour: 'numeric', minute: '2-digit', timeZone } as const;
+  const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  // Hermes knows only the phone's own zone names, and throws on a newer one such as Europe/Kyiv.
+  const times = (options: Intl.DateTimeFormatOptions): Formats['time'] => {
+    const write = dates(options);
+    return instant =>
+      write(`${dayIn(timeZone, instant)}T${clockTimeIn(timeZone, instant)}Z`);
+  };
 
   return {
     decimalMark,
@@ -112,7 +118,7 @@ export function createFormats({
     day: dates(date),
     shortDay: dates({ day: 'numeric', month: 'short' }),
     month: dates({ month: 'short', year: 'numeric' }),
-    time: dates(clock),
-    dayAndTime: dates({ ...date, ...clock }),
+    time: times(clock),
+    dayAndTime: times({ ...date, ...clock }),
   };
 }

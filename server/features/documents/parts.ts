@@ -96,14 +96,6 @@ export const signatures = (t: TFunction, ...signers: Signer[]): Block => ({
   })),
 });
 
-export const itemText = ({
-  code,
-  description,
-}: {
-  code: string;
-  description: string;
-}): string => `${code} ${description}`.trim();
-
 export const itemColumns = (t: TFunction): TableColumn[] => [
   { label: t('documents.serial'), kind: 'serial' },
   { label: t('common.description'), kind: 'text' },

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Bill, BillLine } from '../../../core/contracts/bills';
 import type { FileAnswer } from '../../../core/contracts/fields';
 import type { Fact } from '../../../core/contracts/table';
+import { itemTitle } from '../../../core/domain/itemTitle';
 import {
   billSteps,
   billTitle,
@@ -16,7 +17,6 @@ import { readBill } from '../bills';
 import { workOrders } from '../workOrders';
 import {
   itemColumns,
-  itemText,
   knownFacts,
   letterheadOf,
   priceColumns,
@@ -28,8 +28,8 @@ import {
 function measuredWork(t: TFunction, formats: Formats, { lines }: Bill): Block {
   const describe = (line: BillLine): string =>
     Big(line.claimedQty).eq(line.qty)
-      ? itemText(line)
-      : `${itemText(line)}\n${t('bills.cut', { qty: formats.quantity(line.claimedQty, line.unit), reason: line.reason ?? '' })}`;
+      ? itemTitle(line)
+      : `${itemTitle(line)}\n${t('bills.cut', { qty: formats.quantity(line.claimedQty, line.unit), reason: line.reason ?? '' })}`;
   return {
     type: 'table',
     columns: [

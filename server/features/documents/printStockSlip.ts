@@ -2,13 +2,13 @@ import { eq } from 'drizzle-orm';
 import type { TFunction } from 'i18next';
 import type { FileAnswer } from '../../../core/contracts/fields';
 import type { StockTxn } from '../../../core/contracts/stock';
+import { itemTitle } from '../../../core/domain/itemTitle';
 import type { MemberContext } from '../../shared/context';
 import { findOwned, one, owned } from '../../shared/database/records';
 import type { Block } from '../../shared/files';
 import { boqItems } from '../boq';
 import { isStanding, readMovements, stockTransactions } from '../stock';
 import {
-  itemText,
   knownFacts,
   letterheadOf,
   referenceOf,
@@ -124,7 +124,7 @@ export async function printStockSlip(
           label: t('stock.recordedAt'),
           value: formats.dayAndTime(movement.capturedAt),
         },
-        { label: t('documents.usedFor'), value: item && itemText(item) },
+        { label: t('documents.usedFor'), value: item && itemTitle(item) },
         { label: t('stock.remarks'), value: movement.remarks },
       ),
       slip === 'receive'

@@ -1,12 +1,12 @@
 import Big from 'big.js';
 import type { FileAnswer } from '../../../core/contracts/fields';
+import { itemTitle } from '../../../core/domain/itemTitle';
 import type { MemberContext } from '../../shared/context';
 import { findOwned } from '../../shared/database/records';
 import { parties } from '../parties';
 import { readWorkOrder } from '../workOrders';
 import {
   itemColumns,
-  itemText,
   knownFacts,
   letterheadOf,
   priceColumns,
@@ -53,7 +53,14 @@ export async function printWorkOrder(
         ],
         lines: order.lines.map(
           ({ unit, qty, rate, amount, ...item }, index) => ({
-            cells: [String(index + 1), itemText(item), unit, qty, rate, amount],
+            cells: [
+              String(index + 1),
+              itemTitle(item),
+              unit,
+              qty,
+              rate,
+              amount,
+            ],
           }),
         ),
       },

@@ -10,7 +10,7 @@ import type { CompanyContext } from '../../shared/context';
 import { owned } from '../../shared/database/records';
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
-import { accountErased, companyClosed } from '../erasure';
+import { accountErased, deleteOnClose } from '../erasure';
 import { templateRemoved } from '../reportTemplates';
 import { deliverReport } from './deliverReport';
 import { routes } from './handlers';
@@ -19,7 +19,7 @@ import { reportDeliveries, reportSchedules } from './tables';
 
 async function dropSchedules(
   context: CompanyContext,
-  condition?: SQL,
+  condition: SQL | undefined,
 ): Promise<void> {
   await context.tx
     .delete(reportSchedules)
@@ -57,7 +57,7 @@ export const reportSchedulesSlice: ServerSlice = {
   jobs: [queueScheduledReports, deliverReport],
   listeners: [
     on(accountErased, forgetUser),
-    on(companyClosed, context => dropSchedules(context)),
+    deleteOnClose(reportSchedules),
     on(templateRemoved, (context, { id }) =>
       dropSchedules(context, eq(reportSchedules.template, id)),
     ),

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { SheetLayout, SheetOptions } from '../../../core/contracts/sheets';
 import type { ImportedRate } from '../../../core/contracts/tenders';
+import { itemTitle } from '../../../core/domain/itemTitle';
 import { lineAmount } from '../../../core/domain/money';
 import { shorten } from '../../shared/sheets/grid';
 import { readTable } from '../../shared/sheets/readTable';
@@ -37,7 +38,7 @@ function doubtAbout(
   if (!isSure) {
     return {
       code: 'bidRowGuessed',
-      params: { item: shorten(`${item.code} ${item.description}`.trim(), 100) },
+      params: { item: shorten(itemTitle(item), 100) },
     };
   }
   if (unit && item.unit && plain(unit) !== plain(item.unit)) {

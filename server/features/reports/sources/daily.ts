@@ -5,6 +5,7 @@ import { dayIn, type Day } from '../../../../core/domain/calendar';
 import { chunksOf } from '../../../../core/domain/chunks';
 import { toQuantity, type Decimal } from '../../../../core/domain/decimal';
 import { groupBy } from '../../../../core/domain/groupBy';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { daysWorked } from '../../../../core/domain/payroll';
 import type { ReportRow } from '../../../../core/domain/reportColumns';
 import type { CompanyContext } from '../../../shared/context';
@@ -81,7 +82,7 @@ const work: Part = async (context, scope) => {
   return done.map(row => ({
     ...row,
     record: 'work',
-    description: `${row.code} ${row.description}`.trim(),
+    description: itemTitle(row),
   }));
 };
 

@@ -1,7 +1,9 @@
-import Big from 'big.js';
 import { eq } from 'drizzle-orm';
 import { dayIn } from '../../../../core/domain/calendar';
-import { NOTE_STATES } from '../../../../core/domain/fieldNotes';
+import {
+  NOTE_STATES,
+  standingCharge,
+} from '../../../../core/domain/fieldNotes';
 import { toMoney } from '../../../../core/domain/money';
 import type { CompanyContext } from '../../../shared/context';
 import { eqIfGiven, owned } from '../../../shared/database/records';
@@ -39,7 +41,7 @@ export const readQuality: Source = async (context, scope) => {
       kind: 'quantity',
     })),
     readMore: allAtOnce(
-      notes.map(({ lat, lng, penalty, ledgerEntryId, ...note }) => ({
+      notes.map(({ lat, lng, ...note }) => ({
         date: dayIn(scope.project.timeZone, note.capturedAt),
         noteType: note.type,
         description: note.text,
@@ -50,12 +52,9 @@ export const readQuality: Source = async (context, scope) => {
             : `${Math.abs(lat).toFixed(GPS_DECIMALS)}°${lat < 0 ? 'S' : 'N'} ${Math.abs(lng).toFixed(GPS_DECIMALS)}°${lng < 0 ? 'W' : 'E'}`,
         dueDate: note.dueDate,
         noteState: note.state,
-        outcome: note.outcome ?? (ledgerEntryId && 'charged'),
-        penalty,
-        charged:
-          ledgerEntryId &&
-          penalty &&
-          toMoney(Big(penalty).minus(note.offsetAmount), currency),
+        outcome: note.outcome ?? (note.ledgerEntryId && 'charged'),
+        penalty: note.penalty,
+        charged: note.ledgerEntryId && toMoney(standingCharge(note), currency),
         photos: note.photos,
       })),
     ),

@@ -11,8 +11,8 @@ import {
   Toolbar,
   useDisclosure,
   type Column,
+  type PillProps,
   type SelectOption,
-  type StatusTone,
 } from '../../../shared/ui';
 import { useAdvances } from '../hooks/useAdvances';
 import { GiveAdvanceSheet } from './GiveAdvanceSheet';
@@ -31,10 +31,7 @@ export function AdvanceList({
     ? { label: t('advances.give'), icon: HandCoins, onPress: giving.open }
     : undefined;
 
-  function pillOf({ isOffset, outstanding }: Advance): {
-    label: string;
-    tone: StatusTone;
-  } {
+  function pillOf({ isOffset, outstanding }: Advance): PillProps {
     if (isOffset) {
       return { label: t('approvals.states.offset'), tone: 'neutral' };
     }

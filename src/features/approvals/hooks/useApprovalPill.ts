@@ -3,7 +3,7 @@ import type {
   ApprovalEvent,
   ApprovalState,
 } from '../../../../core/domain/approval';
-import type { StatusTone } from '../../../shared/ui';
+import type { PillProps, StatusTone } from '../../../shared/ui';
 
 type Stage = ApprovalState | ApprovalEvent;
 
@@ -21,10 +21,7 @@ const TONES: Record<Stage, StatusTone> = {
   reopened: 'moving',
 };
 
-export function useApprovalPill(): (stage: Stage) => {
-  label: string;
-  tone: StatusTone;
-} {
+export function useApprovalPill(): (stage: Stage) => PillProps {
   const { t } = useTranslation();
   return stage => ({
     label: t(`approvals.states.${stage}`),

@@ -10,6 +10,8 @@ import {
   periodAround,
   type Day,
 } from '../../../../core/domain/calendar';
+import { chunksOf } from '../../../../core/domain/chunks';
+import { holds } from '../../../../core/domain/periods';
 import { firstJoined, isOnRoll } from '../../../../core/domain/stints';
 import { tallyOf, type Tally } from '../../../../core/domain/wages';
 import type { Loadable } from '../../../shared/application/loadable';
@@ -53,8 +55,7 @@ export function useWorkerMonth(worker: Worker): WorkerMonthViewModel {
     workerId: worker.id,
     ...month,
   });
-  const isInMonth = (date: Day): boolean =>
-    month.from <= date && date <= month.to;
+  const isInMonth = (date: Day): boolean => holds(month, date);
   const queued = usePendingItems(attendanceKind, source).filter(
     ({ input }) => input.workerId === worker.id && isInMonth(input.date),
   );
@@ -71,9 +72,7 @@ export function useWorkerMonth(worker: Worker): WorkerMonthViewModel {
 
   return {
     firstDay: month.from,
-    weeks: Array.from({ length: days.length / WEEK }, (_, week) =>
-      days.slice(week * WEEK, (week + 1) * WEEK),
-    ),
+    weeks: chunksOf(days, WEEK),
     tally: tallyOf([...marks.values()]),
     source,
     hasEarlier: firstJoined(worker) < month.from,

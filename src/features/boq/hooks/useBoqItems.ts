@@ -6,6 +6,7 @@ import {
   type progressApi,
 } from '../../../../core/contracts/progress';
 import { sum, toQuantity } from '../../../../core/domain/decimal';
+import { groupBy } from '../../../../core/domain/groupBy';
 import {
   pickById,
   type Loadable,
@@ -62,11 +63,10 @@ export function useBoqItems(): LoadableList<ShownBoqItem> {
   const list = useServerItems();
   const queued = usePendingItems(progressKind, list);
   const data = useMemo(() => {
-    const byItem: Record<string, QueuedEntry[]> = {};
-    queued.forEach(entry => (byItem[entry.input.boqItemId] ??= []).push(entry));
+    const byItem = groupBy(queued, entry => entry.input.boqItemId);
     return queued.length === 0
       ? list.data
-      : list.data?.map(item => withQueuedOnce(item, byItem[item.id]));
+      : list.data?.map(item => withQueuedOnce(item, byItem.get(item.id)));
   }, [list.data, queued]);
   return { ...list, data };
 }

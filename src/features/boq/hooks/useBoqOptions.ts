@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import type { SelectOption } from '../../../shared/ui';
 import { useServerItems } from './useBoqItems';
 
@@ -6,10 +7,10 @@ export function useBoqOptions(): SelectOption[] {
   const { data: items } = useServerItems();
   return useMemo(
     () =>
-      (items ?? []).map(({ id, code, description, section }) => ({
-        value: id,
-        label: `${code} ${description}`.trim(),
-        hint: section ?? undefined,
+      (items ?? []).map(item => ({
+        value: item.id,
+        label: itemTitle(item),
+        hint: item.section ?? undefined,
       })),
     [items],
   );

@@ -6,7 +6,7 @@ import {
 } from '../../../../core/contracts/boqImport';
 import { lineAmount } from '../../../../core/domain/money';
 import { useFormats } from '../../../shared/application/formats';
-import { useNavigator } from '../../../shared/application/navigation';
+import { useSectionLink } from '../../../shared/application/navigation';
 import {
   useProject,
   useWorkspace,
@@ -26,15 +26,14 @@ interface BoqImportModel {
 export function useBoqImport(): BoqImportModel {
   const { t } = useTranslation();
   const formats = useFormats();
-  const navigator = useNavigator();
+  const showBoq = useSectionLink()('Site', 'boq');
   const project = useProject();
   const { currency } = useWorkspace();
   const upload = useWrite(boqImportApi.preview);
   const flow = useSheetImport({
     preview: sheet => upload({ projectId: project.id, ...sheet }),
     commit: useWrite(boqImportApi.commit),
-    onDone: () =>
-      navigator.popTo('Tabs', { screen: 'Site', params: { section: 'boq' } }),
+    onDone: showBoq,
   });
   const preview = flow.reading?.preview;
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { SheetImportScreen } from '../../../shared/sheets';
 import { HeroBanner } from '../../../shared/ui';
 import { ImportedItemCard } from '../components/ImportedItemCard';
@@ -27,7 +28,7 @@ export function BoqImportScreen(): ReactElement {
       groupOf={item => item.section}
       renderItem={item => (
         <ImportedItemCard
-          title={`${item.code} ${item.description}`.trim()}
+          title={itemTitle(item)}
           working={`${quantityOf(item)} · ${rateOf(item)}`}
           amount={amountOf(item)}
         />

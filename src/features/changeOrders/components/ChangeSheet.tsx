@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeOrderApi } from '../../../../core/contracts/changeOrders';
+import { FIRM_TYPES } from '../../../../core/contracts/parties';
 import {
   CHANGE_SORTS,
   type ChangeSort,
@@ -55,7 +56,7 @@ function CostFields({ orders }: { orders?: SelectOption[] }): ReactElement {
             <PartyField
               name="partyId"
               label={t('bills.firm')}
-              types={['contractor', 'subcontractor', 'vendor']}
+              types={FIRM_TYPES}
             />
           )}
           <DecimalField

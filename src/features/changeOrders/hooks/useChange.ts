@@ -11,6 +11,7 @@ import type { Loadable } from '../../../shared/application/loadable';
 import {
   useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -36,6 +37,7 @@ export function useChange(): ChangeViewModel {
   const { projects, can } = useWorkspace();
   const { run } = useAction();
   const navigator = useNavigator();
+  const showChanges = useSectionLink()('Finance', 'changes');
   const formats = useFormats();
   const words = useChangeWords();
   const change = useRead(changeOrderApi.read, { id });
@@ -70,10 +72,7 @@ export function useChange(): ChangeViewModel {
       void run(
         async () => {
           await remove({ id });
-          navigator.popTo('Tabs', {
-            screen: 'Finance',
-            params: { section: 'changes' },
-          });
+          showChanges();
         },
         {
           confirm: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeOrderApi } from '../../../../core/contracts/changeOrders';
 import { TWO_PERSON_APPROVAL } from '../../../../core/domain/approval';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
 import {
   Button,
@@ -21,7 +22,6 @@ import {
   ApprovalTimeline,
   useApprovalPill,
 } from '../../approvals';
-import { itemTitle } from '../../workOrders';
 import { ChangeSheet } from '../components/ChangeSheet';
 import { useChange } from '../hooks/useChange';
 import { useChangeWords } from '../hooks/useChangeWords';

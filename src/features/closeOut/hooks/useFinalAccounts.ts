@@ -9,7 +9,7 @@ import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePagedList } from '../../../shared/infrastructure/query';
-import type { StatusTone } from '../../../shared/ui';
+import type { PillProps, StatusTone } from '../../../shared/ui';
 
 export const PARTY_GROUPS = ['firms', 'workers'] as const;
 type PartyGroup = (typeof PARTY_GROUPS)[number];
@@ -35,7 +35,7 @@ interface FinalAccountsViewModel {
   accounts: LoadableList<FinalAccount>;
   group: PartyGroup;
   showGroup(group: PartyGroup): void;
-  pillOf(account: FinalAccount): { label: string; tone: StatusTone };
+  pillOf(account: FinalAccount): PillProps;
   open(account: FinalAccount): void;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FIRM_TYPES } from '../../../../core/contracts/parties';
 import { NOTE_TYPES } from '../../../../core/domain/fieldNotes';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { PhotoField } from '../../../shared/photos';
@@ -18,11 +19,7 @@ export const NotePartyField = ({
 }: {
   isOptional?: boolean;
 }): ReactElement => (
-  <PartyField
-    name="partyId"
-    types={['contractor', 'subcontractor', 'vendor']}
-    isOptional={isOptional}
-  />
+  <PartyField name="partyId" types={FIRM_TYPES} isOptional={isOptional} />
 );
 
 export function NoteFields({

@@ -12,6 +12,7 @@ import type { Loadable } from '../../../shared/application/loadable';
 import {
   useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -49,11 +50,7 @@ export function useIndent(): IndentViewModel {
   const reject = useWrite(indentApi.reject);
   const close = useWrite(indentApi.close);
   const remove = useWrite(indentApi.remove);
-  const leave = (): void =>
-    navigator.popTo('Tabs', {
-      screen: 'Materials',
-      params: { section: 'indents' },
-    });
+  const leave = useSectionLink()('Materials', 'indents');
 
   function eventsOf(indent: Indent): TimelineEvent[] {
     const { isClosedShort, reason } = indent;

@@ -4,7 +4,10 @@ import {
   type LedgerTotals,
   type PartyBalance,
 } from '../../../../core/contracts/ledger';
-import { useNavigator } from '../../../shared/application/navigation';
+import {
+  useNavigator,
+  useSectionLink,
+} from '../../../shared/application/navigation';
 import type { SearchedList } from '../../../shared/application/search';
 import { usePagedList, useRead } from '../../../shared/infrastructure/query';
 import { useLedgerScope, type ScopeChoice } from './useLedgerScope';
@@ -24,6 +27,7 @@ interface BalancesViewModel {
 
 export function useBalances(): BalancesViewModel {
   const navigator = useNavigator();
+  const showParties = useSectionLink()('Site', 'parties');
   const { scope, projectId } = useLedgerScope();
   const [type, setType] = useState<TypeFilter>('all');
   const [search, setSearch] = useState('');
@@ -47,10 +51,6 @@ export function useBalances(): BalancesViewModel {
     openParty: ({ id }) =>
       navigator.navigate('PartyLedger', { id, scope: scope.value }),
     openAudit: () => navigator.navigate('LedgerAudit'),
-    openParties: () =>
-      navigator.navigate('Tabs', {
-        screen: 'Site',
-        params: { section: 'parties' },
-      }),
+    openParties: showParties,
   };
 }

@@ -7,7 +7,10 @@ import { addDays, type Day } from '../../../../core/domain/calendar';
 import { RUN_WORKFLOW } from '../../../../core/domain/payroll';
 import { openActions } from '../../../../core/domain/workflow';
 import { useFormats } from '../../../shared/application/formats';
-import { useNavigator } from '../../../shared/application/navigation';
+import {
+  useNavigator,
+  useSectionLink,
+} from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,
@@ -34,6 +37,7 @@ export function useDraft(run: PayrollRun): DraftViewModel {
   const { workersIn } = useRunTexts();
   const { can, role } = useWorkspace();
   const navigator = useNavigator();
+  const showPayroll = useSectionLink()('Workforce', 'payroll');
   const action = useAction();
   const approve = useWrite(payrollApi.approve);
   const preview = useWrite(payrollApi.preview);
@@ -45,10 +49,7 @@ export function useDraft(run: PayrollRun): DraftViewModel {
 
   async function discardAndLeave(): Promise<void> {
     await discard({ id });
-    navigator.popTo('Tabs', {
-      screen: 'Workforce',
-      params: { section: 'payroll' },
-    });
+    showPayroll();
   }
 
   return {

@@ -9,7 +9,7 @@ import { sum, type Decimal } from '../../../../core/domain/decimal';
 import { daysWorked } from '../../../../core/domain/payroll';
 import { periodText } from '../../../../core/locales/periodText';
 import { useFormats } from '../../../shared/application/formats';
-import type { StatusTone } from '../../../shared/ui';
+import type { PillProps } from '../../../shared/ui';
 
 const TONES = {
   draft: 'neutral',
@@ -18,18 +18,13 @@ const TONES = {
   offset: 'neutral',
 } as const;
 
-interface StatePill {
-  label: string;
-  tone: StatusTone;
-}
-
 interface RunTexts {
   periodOf(period: Period): string;
   workersIn(group: { workerCount: number }): string;
   /** An amount that comes off the pay. */
   deducted(amount: Decimal): string;
-  pillOfRun(run: RunSummary): StatePill;
-  pillOfLine(line: PayrollLine): StatePill | undefined;
+  pillOfRun(run: RunSummary): PillProps;
+  pillOfLine(line: PayrollLine): PillProps | undefined;
   workOf(line: PayrollLine): string;
   flagsOf(line: PayrollLine): string[];
 }
@@ -37,7 +32,7 @@ interface RunTexts {
 export function useRunTexts(): RunTexts {
   const { t } = useTranslation();
   const formats = useFormats();
-  const pill = (state: keyof typeof TONES): StatePill => ({
+  const pill = (state: keyof typeof TONES): PillProps => ({
     label: t(`payroll.states.${state}`),
     tone: TONES[state],
   });

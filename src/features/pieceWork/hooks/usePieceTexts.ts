@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { PieceInput } from '../../../../core/contracts/pieceWork';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
 import { useBoqItems } from '../../boq';
 import { useWorkers } from '../../workers';
@@ -25,7 +26,7 @@ export function usePieceTexts(): (input: PieceInput) => PieceTexts {
       } = itemById.get(boqItemId) ?? {};
       return {
         worker: names.get(workerId) ?? '',
-        item: `${code} ${description}`.trim(),
+        item: itemTitle({ code, description }),
         unit,
         quantity: formats.quantity(qty, unit),
         day: formats.day(date),

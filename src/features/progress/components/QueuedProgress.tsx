@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { progressApi } from '../../../../core/contracts/progress';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { loggedQuantity } from '../../../../core/domain/measurement';
 import { useFormats } from '../../../shared/application/formats';
 import type { SummaryProps } from '../../../shared/application/queuedKinds';
@@ -21,11 +22,7 @@ export function QueuedProgress({
   ];
   return (
     <>
-      {item && (
-        <Text numberOfLines={2}>
-          {`${item.code} ${item.description}`.trim()}
-        </Text>
-      )}
+      {item && <Text numberOfLines={2}>{itemTitle(item)}</Text>}
       <Text variant="label" isFigure>
         {facts.filter(Boolean).join(' · ')}
       </Text>

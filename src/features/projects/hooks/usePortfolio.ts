@@ -1,4 +1,5 @@
 import { projectApi, type Project } from '../../../../core/contracts/projects';
+import { chunksOf } from '../../../../core/domain/chunks';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
@@ -26,9 +27,7 @@ export function usePortfolio(): PortfolioViewModel {
     companyName: user.company?.name,
     rows: {
       ...projects,
-      data: projects.data?.flatMap((_, index, all) =>
-        index % across ? [] : [all.slice(index, index + across)],
-      ),
+      data: projects.data && chunksOf(projects.data, across),
     },
     currentId: project?.id,
     isEditable: can(projectApi.create),

@@ -7,8 +7,8 @@ import {
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
-  useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -40,18 +40,13 @@ export function useCountDetail(): CountViewModel {
   const { t } = useTranslation();
   const { id } = useParams<'StockCount'>();
   const formats = useFormats();
-  const navigator = useNavigator();
   const texts = useCountTexts();
   const action = useAction();
   const source = useRead(stockCountApi.read, { id });
   const approve = useWrite(stockCountApi.approve);
   const reject = useWrite(stockCountApi.reject);
   const withdraw = useWrite(stockCountApi.withdraw);
-  const leave = (): void =>
-    navigator.popTo('Tabs', {
-      screen: 'Materials',
-      params: { section: 'counts' },
-    });
+  const leave = useSectionLink()('Materials', 'counts');
   const asking = (
     confirmLabel: string,
     text: string,

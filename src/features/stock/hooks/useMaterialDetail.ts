@@ -1,8 +1,8 @@
 import type { Material } from '../../../../core/contracts/materials';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
-  useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useMaterial } from './useMaterials';
 import { useMaterialTexts, type MaterialTexts } from './useMaterialTexts';
@@ -17,15 +17,11 @@ interface MaterialViewModel {
 
 export function useMaterialDetail(): MaterialViewModel {
   const { id } = useParams<'Material'>();
-  const navigator = useNavigator();
+  const showStock = useSectionLink()('Materials', 'stock');
   return {
     source: useMaterial(id),
     texts: useMaterialTexts(),
     recording: useRecording(id),
-    leave: () =>
-      navigator.popTo('Tabs', {
-        screen: 'Materials',
-        params: { section: 'stock' },
-      }),
+    leave: showStock,
   };
 }

@@ -6,7 +6,7 @@ import {
 import type { OutputOf } from '../../../../core/contracts/operation';
 import type { Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
-import { useNavigator } from '../../../shared/application/navigation';
+import { useSectionLink } from '../../../shared/application/navigation';
 import {
   useProject,
   useWorkspace,
@@ -25,7 +25,7 @@ interface MaterialImportViewModel {
 
 export function useMaterialImport(): MaterialImportViewModel {
   const formats = useFormats();
-  const navigator = useNavigator();
+  const showStock = useSectionLink()('Materials', 'stock');
   const projectId = useProject().id;
   const { today } = useWorkspace();
   const [date, setDate] = useState(today);
@@ -34,11 +34,7 @@ export function useMaterialImport(): MaterialImportViewModel {
   const flow = useSheetImport({
     preview: sheet => upload({ projectId, ...sheet }),
     commit: input => commit({ ...input, date }),
-    onDone: () =>
-      navigator.popTo('Tabs', {
-        screen: 'Materials',
-        params: { section: 'stock' },
-      }),
+    onDone: showStock,
   });
   return {
     flow,

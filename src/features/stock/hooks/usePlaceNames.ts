@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import type { Destination } from '../../../../core/domain/stock';
 import { useBoqItems } from '../../boq';
 import { useFirms } from '../../parties';
@@ -16,10 +17,7 @@ export function usePlaceNames(): (place: Place) => string {
     () =>
       new Map<unknown, string>([
         ...(firms ?? []).map(({ id, name }) => [id, name] as const),
-        ...(items ?? []).map(
-          ({ id, code, description }) =>
-            [id, `${code} ${description}`.trim()] as const,
-        ),
+        ...(items ?? []).map(item => [item.id, itemTitle(item)] as const),
       ]),
     [firms, items],
   );

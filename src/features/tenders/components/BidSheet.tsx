@@ -6,6 +6,7 @@ import {
   type Tender,
   type TenderLine,
 } from '../../../../core/contracts/tenders';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { valueOfBid } from '../../../../core/domain/tenders';
 import { useFormats } from '../../../shared/application/formats';
 import { useWorkspace } from '../../../shared/application/workspace';
@@ -17,7 +18,6 @@ import {
   useFieldValue,
 } from '../../../shared/ui';
 import { PartyField } from '../../parties';
-import { itemTitle } from '../../workOrders';
 import { useBidSheet, type TypedBid } from '../hooks/useBidSheet';
 import { BidFigures } from './BidFigures';
 

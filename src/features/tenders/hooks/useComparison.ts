@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tender } from '../../../../core/contracts/tenders';
 import type { Decimal } from '../../../../core/domain/decimal';
-import { itemTitle } from '../../workOrders';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 
 export interface Price {
   rate?: Decimal | null;

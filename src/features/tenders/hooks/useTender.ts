@@ -5,6 +5,7 @@ import type { Loadable } from '../../../shared/application/loadable';
 import {
   useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -33,6 +34,7 @@ export function useTender(): TenderViewModel {
   const { t } = useTranslation();
   const { id } = useParams<'Tender'>();
   const navigator = useNavigator();
+  const showTenders = useSectionLink()('Finance', 'tenders');
   const { run } = useAction();
   const [page, showPage] = useState<TenderPage>('bids');
   const tender = useRead(tenderApi.read, { id });
@@ -66,10 +68,7 @@ export function useTender(): TenderViewModel {
     remove: () =>
       ask('remove', async () => {
         await remove({ id });
-        navigator.popTo('Tabs', {
-          screen: 'Finance',
-          params: { section: 'tenders' },
-        });
+        showTenders();
       }),
   };
 }

@@ -7,12 +7,12 @@ import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePagedList } from '../../../shared/infrastructure/query';
-import type { StatusTone } from '../../../shared/ui';
+import type { PillProps } from '../../../shared/ui';
 
 interface TendersViewModel {
   tenders: LoadableList<TenderSummary>;
   isAddable: boolean;
-  pillOf(tender: TenderSummary): { label: string; tone: StatusTone };
+  pillOf(tender: TenderSummary): PillProps;
   open(tender: TenderSummary): void;
 }
 

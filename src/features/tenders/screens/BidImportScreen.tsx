@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportedRate } from '../../../../core/contracts/tenders';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
 import { SheetImportScreen } from '../../../shared/sheets';
 import { HeroBanner, RowCard } from '../../../shared/ui';
-import { itemTitle } from '../../workOrders';
 import { useBidImport } from '../hooks/useBidImport';
 
 export function BidImportScreen(): ReactElement {

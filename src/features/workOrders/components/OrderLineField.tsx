@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Decimal } from '../../../../core/domain/decimal';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import {
   qtyAboveBoq,
   qtyLeftToOrder,
@@ -10,7 +11,6 @@ import { useFormats } from '../../../shared/application/formats';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { DecimalField, FieldRow, Notice, Text } from '../../../shared/ui';
 import type { OrderableItem } from '../hooks/useOrderableItems';
-import { itemTitle } from './ItemList';
 
 interface OrderLineFieldProps {
   name: string;

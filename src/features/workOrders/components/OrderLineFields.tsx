@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
 import {
   Button,
@@ -13,7 +14,6 @@ import {
 } from '../../../shared/ui';
 import { useOrderLineFields } from '../hooks/useOrderLineFields';
 import type { OrderableItem } from '../hooks/useOrderableItems';
-import { itemTitle } from './ItemList';
 import { OrderLineField } from './OrderLineField';
 
 /** Edits the form's `lines`, which follow the items chosen in its `itemIds`. Both start as arrays. */

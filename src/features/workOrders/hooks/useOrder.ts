@@ -6,8 +6,8 @@ import {
 import { isOpenOrder, qtyOnBills } from '../../../../core/domain/workOrders';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
-  useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -27,7 +27,7 @@ export function useOrder(): OrderViewModel {
   const { t } = useTranslation();
   const { id } = useParams<'WorkOrder'>();
   const { can } = useWorkspace();
-  const navigator = useNavigator();
+  const showOrders = useSectionLink()('Finance', 'orders');
   const { run } = useAction();
   const order = useRead(workOrderApi.read, { id });
   const close = useWrite(workOrderApi.close);
@@ -65,10 +65,7 @@ export function useOrder(): OrderViewModel {
     isEditable &&
       asking('remove', async () => {
         await remove({ id });
-        navigator.popTo('Tabs', {
-          screen: 'Finance',
-          params: { section: 'orders' },
-        });
+        showOrders();
       }),
   ];
   return { order, isEditable, actions: actions.filter(action => !!action) };

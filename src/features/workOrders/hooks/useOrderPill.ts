@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { OrderSummary } from '../../../../core/contracts/workOrders';
-import type { StatusTone } from '../../../shared/ui';
+import type { PillProps } from '../../../shared/ui';
 import { useApprovalPill } from '../../approvals';
 
-export function useOrderPill(): (order: OrderSummary) => {
-  label: string;
-  tone: StatusTone;
-} {
+export function useOrderPill(): (order: OrderSummary) => PillProps {
   const { t } = useTranslation();
   const pillOf = useApprovalPill();
   return ({ state, isClosed }) => {

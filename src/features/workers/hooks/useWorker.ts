@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { workerApi, type Worker } from '../../../../core/contracts/workers';
 import { pickById, type Loadable } from '../../../shared/application/loadable';
 import {
-  useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -25,7 +25,7 @@ export function useWorker(): WorkerViewModel {
   const { t } = useTranslation();
   const { id } = useParams<'Worker'>();
   const { can } = useWorkspace();
-  const navigator = useNavigator();
+  const showWorkers = useSectionLink()('Workforce', 'workers');
   const action = useAction();
   const erase = useWrite(workerApi.erase);
   const remove = useWrite(workerApi.remove);
@@ -56,10 +56,7 @@ export function useWorker(): WorkerViewModel {
     remove: () =>
       askThen('delete', async () => {
         await remove({ id });
-        navigator.popTo('Tabs', {
-          screen: 'Workforce',
-          params: { section: 'workers' },
-        });
+        showWorkers();
       }),
   };
 }
