@@ -17,7 +17,7 @@ import {
 } from './fields';
 import { defineOperation } from './operation';
 
-export const ADVANCE_GIVERS: readonly Role[] = ['admin', 'supervisor'];
+const ADVANCE_GIVERS: readonly Role[] = ['admin', 'supervisor'];
 /** Supervisors and engineers see workers' advances only, and a contractor their own. */
 export const ADVANCE_READERS: readonly Role[] = [
   ...ADVANCE_GIVERS,

@@ -62,7 +62,6 @@ const balanceSchema = z.object({
   retentionHeld: decimal,
   advanceNotYetDue: decimal,
 });
-export type Balance = z.infer<typeof balanceSchema>;
 
 const partyBalanceSchema = balanceSchema.extend({
   id,

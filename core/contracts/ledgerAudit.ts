@@ -64,7 +64,6 @@ const sealSchema = z.object({
   signature: z.string().nullable(),
   publicKey: z.string(),
 });
-export type LedgerSeal = z.infer<typeof sealSchema>;
 
 export const ledgerAuditApi = {
   run: defineOperation({

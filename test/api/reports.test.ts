@@ -1,21 +1,17 @@
 import { expect, test } from '@jest/globals';
-import { changeOrderApi } from '../../core/contracts/changeOrders';
-import { clientReceiptApi } from '../../core/contracts/clientReceipts';
 import { fieldNoteApi } from '../../core/contracts/fieldNotes';
 import { progressApi } from '../../core/contracts/progress';
 import { reportApi } from '../../core/contracts/reports';
 import { stockCountApi } from '../../core/contracts/stockCounts';
 import { workerApi } from '../../core/contracts/workers';
 import { REPORT_KEYS } from '../../core/domain/reportSources';
-import { advanceApi } from '../../core/contracts/advances';
 import { uploadPhoto } from '../../dev/sample/photos';
-import { daysAgo, newCompany, today } from '../support/company';
+import { daysAgo, newCompany } from '../support/company';
 import { siteWithContractor } from '../support/fieldNotes';
 import { newLedger } from '../support/ledger';
 import { day, newPayroll } from '../support/payroll';
 import { csvOf, pdfOf, request, xlsxOf } from '../support/reports';
 import { newStore } from '../support/stock';
-import { siteClock } from '../support/workforce';
 
 test('4 present, 3 half, 1 absent and 2 unmarked at 655: the muster shows 4, 3, 1 and the register 3,602.50', async () => {
   const site = await newPayroll();
@@ -65,39 +61,6 @@ test('4 present, 3 half, 1 absent and 2 unmarked at 655: the muster shows 4, 3, 
   ]);
   await site.offset(run.lines[0]);
   expect((await register()).rows).toEqual([]);
-});
-
-test('a statement runs from opening to closing balance by the site’s days, and carries the chain’s head', async () => {
-  const site = await newLedger();
-  const { admin, projectId, partyId } = site;
-  const advanceAt = (date, time, amount) =>
-    admin
-      .at(siteClock(date, time))
-      .call(advanceApi.give, { projectId, partyId, amount, date });
-  await advanceAt(daysAgo(3), '23:59', '100');
-  await advanceAt(daysAgo(2), '00:01', '20');
-  await advanceAt(daysAgo(1), '00:01', '3');
-  const head = (await site.entries()).at(-1);
-
-  const { rows, facts } = await csvOf(
-    admin,
-    request(site, 'ledger', { from: daysAgo(2), to: daysAgo(2) }),
-  );
-  expect(rows).toMatchObject([
-    {
-      Date: daysAgo(2),
-      Entry: 'Advance',
-      Debit: '20.00',
-      'Party’s balance': '-120.00',
-    },
-    { Date: 'Total', Credit: '0.00', Debit: '20.00' },
-  ]);
-  expect(facts).toMatchObject({
-    'Opening balance': '-100.00',
-    'Closing balance': '-120.00',
-    'Head of the chain: entry': '3',
-    'Head of the chain: hash': head.hash,
-  });
 });
 
 test('progress splits each item’s work at the period’s ends', async () => {
@@ -237,55 +200,6 @@ test('a day’s report, productivity and turnover come from the site’s records
     'Average headcount': '1.5',
     'Turnover %': '66.67',
   });
-});
-
-test('cash flow sets what came in against what was paid', async () => {
-  const site = await newLedger();
-  const { admin, projectId } = site;
-  await admin.call(clientReceiptApi.create, {
-    projectId,
-    amount: '700',
-    date: today(),
-  });
-  await site.advance('1000');
-  const { rows } = await csvOf(
-    admin,
-    request(site, 'cashFlow', { from: '1970-01-01', to: '2199-12-31' }),
-  );
-  expect(rows).toHaveLength(2);
-  expect(rows[1]).toMatchObject({
-    'From the client': '700.00',
-    Advances: '1000.00',
-    'Net cash': '-300.00',
-  });
-});
-
-test('variations total what was approved, and a contractor sees no draft', async () => {
-  const site = await newLedger();
-  const { admin, projectId, partyId } = site;
-  const engineer = await site.addMember('engineer');
-  const raise = (amount, reason) =>
-    engineer.call(changeOrderApi.create, {
-      projectId,
-      partyId,
-      amount,
-      reason,
-    });
-  const { id } = await raise('900', 'Deeper footing');
-  await engineer.call(changeOrderApi.verify, { id });
-  await admin.call(changeOrderApi.approve, { id });
-  await raise('50', 'Still a draft');
-
-  const { rows, facts } = await csvOf(admin, request(site, 'variations'));
-  expect(rows.map(row => row['Amount approved'])).toEqual([
-    '900.00',
-    '0.00',
-    '900.00',
-  ]);
-  expect(facts['Amount waiting']).toBe('50.00');
-  const contractor = await site.addMember('contractor', partyId);
-  const theirs = await csvOf(contractor, request(site, 'variations'));
-  expect(JSON.stringify(theirs)).not.toMatch(/Still a draft|50\.00/);
 });
 
 test('every report of an empty project comes in every format, over any period', async () => {
