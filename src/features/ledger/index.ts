@@ -10,7 +10,6 @@ import type { LedgerScope } from './hooks/useLedgerScope';
 export { AnyPartyField } from './components/AnyPartyField';
 export { PartyAction } from './components/PartyAction';
 export { useEntryLink } from './hooks/useEntryLink';
-export { useEntryTitle } from './hooks/useEntryTitle';
 
 declare module '../../shared/application/slice' {
   interface Routes {

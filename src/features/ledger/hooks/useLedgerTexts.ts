@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { LedgerEntry } from '../../../../core/contracts/ledger';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { effectOnBalance, leftToOffset } from '../../../../core/domain/ledger';
+import { entryTitle } from '../../../../core/locales/entryTitle';
 import { useFormats } from '../../../shared/application/formats';
 import { useWorkspace } from '../../../shared/application/workspace';
-import { useEntryTitle } from './useEntryTitle';
 
 interface LedgerTexts {
   title(entry: LedgerEntry): string;
@@ -21,7 +21,7 @@ export function useLedgerTexts(): LedgerTexts {
   const formats = useFormats();
   const isParty = useWorkspace().role === 'contractor';
   return {
-    title: useEntryTitle(),
+    title: entry => entryTitle(t, entry),
     effect(entry) {
       const effect = effectOnBalance(entry);
       return (effect.gt(0) ? '+' : '') + formats.money(effect.toFixed());

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PayoutDetail } from '../../../../core/contracts/payouts';
+import { entryTitle } from '../../../../core/locales/entryTitle';
 import { useFormats } from '../../../shared/application/formats';
 import { useNavigator } from '../../../shared/application/navigation';
 import { DetailCard, RowCard, Section } from '../../../shared/ui';
-import { useEntryLink, useEntryTitle } from '../../ledger';
+import { useEntryLink } from '../../ledger';
 
 export function PayoutFacts({
   payout,
@@ -14,7 +15,6 @@ export function PayoutFacts({
   const { t } = useTranslation();
   const { money, dayAndTime } = useFormats();
   const navigator = useNavigator();
-  const titleOf = useEntryTitle();
   const entryLink = useEntryLink(payout.ledgerEntryId);
   const { beneficiary, batchId, payrollRunId } = payout;
   const hasCost = payout.state !== 'failed';
@@ -72,7 +72,7 @@ export function PayoutFacts({
           {payout.settles.map(entry => (
             <RowCard
               key={entry.id}
-              title={titleOf(entry)}
+              title={entryTitle(t, entry)}
               subtitle={dayAndTime(entry.postedAt)}
               amount={money(entry.part)}
               onPress={() =>

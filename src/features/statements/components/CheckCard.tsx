@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StatementCheck } from '../../../../core/domain/statement';
+import { entryTitle } from '../../../../core/locales/entryTitle';
 import type { Formats } from '../../../../core/locales/formats';
 import { DetailRow, Panel, RowCard, Text } from '../../../shared/ui';
-import { useEntryTitle } from '../../ledger';
 
 const MOST_ENTRIES_NAMED = 10;
 
@@ -15,7 +15,6 @@ export function CheckCard({
   formats: Formats;
 }): ReactElement {
   const { t } = useTranslation();
-  const titleOf = useEntryTitle();
   const outcome = isPassed ? 'passed' : 'failed';
   return (
     <RowCard
@@ -31,7 +30,7 @@ export function CheckCard({
           {entries.slice(0, MOST_ENTRIES_NAMED).map((entry, index) => (
             <DetailRow
               key={index}
-              label={`${t('ledger.entryNumber', { seq: entry.seq })} · ${titleOf(entry)}`}
+              label={`${t('ledger.entryNumber', { seq: entry.seq })} · ${entryTitle(t, entry)}`}
               value={formats.money(entry.amount)}
             />
           ))}

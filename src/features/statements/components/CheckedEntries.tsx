@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { effectOnBalance } from '../../../../core/domain/ledger';
+import { entryTitle } from '../../../../core/locales/entryTitle';
 import { Button, RowCard, Section, Text } from '../../../shared/ui';
-import { useEntryTitle } from '../../ledger';
 import type { CheckedStatement } from '../hooks/useStatementCheck';
 
 const ENTRIES_AT_ONCE = 50;
@@ -13,7 +13,6 @@ export function CheckedEntries({
   formats,
 }: CheckedStatement): ReactElement {
   const { t } = useTranslation();
-  const titleOf = useEntryTitle();
   const [count, setCount] = useState(ENTRIES_AT_ONCE);
   const projectNames = new Map(projects.map(({ id, name }) => [id, name]));
   return (
@@ -24,7 +23,7 @@ export function CheckedEntries({
         .map((entry, index) => (
           <RowCard
             key={index}
-            title={titleOf(entry)}
+            title={entryTitle(t, entry)}
             subtitle={[
               formats.dayAndTime(entry.postedAt),
               projectNames.get(entry.projectId),
