@@ -5,7 +5,7 @@ const SOURCE = ['App.tsx', '{core,src,web,server,dev}/**/*.{ts,tsx}'];
 
 const WORDS = '/[A-Za-z]{2}/';
 const COPY =
-  '/^(aria-label|caption|eyebrow|hint|label|placeholder|subtitle|text|title)$|[a-z](Hint|Label|Text|Title)$/';
+  '/^(aria-label|caption|eyebrow|hint|label|placeholder|subtitle|text|title)$|^emptyHint$|[a-z](Label|Text|Title)$/';
 const SHOWN = `:matches(JSXElement, JSXFragment, JSXAttribute[name.name=${COPY}]) > JSXExpressionContainer`;
 const LITERAL_COPY = [
   `JSXText[value=${WORDS}]`,

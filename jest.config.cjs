@@ -45,6 +45,11 @@ module.exports = {
         'node_modules/(?![^/]*react-native|@react-navigation|nativewind|standard-navigation|uuid|canonicalize|@noble|d3-|internmap)',
         'test/support/jest(Setup|Teardown)',
       ],
+      // It exports nothing for require().
+      moduleNameMapper: {
+        '^canonicalize$':
+          '<rootDir>/node_modules/canonicalize/lib/canonicalize.js',
+      },
       setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],
     },
   ],

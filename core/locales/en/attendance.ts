@@ -33,6 +33,8 @@ export const attendance = {
   plusHours: '+{{hours, quantity}} h',
   overtimeOf: 'overtime of {{name}}',
   withOvertime: '{{status}} + {{hours, quantity}} h overtime',
+  find: 'Find a worker or gang',
+  showEveryone: 'Show everyone',
   markRest: 'Mark the rest present',
   markRestText_one:
     '{{count}} worker will be marked present for {{date}}. You can change the mark for 48 hours.',

@@ -5,7 +5,7 @@ export const fieldNotes = {
   edit: 'Edit note',
   saved: 'Note saved',
   search: 'Search notes',
-  state: 'State',
+  state: 'Status',
   allTypes: 'All types',
   emptyTitle: 'No notes to act on',
   emptyHint:

@@ -12,10 +12,10 @@ export const indents = {
   neededOn: 'Needed by {{date}}',
   late: 'Late: it was needed by {{date}}',
   requestedBy: 'Raised by',
-  state: 'State',
+  state: 'Status',
   materials: 'Materials',
   deliveries: 'Deliveries',
-  history: 'History',
+  history: 'Timeline',
   received: '{{received}} of {{qty}} received',
   states: {
     draft: 'Draft',

@@ -49,7 +49,7 @@ export const payouts = {
   cameBack: 'The money came back, and is owed again.',
   details: 'Details',
   settles: 'Entries that it pays',
-  history: 'History',
+  history: 'Timeline',
   run: 'Payroll run',
   open: 'Open',
   cancel: 'Cancel payout',

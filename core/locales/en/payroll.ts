@@ -7,7 +7,7 @@ export const payroll = {
   from: 'From',
   to: 'To',
   period: 'Period',
-  state: 'State',
+  state: 'Status',
   startHint:
     'A preview changes nothing. Days that another run has paid are left out.',
   emptyTitle: 'No payroll runs yet',

@@ -50,7 +50,7 @@ export const profiles = {
     activity: 'Not working on this site in its last 14 working days.',
   },
   recent: 'Recent activity',
-  noRecent: 'No records since {{date}}.',
+  noRecent: 'No records since {{date, day}}.',
   workers_one: '{{count}} worker',
   workers_other: '{{count}} workers',
   records: {

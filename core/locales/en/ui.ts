@@ -13,6 +13,7 @@ export const ui = {
   noOptions: 'Nothing to choose from yet',
   refresh: 'Refresh',
   loading: 'Loading',
+  loadingMore: 'Loading more',
   progress: 'Progress',
   reveal: 'Show what I typed',
   conceal: 'Hide what I typed',

@@ -35,6 +35,8 @@ export const attendance: typeof english.attendance = {
   plusHours: '+{{hours, quantity}} घं',
   overtimeOf: '{{name}} का ओवरटाइम',
   withOvertime: '{{status}} + {{hours, quantity}} घंटे ओवरटाइम',
+  find: 'मज़दूर या टोली खोजें',
+  showEveryone: 'सबको दिखाएँ',
   markRest: 'बाकी सबको हाज़िर करें',
   markRestText_one:
     '{{date}} के लिए {{count}} मज़दूर हाज़िर लगेगा। हाज़िरी 48 घंटे तक बदली जा सकती है।',

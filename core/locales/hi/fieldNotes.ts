@@ -85,7 +85,7 @@ export const fieldNotes: typeof english.fieldNotes = {
     reportFix: 'क्या किया गया?',
   },
   send: 'भेजें',
-  timeline: 'घटनाक्रम',
+  timeline: 'इतिहास',
   penaltyCharged: 'चार्ज किया जुर्माना',
   details: 'ब्योरा',
   nobody: 'अभी कोई नहीं',

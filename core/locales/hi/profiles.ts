@@ -49,7 +49,7 @@ export const profiles: typeof english.profiles = {
     activity: 'साइट के पिछले 14 कामकाजी दिनों में यहाँ काम पर नहीं।',
   },
   recent: 'हाल की गतिविधि',
-  noRecent: '{{date}} से कोई रिकॉर्ड नहीं।',
+  noRecent: '{{date, day}} से कोई रिकॉर्ड नहीं।',
   workers_one: '{{count}} मज़दूर',
   workers_other: '{{count}} मज़दूर',
   records: {

@@ -15,6 +15,7 @@ export const ui: typeof english.ui = {
   noOptions: 'चुनने के लिए अभी कुछ नहीं है',
   refresh: 'ताज़ा करें',
   loading: 'लोड हो रहा है',
+  loadingMore: 'और लोड हो रहा है',
   progress: 'प्रगति',
   reveal: 'लिखा हुआ दिखाएँ',
   conceal: 'लिखा हुआ छिपाएँ',

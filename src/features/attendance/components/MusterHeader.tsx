@@ -1,13 +1,20 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Chips,
   DayPicker,
   Grid,
+  IconButton,
   Notice,
   SearchField,
+  useDisclosure,
+  useIsDesk,
 } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
+import { EVERY_GANG } from '../hooks/useMusterRows';
 
 type FilterProps = Pick<
   MusterViewModel,
@@ -18,24 +25,54 @@ type FilterProps = Pick<
 const Filters = memo((props: FilterProps): ReactElement => {
   const { t } = useTranslation();
   const hasSeveralGangs = props.gangs.length > 2;
+  const isDesk = useIsDesk();
+  // A phone keeps its height for the workers until a filter is wanted.
+  const finding = useDisclosure();
+  const isFinding =
+    isDesk ||
+    finding.isOpen ||
+    props.search !== '' ||
+    props.gang !== EVERY_GANG;
+
+  function showEveryone(): void {
+    finding.close();
+    props.setSearch('');
+    props.setGang(EVERY_GANG);
+  }
+
   return (
     <>
       <Grid columns={{ phone: 1, desk: 2 }}>
-        <DayPicker
-          hasSteps
-          isLabelHidden
-          label={t('common.date')}
-          value={props.date}
-          latest={props.today}
-          onChange={props.setDate}
-        />
-        <SearchField
-          label={t('workers.search')}
-          value={props.search}
-          onChange={props.setSearch}
-        />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <DayPicker
+              hasSteps
+              isLabelHidden
+              label={t('common.date')}
+              value={props.date}
+              latest={props.today}
+              onChange={props.setDate}
+            />
+          </View>
+          {!isDesk && (
+            <IconButton
+              icon={isFinding ? X : Search}
+              label={t(
+                isFinding ? 'attendance.showEveryone' : 'attendance.find',
+              )}
+              onPress={isFinding ? showEveryone : finding.open}
+            />
+          )}
+        </View>
+        {isFinding && (
+          <SearchField
+            label={t('workers.search')}
+            value={props.search}
+            onChange={props.setSearch}
+          />
+        )}
       </Grid>
-      {hasSeveralGangs && (
+      {isFinding && hasSeveralGangs && (
         <Chips
           label={t('workers.contractor')}
           options={props.gangs}

@@ -32,7 +32,7 @@ export interface MusterRows {
   setGang(gang: string): void;
 }
 
-const EVERY_GANG = 'all';
+export const EVERY_GANG = 'all';
 
 const gangOf = (worker: Worker): string => worker.contractorId ?? 'own';
 

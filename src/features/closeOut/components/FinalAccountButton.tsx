@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../../shared/application/navigation';
 import type { Slots } from '../../../shared/application/slice';
-import { Button } from '../../../shared/ui';
+import { TileButton } from '../../../shared/ui';
 
 export function FinalAccountButton({
   party,
@@ -11,8 +11,7 @@ export function FinalAccountButton({
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
-    <Button
-      variant="secondary"
+    <TileButton
       icon={Scale}
       label={t('closeOut.account')}
       onPress={() => navigator.navigate('FinalAccount', { id: party.id })}

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, useDisclosure } from '../../../shared/ui';
+import { TileButton, useDisclosure } from '../../../shared/ui';
 
 interface PartyActionProps {
   label: string;
@@ -19,14 +18,14 @@ export function PartyAction({
 }: PartyActionProps): ReactElement {
   const sheet = useDisclosure();
   return (
-    <View className="max-w-full grow lg:grow-0">
-      <Button
-        variant={isMain ? 'primary' : 'secondary'}
+    <>
+      <TileButton
+        isMain={isMain}
         icon={icon}
         label={label}
         onPress={sheet.open}
       />
       {sheet.isOpen && renderSheet(sheet.close)}
-    </View>
+    </>
   );
 }

@@ -34,7 +34,7 @@ export function PartyBanner({ party }: { party: PartyBalance }): ReactElement {
           ]}
         />
       </HeroBanner>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-2">
         <Slot name="partyLedger" props={{ party }} />
       </View>
     </>

@@ -37,7 +37,8 @@ export function DetailRow({
           value
         ) : (
           <Text
-            isFigure
+            // Figures widen a hyphen, which would split a word.
+            isFigure={!String(value).includes('-')}
             variant={isStrong ? 'cardTitle' : 'label'}
             tone={onPress ? 'accent' : 'default'}
             className="max-w-full"

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../basics/IconButton';
@@ -17,6 +17,8 @@ interface Props {
 export function DetailHeader({ title, onEdit, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Names the browser's tab, and this page in its history.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const goBack = (): void => {
     if (navigation.canGoBack()) {

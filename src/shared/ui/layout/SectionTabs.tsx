@@ -33,8 +33,8 @@ export function SectionTabs<Value>({
   const start =
     starts[options.findIndex(option => option.value === value) - 1] ?? 0;
   useEffect(() => {
-    row.current?.scrollTo({ x: start });
-  }, [start]);
+    row.current?.scrollTo({ x: Math.max(0, start - END_SLACK) });
+  }, [start, hasMore]);
 
   return (
     <View

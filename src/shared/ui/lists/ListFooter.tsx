@@ -24,7 +24,7 @@ export function ListFooter({
         (problem ? (
           <ProblemNotice problem={problem} onRetry={loadMore} />
         ) : (
-          <Spinner />
+          <Spinner label={t('ui.loadingMore')} />
         ))}
       {hasRefreshButton && (
         <View className="items-center">

@@ -40,7 +40,7 @@ export function TableCell<Item>({
   return (
     <View
       role={role}
-      className={`px-2 ${isFigure ? 'items-end' : ''}`}
+      className={isFigure ? 'items-end pr-4' : 'px-2'}
       style={{ flex, minWidth }}
     >
       {onPress ? (

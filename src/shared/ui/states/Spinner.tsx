@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useColours } from '../theme/colours';
 
-export function Spinner(): ReactElement {
+export function Spinner({ label }: { label?: string }): ReactElement {
   const { t } = useTranslation();
   const colours = useColours();
   return (
     <View className="grow items-center justify-center py-12">
       <ActivityIndicator
-        aria-label={t('ui.loading')}
+        aria-label={label ?? t('ui.loading')}
         size="large"
         color={colours.accent}
       />
