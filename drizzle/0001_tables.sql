@@ -1266,7 +1266,8 @@ CREATE INDEX "piece_work_company_id_worker_id_date_index" ON "piece_work" USING 
 CREATE INDEX "piece_work_company_id_boq_item_id_index" ON "piece_work" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "piece_work_unrun" ON "piece_work" USING btree ("company_id","project_id","date") WHERE "piece_work"."payroll_run_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
-CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
+CREATE INDEX "progress_entries_work_done" ON "progress_entries" USING btree ("company_id","boq_item_id","party_id","qty");--> statement-breakpoint
+CREATE INDEX "progress_entries_company_id_party_id_index" ON "progress_entries" USING btree ("company_id","party_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "excess_charges_company_id_debit_note_id_index" ON "excess_charges" USING btree ("company_id","debit_note_id");--> statement-breakpoint
 CREATE INDEX "item_checks_company_id_boq_item_id_index" ON "item_checks" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "item_checks_company_id_project_id_checked_at_index" ON "item_checks" USING btree ("company_id","project_id","checked_at");--> statement-breakpoint
@@ -1282,6 +1283,8 @@ CREATE INDEX "stock_transactions_company_id_project_id_date_id_index" ON "stock_
 CREATE INDEX "stock_transactions_company_id_material_id_date_id_index" ON "stock_transactions" USING btree ("company_id","material_id","date","id");--> statement-breakpoint
 CREATE INDEX "stock_transactions_company_id_boq_item_id_index" ON "stock_transactions" USING btree ("company_id","boq_item_id") WHERE "stock_transactions"."boq_item_id" is not null;--> statement-breakpoint
 CREATE INDEX "stock_transactions_company_id_vendor_id_index" ON "stock_transactions" USING btree ("company_id","vendor_id") WHERE "stock_transactions"."vendor_id" is not null;--> statement-breakpoint
+CREATE INDEX "stock_transactions_company_id_to_party_id_index" ON "stock_transactions" USING btree ("company_id","to_party_id") WHERE "stock_transactions"."to_party_id" is not null;--> statement-breakpoint
+CREATE INDEX "stock_transactions_delivered" ON "stock_transactions" USING btree ("company_id","project_id","vendor_id","quality_grade","value") WHERE "stock_transactions"."vendor_id" is not null and "stock_transactions"."cancelled_at" is null;--> statement-breakpoint
 CREATE INDEX "tender_lines_company_id_boq_item_id_index" ON "tender_lines" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "tenders_company_id_project_id_created_at_id_index" ON "tenders" USING btree ("company_id","project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "pay_terms_company_id_worker_id_index" ON "pay_terms" USING btree ("company_id","worker_id");--> statement-breakpoint

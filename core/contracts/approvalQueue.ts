@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { SITE_MANAGERS } from '../domain/roles';
-import { day, decimal, id, instant } from './fields';
+import { day, decimal, id, instant, pageInput, pageOf } from './fields';
 import { defineOperation } from './operation';
 
 const waitingSchema = z.object({
@@ -37,8 +37,8 @@ export const approvalQueueApi = {
     method: 'GET',
     path: '/approvals',
     access: SITE_MANAGERS,
-    input: z.object({ projectId: id.optional() }),
-    output: z.object({ items: z.array(waitingSchema) }),
+    input: pageInput.extend({ projectId: id.optional() }),
+    output: pageOf(waitingSchema),
     reads: ['bills', 'orders', 'ledger', 'indents', 'stock', 'payroll'],
   }),
 };

@@ -17,14 +17,24 @@ export function sum(values: Iterable<Numeric>): Big {
   return total;
 }
 
-export const larger = (a: Numeric, b: Numeric): Big =>
-  Big(a).gt(b) ? Big(a) : Big(b);
+/** A Big never changes, so it needs no copy. */
+const asBig = (value: Numeric): Big =>
+  value instanceof Big ? value : new Big(value);
 
-export const smaller = (a: Numeric, b: Numeric): Big =>
-  Big(a).lt(b) ? Big(a) : Big(b);
+export function larger(a: Numeric, b: Numeric): Big {
+  const first = asBig(a);
+  const second = asBig(b);
+  return first.gt(second) ? first : second;
+}
+
+export function smaller(a: Numeric, b: Numeric): Big {
+  const first = asBig(a);
+  const second = asBig(b);
+  return first.lt(second) ? first : second;
+}
 
 export const roundTo = (value: Numeric, decimals: number): Big =>
-  Big(value).round(decimals, Big.roundHalfUp);
+  asBig(value).round(decimals, Big.roundHalfUp);
 
 /** A quantity or a rate as it is stored. */
 export const toQuantity = (value: Numeric): Decimal =>

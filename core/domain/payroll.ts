@@ -55,7 +55,8 @@ export interface PayFigures extends Earnings {
 export const daysWorked = ({
   present,
   half,
-}: Pick<Tally, 'present' | 'half'>): Big => Big(half).div(2).plus(present);
+}: Pick<Tally, 'present' | 'half'>): Big =>
+  Big(half).times('0.5').plus(present);
 
 /** The gross is rounded once. Its parts are the steps between rounded running totals, so they add up to it. */
 export function priceWork(

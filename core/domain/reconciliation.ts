@@ -20,7 +20,7 @@ interface Moved
 }
 
 /** All that is known of one material. */
-interface Facts {
+export interface Facts {
   moved: Moved[];
   work: (OfParty &
     Record<'installedQty' | 'qtyPerUnit' | 'allowedWastePct', Decimal>)[];
@@ -60,8 +60,8 @@ function compareWithNorm(
     Big(each.installedQty).times(each.qtyPerUnit);
   const expectedQty = toQuantity(sum(work.map(expectedFor)));
   const allowedWasteQty = toQuantity(
-    sum(work.map(each => expectedFor(each).times(each.allowedWastePct))).div(
-      100,
+    sum(work.map(each => expectedFor(each).times(each.allowedWastePct))).times(
+      '0.01',
     ),
   );
   const traffic = moved.filter(isBetweenStoreAndSite);

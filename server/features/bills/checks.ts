@@ -12,7 +12,7 @@ import { amongIds, findOwned, owned } from '../../shared/database/records';
 import { readOpenAdvances } from '../advances';
 import { fieldNotes } from '../fieldNotes';
 import { progressEntries } from '../progress';
-import { reconcile } from '../reconciliation';
+import { reconcileUseBy } from '../reconciliation';
 import { readOrderLines, workOrders } from '../workOrders';
 import { readBill, type FiguredBill } from './readBill';
 import { bills } from './tables';
@@ -87,17 +87,13 @@ const checkNotes: Check<'notes'> = (context, { projectId, partyId }) => {
 const checkMaterial: Check<'materialAboveNorm'> = async (context, bill) =>
   bill.basis === 'receipts'
     ? []
-    : (await reconcile(context, bill.projectId)).flatMap(material =>
-        material.contractors
-          .filter(
-            use => use.partyId === bill.partyId && Big(use.chargeableQty).gt(0),
-          )
-          .map(use => ({
-            ...material,
-            qty: use.chargeableQty,
-            cost: use.chargeableCost,
-          })),
-      );
+    : (await reconcileUseBy(context, bill))
+        .filter(use => Big(use.chargeableQty).gt(0))
+        .map(use => ({
+          ...use,
+          qty: use.chargeableQty,
+          cost: use.chargeableCost,
+        }));
 
 const checkDuplicates: Check<'likelyDuplicates'> = async (context, bill) => {
   const { id, number, basis, invoiceNumber, date, claimed } = bills;

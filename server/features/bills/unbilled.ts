@@ -5,7 +5,7 @@ import { groupBy } from '../../../core/domain/groupBy';
 import { toMoney, totalOf } from '../../../core/domain/money';
 import { valueOfUnbilled } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
-import { eqIfGiven, owned } from '../../shared/database/records';
+import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
 import { isAcceptedDelivery, stockTransactions } from '../stock';
 import { readItemWork, workOrders } from '../workOrders';
 import { bills } from './tables';
@@ -13,6 +13,7 @@ import { bills } from './tables';
 interface Scope {
   projectId: string;
   partyId?: string;
+  partyIds?: readonly string[];
 }
 
 type OpenSums = {
@@ -29,20 +30,23 @@ const when = (condition: SQLWrapper, figure: SQLWrapper): SQL =>
 /** By party, counting posted bills only, and with nothing taken off for what is on account. */
 export async function readOpenSums(
   context: CompanyContext,
-  { projectId, partyId }: Scope,
+  { projectId, partyId, partyIds }: Scope,
 ): Promise<OpenSums[]> {
   const { vendorId, value } = stockTransactions;
   const within = (
     table: typeof bills | typeof workOrders | typeof stockTransactions,
     ...conditions: SQL[]
-  ): SQL | undefined =>
-    owned(
+  ): SQL | undefined => {
+    const party = 'partyId' in table ? table.partyId : vendorId;
+    return owned(
       context,
       table,
       eq(table.projectId, projectId),
-      eqIfGiven('partyId' in table ? table.partyId : vendorId, partyId),
+      eqIfGiven(party, partyId),
+      partyIds && amongIds(party, partyIds),
       ...conditions,
     );
+  };
   const { rows } = await context.tx.execute<OpenSums>(sql`
     select "partyId", sum(orders) as orders, sum(receipts) as receipts, sum(on_account) as "onAccount"
     from (

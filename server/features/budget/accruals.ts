@@ -70,6 +70,10 @@ async function figureMeasuredWork(
  */
 export async function refreshAccruals(context: CompanyContext): Promise<void> {
   const { tx, companyId } = context;
+  // Marks that another reader is working through stay visible until it commits.
+  if (!(await tx.$count(staleAccruals, owned(context, staleAccruals)))) {
+    return;
+  }
   await tx.execute(
     sql`select pg_advisory_xact_lock(hashtext('accruals'), hashtext(${companyId}))`,
   );

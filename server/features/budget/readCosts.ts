@@ -46,6 +46,17 @@ async function readUnposted(
   projectId: string,
 ): Promise<CostFact[]> {
   const { tx, currency } = context;
+  const openSums = new Map(
+    (await readOpenSums(context, { projectId })).map(sums => [
+      sums.partyId,
+      sums,
+    ]),
+  );
+  const firms = await tx
+    .select({ id: parties.id, type: parties.type })
+    .from(parties)
+    .where(owned(context, parties, amongIds(parties.id, [...openSums.keys()])));
+  await refreshAccruals(context);
   const accrued = await tx
     .select({
       partyId: accruals.partyId,
@@ -57,16 +68,6 @@ async function readUnposted(
   const accruedBy = new Map(
     accrued.map(({ partyId, amount }) => [partyId, amount]),
   );
-  const openSums = new Map(
-    (await readOpenSums(context, { projectId })).map(sums => [
-      sums.partyId,
-      sums,
-    ]),
-  );
-  const firms = await tx
-    .select({ id: parties.id, type: parties.type })
-    .from(parties)
-    .where(owned(context, parties, amongIds(parties.id, [...openSums.keys()])));
   const unbilled = firms.map(({ id, type }): CostFact => {
     const open = openSums.get(id)!;
     const { orders, receipts, measured } = lessOnAccount(
@@ -90,8 +91,6 @@ export async function readCosts(
   work: WorkValues,
 ): Promise<CostFigures> {
   const { tx, currency } = context;
-  await refreshAccruals(context);
-  const unposted = await readUnposted(context, id);
   const posted = await readPosted(context, id);
   const { stockOnHand } = await one(
     tx
@@ -118,6 +117,8 @@ export async function readCosts(
     .select()
     .from(budgetSplits)
     .where(owned(context, budgetSplits, eq(budgetSplits.projectId, id)));
+  // Last, since a refresh makes the company's other readers wait for this transaction.
+  const unposted = await readUnposted(context, id);
   return figureCosts(
     [
       ...posted,

@@ -13,14 +13,14 @@ import { toMoney, totalOf } from '../../../core/domain/money';
 import type { CompanyContext, MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import { amongIds, one, owned } from '../../shared/database/records';
-import { readUnbilled } from '../bills';
+import { readOpenSums, readUnbilled } from '../bills';
 import { ledgerBalances, ledgerEntries, readBalances } from '../ledger';
 import { parties, refuseOtherParty } from '../parties';
 import { findProject } from '../projects';
 
 async function readUnbilledByParty(
   context: CompanyContext,
-  scope: { projectId: string; partyId?: string },
+  scope: { projectId: string; partyIds: string[] },
 ): Promise<Map<string, Decimal>> {
   return new Map(
     (await readUnbilled(context, scope)).map(
@@ -36,9 +36,9 @@ async function drawUp(
   context: CompanyContext,
   projectId: string,
   partyIds: string[],
-  unbilled: Map<string, Decimal>,
 ): Promise<FinalAccount[]> {
   const { currency } = context;
+  const unbilled = await readUnbilledByParty(context, { projectId, partyIds });
   const { partyId, kind, purpose } = ledgerEntries;
   const figures = await context.tx
     .select({
@@ -71,7 +71,7 @@ export async function listFinalAccounts(
   context: CompanyContext,
   { projectId, ofWorkers, ...page }: ParsedInputOf<typeof closeOutApi.accounts>,
 ): Promise<Page<FinalAccount>> {
-  const unbilled = await readUnbilledByParty(context, { projectId });
+  const open = await readOpenSums(context, { projectId });
   const { id, name, type } = parties;
   const { items, nextCursor } = await readPage(
     context.tx
@@ -93,7 +93,10 @@ export async function listFinalAccounts(
         (ofWorkers ? eq : ne)(type, 'worker'),
         or(
           isNotNull(ledgerBalances.partyId),
-          amongIds(id, [...unbilled.keys()]),
+          amongIds(
+            id,
+            open.map(sums => sums.partyId),
+          ),
         ),
       ),
       by: { name, id },
@@ -105,7 +108,6 @@ export async function listFinalAccounts(
       context,
       projectId,
       items.map(party => party.id),
-      unbilled,
     ),
     nextCursor,
   };
@@ -118,12 +120,5 @@ export async function readFinalAccount(
   const { projectId, partyId } = account;
   refuseOtherParty(context, partyId);
   await findProject(context, projectId);
-  return one(
-    drawUp(
-      context,
-      projectId,
-      [partyId],
-      await readUnbilledByParty(context, account),
-    ),
-  );
+  return one(drawUp(context, projectId, [partyId]));
 }

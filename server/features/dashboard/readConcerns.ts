@@ -37,7 +37,7 @@ const findShortStock: Finder = async (context, project) =>
 
 /** What has been charged to a contractor is dealt with. */
 const findExcessUse: Finder = async (context, project) =>
-  (await reconcile(context, project.id))
+  (await reconcile(context, { projectId: project.id, isOverallOnly: true }))
     .filter(({ chargeableQty }) => Big(chargeableQty).gt(0))
     .map(use => ({
       id: use.materialId,

@@ -1,14 +1,6 @@
 import Big from 'big.js';
-import {
-  and,
-  eq,
-  isNotNull,
-  ne,
-  or,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Page } from '../../../core/contracts/fields';
 import type {
   ledgerApi,
@@ -64,14 +56,16 @@ async function withAvailable(
     reserved.set(partyId, Big(amount).plus(reserved.get(partyId) ?? 0));
   }
   return rows.map(row => ({
-    ...row,
     available: availableOf(
       row.balance,
       reserved.get(row.id) ?? '0',
       context.currency,
     ),
+    ...row,
   }));
 }
+
+const hasEntries = sql`count(*) > 0`.as('has_entries');
 
 async function readBalancePage(
   context: CompanyContext,
@@ -79,30 +73,36 @@ async function readBalancePage(
   condition: SQL | undefined,
   page: { limit: number; cursor?: string },
 ): Promise<Page<PartyBalance>> {
+  const sumOf = (column: AnyPgColumn): SQL.Aliased<Decimal> =>
+    moneySum(context, column).as(column.name);
+  // Summed party by party, so that a page reads only its own.
+  const sums = context.tx
+    .select({
+      balance: sumOf(ledgerBalances.balance),
+      retentionHeld: sumOf(ledgerBalances.retentionHeld),
+      advanceNotYetDue: sumOf(ledgerBalances.advanceNotYetDue),
+      hasEntries,
+    })
+    .from(ledgerBalances)
+    .where(
+      owned(
+        context,
+        ledgerBalances,
+        eq(ledgerBalances.partyId, parties.id),
+        eqIfGiven(ledgerBalances.projectId, projectId),
+      ),
+    )
+    .as('sums');
+  const { id, name, type } = parties;
+  const { balance, retentionHeld, advanceNotYetDue } = sums;
   const { items, nextCursor } = await readPage(
     context.tx
-      .select({
-        id: parties.id,
-        name: parties.name,
-        type: parties.type,
-        balance: moneySum(context, ledgerBalances.balance),
-        retentionHeld: moneySum(context, ledgerBalances.retentionHeld),
-        advanceNotYetDue: moneySum(context, ledgerBalances.advanceNotYetDue),
-      })
+      .select({ id, name, type, balance, retentionHeld, advanceNotYetDue })
       .from(parties)
-      .leftJoin(
-        ledgerBalances,
-        owned(
-          context,
-          ledgerBalances,
-          eq(ledgerBalances.partyId, parties.id),
-          eqIfGiven(ledgerBalances.projectId, projectId),
-        ),
-      )
-      .groupBy(parties.name, parties.id, parties.companyId),
+      .crossJoinLateral(sums),
     {
       where: owned(context, parties, condition),
-      by: { name: parties.name, id: parties.id },
+      by: { name, id },
       page,
     },
   );
@@ -131,10 +131,7 @@ export const readBalance = (
   one(readBalances(context, { partyIds: [partyId], projectId }));
 
 // Firms serve every project; a worker belongs in a project's list once they have an entry there.
-const isOnProject = or(
-  ne(parties.type, 'worker'),
-  isNotNull(ledgerBalances.partyId),
-);
+const isOnProject = or(ne(parties.type, 'worker'), hasEntries);
 
 export const listBalances = (
   context: CompanyContext,

@@ -1,6 +1,6 @@
 import { hash as digest } from 'node:crypto';
 import Big from 'big.js';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import { textToHash, type Head } from '../../../core/domain/chain';
 import { outlayOf } from '../../../core/domain/cost';
@@ -12,9 +12,10 @@ import {
 import { exactMoney } from '../../../core/domain/money';
 import { Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext } from '../../shared/context';
-import { insertStatement } from '../../shared/database/bulk';
+import { insertWholeRows } from '../../shared/database/bulk';
 import { databaseError } from '../../shared/database/connect';
-import { one, owned } from '../../shared/database/records';
+import { isOwned, prepared, preparedSql } from '../../shared/database/prepared';
+import { one } from '../../shared/database/records';
 import { groupByAccount } from './accounts';
 import { isGenuineHead, signHead, type SignedHead } from './signing';
 import {
@@ -40,14 +41,36 @@ export interface NewEntry extends Figure {
 
 type Poster = CompanyContext & { userId?: string };
 
+const lockHead = prepared('lock_ledger', tx =>
+  tx
+    .select()
+    .from(ledgerHeads)
+    .where(isOwned(ledgerHeads))
+    .for('no key update'),
+);
+
+// One statement, since every round trip keeps the whole company waiting.
+const writePosting = preparedSql(
+  'post_entries',
+  sql`
+    with entries as (${insertWholeRows(ledgerEntries, 'entries')}),
+      reasons as (${insertWholeRows(ledgerReasons, 'reasons')}),
+      balances as (${insertWholeRows(ledgerBalances, 'balances')}
+        on conflict (company_id, party_id, project_id) do update set
+          balance = ledger_balances.balance + excluded.balance,
+          retention_held = ledger_balances.retention_held + excluded.retention_held,
+          advance_not_yet_due = ledger_balances.advance_not_yet_due + excluded.advance_not_yet_due,
+          cost = ledger_balances.cost + excluded.cost,
+          paid_out = ledger_balances.paid_out + excluded.paid_out)
+    update ${ledgerHeads}
+    set seq = ${sql.placeholder('seq')}, hash = ${sql.placeholder('hash')}, signature = ${sql.placeholder('signature')}
+    where ${isOwned(ledgerHeads)}`,
+);
+
 /** Makes the company's other posters wait for this transaction. Take it before any other lock, and before reading what a posting depends on. */
 export async function lockLedger(context: CompanyContext): Promise<SignedHead> {
   const { tx, companyId } = context;
-  const [head] = await tx
-    .select()
-    .from(ledgerHeads)
-    .where(owned(context, ledgerHeads))
-    .for('no key update');
+  const [head] = await lockHead(context);
   return (
     head ??
     one(
@@ -102,21 +125,16 @@ function chainOnto(
   );
 }
 
-const addToBalances = (rows: EntryRow[], currency: string): SQL =>
-  insertStatement(
-    ledgerBalances,
-    [...groupByAccount(rows).values()].map(({ account, items }) => ({
-      ...account,
-      ...standingOf(items, currency),
-      ...outlayOf(items, currency),
-    })),
-    sql`on conflict (company_id, party_id, project_id) do update set
-      balance = ledger_balances.balance + excluded.balance,
-      retention_held = ledger_balances.retention_held + excluded.retention_held,
-      advance_not_yet_due = ledger_balances.advance_not_yet_due + excluded.advance_not_yet_due,
-      cost = ledger_balances.cost + excluded.cost,
-      paid_out = ledger_balances.paid_out + excluded.paid_out`,
-  );
+const balanceChanges = (
+  { companyId, currency }: CompanyContext,
+  rows: EntryRow[],
+): (typeof ledgerBalances.$inferSelect)[] =>
+  [...groupByAccount(rows).values()].map(({ account, items }) => ({
+    companyId,
+    ...account,
+    ...standingOf(items, currency),
+    ...outlayOf(items, currency),
+  }));
 
 /**
  * The only way onto the ledger. Entries of zero are left out. Those of one call
@@ -132,8 +150,9 @@ export async function postEntries(
   if (wanted.length === 0) {
     return [];
   }
+  const { companyId } = context;
   const reasons = wanted.flatMap(({ id, reason }) =>
-    reason ? [{ id, reason }] : [],
+    reason ? [{ companyId, id, reason }] : [],
   );
   const head = await lockLedger(context);
   // Signing on top of a forged head would make the forgery genuine.
@@ -141,22 +160,17 @@ export async function postEntries(
     throw new Refusal('ledgerSealBroken');
   }
   const rows = chainOnto(head, wanted, context);
-  const { seq, hash, signature } = signHead(context, rows.at(-1) ?? head);
-  // One statement, since every round trip keeps the whole company waiting.
-  await context.tx
-    .execute(
-      sql`
-    with entries as (${insertStatement(ledgerEntries, rows)}),
-      ${reasons.length ? sql`reasons as (${insertStatement(ledgerReasons, reasons)}),` : undefined}
-      balances as (${addToBalances(rows, context.currency)})
-    update ${ledgerHeads} set seq = ${seq}, hash = ${hash}, signature = ${signature}
-    where ${owned(context, ledgerHeads)}`,
-    )
-    .catch((error: unknown) => {
-      // The next number is taken only if the head was moved back.
-      throw databaseError(error)?.constraint === CHAIN_ORDER
-        ? new Refusal('ledgerSealBroken')
-        : error;
-    });
+  await writePosting(context, {
+    ...signHead(context, rows.at(-1) ?? head),
+    companyId,
+    entries: JSON.stringify(rows),
+    reasons: JSON.stringify(reasons),
+    balances: JSON.stringify(balanceChanges(context, rows)),
+  }).catch((error: unknown) => {
+    // The next number is taken only if the head was moved back.
+    throw databaseError(error)?.constraint === CHAIN_ORDER
+      ? new Refusal('ledgerSealBroken')
+      : error;
+  });
   return rows;
 }

@@ -20,8 +20,8 @@ import {
 } from '../ledger';
 import { checkBalances } from './checkBalances';
 
-const AUDIT_PAGE = 2000;
-const PROGRESS_EVERY = 5 * AUDIT_PAGE;
+const AUDIT_PAGE = 1000;
+const PROGRESS_EVERY = 10 * AUDIT_PAGE;
 const MOST_BREAKS_NAMED = 100;
 
 type Reason = ChainBreak['reason'];

@@ -47,6 +47,13 @@ export const progressEntries = pgTable(
     refersTo(table, table.boqItemId, boqItems),
     refersTo(table, table.partyId, parties),
     index().on(table.companyId, table.projectId, table.date, table.id),
-    index().on(table.companyId, table.boqItemId),
+    // Holds the quantity, so that work is added up from the index alone.
+    index('progress_entries_work_done').on(
+      table.companyId,
+      table.boqItemId,
+      table.partyId,
+      table.qty,
+    ),
+    index().on(table.companyId, table.partyId),
   ],
 );

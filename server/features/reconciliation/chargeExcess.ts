@@ -27,7 +27,9 @@ export async function chargeExcess(
     'lock',
   );
   await findOwned(context, parties, partyId);
-  const { contractors } = await one(reconcile(context, projectId, materialId));
+  const { contractors } = await one(
+    reconcile(context, { projectId, onlyMaterialId: materialId }),
+  );
   const use = contractors.find(each => each.partyId === partyId);
   if (!use || Big(use.chargeableCost).eq(0)) {
     throw new Refusal('noExcessToCharge');

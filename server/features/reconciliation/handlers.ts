@@ -13,7 +13,7 @@ export const routes: Route[] = [
   handle(reconciliationApi.use, listUse),
   handle(reconciliationApi.read, async (context, { id }) => {
     await findProject(context, id);
-    const materials = await reconcile(context, id);
+    const materials = await reconcile(context, { projectId: id });
     return {
       materials,
       lossCost: totalOf(

@@ -6,7 +6,7 @@ import { routes } from './handlers';
 import { itemChecks } from './tables';
 
 export { readStandingChecks } from './itemChecks';
-export { reconcile } from './reconcile';
+export { reconcile, reconcileUseBy } from './reconcile';
 
 export const reconciliationSlice: ServerSlice = {
   routes,

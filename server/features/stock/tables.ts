@@ -102,6 +102,20 @@ export const stockTransactions = pgTable(
     index()
       .on(table.companyId, table.vendorId)
       .where(sql`${table.vendorId} is not null`),
+    index()
+      .on(table.companyId, table.toPartyId)
+      .where(sql`${table.toPartyId} is not null`),
+    index('stock_transactions_delivered')
+      .on(
+        table.companyId,
+        table.projectId,
+        table.vendorId,
+        table.qualityGrade,
+        table.value,
+      )
+      .where(
+        sql`${table.vendorId} is not null and ${table.cancelledAt} is null`,
+      ),
   ],
 );
 

@@ -14,6 +14,7 @@ import { workOrderLines, workOrders } from './tables';
 interface Scope {
   projectId: string;
   partyId?: string | null;
+  partyIds?: readonly string[];
   boqItemIds?: readonly string[];
 }
 
@@ -48,7 +49,7 @@ async function readMeasured(
         amongIds(boqItemId, [...new Set(ordered.map(row => row.boqItemId))]),
       ),
     )
-    .groupBy(partyId, boqItemId);
+    .groupBy(boqItemId, partyId);
   return new Map(sums.map(row => [keyOf(row), row.qty]));
 }
 
@@ -69,6 +70,7 @@ export async function readItemWork(
         eq(workOrders.projectId, scope.projectId),
         eq(workOrders.state, 'approved'),
         eqIfGiven(partyId, scope.partyId),
+        scope.partyIds && amongIds(partyId, scope.partyIds),
         scope.boqItemIds &&
           amongIds(workOrderLines.boqItemId, scope.boqItemIds),
       ),

@@ -16,11 +16,26 @@ export function givenRows(
   return sql`json_to_recordset(${Array.isArray(rows) ? JSON.stringify(rows) : rows}) as given(${sql.join(fields, sql`, `)})`;
 }
 
+function insertGiven(
+  table: PgTable,
+  columns: Record<string, AnyPgColumn>,
+  rows: readonly object[] | Placeholder,
+): SQL {
+  const names = Object.values(columns).map(column =>
+    sql.identifier(toSnakeCase(column.name)),
+  );
+  return sql`insert into ${table} (${sql.join(names, sql`, `)}) select * from ${givenRows(columns, rows)}`;
+}
+
+/** Part of a prepared statement. The placeholder takes rows as JSON, and no column gets its default. */
+export const insertWholeRows = (table: PgTable, placeholder: string): SQL =>
+  insertGiven(table, getTableColumns(table), sql.placeholder(placeholder));
+
 /** The statement of `insertMany`, to be joined with others. It needs at least one row. */
 export function insertStatement<Table extends PgTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
-  onConflict: SQL = sql``,
+  onConflict: SQL,
 ): SQL {
   const allColumns: Record<string, AnyPgColumn> = getTableColumns(table);
   const complete = (rows as readonly Record<string, unknown>[]).map(row =>
@@ -29,11 +44,7 @@ export function insertStatement<Table extends PgTable>(
   const columns = Object.entries(allColumns).filter(([field]) =>
     complete.some(row => row[field] !== undefined),
   );
-  const names = columns.map(([, column]) =>
-    sql.identifier(toSnakeCase(column.name)),
-  );
-  return sql`insert into ${table} (${sql.join(names, sql`, `)})
-        select * from ${givenRows(Object.fromEntries(columns), complete)} ${onConflict}`;
+  return sql`${insertGiven(table, Object.fromEntries(columns), complete)} ${onConflict}`;
 }
 
 /** Many times faster than `insert().values()`. A field that only some rows give is null in the rest. */

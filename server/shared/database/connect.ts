@@ -1,9 +1,10 @@
 import { setTimeout as wait } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { Refusal } from '../../../core/domain/refusal';
 
-export type Transaction = NodePgDatabase;
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 
 export interface Database {
   pool: pg.Pool;
@@ -16,6 +17,13 @@ const CONNECT_TIMEOUT_MS = 15_000;
 const DEADLOCK = '40P01';
 const MOST_TRIES = 4;
 
+/**
+ * Compiling a plan costs more than any of our queries takes. At the default cost of a
+ * page, which is a spinning disk's, a month of attendance is read by scanning every year.
+ */
+export const SESSION_OPTIONS =
+  '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1 -c work_mem=16MB';
+
 /** The PostgreSQL error behind whatever was thrown, if there is one. */
 export const databaseError = (error: unknown): pg.DatabaseError | undefined =>
   [error, (error as Error | undefined)?.cause].find(
@@ -25,16 +33,32 @@ export const databaseError = (error: unknown): pg.DatabaseError | undefined =>
 export const isDeadlock = (error: unknown): boolean =>
   databaseError(error)?.code === DEADLOCK;
 
+/**
+ * Always asks with a callback. The one that pg makes for a promise is put straight on V8's
+ * old heap, where it keeps every row of the answer alive until the next full collection.
+ */
+class LeanClient extends pg.Client {
+  override query(...given: unknown[]): never {
+    const ask = super.query.bind(this) as (...parts: unknown[]) => never;
+    const hasCallback = given.some(part => typeof part === 'function');
+    return Reflect.apply(
+      hasCallback ? ask : promisify(ask),
+      this,
+      given,
+    ) as never;
+  }
+}
+
 export function connect(
   url: string,
   onLostConnection: (error: Error) => void,
 ): Database {
   const pool = new pg.Pool({
+    Client: LeanClient,
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Compiling a plan costs more than any of our queries takes.
-    options: '-c jit=off -c TimeZone=UTC',
+    options: SESSION_OPTIONS,
   });
   pool.on('error', onLostConnection);
   pool.on('connect', client => client.on('error', onLostConnection));

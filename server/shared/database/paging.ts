@@ -24,6 +24,22 @@ function readCursor(cursor: string, length: number): unknown[] {
   }
 }
 
+/** `rows` runs past the limit when there is a next page. */
+function cutPage<Row>(
+  rows: Row[],
+  limit: number,
+  keyOf: (row: Row) => unknown[],
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return {
+    items,
+    nextCursor: last
+      ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url')
+      : null,
+  };
+}
+
 /** One page by keyset, so the last costs no more than the first. */
 export async function readPage<Row>(
   query: { execute(): Promise<Row[]>; $dynamic(): unknown },
@@ -38,14 +54,18 @@ export async function readPage<Row>(
     .where(and(where, afterCursor))
     .orderBy(...columns.map(isDescending ? desc : asc))
     .limit(page.limit + 1)) as Row[];
-  const items = rows.slice(0, page.limit);
-  const last = rows.length > page.limit ? items.at(-1) : undefined;
-  return {
-    items,
-    nextCursor: last
-      ? Buffer.from(JSON.stringify(fields.map(field => last[field]))).toString(
-          'base64url',
-        )
-      : null,
-  };
+  return cutPage(rows, page.limit, row => fields.map(field => row[field]));
+}
+
+/** One page of rows gathered from several tables, in the order of a key that is unique among them. */
+export function pageAmong<Row>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => string,
+  { limit, cursor }: Paging<Row>['page'],
+): Page<Row> {
+  const after = cursor ? String(readCursor(cursor, 1)[0]) : '';
+  const rest = rows
+    .filter(row => keyOf(row) > after)
+    .sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  return cutPage(rest, limit, row => [keyOf(row)]);
 }

@@ -1,6 +1,7 @@
 import {
   and,
   eq,
+  getTableName,
   ilike,
   or,
   sql,
@@ -11,6 +12,7 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { notFound } from '../../../core/domain/refusal';
 import type { CompanyContext, MemberContext } from '../context';
 import type { CompanyTable } from './columns';
+import { isOwned, prepared, type Prepared } from './prepared';
 
 /** The row that a query must find. */
 export async function one<Row>(query: PromiseLike<Row[]>): Promise<Row> {
@@ -63,6 +65,8 @@ export const containsText = (
       )
     : undefined;
 
+const finders = new Map<string, Prepared<Record<string, unknown>[]>>();
+
 /** With `lock`, others who lock or change the row wait for this transaction. */
 export function findOwned<Table extends CompanyTable>(
   context: CompanyContext,
@@ -70,11 +74,18 @@ export function findOwned<Table extends CompanyTable>(
   id: string,
   lock?: 'lock',
 ): Promise<Table['$inferSelect']> {
-  const query = context.tx
-    .select()
-    .from(table as PgTable)
-    .where(ownedById(context, table, id));
-  return one(lock ? query.for('no key update') : query);
+  const name = `${lock ?? 'find'}_one_of_${getTableName(table)}`;
+  const find =
+    finders.get(name) ??
+    prepared(name, tx => {
+      const query = tx
+        .select()
+        .from(table as PgTable)
+        .where(and(isOwned(table), eq(table.id, sql.placeholder('id'))));
+      return lock ? query.for('no key update') : query;
+    });
+  finders.set(name, find);
+  return one(find(context, { id }));
 }
 
 /** Applies the fields that a PATCH gave, which may be none. */

@@ -1,10 +1,10 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { CompanyContext, Context, Services } from '../context';
 import { one } from './records';
 import { companies } from './tables';
 
 /** An expression that confines the rest of the transaction to one company, as the restricted role. */
-export const enterCompany = (companyId: string): SQL =>
+export const enterCompany = (companyId: string | Placeholder): SQL =>
   sql`set_config('plinthbook.company_id', ${companyId}, true) || set_config('role', session_user || '_tenant', true)`;
 
 export const inTransaction = <Result>(

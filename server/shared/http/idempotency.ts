@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
-import { eq, lt, or, sql } from 'drizzle-orm';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
 import type { Operation } from '../../../core/contracts/operation';
 import { Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext, MemberContext } from '../context';
+import { isOwned, prepared } from '../database/prepared';
 import { one, owned } from '../database/records';
 import { idempotencyKeys } from '../database/tables';
 import { inTransaction } from '../database/tenancy';
@@ -16,13 +17,50 @@ interface KeyedCall {
 
 const SECRET_FIELDS = { pin: null, password: null, deviceSecret: null };
 
+const claimed = {
+  companyId: sql.placeholder('companyId'),
+  userId: sql.placeholder('userId'),
+  route: sql.placeholder('route'),
+  key: sql.placeholder('key'),
+  fingerprint: sql.placeholder('fingerprint'),
+  createdAt: sql.placeholder('now'),
+};
+
+const isThisKey = and(
+  isOwned(idempotencyKeys),
+  eq(idempotencyKeys.userId, claimed.userId),
+  eq(idempotencyKeys.route, claimed.route),
+  eq(idempotencyKeys.key, claimed.key),
+);
+
+const insertClaim = prepared('insert_key_claim', tx =>
+  tx.insert(idempotencyKeys).values(claimed).onConflictDoNothing(),
+);
+
+const selectClaim = prepared('select_key_claim', tx =>
+  tx.select().from(idempotencyKeys).where(isThisKey),
+);
+
+const deleteUnanswered = prepared('delete_key_claim', tx =>
+  tx
+    .delete(idempotencyKeys)
+    .where(sql`${isThisKey} and ${idempotencyKeys.answer} is null`),
+);
+
+const keepAnswer = prepared('answer_key_claim', tx =>
+  tx
+    .update(idempotencyKeys)
+    .set({ answer: sql`${sql.placeholder('answer')}` })
+    .where(isThisKey),
+);
+
 /** Runs `work` once for a key. A repeat waits for the first call's commit and gets its answer. */
 export async function onceForKey(
   context: MemberContext,
   { operation, key, input }: KeyedCall,
   work: () => Promise<unknown>,
 ): Promise<unknown> {
-  const { tx, companyId, userId, now, services } = context;
+  const { userId, now, services } = context;
   const digest = (...parts: (string | Buffer)[]): string =>
     parts
       .reduce(
@@ -37,6 +75,8 @@ export async function onceForKey(
       ? Buffer.from(await input.file.arrayBuffer())
       : '';
   const claim = {
+    userId,
+    now,
     route: `${operation.method} ${operation.path}`,
     key: digest(key),
     fingerprint: digest(
@@ -45,20 +85,9 @@ export async function onceForKey(
       upload,
     ),
   };
-  const isThisKey = owned(
-    context,
-    idempotencyKeys,
-    eq(idempotencyKeys.userId, userId),
-    eq(idempotencyKeys.route, claim.route),
-    eq(idempotencyKeys.key, claim.key),
-  );
-
-  const { rowCount } = await tx
-    .insert(idempotencyKeys)
-    .values({ ...claim, companyId, userId, createdAt: now })
-    .onConflictDoNothing();
+  const { rowCount } = await insertClaim(context, claim);
   if (rowCount === 0) {
-    const first = await one(tx.select().from(idempotencyKeys).where(isThisKey));
+    const first = await one(selectClaim(context, claim));
     if (first.fingerprint !== claim.fingerprint) {
       throw new Refusal('keyReused');
     }
@@ -69,13 +98,11 @@ export async function onceForKey(
     if (first.answer) {
       return first.answer.body;
     }
-    await tx
-      .delete(idempotencyKeys)
-      .where(sql`${isThisKey} and ${idempotencyKeys.answer} is null`);
+    await deleteUnanswered(context, claim);
     return onceForKey(context, { operation, key, input }, work);
   }
   const body = await work();
-  await tx.update(idempotencyKeys).set({ answer: { body } }).where(isThisKey);
+  await keepAnswer(context, { ...claim, answer: JSON.stringify({ body }) });
   return body;
 }
 

@@ -4,7 +4,10 @@ import { allAtOnce, type Source } from './source';
 
 export const readReconciliation: Source = async (context, { project, to }) => {
   const { t } = context;
-  const reconciled = await reconcile(context, project.id, undefined, to);
+  const reconciled = await reconcile(context, {
+    projectId: project.id,
+    lastDay: to,
+  });
   const rows = reconciled.map(each => ({
     material: each.materialName,
     unit: each.unit,

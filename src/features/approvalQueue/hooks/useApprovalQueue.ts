@@ -11,7 +11,7 @@ import { useNavigator } from '../../../shared/application/navigation';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
 import type { Routes } from '../../../shared/application/slice';
 import { useProject } from '../../../shared/application/workspace';
-import { useRead } from '../../../shared/infrastructure/query';
+import { useWholeList } from '../../../shared/infrastructure/query';
 import { useDialogs, type StatusTone } from '../../../shared/ui';
 
 const SCREENS = {
@@ -42,8 +42,8 @@ export function useApprovalQueue(): ApprovalQueueViewModel {
   const navigator = useNavigator();
   const currentId = useProject().id;
   const [, chooseProject] = usePreference('projectId');
-  const queue = useRead(approvalQueueApi.list, {});
-  const items = queue.data?.items;
+  const queue = useWholeList(approvalQueueApi.list, {});
+  const items = queue.data;
   const data = useMemo(
     () =>
       items &&
