@@ -1,4 +1,7 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 import react from '@vitejs/plugin-react';
 import tailwind from 'tailwindcss';
 import { defineConfig, type Plugin } from 'vite';
@@ -7,6 +10,12 @@ import palette from '../src/shared/ui/theme/palette.json' with { type: 'json' };
 
 const fromHere = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
+
+const FOLDERS_WITHOUT_SIDE_EFFECTS = [
+  '../core/',
+  '../src/features/',
+  '../src/shared/',
+].map(fromHere);
 
 // React Native libraries ship their browser code as `.web` files.
 const extensions = ['.web', ''].flatMap(platform =>
@@ -35,6 +44,19 @@ const serviceWorker = (): Plugin[] =>
     },
   });
 
+/** The server sends a file's `.gz` copy to a browser that takes it. */
+const gzippedCopies = (): Plugin => ({
+  name: 'gzipped-copies',
+  writeBundle({ dir = '' }, bundle) {
+    for (const name of Object.keys(bundle)) {
+      if (/\.(js|css)$/.test(name)) {
+        const file = join(dir, name);
+        writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+      }
+    }
+  },
+});
+
 export default defineConfig(({ mode }) => {
   const define = {
     __DEV__: String(mode !== 'production'),
@@ -46,7 +68,11 @@ export default defineConfig(({ mode }) => {
     root: fromHere('.'),
     base: '/app/',
     cacheDir: '../.cache/vite',
-    plugins: [react({ jsxImportSource: 'nativewind' }), serviceWorker()],
+    plugins: [
+      react({ jsxImportSource: 'nativewind' }),
+      serviceWorker(),
+      gzippedCopies(),
+    ],
     define,
     resolve: {
       alias: { 'react-native': 'react-native-web' },
@@ -66,7 +92,26 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: '../dist/web',
       emptyOutDir: true,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: {
+        moduleTypes,
+        output: {
+          // A file for each screen would make hundreds, and each costs a request.
+          codeSplitting: {
+            groups: [
+              { name: 'start', tags: ['$initial'] },
+              { name: 'kit', test: /src[\\/]shared|lucide/ },
+              { name: id => /features[\\/](\w+)/.exec(id)?.[1] },
+            ],
+          },
+        },
+        treeshake: {
+          // So an index brings in only what is used from it.
+          moduleSideEffects: id =>
+            FOLDERS_WITHOUT_SIDE_EFFECTS.some(folder => id.startsWith(folder))
+              ? false
+              : undefined,
+        },
+      },
     },
   };
 });

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import moment from 'moment-timezone';
+import moment from 'moment';
 import type { Instant } from './calendar';
 import type { Decimal } from './decimal';
 import { Refusal } from './refusal';

@@ -1,5 +1,9 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
 import { Refusal } from './refusal';
+import { TIME_ZONES } from './timeZones';
+
+// The rules for 2000 to 2100, which `npm run time-zones` cuts from the library's.
+moment.tz.load(TIME_ZONES);
 
 /** A calendar day, `YYYY-MM-DD`. Days compare correctly as text. */
 export type Day = string;

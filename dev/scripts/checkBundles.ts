@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
-import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import { dirname, join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { buildBytecode, type Platform } from '../bytecode';
 
 const OUTPUT = resolve('.cache/bundles');
-const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
 /** A file that each bundle must hold, which shows that its source map was read right. */
 const ENTRIES = {
@@ -21,29 +21,8 @@ function fail(message: string): void {
   process.exitCode = 1;
 }
 
-/** Uses the options that Gradle and Xcode use for a release. */
-async function buildForPhone(platform: 'ios' | 'android'): Promise<void> {
-  const script = join(OUTPUT, platform, 'index.js');
-  const bytecode = join(OUTPUT, platform, 'index.hbc');
-  await mkdir(dirname(script), { recursive: true });
-  await run('node_modules/.bin/react-native', [
-    'bundle',
-    `--platform=${platform}`,
-    `--entry-file=${ENTRIES[platform]}`,
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${script}`,
-    `--sourcemap-output=${script}.map`,
-  ]);
-  await run(HERMESC, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    `-out=${bytecode}`,
-    script,
-  ]);
-  const megabytes = (await stat(bytecode)).size / 1e6;
+async function buildForPhone(platform: Platform): Promise<void> {
+  const megabytes = await buildBytecode(platform, OUTPUT);
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode`);
 }
 

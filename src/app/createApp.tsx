@@ -1,4 +1,5 @@
-import { Suspense, type ComponentType } from 'react';
+import { type ComponentType } from 'react';
+import { awaited, Awaiting } from '../shared/application/awaiting';
 import type { Ports } from '../shared/application/ports';
 import { ContainerContext } from '../shared/application/services';
 import { createContainer } from './bootstrap/createContainer';
@@ -8,13 +9,13 @@ import { APP_SLICES } from './slices';
 
 export function createApp(ports: Ports): ComponentType {
   const container = createContainer(ports, APP_SLICES);
-  const started = startServices(container);
+  const started = awaited(startServices(container));
   return function Plinthbook() {
     return (
       <ContainerContext value={container}>
-        <Suspense>
+        <Awaiting>
           <AppRoot started={started} />
-        </Suspense>
+        </Awaiting>
       </ContainerContext>
     );
   };

@@ -1,5 +1,5 @@
 import { and, gte, inArray, isNull, lte, type SQL } from 'drizzle-orm';
-import moment from 'moment-timezone';
+import moment from 'moment';
 import {
   ALERT_KIND_NAMES,
   ALERT_KINDS,

@@ -16,7 +16,7 @@ import { forgetAbandonedPhotos } from '../../shared/photos/forgetAbandoned';
 export async function startServices(
   container: DependencyContainer,
 ): Promise<void> {
-  const { network } = resolve(container, PORTS);
+  const { device, network } = resolve(container, PORTS);
   const preferences = resolve(container, PREFERENCES);
   const session = resolve(container, SESSION);
   const translator = resolve(container, TRANSLATOR);
@@ -25,6 +25,7 @@ export async function startServices(
     const { language } = preferences.getState();
     await addLanguage(translator, language);
     await translator.changeLanguage(language);
+    device.declareLanguage?.(language);
   }
 
   const watchServer = (): void =>

@@ -1,4 +1,5 @@
-import { Suspense, useContext, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
+import { Awaiting } from '../../shared/application/awaiting';
 import { useSlices } from '../../shared/application/slice';
 import { WorkspaceContext } from '../../shared/application/workspace';
 import { ownerKey } from '../../shared/infrastructure/session/session';
@@ -8,11 +9,11 @@ export function Companions(): ReactElement | null {
   const companions = useSlices().flatMap(slice => slice.companions ?? []);
   return (
     workspace && (
-      <Suspense key={ownerKey(workspace.user)}>
+      <Awaiting key={ownerKey(workspace.user)}>
         {companions.map((Companion, index) => (
           <Companion key={index} />
         ))}
-      </Suspense>
+      </Awaiting>
     )
   );
 }

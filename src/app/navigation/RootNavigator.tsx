@@ -6,14 +6,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  Suspense,
-  useMemo,
-  type ComponentProps,
-  type ReactElement,
-} from 'react';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Awaiting } from '../../shared/application/awaiting';
 import type { RouteParams } from '../../shared/application/navigation';
 import { TABS, useSlices, type AppSlice } from '../../shared/application/slice';
 import {
@@ -73,7 +69,7 @@ function useNavigationTheme(): Theme {
 }
 
 const awaitScreen: NavigatorProps['screenLayout'] = ({ children }) => (
-  <Suspense fallback={<Spinner />}>{children}</Suspense>
+  <Awaiting fallback={<Spinner />}>{children}</Awaiting>
 );
 
 const frame =
@@ -81,14 +77,16 @@ const frame =
   ({
     children,
     state: {
-      routes: [tabs],
+      routes: [tabs, detail],
     },
     navigation,
   }) => (
     <View className="flex-1 flex-row">
       {hasSideBar && (
         <SideBar
-          currentTab={tabs && getFocusedRouteNameFromRoute(tabs)}
+          currentTab={
+            (tabs && getFocusedRouteNameFromRoute(tabs)) ?? detail?.name
+          }
           onOpen={screen =>
             navigation.dispatch(StackActions.popTo('Tabs', { screen }))
           }

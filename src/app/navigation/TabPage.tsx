@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../shared/application/awaiting';
 import { useNavigator } from '../../shared/application/navigation';
 import type { TabParams } from '../../shared/application/slice';
 import { useProject } from '../../shared/application/workspace';
@@ -43,9 +44,9 @@ export function TabPage({
           onChange={key => navigation.setParams({ section: key })}
         />
       )}
-      <Suspense fallback={<Spinner />}>
+      <Awaiting fallback={<Spinner />}>
         {section && <section.component key={project.id} />}
-      </Suspense>
+      </Awaiting>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { lazy, type ComponentType, type FunctionComponent } from 'react';
 import type { AlertKind } from '../../../core/contracts/alertKinds';
 import type { Operation } from '../../../core/contracts/operation';
 import type { Role } from '../../../core/domain/roles';
+import { awaited } from './awaiting';
 import type { QueuedKind } from './queuedKinds';
 import { serviceToken, useService, type Provide } from './services';
 
@@ -115,6 +116,6 @@ export const onDemand = <Name extends string, Props extends object>(
   load: () => Promise<Record<Name, ComponentType<Props>>>,
   name: Name,
 ): FunctionComponent<Props> =>
-  lazy(async () => ({
-    default: (await load())[name],
-  })) as unknown as FunctionComponent<Props>;
+  lazy(() =>
+    awaited(load().then(module => ({ default: module[name] }))),
+  ) as unknown as FunctionComponent<Props>;

@@ -1,5 +1,6 @@
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../application/awaiting';
 import { isForRole, useSlices, type QuickAction } from '../application/slice';
 import { useWorkspace } from '../application/workspace';
 import { QuickActions, useDisclosure } from '../ui';
@@ -19,9 +20,9 @@ export function SliceQuickActions(): ReactElement {
   return (
     <>
       <QuickActions actions={actions} />
-      <Suspense>
+      <Awaiting>
         {chosen.value && <chosen.value.Sheet onClose={chosen.close} />}
-      </Suspense>
+      </Awaiting>
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { Suspense, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
+import { Awaiting } from '../application/awaiting';
 import { isForRole, useSlices, type Slots } from '../application/slice';
 import { useWorkspace } from '../application/workspace';
 
@@ -15,10 +16,10 @@ export function Slot<Name extends keyof Slots>({
     .filter(panel => isForRole(panel, role))
     .map(panel => panel.component as ComponentType<object>);
   return (
-    <Suspense>
+    <Awaiting>
       {panels.map((Panel, index) => (
         <Panel key={index} {...props} />
       ))}
-    </Suspense>
+    </Awaiting>
   );
 }

@@ -1,5 +1,6 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../shared/application/awaiting';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { Chips, PageColumn, Spinner } from '../../../shared/ui';
 import { AdvanceList } from '../../advances';
@@ -34,9 +35,9 @@ export function AdjustmentsScreen(): ReactElement {
           }))}
         />
       </PageColumn>
-      <Suspense fallback={<Spinner />}>
+      <Awaiting fallback={<Spinner />}>
         <List />
-      </Suspense>
+      </Awaiting>
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Bill, BillLine } from '../../../../core/contracts/bills';
+import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
 import {
   Button,
@@ -31,11 +32,11 @@ function EntriesBehind({ bill, line }: LineProps): ReactElement {
     <Section title={t('bills.entries')}>
       <Loaded source={entries}>
         {shown => (
-          <Suspense>
+          <Awaiting>
             {shown.map(entry => (
               <ProgressRow key={entry.id} entry={entry} unit={line.unit} />
             ))}
-          </Suspense>
+          </Awaiting>
         )}
       </Loaded>
       {entries.hasMore && entries.loadMore && (

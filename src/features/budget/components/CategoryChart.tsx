@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Costs } from '../../../../core/contracts/budget';
 import { useFormats } from '../../../shared/application/formats';
-import { RankedBars } from '../../../shared/ui';
+import { RankedBars } from '../../../shared/ui/charts/RankedBars';
 import { useOverrunText } from '../hooks/useOverrunText';
 
 export function CategoryChart({ costs }: { costs: Costs }): ReactElement {

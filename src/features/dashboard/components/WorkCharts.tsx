@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { trendApi } from '../../../../core/contracts/trends';
 import { roundTo } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
-import { Chart } from '../../../shared/ui';
+import { Chart } from '../../../shared/ui/charts/Chart';
 import { plot, useAxes } from '../hooks/useAxes';
 import type { Standing } from '../hooks/useStanding';
 import { useTrend } from '../hooks/useTrend';

@@ -1,7 +1,8 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
 import type { Slots } from '../../../shared/application/slice';
 import {
@@ -66,9 +67,9 @@ export function EarningsPanel({
         )}
       </Loaded>
       {giving.isOpen && (
-        <Suspense>
+        <Awaiting>
           <GiveAdvanceSheet partyId={worker.partyId} onClose={giving.close} />
-        </Suspense>
+        </Awaiting>
       )}
     </Section>
   );

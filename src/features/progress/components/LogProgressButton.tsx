@@ -1,23 +1,21 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useDisclosure } from '../../../shared/ui';
 import { LogProgressSheet } from './LogProgressSheet';
 
-/** Holds its own sheet, so that opening and closing it doesn't draw the screen again. */
-export function LogProgressButton({
-  boqItemId,
-}: {
-  boqItemId: string;
-}): ReactElement {
-  const { t } = useTranslation();
-  const logging = useDisclosure();
-  return (
-    <>
-      <Button icon={Ruler} label={t('progress.log')} onPress={logging.open} />
-      {logging.isOpen && (
-        <LogProgressSheet boqItemId={boqItemId} onClose={logging.close} />
-      )}
-    </>
-  );
-}
+/** Holds its own sheet, so that neither it nor the screen draws the other again. */
+export const LogProgressButton = memo(
+  ({ boqItemId }: { boqItemId: string }): ReactElement => {
+    const { t } = useTranslation();
+    const logging = useDisclosure();
+    return (
+      <>
+        <Button icon={Ruler} label={t('progress.log')} onPress={logging.open} />
+        {logging.isOpen && (
+          <LogProgressSheet boqItemId={boqItemId} onClose={logging.close} />
+        )}
+      </>
+    );
+  },
+);

@@ -34,7 +34,7 @@ export function useEntries(boqItemId: string): LoadableList<ShownEntry> {
             qty: loggedQuantity(input),
             date: input.date,
             measurements: input.measurements,
-            photoIds: input.photoIds ?? [],
+            photoIds: input.photoIds ?? undefined,
             partyName: firms?.find(firm => firm.id === input.partyId)?.name,
             createdByName: user.name,
           },

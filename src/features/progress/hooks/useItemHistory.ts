@@ -17,13 +17,18 @@ interface ItemHistoryViewModel {
   correct: Write<typeof progressApi.correct>;
 }
 
+const isCorrectable = ({
+  isPending,
+  qty,
+  correctedQty = '0',
+}: ShownEntry): boolean => !isPending && Big(qty).gt(correctedQty);
+
 export function useItemHistory(): ItemHistoryViewModel {
   const { id } = useParams<'BoqItem'>();
   return {
     item: useBoqItem(id),
     entries: useEntries(id),
-    isCorrectable: ({ isPending, qty, correctedQty = '0' }) =>
-      !isPending && Big(qty).gt(correctedQty),
+    isCorrectable,
     correct: useWrite(progressApi.correct),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Slot } from '../../../shared/slots/Slot';
@@ -22,6 +22,19 @@ export function ItemHistoryScreen(): ReactElement {
   const vm = useItemHistory();
   const editing = useDisclosure();
   const correcting = useDisclosure<ShownEntry>();
+  const { isCorrectable } = vm;
+  const { open: correct } = correcting;
+  const unit = vm.item.data?.unit ?? '';
+  const renderRow = useCallback(
+    (entry: ShownEntry) => (
+      <ProgressRow
+        entry={entry}
+        unit={unit}
+        onPress={isCorrectable(entry) ? () => correct(entry) : undefined}
+      />
+    ),
+    [unit, isCorrectable, correct],
+  );
 
   return (
     <Screen
@@ -49,17 +62,7 @@ export function ItemHistoryScreen(): ReactElement {
                 title: t('progress.emptyTitle'),
                 hint: t('progress.emptyHint'),
               }}
-              renderRow={entry => (
-                <ProgressRow
-                  entry={entry}
-                  unit={item.unit}
-                  onPress={
-                    vm.isCorrectable(entry)
-                      ? () => correcting.open(entry)
-                      : undefined
-                  }
-                />
-              )}
+              renderRow={renderRow}
             />
             {editing.isOpen && (
               <BoqItemSheet item={item} onClose={editing.close} />

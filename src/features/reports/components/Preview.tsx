@@ -5,14 +5,8 @@ import type { ReportPreview } from '../../../../core/contracts/reports';
 import type { Fact, TableChart } from '../../../../core/contracts/table';
 import { showBriefly, showValue } from '../../../../core/domain/table';
 import { useFormats } from '../../../shared/application/formats';
-import {
-  Card,
-  Chart,
-  DetailCard,
-  EmptyState,
-  Grid,
-  Text,
-} from '../../../shared/ui';
+import { Card, DetailCard, EmptyState, Grid, Text } from '../../../shared/ui';
+import { Chart } from '../../../shared/ui/charts/Chart';
 import { PreviewTable } from './PreviewTable';
 
 function PreviewChart({ chart }: { chart: TableChart }): ReactElement {

@@ -1,4 +1,5 @@
-import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Awaiting } from '../../../shared/application/awaiting';
 import {
   useWorkspace,
   WorkspaceContext,
@@ -22,7 +23,7 @@ export function InProject({
   );
   return (
     <WorkspaceContext value={workspace}>
-      <Suspense>{children}</Suspense>
+      <Awaiting>{children}</Awaiting>
     </WorkspaceContext>
   );
 }

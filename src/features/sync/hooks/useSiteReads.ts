@@ -1,4 +1,5 @@
 import {
+  hashKey,
   InfiniteQueryObserver,
   notifyManager,
   QueryObserver,
@@ -67,6 +68,10 @@ export function useSiteDataTime(): Instant | null {
   const client = useQueryClient();
   const reader = useReader();
   const reads = useSiteReads();
+  const hashes = useMemo(
+    () => reads.map(read => hashKey(queryOf(reader, read).queryKey)),
+    [reader, reads],
+  );
   const oldest = useSyncExternalStore(
     useCallback(
       onChange =>
@@ -75,10 +80,8 @@ export function useSiteDataTime(): Instant | null {
     ),
     () =>
       Math.min(
-        ...reads.map(
-          read =>
-            client.getQueryState(queryOf(reader, read).queryKey)
-              ?.dataUpdatedAt ?? 0,
+        ...hashes.map(
+          hash => client.getQueryCache().get(hash)?.state.dataUpdatedAt ?? 0,
         ),
       ),
   );

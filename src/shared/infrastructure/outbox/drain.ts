@@ -114,11 +114,14 @@ export function createDrain(
       return results;
     } catch (error) {
       const problem = error instanceof ProblemError && error.problem;
-      if (problem && (await isItemsFault(owner, problem))) {
-        batchSize = 1;
-        if (suspects.length === 1) {
-          return suspects.map(({ id }) => ({ id, status: 'refused', problem }));
-        }
+      // One item finds out whether the line is back, or which item is at fault.
+      batchSize = 1;
+      if (
+        problem &&
+        suspects.length === 1 &&
+        (await isItemsFault(owner, problem))
+      ) {
+        return suspects.map(({ id }) => ({ id, status: 'refused', problem }));
       }
       await outbox.save(owner, suspects.map(afterFailure));
       throw error;
@@ -147,7 +150,10 @@ export function createDrain(
   return () =>
     locks.hold('outbox', async () => {
       const { owner } = outbox.state.getState();
-      await outbox.load(owner);
+      if (!(await outbox.isCurrent())) {
+        checkStillSignedIn(owner);
+        await outbox.load(owner);
+      }
       for (;;) {
         const now = outbox.state.getState();
         const batch = nextBatch(now.items, batchSize);

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../application/ports/storage';
 import { keysUnder, readFormat } from '../storage/storedJson';
-import { ITEM_FORMAT, type OutboxItem } from './items';
+import { isSetAside, isWaiting, ITEM_FORMAT, type OutboxItem } from './items';
 
 const keyOf = (owner: string, id: string = ''): string =>
   `outbox:${owner}:${id}`;
@@ -13,6 +13,31 @@ export async function readItems(
   const texts = await storage.getMany(await keysUnder(storage, keyOf(owner)));
   return Object.values(texts).flatMap(
     text => readFormat<OutboxItem>(text, ITEM_FORMAT) ?? [],
+  );
+}
+
+/**
+ * Tells without reading them all. Another browser tab sends the oldest item first, so it can't
+ * change a waiting item without changing that one.
+ */
+export async function areAsStored(
+  storage: KeyValueStore,
+  owner: string,
+  items: OutboxItem[],
+): Promise<boolean> {
+  const telltales = items
+    .filter(isSetAside)
+    .concat(items.find(isWaiting) ?? []);
+  const [keys, texts] = await Promise.all([
+    keysUnder(storage, keyOf(owner)).then(found => new Set(found)),
+    storage.getMany(telltales.map(({ id }) => keyOf(owner, id))),
+  ]);
+  return (
+    keys.size === items.length &&
+    items.every(({ id }) => keys.has(keyOf(owner, id))) &&
+    telltales.every(
+      item => texts[keyOf(owner, item.id)] === JSON.stringify(item),
+    )
   );
 }
 

@@ -4,7 +4,13 @@ import { Refusal } from '../../../../core/domain/refusal';
 import type { Ports } from '../../application/ports';
 import { serviceToken } from '../../application/services';
 import { ITEM_FORMAT, isUntold, photosOf, type OutboxItem } from './items';
-import { ownersOf, readItems, removeItems, writeItems } from './itemStorage';
+import {
+  areAsStored,
+  ownersOf,
+  readItems,
+  removeItems,
+  writeItems,
+} from './itemStorage';
 
 const POSITIONS_A_MILLISECOND = 1000;
 
@@ -20,6 +26,8 @@ export interface Outbox {
   state: StoreApi<OutboxState>;
   /** Reads an owner's items from storage, which another browser tab may have changed. */
   load(owner: string): Promise<void>;
+  /** False once another tab has changed them. Far quicker than `load`. */
+  isCurrent(): Promise<boolean>;
   /** The first op takes the place of `mended`, a refused item, if one is given. */
   add(
     projectId: string,
@@ -67,11 +75,13 @@ export function createOutbox({
     if (owner !== state.getState().owner || saved.length + gone.length === 0) {
       return;
     }
-    const items = indexById([...state.getState().items, ...saved]);
-    gone.forEach(({ id }) => items.delete(id));
-    state.setState({
-      items: [...items.values()].sort((a, b) => a.position - b.position),
-    });
+    const changed = indexById([...saved, ...gone]);
+    state.setState(({ items }) => ({
+      items: items
+        .filter(({ id }) => !changed.has(id))
+        .concat(saved)
+        .sort((a, b) => a.position - b.position),
+    }));
   }
 
   async function save(owner: string, items: OutboxItem[]): Promise<void> {
@@ -117,6 +127,10 @@ export function createOutbox({
           item => !stored.has(item.id) && isOutdated(item),
         ),
       );
+    },
+    isCurrent() {
+      const { owner, items } = state.getState();
+      return areAsStored(storage, owner, items);
     },
     async add(projectId, ops, mended) {
       const { owner, items: queued } = state.getState();

@@ -32,10 +32,12 @@ interface Needs extends DrainNeeds {
 export function createSender({ kinds, isOnline, ...needs }: Needs): Sender {
   const waiting = (): OutboxItem[] =>
     needs.outbox.state.getState().items.filter(isWaiting);
-  const topicsOf: Sender['topicsOf'] = items =>
-    kinds
-      .filter(({ name }) => items.some(({ op }) => op.kind === name))
+  const topicsOf: Sender['topicsOf'] = items => {
+    const names = new Set(items.map(({ op }) => op.kind));
+    return kinds
+      .filter(({ name }) => names.has(name))
       .flatMap(({ operation }) => operation.changes ?? []);
+  };
 
   let posts = 0;
   const lastPostOn = new Map<Topic, number>();
@@ -48,7 +50,11 @@ export function createSender({ kinds, isOnline, ...needs }: Needs): Sender {
     },
   });
   const actor: Sender['actor'] = createActor(senderMachine, {
-    input: { drain, hasWork: () => isOnline() && waiting().length > 0 },
+    input: {
+      drain,
+      hasWork: () =>
+        isOnline() && needs.outbox.state.getState().items.some(isWaiting),
+    },
   }).start();
   const hurry = (): void => actor.send({ type: 'hurry' });
   needs.outbox.state.subscribe(() => actor.send({ type: 'queued' }));

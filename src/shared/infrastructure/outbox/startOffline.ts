@@ -42,11 +42,17 @@ export async function startOffline(
   const sender = resolve(container, SENDER);
 
   outbox.state.subscribe((now, before) => {
+    const isOnlyLonger = before.items.every(
+      (item, at) => item === now.items[at],
+    );
+    if (isOnlyLonger || now.owner !== before.owner) {
+      return;
+    }
     const waiting = new Set(now.items.filter(isWaiting).map(({ id }) => id));
     const answered = before.items.filter(
       item => isWaiting(item) && !waiting.has(item.id),
     );
-    if (answered.length > 0 && now.owner === before.owner) {
+    if (answered.length > 0) {
       void refreshTopics(client, sender.topicsOf(answered));
     }
   });

@@ -125,7 +125,7 @@ export function ListFrame<Item>({
       onEndReached={
         source.hasMore && !problem ? () => source.loadMore?.() : undefined
       }
-      initialNumToRender={14}
+      initialNumToRender={table ? 14 : 6}
       windowSize={7}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Text } from '../basics/Text';
 import { PageColumn } from '../layout/PageColumn';
 import type { Column } from './column';
@@ -55,5 +56,9 @@ function Row<Item>({
   );
 }
 
-/** A list that keeps its `renderRow`, columns and items the same draws only the rows that change. */
-export const ListRow = memo(Row) as typeof Row;
+/** A list that keeps its `renderRow` and columns the same draws only the rows that change. */
+export const ListRow = memo(
+  Row,
+  ({ item: itemBefore, ...before }, { item, ...now }) =>
+    shallow(before, now) && shallow(itemBefore, item),
+) as typeof Row;
