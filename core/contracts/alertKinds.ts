@@ -31,6 +31,7 @@ export const ALERT_KINDS = {
   billToVerify: { group: 'approvals', roles: SITE_MANAGERS, topic: 'bills' },
   billToApprove: { group: 'approvals', roles: ADMINS, topic: 'bills' },
   claimSentBack: { group: 'payments', roles: ['contractor'], topic: 'bills' },
+  orderPlaced: { group: 'payments', roles: ['contractor'], topic: 'orders' },
   billPosted: { group: 'payments', roles: ['contractor'], topic: 'ledger' },
   changeToVerify: { group: 'approvals', roles: SITE_MANAGERS, topic: 'orders' },
   changeToApprove: { group: 'approvals', roles: ADMINS, topic: 'orders' },

@@ -10,6 +10,7 @@ import {
   byId,
   decimal,
   id,
+  noContent,
   pageInput,
   pageOf,
   reason,
@@ -75,6 +76,15 @@ export const debitNoteApi = {
     access: SITE_MANAGERS,
     input: debitNoteFields.partial().extend({ id }),
     output: debitNoteSchema,
+    changes: ['ledger'],
+  }),
+  remove: defineOperation({
+    summary: 'Delete a draft debit note',
+    method: 'DELETE',
+    path: '/debit-notes/:id',
+    access: SITE_MANAGERS,
+    input: byId,
+    output: noContent,
     changes: ['ledger'],
   }),
   approve: defineOperation({

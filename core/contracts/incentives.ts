@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { APPROVAL_STATES } from '../domain/approval';
 import { INCENTIVE_SPLITS } from '../domain/incentives';
 import {
   aboveZero,
@@ -26,6 +27,7 @@ const incentiveSchema = z.object({
   partyName: z.string().nullable(),
   /** The lump sum that pays a firm's incentive, which has no shares. */
   changeOrderId: id.nullable(),
+  lumpSumState: z.enum(APPROVAL_STATES).nullable(),
   amount: decimal,
   reason: z.string(),
   date: day,
@@ -59,7 +61,7 @@ export const incentiveApi = {
     access: MUSTER_READERS,
     input: pageInput.extend({ projectId: id.optional() }),
     output: pageOf(incentiveSchema),
-    reads: ['payroll', 'parties'],
+    reads: ['payroll', 'parties', 'orders', 'ledger'],
   }),
   read: defineOperation({
     summary: 'Read an incentive with each worker’s share',
@@ -68,7 +70,7 @@ export const incentiveApi = {
     access: MUSTER_READERS,
     input: byId,
     output: withSharesSchema,
-    reads: ['payroll', 'parties', 'ledger'],
+    reads: ['payroll', 'parties', 'orders', 'ledger'],
   }),
   give: defineOperation({
     summary:
@@ -100,7 +102,7 @@ export const incentiveApi = {
         because('endsBeforeStart', 'date'),
       ),
     output: withSharesSchema,
-    changes: ['payroll'],
+    changes: ['payroll', 'orders'],
   }),
   cancel: defineOperation({
     summary:
@@ -110,6 +112,6 @@ export const incentiveApi = {
     access: MUSTER_KEEPERS,
     input: byId,
     output: withSharesSchema,
-    changes: ['payroll'],
+    changes: ['payroll', 'orders'],
   }),
 };

@@ -10,6 +10,7 @@ import {
   latitude,
   longitude,
   name,
+  noContent,
   pageInput,
   pageOf,
   zeroOrMore,
@@ -75,12 +76,25 @@ export const projectApi = {
     changes: ['projects'],
   }),
   update: defineOperation({
-    summary: 'Change a project',
+    summary:
+      'Change a project. A `status` closes or reopens it, whatever its close-out checks say.',
     method: 'PATCH',
     path: '/projects/:id',
     access: ADMINS,
-    input: projectFields.partial().extend({ id }),
+    input: projectFields
+      .extend({ status: projectSchema.shape.status })
+      .partial()
+      .extend({ id }),
     output: projectSchema,
+    changes: ['projects'],
+  }),
+  remove: defineOperation({
+    summary: 'Delete a project that has no records',
+    method: 'DELETE',
+    path: '/projects/:id',
+    access: ADMINS,
+    input: byId,
+    output: noContent,
     changes: ['projects'],
   }),
 };

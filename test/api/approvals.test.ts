@@ -117,6 +117,25 @@ test('an opening advance alone needs only an admin', async () => {
   });
 });
 
+test('a debit note can be deleted only as a draft, and its alert goes with it', async () => {
+  const { admin, addMember, debit, projectId, partyId } = await newLedger();
+  const engineer = await addMember('engineer');
+  const { id } = await engineer.call(debitNoteApi.create, {
+    projectId,
+    partyId,
+    amount: '75',
+    reason: 'A slip',
+  });
+  await engineer.call(debitNoteApi.remove, { id });
+  expect((await admin.call(debitNoteApi.list, {})).items).toEqual([]);
+  expect((await admin.call(alertApi.list, {})).items).toEqual([]);
+
+  const posted = await debit('40');
+  expect(
+    (await admin.refused(debitNoteApi.remove, { id: posted.id })).status,
+  ).toBe(409);
+});
+
 test('a debit note waits for an admin, and a rejected one never posts', async () => {
   const { admin, projectId, partyId, addMember, entries } = await newLedger();
   const engineer = await addMember('engineer');

@@ -107,7 +107,7 @@ test('a contractor’s claim is kept beside what is certified, and the rest can 
   expect(await site.refusal(some('51'), contractor)).toBe('overBilled');
   const { id } = await site.draft(some('50'), contractor);
   await engineer.call(billApi.reject, { id, reason: 'No invoice' });
-  expect(await alertsOf(contractor)).toEqual(['claimSentBack']);
+  expect(await alertsOf(contractor)).toEqual(['claimSentBack', 'orderPlaced']);
   const change = qty => ({ id, lines: some(qty).lines, reason: 'Not cured' });
   expect((await engineer.refused(billApi.update, change('40'))).code).toBe(
     'claimIsTheContractors',
@@ -130,7 +130,7 @@ test('a contractor’s claim is kept beside what is certified, and the rest can 
     withholding: '32.00',
     lines: [{ claimedQty: '50', qty: '40', reason: 'Not cured' }],
   });
-  expect(await alertsOf(contractor)).toEqual(['billPosted']);
+  expect(await alertsOf(contractor)).toEqual(['billPosted', 'orderPlaced']);
 
   const ours = await site.draft({ workOrderId });
   expect(ours.lines).toMatchObject([{ previousQty: '40', qty: '15' }]);

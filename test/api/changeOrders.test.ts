@@ -175,6 +175,9 @@ test('an incentive to a firm is a lump sum, and follows it', async () => {
     id: changeOrderId,
   });
   expect([lumpSum.isIncentive, await balance()]).toEqual([true, '800.00']);
+  expect((await admin.call(incentiveApi.list, {})).items).toMatchObject([
+    { id, lumpSumState: 'posted' },
+  ]);
   expect((await admin.refused(incentiveApi.cancel, { id })).code).toBe(
     'incentiveIsPosted',
   );

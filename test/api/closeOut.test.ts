@@ -1,17 +1,20 @@
 import { attendanceApi } from '../../core/contracts/attendance';
+import { boqApi } from '../../core/contracts/boq';
 import { closeOutApi } from '../../core/contracts/closeOut';
+import { companyApi } from '../../core/contracts/companies';
 import { fieldNoteApi } from '../../core/contracts/fieldNotes';
 import { indentApi } from '../../core/contracts/indents';
 import { itemCheckApi } from '../../core/contracts/materialQuality';
 import { pieceWorkApi } from '../../core/contracts/pieceWork';
 import { progressApi } from '../../core/contracts/progress';
+import { projectApi } from '../../core/contracts/projects';
 import { retentionApi } from '../../core/contracts/retention';
 import { stockApi } from '../../core/contracts/stock';
 import { stockCountApi } from '../../core/contracts/stockCounts';
 import { tenderApi } from '../../core/contracts/tenders';
 import { workOrderApi } from '../../core/contracts/workOrders';
 import { newBilling } from '../support/bills';
-import { today } from '../support/company';
+import { newCompany, today } from '../support/company';
 import { noteInput } from '../support/fieldNotes';
 import { newPayer } from '../support/payouts';
 import { ON_PIECE_RATE, payrollOf } from '../support/payroll';
@@ -106,6 +109,33 @@ test('a closed project’s final account is billed, released and paid down to no
     balance: '0.00',
   });
   expect(await openChecks(site)).toEqual([]);
+});
+
+test('changing a project’s status closes and reopens it', async () => {
+  const { admin, projectId: id, addBoqItem } = await newBilling();
+  const entry = { boqItemId: (await addBoqItem()).id, qty: '1', date: today() };
+  const change = async fields =>
+    (await admin.call(projectApi.update, { id, ...fields })).status;
+
+  expect(await change({ status: 'closed' })).toBe('closed');
+  expect(await change({ name: 'Lake View II' })).toBe('closed');
+  expect((await admin.refused(progressApi.log, entry)).code).toBe(
+    'projectClosed',
+  );
+  expect(await change({ status: 'active' })).toBe('active');
+  expect((await admin.call(progressApi.log, entry)).qty).toBe('1');
+});
+
+test('only a project with no records is deleted, and the last one frees the currency', async () => {
+  const { admin, projectId: id, addBoqItem } = await newCompany();
+  const item = await addBoqItem();
+  expect((await admin.refused(projectApi.remove, { id })).code).toBe('inUse');
+
+  await admin.call(boqApi.remove, { id: item.id });
+  await admin.call(projectApi.remove, { id });
+  expect(
+    (await admin.call(companyApi.update, { currency: 'JPY' })).currency,
+  ).toBe('JPY');
 });
 
 test('a closed project takes only the site records that were captured before it closed', async () => {

@@ -1,3 +1,4 @@
+import { alertApi } from '../../core/contracts/alerts';
 import { billingApi } from '../../core/contracts/billing';
 import { billApi } from '../../core/contracts/bills';
 import { boqApi } from '../../core/contracts/boq';
@@ -19,6 +20,20 @@ test('an engineer’s order waits for an admin, unseen by the contractor', async
   for (const operation of [workOrderApi.update, workOrderApi.remove]) {
     expect((await engineer.refused(operation, { id })).status).toBe(403);
   }
+});
+
+test('a contractor is told of each order while it is in force', async () => {
+  const site = await newBilling();
+  const contractor = await site.addMember('contractor', site.partyId);
+  const toldOf = async () =>
+    (await contractor.call(alertApi.list, {})).items.map(({ refId }) => refId);
+  const drafted = await site.order({}, site.engineer);
+  const placed = await site.order();
+  expect(await toldOf()).toEqual([placed.workOrderId]);
+
+  await site.admin.call(workOrderApi.remove, { id: placed.workOrderId });
+  await site.admin.call(workOrderApi.approve, { id: drafted.workOrderId });
+  expect(await toldOf()).toEqual([drafted.workOrderId]);
 });
 
 test('ordering more than the BOQ holds is flagged, to staff only', async () => {

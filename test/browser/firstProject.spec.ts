@@ -71,6 +71,15 @@ test('acceptance: logging 25 of 100 shows 25% complete', async ({ page }) => {
   await expect(shown(page, 'Not enough data')).toBeVisible();
 });
 
+test('a project made by mistake is deleted', async ({ page }) => {
+  await signIn(page, (await newCompany()).admin);
+  await press(page, 'Lake View');
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await press(page, 'Delete project');
+  await press(page, 'Delete');
+  await expect(shown(page, /^Create your first project$/)).toBeVisible();
+});
+
 test('a call that times out keeps the form, and its retry saves once', async ({
   page,
 }) => {

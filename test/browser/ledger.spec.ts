@@ -61,6 +61,10 @@ test('an admin gives an advance, posts a debit note and offsets part of it', asy
   await expect(shown(page, 'Balance −₹1,000.00')).toBeVisible();
 
   await press(page, 'Debit note');
+  await submit(page, 'New debit note', { Amount: '9', Reason: 'A slip' });
+  await press(page, 'Delete debit note');
+  await press(page, 'Delete');
+  await press(page, 'Debit note');
   await submit(page, 'New debit note', { Amount: '500', Reason: 'Crane hire' });
   await confirm(page, 'Approve');
   await shown(page, 'See the entry').click();

@@ -29,6 +29,7 @@ export const rights = [
     ...(await drafted(world)),
     partyId: world.partyId,
   })),
+  right(debitNoteApi.remove, WRITERS, drafted),
   right(debitNoteApi.approve, ['admin'], drafted),
   right(debitNoteApi.reject, ['admin'], drafted),
 ];

@@ -19,6 +19,10 @@ export const alertKinds = {
     title: 'Work order to approve',
     text: '{{amount, money}} of work for {{party}}.',
   },
+  orderPlaced: {
+    title: 'New work order',
+    text: 'Order {{number}} is yours. Open it to see its items and rates.',
+  },
   billToVerify: {
     title: 'Bill to verify',
     text: '{{amount, money}} from {{party}}.',

@@ -2,6 +2,10 @@ export const approvals = {
   verify: 'Verify',
   verifyText:
     'You confirm that these figures are right. An admin other than you then approves them.',
+  waitingTo: {
+    verify: 'Waiting for a site engineer to verify it.',
+    approve: 'Waiting for an admin to approve it.',
+  },
   rejectHint: 'Say what is wrong. Everyone who opens this will see it.',
   timeline: 'Timeline',
   status: 'Status',

@@ -3,6 +3,8 @@ export const debitNotes = {
   one: 'Debit note',
   add: 'New debit note',
   edit: 'Edit debit note',
+  remove: 'Delete debit note',
+  removeText: 'This draft will be gone for good. The party has not seen it.',
   reasonHint: 'The party sees this once an admin approves the note.',
   approveText:
     '{{amount}} comes off the balance of {{name}}. After that, only an offset can take it back.',

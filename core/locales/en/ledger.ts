@@ -8,6 +8,7 @@ export const ledger = {
   scope: 'Projects counted',
   search: 'Search parties',
   party: 'Party',
+  paymentReference: 'Payment reference',
   project: 'Project',
   balance: 'Balance',
   balanceAfter: 'Balance {{amount}}',

@@ -19,6 +19,7 @@ export const progress = {
   },
   deduction: 'Deduction',
   measuredTotal: 'Measured: {{total}}',
+  partyHint: 'A firm can bill only the work that is logged in its name.',
   history: 'History',
   emptyTitle: 'No progress yet',
   emptyHint: 'Log what has been installed and it appears here.',

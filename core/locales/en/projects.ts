@@ -19,6 +19,9 @@ export const projects = {
   startDate: 'Start date',
   plannedEnd: 'Planned end',
   budget: 'Budget',
+  remove: 'Delete project',
+  removeText:
+    '{{name}} can be deleted only if it has no records. Otherwise close it, under Finance, Close-out.',
   timeZone: 'Time zone',
   timeZoneHint: 'The site’s day starts and ends by this clock.',
   current: 'Current',

@@ -21,6 +21,10 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'वर्क ऑर्डर पर मंज़ूरी चाहिए',
     text: '{{party}} के लिए {{amount, money}} का काम।',
   },
+  orderPlaced: {
+    title: 'नया वर्क ऑर्डर',
+    text: 'ऑर्डर {{number}} आपको मिला है। आइटम और दरें देखने के लिए इसे खोलें।',
+  },
   billToVerify: {
     title: 'बिल का सत्यापन चाहिए',
     text: '{{party}} का {{amount, money}} का बिल।',

@@ -10,6 +10,7 @@ export const ledger: typeof english.ledger = {
   scope: 'गिने गए प्रोजेक्ट',
   search: 'पार्टी खोजें',
   party: 'पार्टी',
+  paymentReference: 'भुगतान का संदर्भ',
   project: 'प्रोजेक्ट',
   balance: 'बकाया',
   balanceAfter: 'बकाया {{amount}}',

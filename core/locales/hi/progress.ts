@@ -20,6 +20,7 @@ export const progress: typeof english.progress = {
   },
   deduction: 'कटौती',
   measuredTotal: 'मापा गया: {{total}}',
+  partyHint: 'फ़र्म उसी काम का बिल बना सकती है जो उसके नाम पर दर्ज हो।',
   history: 'इतिहास',
   emptyTitle: 'अभी कोई प्रगति नहीं',
   emptyHint: 'किया गया काम दर्ज करें, वह यहाँ दिखेगा।',

@@ -19,6 +19,8 @@ export const projects: typeof english.projects = {
   startDate: 'शुरू होने की तारीख़',
   plannedEnd: 'तय समाप्ति',
   budget: 'बजट',
+  remove: 'प्रोजेक्ट हटाएँ',
+  removeText: '{{name}} तभी हट सकता है जब उसमें कोई रिकॉर्ड न हो। वरना उसे बंद करें।',
   timeZone: 'समय क्षेत्र',
   timeZoneHint: 'साइट का दिन इसी घड़ी से शुरू और ख़त्म होता है।',
   current: 'चुना हुआ',

@@ -1,10 +1,8 @@
 import type { CloseOut, closeOutApi } from '../../../core/contracts/closeOut';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import { conflict, Refusal } from '../../../core/domain/refusal';
-import { recordActivity } from '../../shared/activity/recordActivity';
 import type { CompanyContext, MemberContext } from '../../shared/context';
-import { updateOwned } from '../../shared/database/records';
-import { findProject, projects } from '../projects';
+import { findProject, setProjectStatus } from '../projects';
 import { readChecks } from './checklist';
 
 export const readCloseOut = async (
@@ -24,14 +22,10 @@ async function setStatus(
   if (closeOut.status === status) {
     throw conflict(closeOut);
   }
-  const isClosing = status === 'closed';
-  const changes = { status, closedAt: isClosing ? context.now : null };
-  await updateOwned(context, projects, closeOut.id, changes);
-  await recordActivity(context, {
-    kind: isClosing ? 'projectClosed' : 'projectReopened',
-    subjectId: closeOut.id,
-  });
-  return { ...closeOut, ...changes };
+  return {
+    ...closeOut,
+    ...(await setProjectStatus(context, closeOut.id, status)),
+  };
 }
 
 /** Open checks only warn: retention and defects outlive the work on site. */

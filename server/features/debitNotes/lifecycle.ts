@@ -6,13 +6,20 @@ import type { ParsedInputOf } from '../../../core/contracts/operation';
 import { ADMIN_APPROVAL } from '../../../core/domain/approval';
 import { exactMoney, toMoney, totalOf } from '../../../core/domain/money';
 import type { MemberContext } from '../../shared/context';
-import { findOwned, one, updateOwned } from '../../shared/database/records';
+import {
+  deleteOwned,
+  findOwned,
+  one,
+  updateOwned,
+} from '../../shared/database/records';
+import { withdrawAlert } from '../alerts';
 import {
   afterEdit,
   afterOffset,
   asNewDraft,
   lockAndRead,
   readAndAlert,
+  refuseIfDecided,
   type ApprovalSubject,
 } from '../approvals';
 import { postEntries, type Offset } from '../ledger';
@@ -79,6 +86,15 @@ export async function editDebitNote(
     amount: amount && exactMoney(amount, context.currency),
   });
   return readAndAlert(context, debitNoteApproval, id);
+}
+
+export async function deleteDebitNote(
+  context: MemberContext,
+  { id }: { id: string },
+): Promise<void> {
+  refuseIfDecided(await lockAndRead(context, debitNoteApproval, id));
+  await deleteOwned(context, debitNotes, id);
+  await withdrawAlert(context, 'debitNoteToApprove', id);
 }
 
 export async function recordOffset(

@@ -16,6 +16,7 @@ import {
   ownedById,
 } from '../../shared/database/records';
 import { users } from '../../shared/database/tables';
+import { changeOrders } from '../changeOrders';
 import { parties } from '../parties';
 import { workers } from '../workers';
 import { incentives, incentiveShares, type ShareRow } from './tables';
@@ -23,6 +24,7 @@ import { incentives, incentiveShares, type ShareRow } from './tables';
 const withNames = {
   ...getTableColumns(incentives),
   partyName: lookUp(parties.name, incentives.partyId),
+  lumpSumState: lookUp(changeOrders.state, incentives.changeOrderId),
   createdByName: lookUp(users.name, incentives.createdBy),
 };
 

@@ -6,6 +6,7 @@ import { recordActivity } from '../../shared/activity/recordActivity';
 import type { MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import {
+  deleteOwned,
   findOwned,
   one,
   owned,
@@ -14,6 +15,7 @@ import {
 import { companies } from '../../shared/database/tables';
 import { handle, type Route } from '../../shared/http/route';
 import { findProject } from './findProject';
+import { setProjectStatus } from './setProjectStatus';
 import { projects, type ProjectRow } from './tables';
 
 const present = ({ role }: MemberContext, project: ProjectRow): Project =>
@@ -66,10 +68,13 @@ export const routes: Route[] = [
     );
   }),
 
-  handle(projectApi.update, async (context, { id, ...changes }) => {
+  handle(projectApi.update, async (context, { id, status, ...changes }) => {
     const budget =
       changes.budget && exactMoney(changes.budget, context.currency, 'budget');
     const was = await findOwned(context, projects, id, 'lock');
+    if (status && status !== was.status) {
+      await setProjectStatus(context, id, status);
+    }
     const project = await updateOwned(context, projects, id, {
       ...changes,
       budget,
@@ -81,5 +86,9 @@ export const routes: Route[] = [
       after: project.budget,
     });
     return withDatesInOrder(project);
+  }),
+
+  handle(projectApi.remove, async (context, { id }) => {
+    await deleteOwned(context, projects, id);
   }),
 ];

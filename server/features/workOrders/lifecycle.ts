@@ -13,7 +13,7 @@ import {
   one,
   updateOwned,
 } from '../../shared/database/records';
-import { withdrawAlert } from '../alerts';
+import { raiseAlert, withdrawAlert } from '../alerts';
 import {
   asNewDraft,
   readAndAlert,
@@ -27,14 +27,27 @@ import { readWorkOrder } from './queries';
 import { workOrderLines, workOrders, type OrderRow } from './tables';
 import { linesOf, putLines } from './writeLines';
 
+const tellContractor = (
+  context: MemberContext,
+  { id, projectId, partyId, number }: OrderRow,
+): Promise<void> =>
+  raiseAlert(context, {
+    kind: 'orderPlaced',
+    refId: id,
+    projectId,
+    to: { partyId },
+    params: { number },
+  });
+
 export const orderApproval: ApprovalSubject<WorkOrder & OrderRow> = {
   table: workOrders,
   workflowOf: () => ADMIN_APPROVAL,
   read: readWorkOrder,
   alertKinds: { approve: 'orderToApprove' },
   alertParamsOf: ({ partyId, amount }) => ({ partyId, amount }),
-  async onApprove(context, { projectId }) {
-    refuseIfClosed(await findProject(context, projectId), context.now);
+  async onApprove(context, order) {
+    refuseIfClosed(await findProject(context, order.projectId), context.now);
+    await tellContractor(context, order);
     return 'approved';
   },
 };
@@ -71,6 +84,9 @@ export async function createWorkOrder(
       .returning(),
   );
   await putLines(context, order, lines);
+  if (order.state === 'approved') {
+    await tellContractor(context, order);
+  }
   return readAndAlert(context, orderApproval, order.id);
 }
 
@@ -126,7 +142,7 @@ export async function deleteWorkOrder(
 ): Promise<void> {
   await lockToChange(context, id);
   await deleteOwned(context, workOrders, id);
-  await withdrawAlert(context, 'orderToApprove', id);
+  await withdrawAlert(context, ['orderToApprove', 'orderPlaced'], id);
 }
 
 /** Does nothing if the order is already so. */

@@ -41,5 +41,5 @@ export const workOrdersSlice: AppSlice = {
       component: onDemand(() => import('./screens/OrderScreen'), 'OrderScreen'),
     },
   ],
-  alertLinks: { orderToApprove: 'WorkOrder' },
+  alertLinks: { orderToApprove: 'WorkOrder', orderPlaced: 'WorkOrder' },
 };

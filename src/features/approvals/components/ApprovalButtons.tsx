@@ -8,6 +8,7 @@ import {
   Button,
   ButtonRow,
   FormSheet,
+  Notice,
   TextField,
   useDisclosure,
 } from '../../../shared/ui';
@@ -15,13 +16,14 @@ import { useDecisions, type DecisionProps } from '../hooks/useDecisions';
 
 const rejection = decisionInput.extend({ reason });
 
-/** The steps that the user's role may take now. With none, it draws nothing. */
+/** The steps that the user's role may take now, and whom the record waits for. */
 export function ApprovalButtons(props: DecisionProps): ReactElement {
   const { t } = useTranslation();
   const vm = useDecisions(props);
   const rejecting = useDisclosure();
   return (
     <>
+      {!!vm.waitingText && <Notice tone="waiting" text={vm.waitingText} />}
       {vm.actions.length > 0 && (
         <ButtonRow>
           {vm.actions.includes('reject') && (

@@ -29,6 +29,8 @@ export interface DecisionProps {
 
 interface DecisionsViewModel {
   actions: ApprovalAction[];
+  /** Says whose turn it is, when it is not the user's. */
+  waitingText?: string;
   isBusy: boolean;
   /** Names the version on screen, so that nobody decides on figures that they haven't seen. */
   decision: Decision;
@@ -54,8 +56,16 @@ export function useDecisions({
     void run(() => write(decision), {
       confirm: { title: label, text, confirmLabel: label },
     });
+  const actions = openActions(workflow, record.state, role);
+  const nextStep = (['verify', 'approve'] as const).find(step =>
+    workflow[step].from.includes(record.state),
+  );
   return {
-    actions: openActions(workflow, record.state, role),
+    actions,
+    waitingText:
+      nextStep && !actions.includes(nextStep)
+        ? t(`approvals.waitingTo.${nextStep}`)
+        : undefined,
     isBusy,
     decision,
     verify: () => ask(t('approvals.verify'), t('approvals.verifyText'), verify),

@@ -8,12 +8,7 @@ import {
   type Bill,
   type BilledReceipt,
 } from '../../../../core/contracts/bills';
-import {
-  billWorkflowOf,
-  mayChangeBill,
-  mayChangeClaim,
-} from '../../../../core/domain/bills';
-import { openActions } from '../../../../core/domain/workflow';
+import { mayChangeBill, mayChangeClaim } from '../../../../core/domain/bills';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
   useNavigator,
@@ -35,7 +30,6 @@ export interface BillViewModel {
   entryLink: ReturnType<typeof useEntryLink>;
   isEditable: boolean;
   isCertifiable: boolean;
-  hasDecision: boolean;
   openOrder(id: string): void;
   openReceipt?(receipt: BilledReceipt): void;
   takeAllWork?(): void;
@@ -83,8 +77,6 @@ export function useBill(): BillViewModel {
     entryLink: useEntryLink(data?.ledgerEntryId),
     isEditable,
     isCertifiable: isEditable && isVerifier,
-    hasDecision:
-      !!data && openActions(billWorkflowOf(data), data.state, role).length > 0,
     openOrder: orderId => navigator.navigate('WorkOrder', { id: orderId }),
     openReceipt: isVerifier
       ? receipt => navigator.navigate('StockMovement', { id: receipt.id })

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { billApi } from '../../../../core/contracts/bills';
+import { isUndecided } from '../../../../core/domain/approval';
 import { billWorkflowOf } from '../../../../core/domain/bills';
 import { useFormats } from '../../../shared/application/formats';
 import {
@@ -40,7 +41,7 @@ export function BillScreen(): ReactElement {
       }
       footer={
         bill &&
-        vm.hasDecision && (
+        isUndecided(bill) && (
           <ApprovalButtons
             record={bill}
             workflow={billWorkflowOf(bill)}

@@ -28,6 +28,8 @@ const SECTIONS: Partial<Record<CloseOutCheck, [Tab, string]>> = {
 
 interface CloseOutViewModel {
   closeOut: Loadable<CloseOut>;
+  /** What is still open comes first. */
+  checklist: Check[];
   openCount: number;
   isBusy: boolean;
   openCheck(check: Check): void;
@@ -44,9 +46,9 @@ export function useCloseOut(): CloseOutViewModel {
   const closeOut = useRead(closeOutApi.read, { id });
   const close = useWrite(closeOutApi.close);
   const reopen = useWrite(closeOutApi.reopen);
-  const stillOpen = (closeOut.data?.checks ?? [])
-    .filter(check => check.count > 0)
-    .map(check => t(`closeOut.checks.${check.key}`));
+  const checks = closeOut.data?.checks ?? [];
+  const openChecks = checks.filter(check => check.count > 0);
+  const stillOpen = openChecks.map(check => t(`closeOut.checks.${check.key}`));
   const hasOpenChecks = stillOpen.length > 0;
   const warning = hasOpenChecks
     ? `${t('closeOut.stillOpen', { checks: stillOpen.join(', ') })}\n\n`
@@ -59,6 +61,7 @@ export function useCloseOut(): CloseOutViewModel {
   const openAccounts = (): void => navigator.navigate('FinalAccounts');
   return {
     closeOut,
+    checklist: [...openChecks, ...checks.filter(check => check.count === 0)],
     openCount: stillOpen.length,
     isBusy,
     openAccounts,

@@ -68,7 +68,7 @@ export function CloseOutScreen(): ReactElement {
             />
             <Section title={t('closeOut.checklist')}>
               <Grid columns={{ phone: 1, desk: 2 }}>
-                {checks.map(renderCheck)}
+                {vm.checklist.map(renderCheck)}
               </Grid>
             </Section>
             {closedAt ? (

@@ -98,7 +98,11 @@ export function FinalAccountScreen(): ReactElement {
                 onPress={vm.openLedger}
               />
               {releasing.isOpen && (
-                <ReleaseSheet partyId={account.id} onClose={releasing.close} />
+                <ReleaseSheet
+                  partyId={account.id}
+                  held={account.retentionHeld}
+                  onClose={releasing.close}
+                />
               )}
             </>
           )}

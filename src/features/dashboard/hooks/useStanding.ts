@@ -6,6 +6,7 @@ import {
 } from '../../../../core/contracts/dashboard';
 import { healthOf, type Health } from '../../../../core/domain/concerns';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useWorkspace } from '../../../shared/application/workspace';
 import type { PillProps, StatusTone } from '../../../shared/ui';
 import { useReadInView } from './useReadInView';
 
@@ -25,9 +26,13 @@ export function useStanding(id: string): Loadable<Standing> {
   const { t } = useTranslation();
   const figures = useReadInView(dashboardApi.read, { id });
   const schedule = useReadInView(dashboardApi.schedule, { id });
+  const isClosed = useWorkspace().projects.some(
+    project => project.id === id && project.status === 'closed',
+  );
   const both = figures.data &&
     schedule.data && { ...figures.data, ...schedule.data };
-  const health = both && healthOf(both, both.outlook === 'complete');
+  const health =
+    both && healthOf(both, isClosed || both.outlook === 'complete');
   return {
     data: health && {
       ...both,

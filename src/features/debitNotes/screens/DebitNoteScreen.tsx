@@ -5,6 +5,7 @@ import { debitNoteApi } from '../../../../core/contracts/debitNotes';
 import { ADMIN_APPROVAL } from '../../../../core/domain/approval';
 import { useFormats } from '../../../shared/application/formats';
 import {
+  Button,
   DetailCard,
   DetailHeader,
   HeroBanner,
@@ -75,6 +76,13 @@ export function DebitNoteScreen(): ReactElement {
                 })}
               />
               <ApprovalTimeline record={note} />
+              {vm.isEditable && (
+                <Button
+                  variant="secondary"
+                  label={t('debitNotes.remove')}
+                  onPress={vm.remove}
+                />
+              )}
               {editing.isOpen && (
                 <DebitNoteSheet note={note} onClose={editing.close} />
               )}

@@ -58,7 +58,14 @@ export function IncentiveSheet({ id, onClose }: Props): ReactElement {
               ]}
             />
             {incentive.changeOrderId ? (
-              <Notice tone="neutral" text={t('incentives.lumpSumHint')} />
+              <Notice
+                tone="neutral"
+                text={t(
+                  incentive.lumpSumState === 'posted'
+                    ? 'incentives.problems.incentiveIsPosted'
+                    : 'incentives.lumpSumHint',
+                )}
+              />
             ) : (
               <DetailCard
                 title={t(

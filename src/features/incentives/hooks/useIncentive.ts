@@ -34,7 +34,9 @@ export function useIncentive(id: string): IncentiveViewModel {
   return {
     incentive,
     isCancellable:
-      can(incentiveApi.cancel) && incentive.data?.isCancelled === false,
+      can(incentiveApi.cancel) &&
+      incentive.data?.isCancelled === false &&
+      incentive.data.lumpSumState !== 'posted',
     isBusy,
     cancel: () => void run(() => cancel({ id }), { confirm }),
   };

@@ -22,10 +22,6 @@ export function IncentivesScreen(): ReactElement {
   const give = vm.isGiver
     ? { label: t('incentives.give'), icon: Award, onPress: giving.open }
     : undefined;
-  const cancelled = {
-    label: t('incentives.cancelled'),
-    tone: 'neutral',
-  } as const;
 
   return (
     <>
@@ -45,18 +41,20 @@ export function IncentivesScreen(): ReactElement {
             title={vm.recipientOf(row)}
             subtitle={`${day(row.date)} · ${row.reason}`}
             amount={money(row.amount)}
-            pill={row.isCancelled ? cancelled : undefined}
+            pill={vm.pillOf(row)}
             onPress={() => opened.open(row.id)}
           />
         )}
         columns={[
           { label: t('incentives.givenTo'), cell: vm.recipientOf, flex: 2.5 },
           { label: t('common.date'), cell: row => day(row.date) },
+          { label: t('common.reason'), cell: row => row.reason, flex: 2.5 },
           {
-            label: t('common.reason'),
-            cell: row =>
-              row.isCancelled ? <Pill {...cancelled} /> : row.reason,
-            flex: 3,
+            label: t('approvals.status'),
+            cell: row => {
+              const pill = vm.pillOf(row);
+              return pill && <Pill {...pill} />;
+            },
           },
           {
             label: t('common.amount'),

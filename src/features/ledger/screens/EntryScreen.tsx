@@ -67,7 +67,11 @@ export function EntryScreen(): ReactElement {
                     value: entry.postedByName,
                   },
                   !!entry.reason && {
-                    label: t('common.reason'),
+                    label: t(
+                      entry.kind === 'payout' && !entry.reversesId
+                        ? 'ledger.paymentReference'
+                        : 'common.reason',
+                    ),
                     value: entry.reason,
                   },
                   entry.source && {

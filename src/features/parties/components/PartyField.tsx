@@ -8,6 +8,7 @@ import { PartySheet } from './PartySheet';
 interface PartyFieldProps {
   name: string;
   label?: string;
+  hint?: string;
   /** Contractors and subcontractors unless given. */
   types?: readonly [FirmType, ...FirmType[]];
   isOptional?: boolean;
@@ -16,6 +17,7 @@ interface PartyFieldProps {
 export function PartyField({
   name,
   label,
+  hint,
   types = ['contractor', 'subcontractor'],
   isOptional,
 }: PartyFieldProps): ReactElement {
@@ -25,6 +27,7 @@ export function PartyField({
     <SelectField
       name={name}
       label={label ?? t(`parties.types.${types[0]}`)}
+      hint={hint}
       isOptional={isOptional}
       options={firms
         .filter(firm => types.some(type => type === firm.type))

@@ -36,7 +36,7 @@ export function LogProgressSheet({
       <BoqItemField name="boqItemId" />
       <QuantityFields />
       <DateField name="date" label={t('common.date')} latest={vm.today} />
-      <PartyField name="partyId" isOptional />
+      <PartyField name="partyId" hint={t('progress.partyHint')} isOptional />
       <PhotoField name="photoIds" />
     </FormSheet>
   );

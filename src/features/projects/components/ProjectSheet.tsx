@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { projectApi, type Project } from '../../../../core/contracts/projects';
 import { timeZoneNames } from '../../../../core/domain/calendar';
 import {
+  Button,
   DateField,
   DecimalField,
   FieldRow,
@@ -30,7 +31,7 @@ export function ProjectSheet({
   onClose,
 }: ProjectSheetProps): ReactElement {
   const { t } = useTranslation();
-  const vm = useProjectSheet(project, onCreated);
+  const vm = useProjectSheet(project, onClose, onCreated);
   return (
     <FormSheet
       title={t(project ? 'projects.edit' : 'projects.newProject')}
@@ -58,6 +59,13 @@ export function ProjectSheet({
         hint={t('projects.timeZoneHint')}
         options={TIME_ZONE_OPTIONS}
       />
+      {vm.remove && (
+        <Button
+          variant="secondary"
+          label={t('projects.remove')}
+          onPress={vm.remove}
+        />
+      )}
     </FormSheet>
   );
 }

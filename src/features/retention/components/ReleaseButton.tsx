@@ -8,13 +8,14 @@ import { ReleaseSheet } from './ReleaseSheet';
 
 export function ReleaseButton({ party }: Slots['partyLedger']): ReactNode {
   const { t } = useTranslation();
+  const { held } = useRelease(party.id);
   return (
-    useRelease(party.id).held && (
+    held && (
       <PartyAction
         icon={LockOpen}
         label={t('retention.release')}
         renderSheet={onClose => (
-          <ReleaseSheet partyId={party.id} onClose={onClose} />
+          <ReleaseSheet partyId={party.id} held={held} onClose={onClose} />
         )}
       />
     )

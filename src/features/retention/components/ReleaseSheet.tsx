@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { retentionApi } from '../../../../core/contracts/retention';
+import type { Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -14,11 +15,13 @@ import { useRelease } from '../hooks/useRelease';
 
 interface ReleaseSheetProps {
   partyId: string;
+  held: Decimal;
   onClose(): void;
 }
 
 export function ReleaseSheet({
   partyId,
+  held,
   onClose,
 }: ReleaseSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function ReleaseSheet({
       title={t('retention.release')}
       submitLabel={t('retention.submit')}
       schema={retentionApi.release.input}
-      initialValues={{ ...vm.account, amount: vm.held }}
+      initialValues={{ ...vm.account, amount: held }}
       onSubmit={vm.release}
       onClose={onClose}
     >
@@ -38,7 +41,7 @@ export function ReleaseSheet({
         <DetailRow
           isStrong
           label={t('retention.held')}
-          value={formats.money(vm.held ?? '0')}
+          value={formats.money(held)}
         />
       </Panel>
       <DecimalField
