@@ -9,7 +9,6 @@ export const budget = {
   },
   received: 'Received',
   paid: 'Paid',
-  net: 'Net',
   ofBudget: '{{pct}} of budget',
   uncommitted: '{{amount}} uncommitted',
   over: '{{amount}} over budget',

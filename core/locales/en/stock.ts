@@ -85,7 +85,6 @@ export const stock = {
   correctHint: 'The mistake stays on record, marked as cancelled.',
   cancel: 'Cancel movement',
   cancelled: 'Cancelled',
-  corrected: 'Corrected',
   cancelledBy: 'Cancelled by {{name}} on {{time}}: {{reason}}',
   correctsEarlier: 'This takes the place of a mistyped movement.',
   seeMistake: 'See it',

@@ -16,7 +16,6 @@ export const trends = {
   production: 'Production rate',
   aDay: 'Installed a day, on average',
   valueADay: 'Value a day',
-  valueInstalled: 'Value installed',
   average: 'Average',
   noProgress: 'No priced work was logged in this period.',
   progress: 'Progress against plan',

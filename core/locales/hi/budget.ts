@@ -11,7 +11,6 @@ export const budget: typeof english.budget = {
   },
   received: 'प्राप्ति',
   paid: 'भुगतान',
-  net: 'शुद्ध',
   ofBudget: 'बजट का {{pct}}',
   uncommitted: '{{amount}} अभी खुला',
   over: 'बजट से {{amount}} ऊपर',

@@ -85,7 +85,6 @@ export const stock: typeof english.stock = {
   correctHint: 'गलत एंट्री रद्द के निशान के साथ रिकॉर्ड में रहती है।',
   cancel: 'एंट्री रद्द करें',
   cancelled: 'रद्द',
-  corrected: 'सुधारी गई',
   cancelledBy: '{{name}} ने {{time}} को रद्द की: {{reason}}',
   correctsEarlier: 'यह एक गलत एंट्री की जगह है।',
   seeMistake: 'देखें',

@@ -18,7 +18,6 @@ export const trends: typeof english.trends = {
   production: 'उत्पादन दर',
   aDay: 'औसतन प्रति दिन हुआ काम',
   valueADay: 'प्रति दिन मूल्य',
-  valueInstalled: 'हुए काम का मूल्य',
   average: 'औसत',
   noProgress: 'इस अवधि में दर वाला कोई काम दर्ज नहीं हुआ।',
   progress: 'योजना के मुक़ाबले प्रगति',

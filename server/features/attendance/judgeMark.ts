@@ -16,13 +16,13 @@ import { isFarFromSite, type SiteDay } from '../../../core/domain/siteDay';
 import { isOnRoll, type Employment } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
 import type { Captured } from '../../shared/http/queuedRoute';
-import { refuseIfClosed, type projects } from '../projects';
+import { refuseIfClosed, type ProjectRow } from '../projects';
 import type { MarkRow } from './tables';
 
 export type SentMark = Captured<typeof attendanceApi.mark>;
 
 interface Circumstances {
-  project: typeof projects.$inferSelect;
+  project: ProjectRow;
   siteDay: SiteDay;
   worker: Employment;
   /** The mark that this worker already has for the day. */

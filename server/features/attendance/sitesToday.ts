@@ -17,13 +17,13 @@ import { lookUp, owned } from '../../shared/database/records';
 import { advances } from '../advances';
 import { readCompany } from '../companies';
 import { parties } from '../parties';
-import { projects, todayOn } from '../projects';
+import { projects, todayOn, type ProjectRow } from '../projects';
 import { payTerms, termsFor, workers } from '../workers';
 import { attendance } from './tables';
 
 async function readSite(
   context: MemberContext,
-  project: typeof projects.$inferSelect,
+  project: ProjectRow,
   settings: OvertimeSettings,
 ): Promise<SiteToday> {
   const { tx, currency } = context;

@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { dayIn } from '../../../core/domain/calendar';
 import { isOverdue, UNRESOLVED_STATES } from '../../../core/domain/fieldNotes';
+import { ADMINS } from '../../../core/domain/roles';
 import type { CompanyContext, Context } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
 import { inCompany, inTransaction } from '../../shared/database/tenancy';
@@ -50,7 +51,7 @@ async function alertCompany(context: CompanyContext): Promise<void> {
       refId: id,
       projectId,
       to: {
-        roles: ['admin'],
+        roles: ADMINS,
         userIds: [createdBy],
         partyId: partyId ?? undefined,
       },

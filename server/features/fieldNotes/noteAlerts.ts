@@ -1,6 +1,7 @@
 import type { AlertKind } from '../../../core/contracts/alertKinds';
 import type { FieldNote, NoteEvent } from '../../../core/contracts/fieldNotes';
 import { UNRESOLVED_STATES } from '../../../core/domain/fieldNotes';
+import { ADMINS } from '../../../core/domain/roles';
 import type { MemberContext } from '../../shared/context';
 import { updateOwned } from '../../shared/database/records';
 import { raiseAlert, withdrawAlert } from '../alerts';
@@ -98,7 +99,7 @@ export async function alertOfChange(
       projectId,
       to:
         role === 'contractor'
-          ? { roles: ['admin'], userIds: [createdBy] }
+          ? { roles: ADMINS, userIds: [createdBy] }
           : { partyId },
       params: {
         partyId,

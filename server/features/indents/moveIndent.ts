@@ -3,6 +3,7 @@ import {
   INDENT_WORKFLOW,
   type IndentAction,
 } from '../../../core/domain/indents';
+import { ADMINS } from '../../../core/domain/roles';
 import { nextState } from '../../../core/domain/workflow';
 import type { MemberContext } from '../../shared/context';
 import { findOwned, updateOwned } from '../../shared/database/records';
@@ -26,7 +27,7 @@ async function alertWhoIsNext(
     await raiseAlert(context, {
       ...about,
       kind: 'indentToApprove',
-      to: { roles: ['admin'] },
+      to: { roles: ADMINS },
     });
   } else if (state === 'rejected') {
     await raiseAlert(context, {

@@ -2,7 +2,7 @@ import type { ServerSlice } from '../../shared/slice';
 import { listeners } from './erasure';
 import { routes } from './handlers';
 
-export { accountKey, groupByAccount } from './accounts';
+export { accountKey } from './accounts';
 export { readBalance, readBalances, reservationsWanted } from './balances';
 export { isEarning, signedAmount } from './direction';
 export { entriesOffset, type Offset } from './offsetEntry';

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import { textToHash, type Head } from '../../../core/domain/chain';
 import { outlayOf } from '../../../core/domain/cost';
+import { groupBy } from '../../../core/domain/groupBy';
 import {
   standingOf,
   type EntrySource,
@@ -16,7 +17,7 @@ import { insertWholeRows } from '../../shared/database/bulk';
 import { databaseError } from '../../shared/database/connect';
 import { isOwned, prepared, preparedSql } from '../../shared/database/prepared';
 import { one } from '../../shared/database/records';
-import { groupByAccount } from './accounts';
+import { accountKey } from './accounts';
 import { isGenuineHead, signHead, type SignedHead } from './signing';
 import {
   CHAIN_ORDER,
@@ -129,9 +130,10 @@ const balanceChanges = (
   { companyId, currency }: CompanyContext,
   rows: EntryRow[],
 ): (typeof ledgerBalances.$inferSelect)[] =>
-  [...groupByAccount(rows).values()].map(({ account, items }) => ({
+  [...groupBy(rows, accountKey).values()].map(items => ({
     companyId,
-    ...account,
+    partyId: items[0].partyId,
+    projectId: items[0].projectId,
     ...standingOf(items, currency),
     ...outlayOf(items, currency),
   }));

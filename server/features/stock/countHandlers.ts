@@ -7,6 +7,7 @@ import {
 import { refuseFutureDay } from '../../../core/domain/calendar';
 import { toQuantity } from '../../../core/domain/decimal';
 import { conflict, Refusal } from '../../../core/domain/refusal';
+import { ADMINS } from '../../../core/domain/roles';
 import {
   COUNT_WORKFLOW,
   countMovement,
@@ -118,7 +119,7 @@ async function submitCount(
     kind: 'countToApprove',
     refId: id,
     projectId,
-    to: { roles: ['admin'] },
+    to: { roles: ADMINS },
     params: { userId: context.userId, date },
     seenBy: context.userId,
   });

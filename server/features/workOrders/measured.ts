@@ -80,8 +80,8 @@ export async function readItemWork(
   return [...groupBy(ordered, keyOf)].map(([key, lines]) => {
     const measuredQty = measured.get(key) ?? '0';
     return {
-      partyId: lines[0]!.partyId,
-      boqItemId: lines[0]!.boqItemId,
+      partyId: lines[0].partyId,
+      boqItemId: lines[0].boqItemId,
       measuredQty,
       unclaimedQty: Big(measuredQty).minus(sum(lines.map(qtyOnBills))),
       lines,

@@ -10,14 +10,14 @@ import {
 import type { ReportRow } from '../../../../core/domain/reportColumns';
 import type { CompanyContext, MemberContext } from '../../../shared/context';
 import { owned } from '../../../shared/database/records';
-import type { projects } from '../../projects';
+import type { ProjectRow } from '../../projects';
 
 /** A caller, or a member to whom a report is being sent. */
 export type ReaderContext = CompanyContext &
   Pick<MemberContext, 'role' | 'partyId'>;
 
 export interface Scope extends Period {
-  project: typeof projects.$inferSelect;
+  project: ProjectRow;
   /** Always given for a contractor. */
   partyId?: string;
 }

@@ -6,6 +6,7 @@ import {
 } from '../../../../core/contracts/attendance';
 import type { Worker } from '../../../../core/contracts/workers';
 import type { Day } from '../../../../core/domain/calendar';
+import { groupBy } from '../../../../core/domain/groupBy';
 import { isOnRoll } from '../../../../core/domain/stints';
 import {
   useSearchedList,
@@ -38,13 +39,7 @@ const gangOf = (worker: Worker): string => worker.contractorId ?? 'own';
 
 /** The company's own workers, then each contractor's by name. */
 function inGangs(workers: readonly Worker[]): [Worker, ...Worker[]][] {
-  const gangs = new Map<string, [Worker, ...Worker[]]>();
-  for (const worker of workers) {
-    if (!gangs.get(gangOf(worker))?.push(worker)) {
-      gangs.set(gangOf(worker), [worker]);
-    }
-  }
-  return [...gangs.values()].sort(([a], [b]) =>
+  return [...groupBy(workers, gangOf).values()].sort(([a], [b]) =>
     (a.contractorName ?? '').localeCompare(b.contractorName ?? ''),
   );
 }
