@@ -9,7 +9,6 @@ export const projects = {
   newProject: 'New project',
   edit: 'Edit project',
   editNamed: 'Edit {{name}}',
-  open: 'Open',
   name: 'Project name',
   latitude: 'Latitude',
   longitude: 'Longitude',
@@ -26,7 +25,6 @@ export const projects = {
   timeZoneHint: 'The site’s day starts and ends by this clock.',
   current: 'Current',
   statuses: {
-    active: 'Active',
     closed: 'Closed',
   },
   problems: {

@@ -10,7 +10,6 @@ export const projects: typeof english.projects = {
   newProject: 'नया प्रोजेक्ट',
   edit: 'प्रोजेक्ट बदलें',
   editNamed: '{{name}} बदलें',
-  open: 'खोलें',
   name: 'प्रोजेक्ट का नाम',
   latitude: 'अक्षांश',
   longitude: 'देशांतर',
@@ -25,7 +24,6 @@ export const projects: typeof english.projects = {
   timeZoneHint: 'साइट का दिन इसी घड़ी से शुरू और ख़त्म होता है।',
   current: 'चुना हुआ',
   statuses: {
-    active: 'चालू',
     closed: 'बंद',
   },
   problems: {

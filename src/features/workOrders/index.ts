@@ -4,7 +4,7 @@ import {
 } from '../../../core/contracts/workOrders';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
-export { ItemList, itemTitle } from './components/ItemList';
+export { ItemList } from './components/ItemList';
 export { OrderLineFields } from './components/OrderLineFields';
 export { useOrderableItems } from './hooks/useOrderableItems';
 export { useOrderName } from './hooks/useOrderName';

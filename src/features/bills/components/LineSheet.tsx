@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Bill, BillLine } from '../../../../core/contracts/bills';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
 import {
@@ -15,7 +16,6 @@ import {
   useDisclosure,
 } from '../../../shared/ui';
 import { ProgressRow } from '../../progress';
-import { itemTitle } from '../../workOrders';
 import type { BillViewModel } from '../hooks/useBill';
 import { useEntriesBehind } from '../hooks/useBillLine';
 import { CertifySheet, ClaimSheet } from './FigureSheets';

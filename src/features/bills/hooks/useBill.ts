@@ -13,6 +13,7 @@ import type { Loadable } from '../../../shared/application/loadable';
 import {
   useNavigator,
   useParams,
+  useSectionLink,
 } from '../../../shared/application/navigation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
@@ -42,6 +43,7 @@ export function useBill(): BillViewModel {
   const { id } = useParams<'Bill'>();
   const { role, can } = useWorkspace();
   const navigator = useNavigator();
+  const showBills = useSectionLink()('Finance', 'bills');
   const { run } = useAction();
   const isVerifier = can(billingApi.checks);
   const bill = useRead(billApi.read, { id });
@@ -66,10 +68,7 @@ export function useBill(): BillViewModel {
     });
   async function removeAndLeave(): Promise<void> {
     await remove({ id });
-    navigator.popTo('Tabs', {
-      screen: 'Finance',
-      params: { section: 'bills' },
-    });
+    showBills();
   }
   return {
     bill,

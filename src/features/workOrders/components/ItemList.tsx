@@ -3,15 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PricedItem } from '../../../../core/contracts/workOrders';
 import type { Decimal } from '../../../../core/domain/decimal';
+import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
 import { ListFrame, RowCard, Text, type StatusTone } from '../../../shared/ui';
-
-export const itemTitle = ({
-  code,
-  description,
-}: Pick<PricedItem, 'code' | 'description'>): string =>
-  `${code} ${description}`.trim();
 
 interface ItemListProps<Line> {
   source: Loadable<{ lines: Line[] }>;
