@@ -1,3 +1,4 @@
+import { partyApi } from '../../core/contracts/parties';
 import { progressApi } from '../../core/contracts/progress';
 import { stockApi } from '../../core/contracts/stock';
 import { workerApi } from '../../core/contracts/workers';
@@ -42,4 +43,27 @@ test('a worker is refused where a site record names a firm', async () => {
     ]),
   );
   expect(await stock()).toMatchObject({ onHand: '10' });
+});
+
+test('a contractor becomes a vendor only once its gang is empty', async () => {
+  const { admin, projectId } = await newStore();
+  const { id } = await admin.call(partyApi.create, {
+    type: 'contractor',
+    name: 'Rao Masonry',
+  });
+  const worker = await admin.call(workerApi.create, {
+    projectId,
+    contractorId: id,
+    name: 'Asha',
+    kind: 'muster',
+    dailyWage: '700',
+    joinedAt: today(),
+  });
+
+  const refusal = await admin.refused(partyApi.update, { id, type: 'vendor' });
+  await admin.call(workerApi.update, { id: worker.id, contractorId: null });
+  const party = await admin.call(partyApi.update, { id, type: 'vendor' });
+
+  expect(refusal.code).toBe('vendorHasNoGang');
+  expect(party.type).toBe('vendor');
 });

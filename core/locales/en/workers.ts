@@ -74,6 +74,8 @@ export const workers = {
     pieceRateMissing: 'Enter the piece rate.',
     payingContractorMissing: 'Choose the contractor who pays this worker.',
     gangNeedsContractor: 'Choose a contractor or a subcontractor.',
+    vendorHasNoGang:
+      'A vendor can’t have a gang. Take its workers out of the gang first.',
     leavesBeforeJoining:
       'The last day can’t be before they joined, on {{date, day}}.',
     rejoinsBeforeLeaving: 'Choose a day after they left, on {{date, day}}.',

@@ -75,6 +75,8 @@ export const workers: typeof english.workers = {
     pieceRateMissing: 'पीस रेट लिखें।',
     payingContractorMissing: 'वह ठेकेदार चुनें जो इस मज़दूर को भुगतान करता है।',
     gangNeedsContractor: 'ठेकेदार या उप-ठेकेदार चुनें।',
+    vendorHasNoGang:
+      'विक्रेता की टोली नहीं हो सकती। पहले मज़दूरों को इसकी टोली से हटाएँ।',
     leavesBeforeJoining:
       'आख़िरी दिन जुड़ने की तारीख़ ({{date, day}}) से पहले नहीं हो सकता।',
     rejoinsBeforeLeaving: 'छोड़ने की तारीख़ ({{date, day}}) के बाद का दिन चुनें।',

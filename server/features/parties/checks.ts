@@ -1,5 +1,11 @@
 import { notFound, Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
+import { defineEvent } from '../../shared/events';
+
+/** A listener refuses if its records need the firm to stay a contractor. */
+export const becomingVendor = defineEvent<{ partyId: string }>(
+  'becomingVendor',
+);
 
 export function refuseWorker(
   { type }: { type: string | null },

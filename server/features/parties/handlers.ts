@@ -15,7 +15,9 @@ import {
   visibleParty,
 } from '../../shared/database/records';
 import { members } from '../../shared/database/tables';
+import { emit } from '../../shared/events';
 import { handle, type Route } from '../../shared/http/route';
+import { becomingVendor } from './checks';
 import { parties, type PartyRow } from './tables';
 
 const present = ({ role }: MemberContext, party: PartyRow): Party =>
@@ -75,6 +77,9 @@ export const routes: Route[] = [
     const party = await findOwned(context, parties, id, 'lock');
     if (party.type === 'worker') {
       throw new Refusal('partyIsWorker');
+    }
+    if (changes.type === 'vendor' && party.type !== 'vendor') {
+      await emit(context, becomingVendor, { partyId: id });
     }
     const changed = await updateOwned(context, parties, id, {
       ...changes,

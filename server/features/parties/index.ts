@@ -1,7 +1,7 @@
 import type { ServerSlice } from '../../shared/slice';
 import { routes } from './handlers';
 
-export { refuseOtherParty, refuseWorker } from './checks';
+export { becomingVendor, refuseOtherParty, refuseWorker } from './checks';
 export { parties } from './tables';
 
 export const partiesSlice: ServerSlice = { routes };

@@ -1,3 +1,4 @@
+import { eq, isNull } from 'drizzle-orm';
 import { refuseFutureDay, type Day } from '../../../core/domain/calendar';
 import { toQuantity, type Decimal } from '../../../core/domain/decimal';
 import { Refusal } from '../../../core/domain/refusal';
@@ -7,8 +8,9 @@ import {
 } from '../../../core/domain/stints';
 import type { PayTerms } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
-import { findOwned } from '../../shared/database/records';
+import { findOwned, owned } from '../../shared/database/records';
 import { parties } from '../parties';
+import { workers } from './tables';
 
 export interface PayFields extends Partial<Omit<PayTerms, 'rate'>> {
   dailyWage?: Decimal | null;
@@ -82,5 +84,20 @@ export async function refuseUnlessContractor(
   const { type } = await findOwned(context, parties, partyId);
   if (type !== 'contractor' && type !== 'subcontractor') {
     throw new Refusal('gangNeedsContractor', { field: 'contractorId' });
+  }
+}
+
+export async function refuseIfLeadsGang(
+  context: CompanyContext,
+  { partyId }: { partyId: string },
+): Promise<void> {
+  const itsGang = owned(
+    context,
+    workers,
+    eq(workers.contractorId, partyId),
+    isNull(workers.leftAt),
+  );
+  if (await context.tx.$count(workers, itsGang)) {
+    throw new Refusal('vendorHasNoGang', { field: 'type' });
   }
 }
