@@ -1,6 +1,15 @@
+const { spacing } = require('tailwindcss/defaultTheme');
 const palette = require('./src/shared/ui/theme/palette.json');
 
 const toKebabCase = name => name.replace(/[A-Z]/g, '-$&').toLowerCase();
+
+// In pixels, so that a browser's larger text doesn't lose its room to larger gaps.
+const fixedSpace = Object.fromEntries(
+  Object.entries(spacing).map(([step, size]) => [
+    step,
+    size.replace(/(.+)rem/, (_, rems) => `${rems * 16}px`),
+  ]),
+);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -25,6 +34,10 @@ module.exports = {
         strong: ['Inter-SemiBold', 'sans-serif'],
         heavy: ['Inter-Bold', 'sans-serif'],
       },
+      padding: fixedSpace,
+      margin: fixedSpace,
+      gap: fixedSpace,
+      minHeight: fixedSpace,
       maxWidth: { page: '1200px', narrow: '640px' },
     },
   },

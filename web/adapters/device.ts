@@ -34,6 +34,8 @@ export const device: Device = {
   declareLanguage(language) {
     document.documentElement.lang = language;
   },
+  textScale:
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   now: () => new Date().toISOString(),
 };

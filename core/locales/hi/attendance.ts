@@ -31,7 +31,7 @@ export const attendance: typeof english.attendance = {
   editedAt: 'आख़िरी बदलाव',
   overtimeHours: 'ओवरटाइम के घंटे',
   overtimeShort: 'OT घंटे',
-  addOvertime: '+ ओटी',
+  addOvertime: '+ OT',
   plusHours: '+{{hours, quantity}} घं',
   overtimeOf: '{{name}} का ओवरटाइम',
   withOvertime: '{{status}} + {{hours, quantity}} घंटे ओवरटाइम',

@@ -37,7 +37,7 @@ export const payroll: typeof english.payroll = {
   approvedBy: 'किसने मंज़ूर किया',
   days_one: '{{count}} दिन',
   days_other: '{{count, quantity}} दिन',
-  overtime: '{{hours, quantity}} घं. ओटी',
+  overtime: '{{hours, quantity}} घं. OT',
   pieces: '{{qty, quantity}} पीस इकाई',
   dayPay: 'काम के दिन',
   overtimePay: 'ओवरटाइम',

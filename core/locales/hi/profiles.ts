@@ -24,7 +24,7 @@ export const profiles: typeof english.profiles = {
     staff: 'स्टाफ़',
   },
   scores: {
-    punctuality: 'समय की पाबंदी',
+    punctuality: 'समयपालन',
     reliability: 'भरोसा',
     quality: 'गुणवत्ता',
     activity: 'सक्रियता',

@@ -73,3 +73,4 @@ export { FONTS } from './theme/fonts';
 export { ThemeProvider, type ThemePreference } from './theme/ThemeProvider';
 export type { StatusTone } from './theme/tones';
 export { useIsDesk } from './theme/useIsDesk';
+export { useTextScale } from './theme/useTextScale';

@@ -53,6 +53,6 @@ export function useBoqImport(): BoqImportModel {
     amountOf: ({ plannedQty, rate }) =>
       plannedQty && rate
         ? formats.money(lineAmount(plannedQty, rate, currency))
-        : '—',
+        : '–',
   };
 }

@@ -10,6 +10,7 @@ import {
   ListFrame,
   Pill,
   RowCard,
+  Text,
   Toolbar,
   useDisclosure,
 } from '../../../shared/ui';
@@ -73,18 +74,19 @@ export function ChangesScreen(): ReactElement {
         }}
         renderRow={change => (
           <RowCard
-            title={change.reason}
+            title={change.partyName}
             subtitle={[
               words.sort(change),
               change.extraDays && words.days(change.extraDays),
-              change.partyName,
             ]
               .filter(Boolean)
               .join(' · ')}
             amount={words.money(change.amount)}
             pill={pillOf(change.state)}
             onPress={() => vm.open(change)}
-          />
+          >
+            <Text numberOfLines={2}>{change.reason}</Text>
+          </RowCard>
         )}
         columns={[
           {
@@ -100,7 +102,7 @@ export function ChangesScreen(): ReactElement {
           { label: t('changeOrders.sort'), cell: words.sort },
           {
             label: t('changeOrders.time'),
-            cell: ({ extraDays }) => (extraDays ? words.days(extraDays) : '—'),
+            cell: ({ extraDays }) => (extraDays ? words.days(extraDays) : '–'),
             isFigure: true,
           },
           {

@@ -1,11 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { ReportPreview } from '../../../../core/contracts/reports';
 import { MARKS } from '../../../../core/domain/reportColumns';
 import { isFigure } from '../../../../core/domain/table';
 import { useFormats } from '../../../shared/application/formats';
 import { PhotoStrip } from '../../../shared/photos';
-import { Text } from '../../../shared/ui';
+import { Text, useTextScale } from '../../../shared/ui';
 import { layOutPreview, type PreviewCell } from './previewLayout';
 
 const FILLS = { heading: 'bg-subtle', subtotal: '', total: 'bg-tint' };
@@ -47,7 +47,7 @@ function Row({ cells, role, isStrong }: RowProps): ReactElement {
 }
 
 function WholeTable({ preview }: { preview: ReportPreview }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const [room, setRoom] = useState(0);
   const { width, head, rows } = layOutPreview(preview, useFormats(), {
     room,

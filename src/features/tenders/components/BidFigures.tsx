@@ -18,7 +18,7 @@ export function BidFigures({ bid }: Props): ReactElement {
       {bid.aboveLowest && (
         <DetailRow
           label={t('tenders.aboveLowest')}
-          value={bid.rank === 1 ? '—' : money(bid.aboveLowest)}
+          value={bid.rank === 1 ? '–' : money(bid.aboveLowest)}
         />
       )}
       {bid.unpricedCount > 0 && (

@@ -55,7 +55,7 @@ export function TendersScreen(): ReactElement {
           { label: t('tenders.bids'), cell: sizeOf, flex: 1.2 },
           {
             label: t('tenders.awardedTo'),
-            cell: tender => tender.awardedToName ?? '—',
+            cell: tender => tender.awardedToName ?? '–',
             flex: 1.8,
           },
           { label: t('approvals.status'), cell: renderState, isFigure: true },

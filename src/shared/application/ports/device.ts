@@ -9,6 +9,8 @@ export interface Device {
   locale(): string;
   /** Tells a browser which language the page is in, for its screen reader and translator. */
   declareLanguage?(language: string): void;
+  /** A browser's text size, which React Native doesn't report: 2 at 200%. */
+  textScale?: number;
   timeZone(): string;
   now(): Instant;
 }

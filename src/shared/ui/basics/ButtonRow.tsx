@@ -7,7 +7,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
     <View className="flex-row flex-wrap gap-3">
       {Children.map(children, child =>
         child ? (
-          <View className="min-w-28 max-w-full grow">{child}</View>
+          <View className="min-w-[112px] max-w-full grow">{child}</View>
         ) : null,
       )}
     </View>

@@ -34,8 +34,13 @@ export function IconButton({
     >
       <Icon icon={icon} tone={isPlain ? 'muted' : 'default'} />
       {badge > 0 && (
-        <View className="absolute bottom-[28px] -right-1 min-w-5 items-center rounded-full border-2 border-page bg-danger-fill px-1">
-          <Text variant="pill" tone="onAccent" maxFontSizeMultiplier={1.3}>
+        <View className="absolute bottom-[28px] -right-1 min-w-[20px] items-center rounded-full border-2 border-page bg-danger-fill px-1">
+          <Text
+            variant="pill"
+            tone="onAccent"
+            maxFontSizeMultiplier={1.3}
+            className="web:text-[12px] web:leading-[16px]"
+          >
             {badge > LARGEST_BADGE ? `${LARGEST_BADGE}+` : badge}
           </Text>
         </View>

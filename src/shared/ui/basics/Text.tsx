@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { INKS, type TextTone } from '../theme/tones';
 
+// Headings are large already, so they grow less than other text does.
+const HEADING_GROWTH = 1.4;
+const HEADINGS = ['hero', 'title', 'heading'];
+
 const VARIANTS = {
-  hero: 'font-heavy text-3xl',
-  title: 'font-heavy text-2xl',
-  heading: 'font-heavy text-xl',
+  hero: 'font-heavy text-3xl web:text-[min(1.875rem,42px)] web:leading-[1.2]',
+  title: 'font-heavy text-2xl web:text-[min(1.5rem,34px)] web:leading-[1.334]',
+  heading: 'font-heavy text-xl web:text-[min(1.25rem,28px)] web:leading-[1.4]',
   cardTitle: 'font-strong text-lg leading-6',
   rowTitle: 'font-strong text-base',
   input: 'font-sans text-base',
@@ -37,6 +41,9 @@ export function Text({
     <NativeText
       className={`${VARIANTS[variant]} ${INKS[tone].text} ${className}`}
       style={[isFigure && styles.figure, style]}
+      maxFontSizeMultiplier={
+        HEADINGS.includes(variant) ? HEADING_GROWTH : undefined
+      }
       {...rest}
     />
   );

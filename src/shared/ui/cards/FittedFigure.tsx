@@ -21,7 +21,7 @@ export function FittedFigure({ variant, tone, text }: Props): ReactElement {
   const fitting = Math.floor(
     width / (text.length * CHARACTER_WIDTH * fontScale),
   );
-  const fontSize = Math.max(SMALLEST_SIZE, fitting);
+  const fontSize = Math.min(SIZES[variant], Math.max(SMALLEST_SIZE, fitting));
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
@@ -30,10 +30,12 @@ export function FittedFigure({ variant, tone, text }: Props): ReactElement {
     >
       <Text
         isFigure
+        // No limit: the fitting above allows for the whole scale.
+        maxFontSizeMultiplier={0}
         variant={variant}
         tone={tone}
         style={[
-          fitting < SIZES[variant] && { fontSize },
+          { fontSize },
           fitting < SMALLEST_SIZE && { lineHeight: fontSize * 1.4 },
         ]}
       >

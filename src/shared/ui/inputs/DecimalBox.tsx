@@ -20,6 +20,9 @@ const SIGNED_KEYBOARD = Platform.select<TextInputProps['keyboardType']>({
   android: 'numeric',
 });
 
+// From six digits a nought too many is easily missed, so the number is repeated in groups.
+const HARD_TO_COUNT = /^-?\d{6,}(\.\d+)?$/;
+
 interface Props extends FieldLabels, DecimalLook {
   value: TypedDecimal;
   onChange(value: TypedDecimal): void;
@@ -36,11 +39,16 @@ export function DecimalBox({
   input,
   ...rest
 }: Props): ReactElement {
-  const { decimalMark } = useFormats();
+  const { decimalMark, quantity } = useFormats();
   const [typed, setTyped] = useState('');
   return (
     <TextBox
       {...rest}
+      aside={
+        typeof value === 'string' && HARD_TO_COUNT.test(value)
+          ? quantity(value)
+          : undefined
+      }
       input={{
         ...input,
         placeholder,

@@ -7,6 +7,8 @@ export interface FieldLabels {
   label: string;
   hint?: string;
   isOptional?: boolean;
+  /** Shown opposite the label, in place of "Optional". */
+  aside?: string;
   error?: string;
   /** Leaves the label to screen readers, where the row around the input already says what it is. */
   isLabelHidden?: boolean;
@@ -33,6 +35,7 @@ export function FieldFrame({
   label,
   hint,
   isOptional,
+  aside,
   error,
   isLabelHidden,
   noteId,
@@ -46,14 +49,14 @@ export function FieldFrame({
           <Text variant="label" className="shrink">
             {label}
           </Text>
-          {isOptional && (
+          {(isOptional || !!aside) && (
             <Text
               variant="caption"
               tone="muted"
               numberOfLines={1}
               className="flex-1 text-right"
             >
-              {t('ui.optional')}
+              {aside ?? t('ui.optional')}
             </Text>
           )}
         </View>

@@ -28,7 +28,7 @@ export function TextBox({
   const colours = useColours();
   const noteId = useId();
   const [hasFocus, setHasFocus] = useState(false);
-  const font = isLarge ? 'font-heavy text-[1.875rem]' : 'font-sans text-[1rem]';
+  const font = isLarge ? 'font-heavy text-[30px]' : 'font-sans text-[1rem]';
   return (
     <FieldFrame {...labels} noteId={noteId}>
       <View className={inputBox(labels.error, hasFocus)}>

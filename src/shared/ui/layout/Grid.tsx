@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useIsDesk } from '../theme/useIsDesk';
+import { useTextScale } from '../theme/useTextScale';
 
 interface Props {
   columns: { phone: number; desk: number };
@@ -8,7 +9,7 @@ interface Props {
 }
 
 export function Grid({ columns, children }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const wanted = useIsDesk() ? columns.desk : columns.phone;
   // Large text gets fewer, wider cells.
   const count = Math.max(1, Math.round(wanted / Math.max(1, fontScale)));

@@ -21,7 +21,7 @@ export function TabHeader({
 }: Props): ReactElement {
   return (
     <PageColumn className="flex-row flex-wrap items-center gap-2 pb-2 pt-4">
-      <View className="shrink grow basis-32">
+      <View className="shrink grow basis-32 web:basis-[min(8rem,184px)]">
         <Text role="heading" variant="title" numberOfLines={1}>
           {title}
         </Text>

@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, useWindowDimensions } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
 import { PageColumn } from '../layout/PageColumn';
 import type { EmptyStateProps } from '../states/EmptyState';
 import { ProblemNotice } from '../states/ProblemNotice';
 import { useIsDesk } from '../theme/useIsDesk';
+import { useTextScale } from '../theme/useTextScale';
 import type { Column } from './column';
 import { ListFooter } from './ListFooter';
 import { toListLines, type ListLine } from './listLines';
@@ -46,7 +47,7 @@ export function ListFrame<Item>({
   onRowPress,
 }: Props<Item>): ReactElement {
   const { data, problem } = source;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const table = useIsDesk() ? columns : undefined;
   const refreshControl = usePullToRefresh(source);
   const [headerHeight, setHeaderHeight] = useState(0);

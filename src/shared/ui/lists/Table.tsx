@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useTextScale } from '../theme/useTextScale';
 import { narrowestWidth, type Column } from './column';
 import { TableCell } from './TableCell';
 
@@ -17,7 +18,7 @@ export function Table<Item>({
   rows,
   label,
 }: Props<Item>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const width =
     columns.reduce((sum, column) => sum + narrowestWidth(column), ROW_PADDING) *
     fontScale;
