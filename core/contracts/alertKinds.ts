@@ -28,6 +28,7 @@ export const ALERT_KINDS = {
   indentRejected: { group: 'stock', roles: STORE_ROLES, topic: 'indents' },
   countToApprove: { group: 'approvals', roles: ADMINS, topic: 'stock' },
   orderToApprove: { group: 'approvals', roles: ADMINS, topic: 'orders' },
+  orderRejected: { group: 'approvals', roles: SITE_MANAGERS, topic: 'orders' },
   billToVerify: { group: 'approvals', roles: SITE_MANAGERS, topic: 'bills' },
   billToApprove: { group: 'approvals', roles: ADMINS, topic: 'bills' },
   claimSentBack: { group: 'payments', roles: ['contractor'], topic: 'bills' },

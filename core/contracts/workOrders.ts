@@ -149,7 +149,7 @@ export const workOrderApi = {
   }),
   update: defineOperation({
     summary:
-      'Change an order that no bill stands on. Once it is in force, only an admin may.',
+      'Change an order that no bill stands on. A rejected one returns to draft. Once it is in force, only an admin may.',
     method: 'PATCH',
     path: '/work-orders/:id',
     access: SITE_MANAGERS,
@@ -175,7 +175,7 @@ export const workOrderApi = {
   }),
   reject: defineOperation({
     ...adminAction,
-    summary: 'Reject an engineer’s order for good',
+    summary: 'Reject an engineer’s order, which they can then edit or delete',
     path: '/work-orders/:id/reject',
     input: decisionInput,
   }),

@@ -36,6 +36,26 @@ test('a contractor is told of each order while it is in force', async () => {
   expect(await toldOf()).toEqual([drafted.workOrderId]);
 });
 
+test('a rejected order goes back to its author, whose edit sends it for approval again', async () => {
+  const { admin, engineer, order } = await newBilling();
+  const { workOrderId: id } = await order({}, engineer);
+  const alertKinds = () =>
+    Promise.all(
+      [engineer, admin].map(async member =>
+        (await member.call(alertApi.list, {})).items.map(({ kind }) => kind),
+      ),
+    );
+  await admin.call(workOrderApi.reject, { id });
+  expect(await alertKinds()).toEqual([['orderRejected'], []]);
+  expect((await admin.refused(workOrderApi.approve, { id })).status).toBe(409);
+
+  await engineer.call(workOrderApi.update, { id, title: 'Footings' });
+  expect(await alertKinds()).toEqual([[], ['orderToApprove']]);
+  expect((await admin.call(workOrderApi.approve, { id })).state).toBe(
+    'approved',
+  );
+});
+
 test('ordering more than the BOQ holds is flagged, to staff only', async () => {
   const site = await newBilling();
   const { admin } = site;

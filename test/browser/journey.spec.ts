@@ -10,7 +10,7 @@ const STEPS = {
   'the owner sets up a company and its first project': settingUp.foundCompany,
   'four people join with mailed invites': settingUp.gatherTeam,
   'a tender is awarded': settingUp.awardTender,
-  'a mistyped order is edited and approved': settingUp.placeOrder,
+  'a mistyped order is rejected, edited and approved': settingUp.placeOrder,
   'cement is asked for, received and issued': onSite.supplyCement,
   'a worker is marked, advanced and rewarded': onSite.keepMuster,
   'the work is measured': onSite.measureWork,

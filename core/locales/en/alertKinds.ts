@@ -19,6 +19,10 @@ export const alertKinds = {
     title: 'Work order to approve',
     text: '{{amount, money}} of work for {{party}}.',
   },
+  orderRejected: {
+    title: 'Order {{number}} was rejected',
+    text: 'Open it to see why. Editing it sends it for approval again.',
+  },
   orderPlaced: {
     title: 'New work order',
     text: 'Order {{number}} is yours. Open it to see its items and rates.',

@@ -21,6 +21,10 @@ export const alertKinds: typeof english.alertKinds = {
     title: 'वर्क ऑर्डर पर मंज़ूरी चाहिए',
     text: '{{party}} के लिए {{amount, money}} का काम।',
   },
+  orderRejected: {
+    title: 'ऑर्डर {{number}} नामंज़ूर हुआ',
+    text: 'कारण देखने के लिए खोलें। बदलने पर यह दोबारा मंज़ूरी के लिए जाएगा।',
+  },
   orderPlaced: {
     title: 'नया वर्क ऑर्डर',
     text: 'ऑर्डर {{number}} आपको मिला है। आइटम और दरें देखने के लिए इसे खोलें।',

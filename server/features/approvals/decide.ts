@@ -42,6 +42,7 @@ async function carryOut<Item extends Approvable>(
 ): Promise<Partial<ApprovalFields> & Pick<ApprovalFields, 'steps'>> {
   switch (action) {
     case 'reject':
+      await subject.onReject?.(context, record);
       return { verifiedBy: null, steps: [stepOf(context, 'rejected', reason)] };
     case 'verify':
       await subject.onVerify?.(context, record);

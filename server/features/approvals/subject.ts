@@ -23,6 +23,7 @@ export interface ApprovalSubject<Item extends Approvable> {
   alertParamsOf(record: Item): NewAlert['params'];
   /** Runs with the record locked, and refuses by throwing. */
   onVerify?(context: MemberContext, record: Item): Promise<void>;
+  onReject?(context: MemberContext, record: Item): Promise<void>;
   /** Runs with the ledger and the record locked. Says whether anything was posted. */
   onApprove(
     context: MemberContext,

@@ -1,11 +1,10 @@
 import { and, sql } from 'drizzle-orm';
-import type { Decision } from '../../../core/contracts/approvals';
 import { billWorkflowOf } from '../../../core/domain/bills';
 import type { Figure } from '../../../core/domain/ledger';
 import type { MemberContext } from '../../shared/context';
 import { postWithRecoveries } from '../advances';
 import { raiseAlert, withdrawAlert } from '../alerts';
-import { decide, type ApprovalSubject } from '../approvals';
+import type { ApprovalSubject } from '../approvals';
 import {
   lockBilling,
   moveQuantities,
@@ -88,16 +87,10 @@ export const billApproval: ApprovalSubject<FiguredBill> = {
     await storeFigures(context, bill);
     await withdrawAlert(context, 'claimSentBack', bill.id);
   },
+  async onReject(context, bill) {
+    if (bill.isClaim) {
+      await tellContractor(context, 'claimSentBack', bill);
+    }
+  },
   onApprove: postBill,
 };
-
-export async function rejectBill(
-  context: MemberContext,
-  decision: Decision,
-): Promise<FiguredBill> {
-  const bill = await decide(billApproval, 'reject')(context, decision);
-  if (bill.isClaim) {
-    await tellContractor(context, 'claimSentBack', bill);
-  }
-  return bill;
-}

@@ -2,7 +2,7 @@ import { billingApi } from '../../../core/contracts/billing';
 import { billApi } from '../../../core/contracts/bills';
 import { handle, type Route } from '../../shared/http/route';
 import { decide } from '../approvals';
-import { billApproval, rejectBill } from './approval';
+import { billApproval } from './approval';
 import { listBillable } from './billable';
 import { readChecks } from './checks';
 import { certifyBill, deleteBill, draftBill, editBill } from './drafts';
@@ -19,7 +19,7 @@ export const routes: Route[] = [
   handle(billApi.certify, certifyBill),
   handle(billApi.verify, decide(billApproval, 'verify')),
   handle(billApi.approve, decide(billApproval, 'approve')),
-  handle(billApi.reject, rejectBill),
+  handle(billApi.reject, decide(billApproval, 'reject')),
   handle(billApi.cancel, cancelBill),
   handle(billingApi.billable, listBillable),
   handle(billingApi.receipts, listBillableReceipts),

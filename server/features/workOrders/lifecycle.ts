@@ -45,6 +45,14 @@ export const orderApproval: ApprovalSubject<WorkOrder & OrderRow> = {
   read: readWorkOrder,
   alertKinds: { approve: 'orderToApprove' },
   alertParamsOf: ({ partyId, amount }) => ({ partyId, amount }),
+  onReject: (context, { id, projectId, createdBy, number }) =>
+    raiseAlert(context, {
+      kind: 'orderRejected',
+      refId: id,
+      projectId,
+      to: { userIds: [createdBy] },
+      params: { number },
+    }),
   async onApprove(context, order) {
     refuseIfClosed(await findProject(context, order.projectId), context.now);
     await tellContractor(context, order);
@@ -119,7 +127,7 @@ export async function editWorkOrder(
   { id, title, lines }: ParsedInputOf<typeof workOrderApi.update>,
 ): Promise<WorkOrder> {
   const order = await lockToChange(context, id);
-  if (order.state === 'rejected' || order.isClosed) {
+  if (order.isClosed) {
     throw conflict(await readWorkOrder(context, id));
   }
   if (lines) {
@@ -132,7 +140,9 @@ export async function editWorkOrder(
   await updateOwned(context, workOrders, id, {
     title: title === '' ? null : title,
     steps: [...order.steps, stepOf(context, 'edited')],
+    state: order.state === 'rejected' ? 'draft' : order.state,
   });
+  await withdrawAlert(context, 'orderRejected', id);
   return readAndAlert(context, orderApproval, id);
 }
 
@@ -142,7 +152,11 @@ export async function deleteWorkOrder(
 ): Promise<void> {
   await lockToChange(context, id);
   await deleteOwned(context, workOrders, id);
-  await withdrawAlert(context, ['orderToApprove', 'orderPlaced'], id);
+  await withdrawAlert(
+    context,
+    ['orderToApprove', 'orderRejected', 'orderPlaced'],
+    id,
+  );
 }
 
 /** Does nothing if the order is already so. */

@@ -41,5 +41,9 @@ export const workOrdersSlice: AppSlice = {
       component: onDemand(() => import('./screens/OrderScreen'), 'OrderScreen'),
     },
   ],
-  alertLinks: { orderToApprove: 'WorkOrder', orderPlaced: 'WorkOrder' },
+  alertLinks: {
+    orderToApprove: 'WorkOrder',
+    orderRejected: 'WorkOrder',
+    orderPlaced: 'WorkOrder',
+  },
 };

@@ -6,12 +6,7 @@ import {
   sheet,
   submit,
 } from '../../support/browser';
-import { goTo, openRow } from './moves';
-
-async function openWaiting(page, name) {
-  await goTo(page, 'Finance', 'Approvals');
-  await openRow(page, name);
-}
+import { goTo, openRow, openWaiting, reject } from './moves';
 
 async function verify(page) {
   await confirm(page, 'Verify');
@@ -34,8 +29,7 @@ export async function passClaim({ admin, engineer, contractor }) {
   await openWaiting(engineer, '₹4,20,000.00');
   await verify(engineer);
   await openWaiting(admin, '₹4,20,000.00');
-  await press(admin, 'Reject');
-  await submit(admin, 'Reject', { Reason: 'No invoice number' }, 'Reject');
+  await reject(admin, 'No invoice number');
 
   await see(contractor, 'Sent back: No invoice number');
   await press(contractor, 'Edit');

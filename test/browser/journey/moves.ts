@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openTab, press } from '../../support/browser';
+import { openTab, press, submit } from '../../support/browser';
 
 /** Opens the card or row whose text holds `name`. */
 export const openRow = (page, name) =>
@@ -9,7 +9,7 @@ export const pick = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();
 
 /** Taps Back until the tabs show, as someone with no address bar must. */
-export async function backToTabs(page) {
+async function backToTabs(page) {
   const back = page.getByRole('button', { name: 'Back', exact: true });
   const settings = page.getByRole('button', { name: 'Settings', exact: true });
   for (;;) {
@@ -28,4 +28,14 @@ export async function goTo(page, ...tabs) {
   for (const tab of tabs) {
     await openTab(page, tab);
   }
+}
+
+export async function openWaiting(page, name) {
+  await goTo(page, 'Finance', 'Approvals');
+  await openRow(page, name);
+}
+
+export async function reject(page, Reason) {
+  await press(page, 'Reject');
+  await submit(page, 'Reject', { Reason }, 'Reject');
 }

@@ -8,7 +8,7 @@ import {
   submit,
 } from '../../support/browser';
 import { daysAgo } from '../../support/company';
-import { goTo, openRow, pick } from './moves';
+import { goTo, openRow, openWaiting, pick } from './moves';
 
 const untilSynced = page =>
   expect(page.getByText('Pending sync')).toHaveCount(0);
@@ -49,8 +49,7 @@ export async function supplyCement({ admin, engineer, storekeeper }) {
   await press(engineer, 'Submit');
   await see(engineer, /^Submitted$/);
 
-  await goTo(admin, 'Approvals');
-  await openRow(admin, 'Indent 1');
+  await openWaiting(admin, 'Indent 1');
   await press(admin, 'Approve');
   await see(admin, '0 of 100 received');
 

@@ -10,7 +10,7 @@ import {
   submit,
 } from '../../support/browser';
 import { daysAgo, PASSWORD } from '../../support/company';
-import { goTo, openRow, pick } from './moves';
+import { goTo, openRow, openWaiting, pick, reject } from './moves';
 
 const addressOf = name => `${name.split(' ')[0].toLowerCase()}@firm.example`;
 
@@ -145,12 +145,14 @@ export async function placeOrder({ admin, engineer }) {
   await choose(engineer, 'Contractor', 'Deccan Civil');
   await tick(engineer, 'M1 Masonry');
   await submit(engineer, 'New order', { Rate: '7000' }, 'Send for approval');
-  await see(engineer, '₹14,00,000.00');
+  await openWaiting(admin, '₹14,00,000.00');
+  await reject(admin, 'One zero too many');
+
+  await see(engineer, 'One zero too many');
   await press(engineer, 'Edit');
   await submit(engineer, 'Edit order', { Rate: '700' });
 
-  await goTo(admin, 'Approvals');
-  await openRow(admin, '₹1,40,000.00');
+  await openWaiting(admin, '₹1,40,000.00');
   await confirm(admin, 'Approve');
   await see(admin, 'In force');
 }

@@ -40,7 +40,7 @@ export function useOrder(): OrderViewModel {
   const { state, isClosed, lines } = order.data;
   const isOpenToAdmin = isOpenOrder(order.data) && can(workOrderApi.close);
   const isEditable =
-    (isOpenToAdmin || (state === 'draft' && can(workOrderApi.update))) &&
+    (isOpenToAdmin || (state !== 'approved' && can(workOrderApi.update))) &&
     lines.every(line => qtyOnBills(line).eq(0));
   const asking = (
     verb: 'close' | 'remove',

@@ -24,7 +24,8 @@ export function useOrderableItems(
   const ordered = useRead(workOrderApi.ordered, { projectId }).data;
   return useMemo(() => {
     const inAll = quantitiesOf(ordered?.items);
-    const own = quantitiesOf(except?.lines);
+    // A rejected order is not counted in the first place.
+    const own = quantitiesOf(except?.state === 'rejected' ? [] : except?.lines);
     return new Map(
       boq?.map(item => {
         const orderedQty = Big(inAll.get(item.id) ?? 0).minus(
