@@ -57,7 +57,10 @@ export async function newCompany({
   return companyOf(admin, project, client);
 }
 
-/** Short ways to add to a company that exists. */
+/**
+ * Short ways to add to a company that exists.
+ * @public The benchmarks load it by path.
+ */
 export function companyOf(admin, project, client) {
   return {
     admin,
