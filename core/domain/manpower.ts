@@ -20,7 +20,10 @@ export function productivityOf(
   currency: string,
 ): Productivity {
   const value = sum(work.map(part => part.value));
-  const workerDays = sum(marks.map(daysWorked));
+  const workerDays = daysWorked({
+    present: marks.reduce((days, { present }) => days + present, 0),
+    half: marks.reduce((days, { half }) => days + half, 0),
+  });
   return {
     value: toMoney(value, currency),
     workerDays: toQuantity(workerDays),

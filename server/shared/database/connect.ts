@@ -33,16 +33,17 @@ export const databaseError = (error: unknown): pg.DatabaseError | undefined =>
 export const isDeadlock = (error: unknown): boolean =>
   databaseError(error)?.code === DEADLOCK;
 
+const queryByCallback = promisify(pg.Client.prototype.query);
+
 /**
  * Always asks with a callback. The one that pg makes for a promise is put straight on V8's
  * old heap, where it keeps every row of the answer alive until the next full collection.
  */
 class LeanClient extends pg.Client {
   override query(...given: unknown[]): never {
-    const ask = super.query.bind(this) as (...parts: unknown[]) => never;
     const hasCallback = given.some(part => typeof part === 'function');
     return Reflect.apply(
-      hasCallback ? ask : promisify(ask),
+      hasCallback ? super.query : queryByCallback,
       this,
       given,
     ) as never;

@@ -1,9 +1,9 @@
-import { subtle, type webcrypto } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import { notSignedIn } from '../../../core/domain/refusal';
 import type { Settings } from '../settings';
 
 const LIFETIME = '15 minutes';
+const MOST_REMEMBERED = 5000;
 
 export type Bearer = {
   userId: string;
@@ -20,41 +20,30 @@ export const signAccessToken = (
     .setExpirationTime(LIFETIME)
     .sign(TOKEN_SECRET);
 
-const keys = new WeakMap<object, Promise<webcrypto.CryptoKey>>();
+type Claims = Bearer & { exp?: number };
 
-/** Given the bare secret, jose would import it again for every call. */
-function verifyingKey(secret: Uint8Array): Promise<webcrypto.CryptoKey> {
-  const key =
-    keys.get(secret) ??
-    subtle.importKey(
-      'raw',
-      new Uint8Array(secret),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['verify'],
-    );
-  keys.set(secret, key);
-  return key;
-}
+/** A token comes again and again, and each check of its signature waits for a thread. */
+const verifiedBy = new WeakMap<object, Map<string, Claims>>();
 
 export async function readAccessToken(
   { TOKEN_SECRET }: Settings,
   token: string,
 ): Promise<Bearer> {
-  try {
-    const { payload } = await jwtVerify<Bearer>(
-      token,
-      await verifyingKey(TOKEN_SECRET),
-      {
+  const verified = verifiedBy.get(TOKEN_SECRET) ?? new Map<string, Claims>();
+  let claims = verified.get(token);
+  if (!claims?.exp || claims.exp * 1000 <= Date.now()) {
+    try {
+      ({ payload: claims } = await jwtVerify<Bearer>(token, TOKEN_SECRET, {
         algorithms: ['HS256'],
-      },
-    );
-    return {
-      userId: payload.userId,
-      sessionId: payload.sessionId,
-      companyId: payload.companyId,
-    };
-  } catch {
-    throw notSignedIn();
+      }));
+    } catch {
+      throw notSignedIn();
+    }
+    if (verified.size >= MOST_REMEMBERED) {
+      verified.clear();
+    }
+    verifiedBy.set(TOKEN_SECRET, verified.set(token, claims));
   }
+  const { userId, sessionId, companyId } = claims;
+  return { userId, sessionId, companyId };
 }

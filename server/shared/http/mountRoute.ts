@@ -49,7 +49,7 @@ async function answer(
   const [parsed] = await Promise.allSettled([readInput(request, operation, t)]);
 
   return transact(async tx => {
-    const opened = { services, tx, now, t, ip: request.ip };
+    const opened = { services, tx, now, t };
     const context = bearer ? await admit(opened, bearer, access) : opened;
     if (parsed.status === 'rejected') {
       throw parsed.reason;

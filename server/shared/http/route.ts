@@ -5,16 +5,11 @@ import type {
 } from '../../../core/contracts/operation';
 import type { AccountContext, Context, MemberContext } from '../context';
 
-export interface Caller {
-  ip: string;
-}
-
-type ContextFor<Op extends Operation> = Caller &
-  (Op['access'] extends 'public'
-    ? Context
-    : Op['access'] extends 'account'
-      ? AccountContext
-      : MemberContext);
+type ContextFor<Op extends Operation> = Op['access'] extends 'public'
+  ? Context
+  : Op['access'] extends 'account'
+    ? AccountContext
+    : MemberContext;
 
 export interface Route {
   operation: Operation;

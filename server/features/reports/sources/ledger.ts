@@ -1,6 +1,12 @@
 import type Big from 'big.js';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { dayIn } from '../../../../core/domain/calendar';
+import {
+  addDays,
+  dayIn,
+  instantAt,
+  type Day,
+  type Instant,
+} from '../../../../core/domain/calendar';
 import { chunksOf } from '../../../../core/domain/chunks';
 import type { Decimal } from '../../../../core/domain/decimal';
 import {
@@ -68,6 +74,16 @@ export const readLedger: Source = async (context, scope) => {
   const earlier = sums.filter(each => !each.isInPeriod);
   earlier.forEach(balanceAfter);
   const closing = standingOf(sums, currency);
+  // Entries come in the order of time, so the calendar is asked once a day.
+  let current = { day: '', endsAt: '' };
+  const dayOf = (time: Instant): Day => {
+    if (time >= current.endsAt) {
+      const { timeZone } = scope.project;
+      const day = dayIn(timeZone, time);
+      current = { day, endsAt: instantAt(timeZone, addDays(day, 1)) };
+    }
+    return current.day;
+  };
   const titles: Record<string, string> = {};
   const { order } = await one(
     context.tx
@@ -139,6 +155,8 @@ export const readLedger: Source = async (context, scope) => {
       .orderBy(postedAt, seq);
     return entries.map(entry => {
       const effect = effectOnBalance(entry);
+      const isCredit = effect.gt(0);
+      const size = toMoney(effect.abs(), currency);
       const sort = `${entry.kind} ${entry.purpose} ${!entry.reversesId}`;
       titles[sort] ??= entryTitle(
         t,
@@ -146,14 +164,15 @@ export const readLedger: Source = async (context, scope) => {
         entry.purpose && ownNames[entry.purpose],
       );
       return {
-        date: dayIn(scope.project.timeZone, entry.postedAt),
+        date: dayOf(entry.postedAt),
         number: String(entry.seq),
         party: entry.partyId,
         entry: titles[sort],
         entryKind: entry.kind,
         reason: entry.reason,
         amount: toMoney(effect, currency),
-        [effect.gt(0) ? 'credit' : 'debit']: toMoney(effect.abs(), currency),
+        credit: isCredit ? size : null,
+        debit: isCredit ? null : size,
         balance: toMoney(balanceAfter(entry), currency),
       };
     });
