@@ -21,8 +21,7 @@ export { Panel } from './cards/Panel';
 export { RowCard } from './cards/RowCard';
 export { SwitchRow } from './cards/SwitchRow';
 export { Timeline, type TimelineEvent } from './cards/Timeline';
-export { Chart } from './charts/Chart';
-export { RankedBars } from './charts/RankedBars';
+// Charts are imported from their own files, which keeps d3 out of the first download.
 export type { Series } from './charts/series';
 export { DialogProvider } from './dialogs/DialogProvider';
 export { Sheet } from './dialogs/Sheet';

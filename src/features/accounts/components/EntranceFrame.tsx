@@ -20,7 +20,7 @@ export function EntranceFrame({
           <View className="items-center gap-2">
             <Logo />
             <Text variant="title">{t('common.appName')}</Text>
-            <Text variant="body" tone="muted">
+            <Text variant="body" tone="muted" className="text-center">
               {t('accounts.tagline')}
             </Text>
           </View>

@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { INKS, type TextTone } from '../theme/tones';
 
 // Headings are large already, so they grow less than other text does.
-const HEADING_GROWTH = 1.4;
+export const HEADING_GROWTH = 1.4;
 const HEADINGS = ['hero', 'title', 'heading'];
 
 const VARIANTS = {

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View, useWindowDimensions } from 'react-native';
-import { Text } from '../basics/Text';
+import { View } from 'react-native';
+import { HEADING_GROWTH, Text } from '../basics/Text';
 import type { TextTone } from '../theme/tones';
+import { useTextScale } from '../theme/useTextScale';
 
 const SIZES = { hero: 30, title: 24 };
 const SMALLEST_SIZE = 14;
@@ -16,12 +17,13 @@ interface Props {
 
 /** A large figure that shrinks to stay on one line, and wraps rather than lose a digit. */
 export function FittedFigure({ variant, tone, text }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const largest = SIZES[variant] * Math.min(useTextScale(), HEADING_GROWTH);
   const [width, setWidth] = useState(Infinity);
-  const fitting = Math.floor(
-    width / (text.length * CHARACTER_WIDTH * fontScale),
+  const fitting = Math.floor(width / (text.length * CHARACTER_WIDTH));
+  const fontSize = Math.min(largest, Math.max(SMALLEST_SIZE, fitting));
+  const lineHeight = Math.ceil(
+    (fitting < SMALLEST_SIZE ? fontSize : largest) * 1.25,
   );
-  const fontSize = Math.min(SIZES[variant], Math.max(SMALLEST_SIZE, fitting));
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
@@ -30,14 +32,10 @@ export function FittedFigure({ variant, tone, text }: Props): ReactElement {
     >
       <Text
         isFigure
-        // No limit: the fitting above allows for the whole scale.
-        maxFontSizeMultiplier={0}
+        allowFontScaling={false}
         variant={variant}
         tone={tone}
-        style={[
-          { fontSize },
-          fitting < SMALLEST_SIZE && { lineHeight: fontSize * 1.4 },
-        ]}
+        style={{ fontSize, lineHeight }}
       >
         {text}
       </Text>

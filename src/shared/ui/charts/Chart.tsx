@@ -71,7 +71,9 @@ export function Chart({
         role="img"
         aria-label={[label, ...inWords].join('. ')}
         style={{ height: CHART_HEIGHT }}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) =>
+          setWidth(known => nativeEvent.layout.width || known)
+        }
       >
         {width > 0 && (
           <Svg width={width} height={CHART_HEIGHT}>

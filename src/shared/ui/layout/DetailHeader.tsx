@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
+import { useTextScale } from '../theme/useTextScale';
 import { PageColumn } from './PageColumn';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function DetailHeader({ title, onEdit, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const textScale = useTextScale();
   // Names the browser's tab, and this page in its history.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -44,7 +46,7 @@ export function DetailHeader({ title, onEdit, children }: Props): ReactElement {
         <Text
           role="heading"
           variant="heading"
-          numberOfLines={1}
+          numberOfLines={textScale > 1 ? 2 : 1}
           className="ml-1 flex-1"
         >
           {title}

@@ -38,14 +38,18 @@ export function SectionTabs<Value>({
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidth(layout.width || width)
+      }
       className="flex-row justify-center border-b border-line"
     >
       <ScrollView
         ref={row}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={contentWidth => setFullWidth(contentWidth)}
+        onContentSizeChange={contentWidth =>
+          setFullWidth(contentWidth || fullWidth)
+        }
         className="max-w-page flex-1"
       >
         <View
@@ -61,9 +65,12 @@ export function SectionTabs<Value>({
                 role="tab"
                 aria-selected={isChosen}
                 onPress={() => onChange(option.value)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setStarts(known => ({ ...known, [index]: layout.x }))
-                }
+                onLayout={({ nativeEvent: { layout } }) => {
+                  // In a browser a covered screen measures nothing.
+                  if (layout.width > 0 && layout.x !== starts[index]) {
+                    setStarts(known => ({ ...known, [index]: layout.x }));
+                  }
+                }}
                 className={`min-h-12 min-w-11 flex-row items-center justify-center gap-1.5 border-b-2 web:-outline-offset-2 ${isChosen ? 'border-accent' : 'border-transparent'}`}
               >
                 <Text variant="label" tone={isChosen ? 'accent' : 'muted'}>

@@ -127,7 +127,8 @@ export function ListFrame<Item>({
         source.hasMore && !problem ? () => source.loadMore?.() : undefined
       }
       initialNumToRender={table ? 14 : 6}
-      windowSize={7}
+      maxToRenderPerBatch={6}
+      windowSize={5}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
