@@ -1,4 +1,4 @@
-import { type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { awaited, Awaiting } from '../shared/application/awaiting';
 import type { Ports } from '../shared/application/ports';
 import { ContainerContext } from '../shared/application/services';

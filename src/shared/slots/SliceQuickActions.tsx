@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../application/awaiting';
 import { isForRole, useSlices, type QuickAction } from '../application/slice';

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Awaiting } from '../application/awaiting';
 import { isForRole, useSlices, type Slots } from '../application/slice';
 import { useWorkspace } from '../application/workspace';

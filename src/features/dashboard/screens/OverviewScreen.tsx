@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { SliceQuickActions } from '../../../shared/slots/SliceQuickActions';
 import {
   Grid,
@@ -16,6 +16,10 @@ import { ProgressSheet } from '../components/ProgressSheet';
 import { Trends } from '../components/Trends';
 import { useOverview } from '../hooks/useOverview';
 import type { ProgressFigure } from '../hooks/useProgressWorking';
+
+/** Drawn just after the first frame, which then comes sooner. */
+const BelowTheFold = ({ children }: { children: ReactNode }): ReactNode =>
+  useDeferredValue(children, null);
 
 export function OverviewScreen(): ReactElement {
   const vm = useOverview();
@@ -48,7 +52,9 @@ export function OverviewScreen(): ReactElement {
                 onExplainFinish={() => explaining.open('likelyFinish')}
               />
               <KeyFigures standing={standing} onExplain={explaining.open} />
-              <Trends standing={standing} />
+              <BelowTheFold>
+                <Trends standing={standing} />
+              </BelowTheFold>
               {explaining.value && (
                 <ProgressSheet
                   standing={standing}

@@ -1,5 +1,6 @@
 import {
   CancelledError,
+  onlineManager,
   QueryClient,
   type QueryFunctionContext,
   type QueryKey,
@@ -18,10 +19,11 @@ export const QUERY_CLIENT = serviceToken<QueryClient>('queryClient');
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
-    // Each read tries once, even offline, so a screen with nothing cached shows why and does not spin.
+    // A read with nothing cached tries once, even offline, so its screen shows why and does not spin.
     defaultOptions: {
       queries: {
         networkMode: 'offlineFirst',
+        refetchOnMount: () => onlineManager.isOnline(),
         retry: false,
         staleTime: FRESH_FOR_MS,
       },
