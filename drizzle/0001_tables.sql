@@ -728,6 +728,15 @@ CREATE TABLE "progress_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "progress_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "progress_totals" (
+	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
+	"boq_item_id" uuid NOT NULL,
+	"party_id" uuid,
+	"qty" numeric NOT NULL,
+	CONSTRAINT "progress_totals_companyId_boqItemId_partyId_unique" UNIQUE NULLS NOT DISTINCT("company_id","boq_item_id","party_id")
+);
+--> statement-breakpoint
+ALTER TABLE "progress_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "projects" (
 	"company_id" uuid DEFAULT current_setting('plinthbook.company_id')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -1266,7 +1275,7 @@ CREATE INDEX "piece_work_company_id_worker_id_date_index" ON "piece_work" USING 
 CREATE INDEX "piece_work_company_id_boq_item_id_index" ON "piece_work" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "piece_work_unrun" ON "piece_work" USING btree ("company_id","project_id","date") WHERE "piece_work"."payroll_run_id" is null;--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_project_id_date_id_index" ON "progress_entries" USING btree ("company_id","project_id","date","id");--> statement-breakpoint
-CREATE INDEX "progress_entries_work_done" ON "progress_entries" USING btree ("company_id","boq_item_id","party_id","qty");--> statement-breakpoint
+CREATE INDEX "progress_entries_company_id_boq_item_id_index" ON "progress_entries" USING btree ("company_id","boq_item_id");--> statement-breakpoint
 CREATE INDEX "progress_entries_company_id_party_id_index" ON "progress_entries" USING btree ("company_id","party_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "excess_charges_company_id_debit_note_id_index" ON "excess_charges" USING btree ("company_id","debit_note_id");--> statement-breakpoint
 CREATE INDEX "item_checks_company_id_boq_item_id_index" ON "item_checks" USING btree ("company_id","boq_item_id");--> statement-breakpoint
@@ -1339,6 +1348,7 @@ CREATE POLICY "own_company" ON "photo_files" AS PERMISSIVE FOR ALL TO public USI
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING ("photos"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "piece_work" AS PERMISSIVE FOR ALL TO public USING ("piece_work"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "progress_entries" AS PERMISSIVE FOR ALL TO public USING ("progress_entries"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "progress_totals" AS PERMISSIVE FOR ALL TO public USING ("progress_totals"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "excess_charges" AS PERMISSIVE FOR ALL TO public USING ("excess_charges"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "item_checks" AS PERMISSIVE FOR ALL TO public USING ("item_checks"."company_id" = current_setting('plinthbook.company_id')::uuid);--> statement-breakpoint

@@ -3,6 +3,6 @@ import { routes } from './handlers';
 import { listeners } from './listeners';
 
 export { progressCorrected } from './correctProgress';
-export { progressEntries } from './tables';
+export { progressEntries, progressTotals } from './tables';
 
 export const progressSlice: ServerSlice = { routes, listeners };

@@ -7,12 +7,14 @@ import {
   numeric,
   pgTable,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Measurement } from '../../../core/domain/measurement';
 import {
   companyKey,
   companyOwned,
+  companyWall,
   instant,
   refersTo,
 } from '../../shared/database/columns';
@@ -47,13 +49,24 @@ export const progressEntries = pgTable(
     refersTo(table, table.boqItemId, boqItems),
     refersTo(table, table.partyId, parties),
     index().on(table.companyId, table.projectId, table.date, table.id),
-    // Holds the quantity, so that work is added up from the index alone.
-    index('progress_entries_work_done').on(
-      table.companyId,
-      table.boqItemId,
-      table.partyId,
-      table.qty,
-    ),
+    index().on(table.companyId, table.boqItemId),
     index().on(table.companyId, table.partyId),
+  ],
+);
+
+/** Each party's entries on each item, added up by a trigger. */
+export const progressTotals = pgTable(
+  'progress_totals',
+  {
+    companyId: companyKey.companyId,
+    boqItemId: uuid().notNull(),
+    partyId: uuid(),
+    qty: numeric().notNull(),
+  },
+  table => [
+    companyWall(table),
+    unique()
+      .on(table.companyId, table.boqItemId, table.partyId)
+      .nullsNotDistinct(),
   ],
 );

@@ -1,4 +1,4 @@
-import { and, eq, lte, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Day } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
@@ -6,7 +6,7 @@ import type { Facts } from '../../../core/domain/reconciliation';
 import type { CompanyContext } from '../../shared/context';
 import { eqIfGiven, owned } from '../../shared/database/records';
 import { debitNotes } from '../debitNotes';
-import { progressEntries } from '../progress';
+import { progressEntries, progressTotals } from '../progress';
 import { isStanding, movementTotals, stockTransactions } from '../stock';
 import { excessCharges, norms } from './tables';
 
@@ -68,27 +68,28 @@ export async function readFacts(
     eqIfGiven(norms.materialId, onlyMaterialId),
   );
   const normedItems = tx
-    .selectDistinct({ id: norms.boqItemId })
+    .select({ id: norms.boqItemId })
     .from(norms)
     .where(isNormWanted);
   // Added up first, or each entry would be joined to every norm of its item.
+  const logged = lastDay ? progressEntries : progressTotals;
   const installed = tx
     .select({
-      boqItemId: progressEntries.boqItemId,
-      partyId: progressEntries.partyId,
-      qty: sql<Decimal>`sum(${progressEntries.qty})`.as('qty'),
+      boqItemId: logged.boqItemId,
+      partyId: logged.partyId,
+      qty: sql<Decimal>`sum(${logged.qty})`.as('qty'),
     })
-    .from(progressEntries)
+    .from(logged)
     .where(
       owned(
         context,
-        progressEntries,
-        sql`${progressEntries.boqItemId} = any(array${normedItems})`,
-        eqIfGiven(progressEntries.partyId, onlyPartyId),
+        logged,
+        inArray(logged.boqItemId, normedItems),
+        eqIfGiven(logged.partyId, onlyPartyId),
         lastDay ? lte(progressEntries.date, lastDay) : undefined,
       ),
     )
-    .groupBy(progressEntries.boqItemId, progressEntries.partyId)
+    .groupBy(logged.boqItemId, logged.partyId)
     .as('installed');
   const sameNorm = {
     materialId: norms.materialId,

@@ -7,7 +7,7 @@ import { Refusal } from '../../../core/domain/refusal';
 import { qtyOnBills } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
-import { progressEntries } from '../progress';
+import { progressTotals } from '../progress';
 import { lockBilling } from './locks';
 import { workOrderLines, workOrders } from './tables';
 
@@ -37,19 +37,18 @@ async function readMeasured(
   scope: Scope,
   ordered: { partyId: string; boqItemId: string }[],
 ): Promise<Map<string, Decimal>> {
-  const { partyId, boqItemId, qty } = progressEntries;
+  const { partyId, boqItemId, qty } = progressTotals;
   const sums = await context.tx
-    .select({ partyId, boqItemId, qty: sql<Decimal>`trim_scale(sum(${qty}))` })
-    .from(progressEntries)
+    .select({ partyId, boqItemId, qty: sql<Decimal>`trim_scale(${qty})` })
+    .from(progressTotals)
     .where(
       owned(
         context,
-        progressEntries,
+        progressTotals,
         eqIfGiven(partyId, scope.partyId),
         amongIds(boqItemId, [...new Set(ordered.map(row => row.boqItemId))]),
       ),
-    )
-    .groupBy(boqItemId, partyId);
+    );
   return new Map(sums.map(row => [keyOf(row), row.qty]));
 }
 
