@@ -1,11 +1,15 @@
 import { ADMINS } from '../../../core/domain/roles';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
-export { CategoryChart } from './components/CategoryChart';
 export { CostTile } from './components/CostTile';
 export { WorkingSheet } from './components/WorkingSheet';
 export { COST_FIGURES, type Working } from './hooks/useCostWorking';
 export { useOverrunText } from './hooks/useOverrunText';
+
+export const CategoryChart = onDemand(
+  () => import('./components/CategoryChart'),
+  'CategoryChart',
+);
 
 export const budgetSlice: AppSlice = {
   sections: [

@@ -4,6 +4,7 @@ import type { Costs } from '../../../../core/contracts/budget';
 import { trendApi } from '../../../../core/contracts/trends';
 import { sum } from '../../../../core/domain/decimal';
 import { groupBy } from '../../../../core/domain/groupBy';
+import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
 import { useSectionLink } from '../../../shared/application/navigation';
 import { Card } from '../../../shared/ui';
@@ -82,7 +83,9 @@ export function CategoryCard({ costs }: { costs: Costs }): ReactElement {
   const link = useSectionLink();
   return (
     <Card title={t('trends.byCategory')} onPress={link('Finance', 'budget')}>
-      <CategoryChart costs={costs} />
+      <Awaiting>
+        <CategoryChart costs={costs} />
+      </Awaiting>
     </Card>
   );
 }
