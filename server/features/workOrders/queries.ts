@@ -33,7 +33,7 @@ interface OrderedItem {
 export const readOrdered = (
   context: CompanyContext,
   projectIds: string[],
-  having?: SQL,
+  { where, having }: { where?: SQL; having?: SQL } = {},
 ): Promise<OrderedItem[]> =>
   context.tx
     .select({
@@ -51,23 +51,46 @@ export const readOrdered = (
         workOrders,
         amongIds(workOrders.projectId, projectIds),
         ne(workOrders.state, 'rejected'),
+        where,
       ),
     )
     .groupBy(workOrderLines.boqItemId, boqItems.plannedQty)
     .having(having);
 
 /** It tells of other firms' orders, so a contractor gets none. */
-const readOverOrdered = async (
+async function readOverOrdered(
   context: MemberContext,
   orders: OrderRow[],
-): Promise<OrderedItem[]> =>
-  context.role === 'contractor'
-    ? []
-    : readOrdered(
+): Promise<OrderedItem[]> {
+  if (context.role === 'contractor') {
+    return [];
+  }
+  const { boqItemId, workOrderId } = workOrderLines;
+  const theirs = await context.tx
+    .selectDistinct({ boqItemId })
+    .from(workOrderLines)
+    .where(
+      owned(
         context,
-        orders.map(order => order.projectId),
-        gt(orderedQty, boqItems.plannedQty),
-      );
+        workOrderLines,
+        amongIds(
+          workOrderId,
+          orders.map(order => order.id),
+        ),
+      ),
+    );
+  return readOrdered(
+    context,
+    orders.map(order => order.projectId),
+    {
+      where: amongIds(
+        boqItemId,
+        theirs.map(line => line.boqItemId),
+      ),
+      having: gt(orderedQty, boqItems.plannedQty),
+    },
+  );
+}
 
 /** In the BOQ's order. */
 export async function readOrderLines(
