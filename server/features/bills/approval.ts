@@ -1,17 +1,11 @@
-import { and, sql } from 'drizzle-orm';
 import { billWorkflowOf } from '../../../core/domain/bills';
 import type { Figure } from '../../../core/domain/ledger';
 import type { MemberContext } from '../../shared/context';
 import { postWithRecoveries } from '../advances';
 import { raiseAlert, withdrawAlert } from '../alerts';
 import type { ApprovalSubject } from '../approvals';
-import {
-  lockBilling,
-  moveQuantities,
-  setOrderClosed,
-  workOrderLines,
-} from '../workOrders';
-import { itsOrderLine, linesOf } from './lines';
+import { lockBilling, moveQuantities, setOrderClosed } from '../workOrders';
+import { linesOf, ofItsOrderLine } from './lines';
 import { readBill, storeFigures, type FiguredBill } from './readBill';
 import { billLines, bills } from './tables';
 
@@ -37,11 +31,10 @@ async function billTheOrder(
   await context.tx
     .update(billLines)
     .set({
-      previousQty: sql`${workOrderLines.billedQty}`,
-      previousAmount: sql`${workOrderLines.billedAmount}`,
+      previousQty: ofItsOrderLine(workOrderId, 'billedQty'),
+      previousAmount: ofItsOrderLine(workOrderId, 'billedAmount'),
     })
-    .from(workOrderLines)
-    .where(and(linesOf(context, bill.id), itsOrderLine(workOrderId)));
+    .where(linesOf(context, bill.id));
   await moveQuantities(context, workOrderId, bill.lines, {
     from: 'pending',
     to: 'billed',

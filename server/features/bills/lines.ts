@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { BillLine, ClaimedLine } from '../../../core/contracts/bills';
 import { toQuantity, type Decimal } from '../../../core/domain/decimal';
 import { notFound, Refusal } from '../../../core/domain/refusal';
@@ -20,11 +20,13 @@ import { billLines, type BillRow } from './tables';
 export const linesOf = (context: CompanyContext, id: string): SQL | undefined =>
   owned(context, billLines, eq(billLines.billId, id));
 
-export const itsOrderLine = (workOrderId: string): SQL | undefined =>
-  and(
-    eq(workOrderLines.workOrderId, workOrderId),
-    eq(workOrderLines.boqItemId, billLines.boqItemId),
-  );
+/** Looked up by key: PostgreSQL takes a new bill and order for one line each, and would join them every line against every line. */
+export const ofItsOrderLine = (
+  workOrderId: string,
+  figure: 'billedQty' | 'billedAmount',
+): SQL =>
+  sql`(select ${workOrderLines[figure]} from ${workOrderLines}
+    where ${workOrderLines.workOrderId} = ${workOrderId} and ${workOrderLines.boqItemId} = ${billLines.boqItemId})`;
 
 export async function readLines(
   context: CompanyContext,
@@ -38,12 +40,11 @@ export async function readLines(
   const rows = await context.tx
     .select({
       ...{ boqItemId, rate, claimedQty, qty, reason, code, description, unit },
-      billedQty: sql<Decimal>`coalesce(${billLines.previousQty}, ${workOrderLines.billedQty}, 0)`,
-      billedAmount: sql<Decimal>`coalesce(${billLines.previousAmount}, ${workOrderLines.billedAmount}, 0)`,
+      billedQty: sql<Decimal>`coalesce(${billLines.previousQty}, ${ofItsOrderLine(workOrderId, 'billedQty')}, 0)`,
+      billedAmount: sql<Decimal>`coalesce(${billLines.previousAmount}, ${ofItsOrderLine(workOrderId, 'billedAmount')}, 0)`,
     })
     .from(billLines)
     .innerJoin(boqItems, eq(boqItems.id, boqItemId))
-    .leftJoin(workOrderLines, itsOrderLine(workOrderId))
     .where(linesOf(context, id))
     .orderBy(boqItems.position, boqItems.id);
   return rows.map(row => ({
