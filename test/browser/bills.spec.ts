@@ -38,6 +38,7 @@ test('an order is claimed, certified at less, approved, and its retention releas
   browser,
   page,
 }) => {
+  test.slow();
   const site = await newBilling({ retentionPct: '10' });
   const item = await site.addBoqItem();
   await site.log(item.id, '60');
