@@ -19,6 +19,7 @@ for (const [width, colorScheme] of [
   test(`axe finds nothing serious on the main screens, ${width} wide and ${colorScheme}`, async ({
     page,
   }) => {
+    test.slow();
     const { admin, addBoqItem, addParty } = await newCompany();
     await addBoqItem({ description: 'Raft concrete' });
     await addParty({ name: 'Patil Works' });

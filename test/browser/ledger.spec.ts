@@ -100,6 +100,7 @@ test('an opening amount owed takes two people', async ({ page }) => {
   const [{ id }] = (await admin.call(openingBalanceApi.list, {})).items;
   await engineer.call(openingBalanceApi.verify, { id });
   await page.reload();
+  await expect(shown(page, /^The engineer$/)).toBeVisible();
   await confirm(page, 'Approve');
   await expect(shown(page, /^Posted$/)).toBeVisible();
   expect((await balance()).balance).toBe('10000.00');

@@ -14,9 +14,7 @@ const HINDI = new Map(flatten(hindi));
 const PLACEHOLDER = /{{.*?}}|\$t\(.*?\)/g;
 
 const keysWhere = isWrong =>
-  [...ENGLISH.keys()].filter(key =>
-    isWrong(ENGLISH.get(key), HINDI.get(key), key),
-  );
+  [...ENGLISH.keys()].filter(key => isWrong(ENGLISH.get(key), HINDI.get(key)));
 
 const placeholders = text =>
   [...new Set(text.match(PLACEHOLDER))].sort().join();
@@ -26,14 +24,9 @@ test('Hindi has every string that English has, and no other', () => {
 });
 
 test('a string has the same placeholders in both languages', () => {
-  // English may leave the 1 out of a singular. Hindi's singular covers 0 too.
-  const count = key => (key.endsWith('_one') ? '{{count}}' : '');
-  expect(
-    keysWhere(
-      (en, hi, key) =>
-        placeholders(en + count(key)) !== placeholders(hi + count(key)),
-    ),
-  ).toEqual([]);
+  expect(keysWhere((en, hi) => placeholders(en) !== placeholders(hi))).toEqual(
+    [],
+  );
 });
 
 test('no Hindi string was left in English', () => {
