@@ -57,11 +57,18 @@ export function runJobs(
     events.once('pool:create', ({ workerPool }) => {
       stopHeartbeat = startHeartbeat(services, workerPool.id);
     });
+    // Its own end can't be waited for: one that could not record a job's end may never finish
+    // stopping, and one whose first fetch of a job failed repeats that failure for good.
+    const givingUp = Promise.race([
+      once(events, 'pool:gracefulShutdown'),
+      once(events, 'worker:getJob:error'),
+    ]);
     try {
       const runner = await run({ ...optionsFor(services, jobs), events });
-      if (await Promise.race([runner.promise, stopAsked])) {
-        await runner.stop();
-      }
+      await Promise.race([runner.promise, givingUp, stopAsked]);
+      // It refuses if it has stopped by itself.
+      const stopped = runner.stop().catch(() => undefined);
+      await (stopping.signal.aborted ? stopped : wait(RESTART_MS));
     } finally {
       stopHeartbeat?.();
     }

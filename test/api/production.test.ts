@@ -2,10 +2,12 @@ import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
+import { setTimeout as wait } from 'node:timers/promises';
 import pg from 'pg';
+import { inviteApi } from '../../core/contracts/members';
 import { localEnvironment } from '../../dev/localEnvironment';
 import { builtServers, eventually, ownHttps } from '../support/builtServers';
-import { newCompany } from '../support/company';
+import { newCompany, newEmail } from '../support/company';
 import { runSql } from '../support/database';
 
 const { folder, database, databaseUrl, start, cutConnections } = builtServers();
@@ -89,6 +91,34 @@ test('behind a proxy, /health is good only while the database takes writes', asy
   expect(await healthOf(visitor)).toBe(503);
   await change('reset all');
   await expectHealth(200);
+});
+
+test('mail goes out again after the database has had no connections to spare', async () => {
+  const { visitor, mailbox } = await start();
+  const { admin } = await newCompany({ client: visitor });
+  const invite = email =>
+    admin.call(inviteApi.create, { email, role: 'engineer' });
+
+  await runSql(`alter database ${database} allow_connections false`);
+  await runSql(
+    `select pg_terminate_backend(pid) from (
+      select pid from pg_stat_activity where datname = $1 and usename = user and query not ilike '%listen%' offset 1
+    ) as all_but_one`,
+    [database],
+  );
+  for (const atOnce of [1, 3, 1, 3]) {
+    await Promise.allSettled(
+      Array.from({ length: atOnce }, () => invite(newEmail())),
+    );
+    await wait(500);
+  }
+  await runSql(`alter database ${database} allow_connections true`);
+
+  const to = newEmail();
+  await eventually(() => invite(to));
+  await eventually(() =>
+    expect(mailbox.messages).toContainEqual(expect.objectContaining({ to })),
+  );
 });
 
 test('told to stop, it takes no new call, answers the one under way and ends well', async () => {
