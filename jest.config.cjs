@@ -21,6 +21,8 @@ const withServer = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Some tests start servers of their own, and PostgreSQL admits 100 connections by default.
+  maxWorkers: 3,
   projects: [
     { ...onNode, displayName: 'unit', roots: ['<rootDir>/test/unit'] },
     {

@@ -17,6 +17,7 @@ const personSchema = z.object({
 });
 
 const memberSchema = personSchema.extend({
+  companyId: id,
   name: z.string(),
   isConfirmed: z.boolean(),
   joinedAt: instant,

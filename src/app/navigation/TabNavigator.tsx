@@ -44,7 +44,12 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colours.accent,
         tabBarInactiveTintColor: colours.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontSize: 11,
+          lineHeight: 16,
+          maxWidth: 72,
+          marginHorizontal: -5,
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
       }}
     >
