@@ -1,4 +1,4 @@
-import type { Project } from '../../../core/contracts/projects';
+import { projectApi, type Project } from '../../../core/contracts/projects';
 import { onDemand, type AppSlice } from '../../shared/application/slice';
 
 declare module '../../shared/application/slice' {
@@ -21,5 +21,8 @@ export const projectsSlice: AppSlice = {
         'PortfolioScreen',
       ),
     },
+  ],
+  offlineReads: [
+    { operation: projectApi.list, input: () => ({}), isWholeList: true },
   ],
 };

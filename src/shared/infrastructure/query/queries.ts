@@ -13,7 +13,13 @@ import type { Api } from '../http/api';
 import type { Sender } from '../outbox/sender';
 import { ownerKey } from '../session/session';
 
-const FRESH_FOR_MS = 15_000;
+const LONG_LIST_FRESH_FOR_MS = 15_000;
+
+/** A colleague may have just changed it, so a screen reads again as it opens, unless that takes many calls. */
+const freshFor = (data: unknown): number =>
+  Array.isArray(data) && data.length > LARGEST_PAGE
+    ? LONG_LIST_FRESH_FOR_MS
+    : 0;
 
 export const QUERY_CLIENT = serviceToken<QueryClient>('queryClient');
 
@@ -25,7 +31,7 @@ export const createQueryClient = (): QueryClient =>
         networkMode: 'offlineFirst',
         refetchOnMount: () => onlineManager.isOnline(),
         retry: false,
-        staleTime: FRESH_FOR_MS,
+        staleTime: ({ state }) => freshFor(state.data),
       },
     },
   });
