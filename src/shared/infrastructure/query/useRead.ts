@@ -105,7 +105,8 @@ export function usePagedList<Op extends Operation>(
     enabled: input !== null,
   });
   return {
-    ...useStatus(query),
+    // Offline, a further page that can't be had must say so, or its spinner never ends.
+    ...useStatus({ ...query, data: !query.isFetchNextPageError && query.data }),
     data: useMemo(
       () => query.data?.pages.flatMap(page => page.items),
       [query.data],
