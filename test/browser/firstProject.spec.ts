@@ -80,28 +80,36 @@ test('a project made by mistake is deleted', async ({ page }) => {
   await expect(shown(page, /^Create your first project$/)).toBeVisible();
 });
 
-test('a call that times out keeps the form, and its retry saves once', async ({
-  page,
-}) => {
-  const { admin } = await newCompany();
-  await page.clock.install();
-  await signIn(page, admin, 'site/parties');
-  const reachedServer = new Promise(resolve =>
-    page.route('**/parties', route => route.fetch().then(resolve), {
-      times: 1,
-    }),
-  );
-  await press(page, 'Add party');
-  await fill(sheet(page, 'Add party'), { Name: 'Patil Works' });
-  await press(page, 'Save');
-  await reachedServer;
-  await page.clock.fastForward(20_000);
+test.describe(() => {
+  // A page's routes miss calls that pass through a service worker.
+  test.use({ serviceWorkers: 'block' });
 
-  await expect(shown(page, 'did not answer in 20 seconds')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
-    'Patil Works',
-  );
-  await press(page, 'Retry');
-  await expect(sheet(page, 'Add party')).toBeHidden();
-  expect((await admin.call(partyApi.list, {})).items).toHaveLength(1);
+  test('a call that times out keeps the form, and its retry saves once', async ({
+    page,
+  }) => {
+    const { admin } = await newCompany();
+    await page.clock.install();
+    await signIn(page, admin, 'site/parties');
+    let hasReachedServer = false;
+    await page.route('**/parties', async route => {
+      if (hasReachedServer) {
+        return route.continue();
+      }
+      await route.fetch();
+      hasReachedServer = true;
+    });
+    await press(page, 'Add party');
+    await fill(sheet(page, 'Add party'), { Name: 'Patil Works' });
+    await press(page, 'Save');
+    await expect.poll(() => hasReachedServer).toBe(true);
+    await page.clock.fastForward(20_000);
+
+    await expect(shown(page, 'did not answer in 20 seconds')).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+      'Patil Works',
+    );
+    await press(page, 'Retry');
+    await expect(sheet(page, 'Add party')).toBeHidden();
+    expect((await admin.call(partyApi.list, {})).items).toHaveLength(1);
+  });
 });
