@@ -8,6 +8,7 @@ import { requestCode } from '../../dev/mail';
 import { httpsTransport } from '../../server/shared/http/httpsTransport';
 import { readSettings } from '../../server/shared/settings';
 import { inMinutes, refusalsOf } from '../support/accounts';
+import { eventually } from '../support/builtServers';
 import {
   newEmail,
   PASSWORD as password,
@@ -149,7 +150,7 @@ describe('two servers on one database', () => {
     ).toEqual([]);
     accept();
     await once(smtp, 'delivered');
-    expect(log).toContain('SMTP failed');
+    await eventually(() => expect(log).toContain('SMTP failed'));
     expect(log).not.toContain(email);
   });
 
@@ -163,7 +164,8 @@ describe('two servers on one database', () => {
     expect(
       await person.refused(securityApi.setPin, { pin: '730514', password }),
     ).toMatchObject({ status: 500 });
-    await servers[0].kill();
+    // The server writes its log after it has answered.
+    await eventually(() => expect(log).toContain('"statusCode":500'));
     expect(log).toContain('no_pins');
     expect(log).not.toMatch(/\b730514\b|argon2/);
     expect(
