@@ -11,7 +11,7 @@
       name="description"
       content="Progress, defects, materials, wages and ledgers for construction sites."
     />
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <title>Plinthbook</title>
   </head>

@@ -30,3 +30,9 @@ body {
 * {
   scrollbar-width: thin;
 }
+
+/* A covered screen loses its layout, and a long one would be slow to show again. */
+.laid-out-when-near {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 200px;
+}

@@ -27,7 +27,7 @@ const serviceWorker = (): Plugin[] =>
   VitePWA({
     injectRegister: 'script-defer',
     workbox: {
-      globPatterns: ['**/*.{html,js,css,woff2,svg}'],
+      globPatterns: ['**/*.{html,js,css,woff2}', 'favicon.png'],
       maximumFileSizeToCacheInBytes: 8_000_000,
       clientsClaim: true,
     },

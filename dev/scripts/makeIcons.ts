@@ -1,4 +1,4 @@
-import { copyFile, mkdir } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';
 
@@ -54,6 +54,8 @@ const ICONS: Icon[] = [
     pixels: 288,
     shape: 'tile',
   },
+  // Chromium draws the icon again at each change of address, and an SVG costs it a whole document.
+  { file: `${WEB}/favicon.png`, pixels: 48, shape: 'tile' },
   { file: `${WEB}/icon-192.png`, pixels: 192, shape: 'tile' },
   { file: `${WEB}/icon-512.png`, pixels: 512, shape: 'tile' },
   {
@@ -86,4 +88,4 @@ async function draw({ file, pixels, shape, margin = 0 }: Icon): Promise<void> {
     .toFile(file);
 }
 
-void Promise.all([...ICONS.map(draw), copyFile(SOURCE, `${WEB}/icon.svg`)]);
+void Promise.all(ICONS.map(draw));

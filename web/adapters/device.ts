@@ -36,6 +36,7 @@ export const device: Device = {
   },
   textScale:
     parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
+  whenCodeIsStored: () => navigator.serviceWorker.ready,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   now: () => new Date().toISOString(),
 };

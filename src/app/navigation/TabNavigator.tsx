@@ -4,11 +4,18 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tab, TabParams } from '../../shared/application/slice';
-import { Icon, useColours, useIsDesk } from '../../shared/ui';
+import {
+  Icon,
+  IsInTabContext,
+  Screen,
+  useColours,
+  useIsDesk,
+} from '../../shared/ui';
+import { TabHeading } from './TabHeading';
 import { TabPage } from './TabPage';
 import { TAB_ICONS, useTabs } from './tabs';
 
@@ -27,17 +34,35 @@ const iconOf =
     <Icon icon={TAB_ICONS[tab]} size={24} tone={focused ? 'accent' : 'muted'} />
   );
 
+type BarEdge = ComponentProps<typeof Screen>['barEdge'];
+
+const underHeading =
+  (barEdge: BarEdge): ComponentProps<typeof Tabs.Navigator>['layout'] =>
+  ({ state: { routes, index }, children }) => (
+    <IsInTabContext value={true}>
+      <Screen
+        header={<TabHeading tab={routes[index]!.name as Tab} />}
+        barEdge={barEdge}
+      >
+        {children}
+      </Screen>
+    </IsInTabContext>
+  );
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const tabs = useTabs();
   const colours = useColours();
-  const isDesk = useIsDesk();
+  const phoneBar = tabs.length > 1 ? 'bottom' : undefined;
+  const barEdge = useIsDesk() ? 'left' : phoneBar;
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
       backBehavior="history"
       detachInactiveScreens
-      tabBar={isDesk || tabs.length === 1 ? drawNoBar : drawBar}
+      layout={underHeading(barEdge)}
+      safeAreaInsets={{ left: 0, right: 0 }}
+      tabBar={barEdge === 'bottom' ? drawBar : drawNoBar}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

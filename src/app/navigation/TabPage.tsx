@@ -1,31 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../shared/application/awaiting';
-import { useNavigator } from '../../shared/application/navigation';
-import type { Tab, TabParams } from '../../shared/application/slice';
+import type { TabParams } from '../../shared/application/slice';
 import { useProject } from '../../shared/application/workspace';
-import { HeaderButtons } from '../../shared/slots/HeaderButtons';
-import { Slot } from '../../shared/slots/Slot';
-import { Screen, SectionTabs, Spinner, TabHeader } from '../../shared/ui';
+import { BelowTheFold, SectionTabs, Spinner } from '../../shared/ui';
+import { CodeLoader } from './CodeLoader';
 import { useSections } from './tabs';
-
-const Heading = memo(({ tab }: { tab: Tab }): ReactElement => {
-  const { t } = useTranslation();
-  const navigator = useNavigator();
-  return (
-    <>
-      <TabHeader
-        title={t(`common.tabs.${tab}`)}
-        subtitle={useProject().name}
-        onSubtitlePress={() => navigator.navigate('Projects')}
-      >
-        <HeaderButtons />
-      </TabHeader>
-      <Slot name="underTabHeader" props={{}} />
-    </>
-  );
-});
 
 export function TabPage({
   route,
@@ -38,7 +19,7 @@ export function TabPage({
     sections.find(({ key }) => key === route.params?.section) ?? sections[0];
 
   return (
-    <Screen header={<Heading tab={route.name} />}>
+    <>
       {section && sections.length > 1 && (
         <SectionTabs
           options={sections.map(({ key, label }) => ({
@@ -51,7 +32,10 @@ export function TabPage({
       )}
       <Awaiting fallback={<Spinner />}>
         {section && <section.component key={project.id} />}
+        <BelowTheFold>
+          <CodeLoader />
+        </BelowTheFold>
       </Awaiting>
-    </Screen>
+    </>
   );
 }

@@ -1,13 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import { lazy, type ComponentType, type FunctionComponent } from 'react';
+import type { ComponentType } from 'react';
 import type { AlertKind } from '../../../core/contracts/alertKinds';
 import type { Operation } from '../../../core/contracts/operation';
 import type { Role } from '../../../core/domain/roles';
-import { awaited } from './awaiting';
 import type { QueuedKind } from './queuedKinds';
 import { serviceToken, useService, type Provide } from './services';
+
+export { onDemand } from './onDemand';
 
 export const TABS = [
   'Dashboard',
@@ -110,12 +111,3 @@ export const useSlices = (): AppSlice[] => useService(SLICES);
 
 export const isForRole = ({ roles }: ForRoles, role: Role | null): boolean =>
   !roles || (role !== null && roles.includes(role));
-
-/** Keeps a component out of the browser's first download. */
-export const onDemand = <Name extends string, Props extends object>(
-  load: () => Promise<Record<Name, ComponentType<Props>>>,
-  name: Name,
-): FunctionComponent<Props> =>
-  lazy(() =>
-    awaited(load().then(module => ({ default: module[name] }))),
-  ) as unknown as FunctionComponent<Props>;

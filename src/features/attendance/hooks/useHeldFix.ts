@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import type { Coordinates } from '../../../shared/application/ports/location';
 import { usePorts } from '../../../shared/application/services';
 
@@ -18,21 +18,23 @@ export function useHeldFix(isWanted: boolean): HeldFix {
   const { device, locator } = usePorts();
   const held = useRef<{ place: Coordinates | null; at: number }>(null);
   const [isUnavailable, setIsUnavailable] = useState(false);
-  const shouldSearch = useIsFocused() && isWanted && !isUnavailable;
+  const shouldSearch = isWanted && !isUnavailable;
 
-  useEffect(() => {
-    if (!shouldSearch) {
-      return undefined;
-    }
-    const search = async (): Promise<void> => {
-      const place = await locator.locate();
-      held.current = { place, at: Date.parse(device.now()) };
-      setIsUnavailable(!place);
-    };
-    void search();
-    const timer = setInterval(search, RENEW_AFTER_MS);
-    return () => clearInterval(timer);
-  }, [shouldSearch, device, locator]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!shouldSearch) {
+        return undefined;
+      }
+      const search = async (): Promise<void> => {
+        const place = await locator.locate();
+        held.current = { place, at: Date.parse(device.now()) };
+        setIsUnavailable(!place);
+      };
+      void search();
+      const timer = setInterval(search, RENEW_AFTER_MS);
+      return () => clearInterval(timer);
+    }, [shouldSearch, device, locator]),
+  );
 
   return {
     current: useCallback(

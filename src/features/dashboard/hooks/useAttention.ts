@@ -13,7 +13,7 @@ import {
 } from '../../../shared/application/navigation';
 import { useProject } from '../../../shared/application/workspace';
 import type { Standing } from './useStanding';
-import { useReadInView } from './useReadInView';
+import { useReadInView } from '../../../shared/infrastructure/query';
 
 export interface AttentionRow extends Pick<RankedConcern, 'kind' | 'isUrgent'> {
   title: string;

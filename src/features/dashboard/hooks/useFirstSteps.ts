@@ -12,7 +12,7 @@ import {
   useWorkspace,
 } from '../../../shared/application/workspace';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
-import { useReadInView } from './useReadInView';
+import { useReadInView } from '../../../shared/infrastructure/query';
 
 interface FirstStepsViewModel {
   steps: { key: FirstStep; isTaken: boolean; open(): void }[];

@@ -8,7 +8,7 @@ import { healthOf, type Health } from '../../../../core/domain/concerns';
 import type { Loadable } from '../../../shared/application/loadable';
 import { useWorkspace } from '../../../shared/application/workspace';
 import type { PillProps, StatusTone } from '../../../shared/ui';
-import { useReadInView } from './useReadInView';
+import { useReadInView } from '../../../shared/infrastructure/query';
 
 export type Standing = Dashboard & Schedule & { health: PillProps };
 

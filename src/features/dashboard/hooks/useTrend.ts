@@ -5,7 +5,7 @@ import type { Range } from '../../../../core/domain/periods';
 import type { Loadable } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useProject } from '../../../shared/application/workspace';
-import { useReadInView } from './useReadInView';
+import { useReadInView } from '../../../shared/infrastructure/query';
 
 type TrendOperation = (typeof trendApi)[keyof typeof trendApi];
 

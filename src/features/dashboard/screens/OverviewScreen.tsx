@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { SliceQuickActions } from '../../../shared/slots/SliceQuickActions';
 import {
+  BelowTheFold,
   Grid,
   Loaded,
   ScrollBody,
@@ -16,10 +17,6 @@ import { ProgressSheet } from '../components/ProgressSheet';
 import { Trends } from '../components/Trends';
 import { useOverview } from '../hooks/useOverview';
 import type { ProgressFigure } from '../hooks/useProgressWorking';
-
-/** Drawn just after the first frame, which then comes sooner. */
-const BelowTheFold = ({ children }: { children: ReactNode }): ReactNode =>
-  useDeferredValue(children, null);
 
 export function OverviewScreen(): ReactElement {
   const vm = useOverview();

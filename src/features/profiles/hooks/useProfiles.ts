@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +15,7 @@ import {
   type SearchedList,
 } from '../../../shared/application/search';
 import { useProject } from '../../../shared/application/workspace';
-import { useRead } from '../../../shared/infrastructure/query';
+import { useReadInView } from '../../../shared/infrastructure/query';
 
 type Group = ParticipantKind | 'all' | 'flagged';
 
@@ -44,11 +43,7 @@ export function useProfiles(): ProfilesViewModel {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [chosen, setGroup] = useState<Group>('all');
-  const list = useRead(
-    profileApi.list,
-    { projectId: useProject().id },
-    { isPaused: !useIsFocused() },
-  );
+  const list = useReadInView(profileApi.list, { projectId: useProject().id });
   const everyone = list.data?.items;
   const groups = [
     { value: 'all' as const, label: t('common.all') },

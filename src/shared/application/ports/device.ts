@@ -11,6 +11,8 @@ export interface Device {
   declareLanguage?(language: string): void;
   /** A browser's text size, which React Native doesn't report: 2 at 200%. */
   textScale?: number;
+  /** Settles once a browser has stored all of the app's code, as a phone always has. */
+  whenCodeIsStored?(): Promise<unknown>;
   timeZone(): string;
   now(): Instant;
 }

@@ -31,7 +31,7 @@ export function useReader(): Reader {
   return useMemo(() => ({ api, sender, user }), [api, sender, user]);
 }
 
-function useStatus({
+export function useStatus({
   data,
   dataUpdatedAt,
   error,
@@ -61,28 +61,19 @@ function useShapedRead<Data>(
   operation: Operation,
   input: Read['input'] | null,
   shape: Read['shape'],
-  isPaused: boolean = false,
 ): Loadable<Data> {
-  const options = queryOf<Data>(useReader(), {
-    operation,
-    input: input ?? {},
-    shape,
-  });
   const query = useQuery({
-    ...options,
+    ...queryOf<Data>(useReader(), { operation, input: input ?? {}, shape }),
     enabled: input !== null,
-    subscribed: !isPaused,
   });
   return { ...useStatus(query), data: input ? query.data : undefined };
 }
 
-/** A cached read. With null for input it waits; while paused it keeps its data and is not read again. */
+/** A cached read. With null for input it waits. */
 export const useRead = <Op extends Operation>(
   operation: Op,
   input: InputOf<Op> | null,
-  { isPaused }: { isPaused?: boolean } = {},
-): Loadable<OutputOf<Op>> =>
-  useShapedRead(operation, input, 'record', isPaused);
+): Loadable<OutputOf<Op>> => useShapedRead(operation, input, 'record');
 
 /** Every page of a bounded list, for pickers and for searching offline. */
 export const useWholeList = <Op extends Operation>(

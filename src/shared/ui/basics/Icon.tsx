@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColours } from '../theme/colours';
 import { INKS, type TextTone } from '../theme/tones';
@@ -10,15 +10,13 @@ interface Props {
   tone?: TextTone;
 }
 
-export function Icon({
-  icon: Glyph,
-  size = 20,
-  tone = 'default',
-}: Props): ReactElement {
-  const colours = useColours();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colours[INKS[tone].role]} />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({ icon: Glyph, size = 20, tone = 'default' }: Props): ReactElement => {
+    const colours = useColours();
+    return (
+      <View aria-hidden>
+        <Glyph size={size} color={colours[INKS[tone].role]} />
+      </View>
+    );
+  },
+);

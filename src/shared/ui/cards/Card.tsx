@@ -8,7 +8,7 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 
 const BOX =
-  'grow gap-4 overflow-hidden rounded-2xl border border-line bg-card p-[16px] web:overflow-clip lg:p-[20px]';
+  'laid-out-when-near grow gap-4 overflow-hidden rounded-2xl border border-line bg-card p-[16px] web:overflow-clip lg:p-[20px]';
 
 interface Props {
   title?: string;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HEADING_GROWTH, Text } from '../basics/Text';
 import type { TextTone } from '../theme/tones';
-import { useTextScale } from '../theme/useTextScale';
+import { useTextScale } from '../theme/windowShape';
 
 const SIZES = { hero: 30, title: 24 };
 const SMALLEST_SIZE = 14;

@@ -23,7 +23,8 @@ export function KpiTile({
   hint,
   onPress,
 }: Props): ReactElement {
-  const box = 'grow gap-3 rounded-2xl border border-line bg-card p-[16px]';
+  const box =
+    'laid-out-when-near grow gap-3 rounded-2xl border border-line bg-card p-[16px]';
   const content = (
     <>
       <View className="flex-row items-center justify-between">

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { useIsDesk } from '../theme/useIsDesk';
+import { useIsDesk } from '../theme/windowShape';
 import { DialogOutlet } from './DialogOutlet';
 import { useDialogStore } from './dialogStore';
 import { Overlay } from './Overlay';

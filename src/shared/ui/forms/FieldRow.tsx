@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTextScale } from '../theme/useTextScale';
+import { useTextScale } from '../theme/windowShape';
 
 const NARROWEST_FIELD = 140;
 

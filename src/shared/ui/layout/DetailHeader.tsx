@@ -1,12 +1,17 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { useTextScale } from '../theme/useTextScale';
+import { useTextScale } from '../theme/windowShape';
 import { PageColumn } from './PageColumn';
 
 interface Props {
@@ -20,7 +25,10 @@ export function DetailHeader({ title, onEdit, children }: Props): ReactElement {
   const navigation = useNavigation();
   const textScale = useTextScale();
   // Names the browser's tab, and this page in its history.
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useEffect(
+    () => startTransition(() => navigation.setOptions({ title })),
+    [navigation, title],
+  );
 
   const goBack = (): void => {
     if (navigation.canGoBack()) {

@@ -1,7 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsDesk } from '../theme/useIsDesk';
-import { useTextScale } from '../theme/useTextScale';
+import { useIsDesk, useTextScale } from '../theme/windowShape';
 
 interface Props {
   columns: { phone: number; desk: number };

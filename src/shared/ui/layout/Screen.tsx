@@ -1,26 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsDesk } from '../theme/useIsDesk';
-import { useIsInTab } from './gutter';
 import { PageColumn } from './PageColumn';
 
 interface Props {
   header?: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
+  /** The edge that a tab bar already keeps clear of. */
+  barEdge?: 'bottom' | 'left';
 }
 
-export function Screen({ header, children, footer }: Props): ReactElement {
+export function Screen({
+  header,
+  children,
+  footer,
+  barEdge,
+}: Props): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const isInTab = useIsInTab();
-  const isDesk = useIsDesk();
-  // The tab bar, below or at the side, already keeps clear of its own edge.
   const safeArea = {
     paddingTop: top,
     paddingRight: right,
-    paddingBottom: isInTab && !isDesk ? 0 : bottom,
-    paddingLeft: isInTab && isDesk ? 0 : left,
+    paddingBottom: barEdge === 'bottom' ? 0 : bottom,
+    paddingLeft: barEdge === 'left' ? 0 : left,
   };
   return (
     <View className="flex-1 bg-page" style={safeArea}>
@@ -29,9 +31,7 @@ export function Screen({ header, children, footer }: Props): ReactElement {
         <View className="flex-1">{children}</View>
         {footer ? (
           <View className="border-t border-line bg-card py-3">
-            <PageColumn className={isDesk ? 'items-end gap-3' : 'gap-3'}>
-              {footer}
-            </PageColumn>
+            <PageColumn className="gap-3 lg:items-end">{footer}</PageColumn>
           </View>
         ) : null}
       </KeyboardAvoidingView>

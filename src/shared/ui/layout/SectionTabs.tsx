@@ -1,16 +1,22 @@
 import List from 'lucide-react-native/icons/list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useLatest } from '../../application/useLatest';
 import { Icon } from '../basics/Icon';
-import { Pill } from '../basics/Pill';
-import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Sheet } from '../dialogs/Sheet';
 import { useDisclosure } from '../dialogs/useDisclosure';
 import type { ChipsProps } from '../inputs/Chips';
 import { OptionRow } from '../inputs/OptionRow';
 import { useGutter } from './gutter';
+import { SectionTab } from './SectionTab';
 
 /** The row's last gutter, which may lie out of sight with no tab in it. */
 const END_SLACK = 24;
@@ -29,12 +35,22 @@ export function SectionTabs<Value>({
   const [fullWidth, setFullWidth] = useState(0);
   const menu = useDisclosure();
   const hasMore = width < fullWidth - END_SLACK;
+  const chosen = options.findIndex(option => option.value === value);
   // Scrolling to the tab before the chosen one shows that there is more on both sides.
-  const start =
-    starts[options.findIndex(option => option.value === value) - 1] ?? 0;
+  const start = starts[Math.max(0, chosen - 1)];
   useEffect(() => {
-    row.current?.scrollTo({ x: Math.max(0, start - END_SLACK) });
+    if (start !== undefined && hasMore) {
+      row.current?.scrollTo({ x: Math.max(0, start - END_SLACK) });
+    }
   }, [start, hasMore]);
+  const choose = useLatest((index: number) => onChange(options[index]!.value));
+  const place = useCallback(
+    (index: number, x: number) =>
+      setStarts(known =>
+        known[index] === x ? known : { ...known, [index]: x },
+      ),
+    [],
+  );
 
   return (
     <View
@@ -57,31 +73,17 @@ export function SectionTabs<Value>({
           aria-label={label}
           className={`flex-row gap-6 ${gutter.inset}`}
         >
-          {options.map((option, index) => {
-            const isChosen = option.value === value;
-            return (
-              <Touchable
-                key={String(option.value)}
-                role="tab"
-                aria-selected={isChosen}
-                onPress={() => onChange(option.value)}
-                onLayout={({ nativeEvent: { layout } }) => {
-                  // In a browser a covered screen measures nothing.
-                  if (layout.width > 0 && layout.x !== starts[index]) {
-                    setStarts(known => ({ ...known, [index]: layout.x }));
-                  }
-                }}
-                className={`min-h-12 min-w-11 flex-row items-center justify-center gap-1.5 border-b-2 web:-outline-offset-2 ${isChosen ? 'border-accent' : 'border-transparent'}`}
-              >
-                <Text variant="label" tone={isChosen ? 'accent' : 'muted'}>
-                  {option.label}
-                </Text>
-                {!!option.count && (
-                  <Pill label={String(option.count)} tone="moving" />
-                )}
-              </Touchable>
-            );
-          })}
+          {options.map((option, index) => (
+            <SectionTab
+              key={String(option.value)}
+              index={index}
+              label={option.label}
+              count={option.count}
+              isChosen={index === chosen}
+              onChoose={choose}
+              onPlaced={place}
+            />
+          ))}
         </View>
       </ScrollView>
       {hasMore && (

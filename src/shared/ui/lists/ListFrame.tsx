@@ -1,11 +1,10 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
 import { PageColumn } from '../layout/PageColumn';
 import type { EmptyStateProps } from '../states/EmptyState';
 import { ProblemNotice } from '../states/ProblemNotice';
-import { useIsDesk } from '../theme/useIsDesk';
-import { useTextScale } from '../theme/useTextScale';
+import { useIsDesk, useTextScale } from '../theme/windowShape';
 import type { Column } from './column';
 import { ListFooter } from './ListFooter';
 import { toListLines, type ListLine } from './listLines';
@@ -50,7 +49,7 @@ export function ListFrame<Item>({
   const fontScale = useTextScale();
   const table = useIsDesk() ? columns : undefined;
   const refreshControl = usePullToRefresh(source);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const headerHeight = useRef(0);
   const lineHeight = table ? TABLE_ROW_HEIGHT : rowHeight + ROW_GAP;
   const lines = useMemo(
     () => toListLines(data ?? [], { rowHeight: lineHeight, keyOf, groupOf }),
@@ -83,15 +82,15 @@ export function ListFrame<Item>({
           ? (_, index) => ({
               index,
               length: lines[index]?.length ?? 0,
-              offset: headerHeight + (lines[index]?.offset ?? 0),
+              offset: headerHeight.current + (lines[index]?.offset ?? 0),
             })
           : undefined
       }
       ListHeaderComponent={
         <View
-          onLayout={({ nativeEvent: { layout } }) =>
-            setHeaderHeight(known => layout.height || known)
-          }
+          onLayout={({ nativeEvent: { layout } }) => {
+            headerHeight.current = layout.height || headerHeight.current;
+          }}
         >
           <PageColumn className="pt-4">
             {(!!header || problem) && (

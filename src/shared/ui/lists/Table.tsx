@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useTextScale } from '../theme/useTextScale';
+import { useTextScale } from '../theme/windowShape';
 import { narrowestWidth, type Column } from './column';
 import { TableCell } from './TableCell';
 

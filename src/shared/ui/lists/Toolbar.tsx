@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import type { Action } from '../basics/action';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
-import { useIsDesk } from '../theme/useIsDesk';
+import { useIsDesk } from '../theme/windowShape';
 
 /** The label of the button that the list's empty state already shows. */
 export const EmptyActionContext = createContext<string | undefined>(undefined);

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { IsDarkContext } from './colours';
 import { ThemeScope } from './ThemeScope';
+import { useMeasuredWindow, WindowShapeContext } from './windowShape';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -33,7 +34,9 @@ export function ThemeProvider({ preference, children }: Props): ReactElement {
     <IsDarkContext.Provider value={isDark}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ThemeScope>
-        <View className="flex-1 bg-page">{children}</View>
+        <WindowShapeContext value={useMeasuredWindow()}>
+          <View className="flex-1 bg-page">{children}</View>
+        </WindowShapeContext>
       </ThemeScope>
     </IsDarkContext.Provider>
   );

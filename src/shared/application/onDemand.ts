@@ -1,0 +1,35 @@
+import {
+  createElement,
+  use,
+  type ComponentType,
+  type FunctionComponent,
+} from 'react';
+import { awaited } from './awaiting';
+
+const unloaded = new Set<() => Promise<unknown>>();
+
+/** Keeps a component out of the browser's first download. Unlike `lazy`, it doesn't suspend once its code is here. */
+export function onDemand<Name extends string, Props extends object>(
+  importModule: () => Promise<Record<Name, ComponentType<Props>>>,
+  name: Name,
+): FunctionComponent<Props> {
+  let loaded: ComponentType<Props> | undefined;
+  let wanted: Promise<ComponentType<Props>> | undefined;
+
+  async function load(): Promise<ComponentType<Props>> {
+    unloaded.delete(load);
+    return (loaded = (await importModule())[name]);
+  }
+
+  unloaded.add(load);
+  return props =>
+    createElement(loaded ?? use((wanted ??= awaited(load()))), props);
+}
+
+/** After this, no screen or sheet waits for its code. */
+export async function loadAhead(): Promise<void> {
+  // Code that arrives can name more.
+  while (unloaded.size > 0) {
+    await Promise.allSettled([...unloaded].map(load => load()));
+  }
+}
