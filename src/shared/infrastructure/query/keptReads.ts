@@ -75,15 +75,16 @@ export function createKeptReads(
     }
   }
 
-  /** What a screen or the site needs now always stays. Of the rest, the newest do. */
+  /** What a screen or the site needs now always stays. Of the rest, the newest that fit do. */
   async function trim(): Promise<void> {
     const closed = [...kept]
       .filter(([query]) => isClosed(query))
       .sort(([, a], [, b]) => b.readAt - a.readAt);
     let characters = 0;
     for (const [query, copy] of closed) {
-      characters += copy.characters;
-      if (characters > CHARACTERS_FOR_CLOSED_SCREENS) {
+      if (characters + copy.characters <= CHARACTERS_FOR_CLOSED_SCREENS) {
+        characters += copy.characters;
+      } else {
         await drop(query);
         cache.remove(query);
       }
