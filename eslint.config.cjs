@@ -54,6 +54,10 @@ module.exports = [
                 'The barrel adds 2 MB. Import lucide-react-native/icons/<name>.',
             },
             {
+              name: 'react-i18next',
+              message: 'Its hook is slow. Use shared/application/translation.',
+            },
+            {
               name: 'react-native',
               importNames: ['Alert'],
               message: 'Alert does nothing in a browser. Use useDialogs.',

@@ -3,9 +3,9 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import type { DayInputProps } from '../shared/application/ports/dayInput';
+import { useTranslation } from '../shared/application/translation';
 import { Button, Icon, Sheet, Text, Touchable, useColours } from '../shared/ui';
 import { pickerDates, toDay } from './pickerDates';
 

@@ -7,11 +7,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Awaiting } from '../../shared/application/awaiting';
 import type { RouteParams } from '../../shared/application/navigation';
 import { TABS, useSlices, type AppSlice } from '../../shared/application/slice';
+import { useTranslation } from '../../shared/application/translation';
 import {
   FONTS,
   Spinner,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tab } from '../../shared/application/slice';
+import { useTranslation } from '../../shared/application/translation';
 import { useWorkspace } from '../../shared/application/workspace';
 import { Icon, Logo, Text, Touchable } from '../../shared/ui';
 import { TAB_ICONS, useTabs } from './tabs';

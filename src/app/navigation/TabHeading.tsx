@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../shared/application/navigation';
 import type { Tab } from '../../shared/application/slice';
+import { useTranslation } from '../../shared/application/translation';
 import { useProject } from '../../shared/application/workspace';
 import { HeaderButtons } from '../../shared/slots/HeaderButtons';
 import { Slot } from '../../shared/slots/Slot';

@@ -5,9 +5,9 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tab, TabParams } from '../../shared/application/slice';
+import { useTranslation } from '../../shared/application/translation';
 import {
   Icon,
   IsInTabContext,

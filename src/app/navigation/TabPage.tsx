@@ -1,8 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../shared/application/awaiting';
 import type { TabParams } from '../../shared/application/slice';
+import { useTranslation } from '../../shared/application/translation';
 import { useProject } from '../../shared/application/workspace';
 import { BelowTheFold, SectionTabs, Spinner } from '../../shared/ui';
 import { CodeLoader } from './CodeLoader';

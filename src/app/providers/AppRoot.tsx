@@ -1,17 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { use, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
   type Metrics,
 } from 'react-native-safe-area-context';
 import { useService } from '../../shared/application/services';
-import { TRANSLATOR } from '../../shared/infrastructure/i18n/translator';
 import { usePreference } from '../../shared/infrastructure/preferences/preferences';
 import { QUERY_CLIENT } from '../../shared/infrastructure/query/queries';
 import { DialogProvider, ThemeProvider } from '../../shared/ui';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { TranslationProvider } from './TranslationProvider';
 import { WorkspaceProvider } from './WorkspaceProvider';
 
 // Lets the first frame draw before the window has been measured.
@@ -24,7 +23,7 @@ export function AppRoot({ started }: { started: Promise<void> }): ReactElement {
   use(started);
   const [theme] = usePreference('theme');
   return (
-    <I18nextProvider i18n={useService(TRANSLATOR)}>
+    <TranslationProvider>
       <QueryClientProvider client={useService(QUERY_CLIENT)}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
           <ThemeProvider preference={theme}>
@@ -36,6 +35,6 @@ export function AppRoot({ started }: { started: Promise<void> }): ReactElement {
           </ThemeProvider>
         </SafeAreaProvider>
       </QueryClientProvider>
-    </I18nextProvider>
+    </TranslationProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { projectApi } from '../../../core/contracts/projects';
 import { createFormats } from '../../../core/locales/formats';
 import { FormatsContext } from '../../shared/application/formats';
 import { usePorts } from '../../shared/application/services';
+import { useTranslation } from '../../shared/application/translation';
 import {
   WorkspaceContext,
   type Workspace,

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../application/translation';
 import { Icon, Touchable, useDisclosure } from '../ui';
 import { PhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '../application/translation';
 import { Button, ButtonRow, Loaded, Sheet } from '../ui';
 import { usePhotoUri } from './usePhotoUri';
 

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { photosApi, type PhotoSize } from '../../../core/contracts/photos';
 import type { Loadable } from '../application/loadable';
 import { usePorts, useService } from '../application/services';
 import { toDataUri } from '../application/toDataUri';
 import { toProblem } from '../application/toProblem';
+import { useTranslation } from '../application/translation';
 import { API } from '../infrastructure/http/api';
 import { ownerKey, useUser } from '../infrastructure/session/session';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../application/translation';
 import { Button, ButtonRow, Card, Select, Text } from '../ui';
 import type { SheetColumn } from './layoutForm';
 import type { Reading, SheetImport } from './useSheetImport';

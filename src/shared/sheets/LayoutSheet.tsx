@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   sheetOptions,
   type SheetOptions,
 } from '../../../core/contracts/sheets';
+import { useTranslation } from '../application/translation';
 import {
   ChoiceField,
   FormSheet,

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RowProblem, SheetPreview } from '../../../core/contracts/sheets';
 import { useFormats } from '../application/formats';
+import { useTranslation } from '../application/translation';
 import {
   Chips,
   ListFrame,

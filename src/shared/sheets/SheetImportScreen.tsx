@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SheetPreview } from '../../../core/contracts/sheets';
+import { useTranslation } from '../application/translation';
 import {
   Button,
   DetailHeader,

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   IMPORT_LIMITS,
   type SheetCommit,
@@ -11,6 +10,7 @@ import { Refusal } from '../../../core/domain/refusal';
 import type { PickedFile } from '../application/ports/files';
 import { usePorts } from '../application/services';
 import { toProblem } from '../application/toProblem';
+import { useTranslation } from '../application/translation';
 import { useAction } from '../infrastructure/query';
 import { useDialogs } from '../ui';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../application/awaiting';
 import { isForRole, useSlices, type QuickAction } from '../application/slice';
+import { useTranslation } from '../application/translation';
 import { useWorkspace } from '../application/workspace';
 import { QuickActions, useDisclosure } from '../ui';
 

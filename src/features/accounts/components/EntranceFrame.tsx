@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card, Logo, Screen, ScrollBody, Text } from '../../../shared/ui';
 
 export function EntranceFrame({

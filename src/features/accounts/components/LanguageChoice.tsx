@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from '../../../../core/locales/catalogue';
+import { useTranslation } from '../../../shared/application/translation';
 import { ChoicePills } from '../../../shared/ui';
 import { useLanguage } from '../hooks/useLanguage';
 

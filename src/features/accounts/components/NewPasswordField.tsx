@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { TextField } from '../../../shared/ui';
 
 export function NewPasswordField(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { securityApi } from '../../../../core/contracts/security';
+import { useTranslation } from '../../../shared/application/translation';
 import { FormSheet, TextField } from '../../../shared/ui';
 import { useAccount } from '../hooks/useAccount';
 import { OwnerProofFields } from './OwnerProofFields';

@@ -1,8 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, Notice, TextField } from '../../../shared/ui';
 import { useCodeSender } from '../hooks/useCodeSender';
 

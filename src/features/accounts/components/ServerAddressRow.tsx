@@ -1,6 +1,6 @@
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   FormSheet,
   MenuRow,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   accountApi,
   type Proof,
@@ -7,6 +6,7 @@ import {
 import type { InputOf } from '../../../../core/contracts/operation';
 import { securityApi } from '../../../../core/contracts/security';
 import { useService } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { OUTBOX } from '../../../shared/infrastructure/outbox';
 import { useWrite } from '../../../shared/infrastructure/query';
 import {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { accountApi } from '../../../../core/contracts/accounts';
 import { Refusal } from '../../../../core/domain/refusal';
+import { useTranslation } from '../../../shared/application/translation';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 import { useUser } from '../../../shared/infrastructure/session/session';
 import { useFieldValue } from '../../../shared/ui';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import {
   securityApi,
   type SignedInDevice,
 } from '../../../../core/contracts/security';
 import type { LoadableList } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   usePagedList,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { accountApi } from '../../../../core/contracts/accounts';
 import { useService } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { useUnsentCount } from '../../../shared/infrastructure/outbox';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 import { SESSION } from '../../../shared/infrastructure/session/session';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { accountApi } from '../../../../core/contracts/accounts';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Card,
   DetailHeader,

@@ -1,8 +1,8 @@
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DetailHeader,

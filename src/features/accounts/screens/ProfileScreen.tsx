@@ -2,10 +2,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { accountApi } from '../../../../core/contracts/accounts';
 import { securityApi } from '../../../../core/contracts/security';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailHeader,
   FormSheet,

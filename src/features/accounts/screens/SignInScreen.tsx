@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { accountApi } from '../../../../core/contracts/accounts';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, Form, Notice, TextField } from '../../../shared/ui';
 import { EntranceFrame } from '../components/EntranceFrame';
 import { LanguageChoice } from '../components/LanguageChoice';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   ACTIVITY_FIGURES,
   activityApi,
@@ -7,6 +6,7 @@ import {
 import type { Role } from '../../../../core/domain/roles';
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { usePagedList } from '../../../shared/infrastructure/query';
 
 export type ActivityLine = Record<

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../shared/application/awaiting';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { Chips, PageColumn, Spinner } from '../../../shared/ui';
 import { AdvanceList } from '../../advances';

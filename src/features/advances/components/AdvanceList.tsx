@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Advance } from '../../../../core/contracts/advances';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ListFrame,
   Pill,

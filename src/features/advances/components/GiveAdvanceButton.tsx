@@ -1,7 +1,7 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { PartyAction } from '../../ledger';
 import { GiveAdvanceSheet } from './GiveAdvanceSheet';
 

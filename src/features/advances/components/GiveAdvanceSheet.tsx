@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { advanceApi } from '../../../../core/contracts/advances';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DateField,
   DecimalField,

@@ -1,6 +1,6 @@
 import BellIcon from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { IconButton } from '../../../shared/ui';
 import { useBell } from '../hooks/useBell';
 

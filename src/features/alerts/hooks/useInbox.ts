@@ -1,9 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { alertApi, type Alert } from '../../../../core/contracts/alerts';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   usePagedList,

@@ -1,8 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { alertApi, type Alert } from '../../../../core/contracts/alerts';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useSlices } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
 import { useWrite } from '../../../shared/infrastructure/query';

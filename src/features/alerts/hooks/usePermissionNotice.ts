@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { NotifierPermission } from '../../../shared/application/ports/notifier';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import type { Action } from '../../../shared/ui';
 
 interface PermissionNotice {

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ALERT_KIND_NAMES,
   ALERT_KINDS,
@@ -9,6 +8,7 @@ import type { Alert, AlertPage } from '../../../../core/contracts/alerts';
 import type { Topic } from '../../../../core/contracts/operation';
 import { useNavigator } from '../../../shared/application/navigation';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { refreshTopics } from '../../../shared/infrastructure/query/queries';
 import { compareUnread } from '../application/news';
 import { useOpenAlert } from './useOpenAlert';

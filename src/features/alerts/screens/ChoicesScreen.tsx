@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MAIL_AFTER_MINUTES,
   type AlertChoice,
 } from '../../../../core/contracts/alerts';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailHeader,
   Loaded,

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   approvalQueueApi,
   type Waiting,
@@ -8,6 +7,7 @@ import { groupBy } from '../../../../core/domain/groupBy';
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { usePreference } from '../../../shared/infrastructure/preferences/preferences';
 import type { Routes } from '../../../shared/application/slice';
 import { useProject } from '../../../shared/application/workspace';

@@ -1,8 +1,8 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Waiting } from '../../../../core/contracts/approvalQueue';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { ListFrame, Pill, RowCard } from '../../../shared/ui';
 import { useApprovalQueue } from '../hooks/useApprovalQueue';
 

@@ -1,9 +1,9 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { decisionInput } from '../../../../core/contracts/approvals';
 import { reason } from '../../../../core/contracts/fields';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

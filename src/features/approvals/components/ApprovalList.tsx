@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Approval } from '../../../../core/contracts/approvals';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ListFrame,
   Pill,

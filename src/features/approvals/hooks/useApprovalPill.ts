@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type {
   ApprovalEvent,
   ApprovalState,
 } from '../../../../core/domain/approval';
+import { useTranslation } from '../../../shared/application/translation';
 import type { PillProps, StatusTone } from '../../../shared/ui';
 
 type Stage = ApprovalState | ApprovalEvent;

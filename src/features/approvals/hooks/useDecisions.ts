@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type {
   Approval,
   Decision,
@@ -10,6 +9,7 @@ import type {
   ApprovalWorkflow,
 } from '../../../../core/domain/approval';
 import { openActions } from '../../../../core/domain/workflow';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 

@@ -20,7 +20,7 @@ interface QueuedMark {
   record?: Mark | null;
 }
 
-function afterItem(
+export function afterItem(
   current: ShownMark | undefined,
   { id, input, createdAt, record }: QueuedMark,
 ): ShownMark {
@@ -45,6 +45,25 @@ function afterItem(
   );
 }
 
+// Laying thousands of marks afresh at every tap would show as a pause.
+const lastLaid = new WeakMap<
+  QueuedMark,
+  { under?: ShownMark; shown: ShownMark }
+>();
+
+function afterItemOnce(
+  under: ShownMark | undefined,
+  item: QueuedMark,
+): ShownMark {
+  const last = lastLaid.get(item);
+  if (last && last.under === under) {
+    return last.shown;
+  }
+  const shown = afterItem(under, item);
+  lastLaid.set(item, { under, shown });
+  return shown;
+}
+
 /** The server's marks with this device's laid over them: one day's by worker, or one worker's by date. */
 export function layMarks(
   stored: readonly Mark[],
@@ -55,7 +74,7 @@ export function layMarks(
     stored.map(mark => [mark[by], mark]),
   );
   for (const item of queued) {
-    marks.set(item.input[by], afterItem(marks.get(item.input[by]), item));
+    marks.set(item.input[by], afterItemOnce(marks.get(item.input[by]), item));
   }
   return marks;
 }

@@ -1,8 +1,8 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Icon, Text, Touchable } from '../../../shared/ui';
 import { usePendingPill } from '../../../shared/ui/basics/PendingPill';
 import { STATUS_TONES, useMarkTexts } from '../hooks/useMarkTexts';

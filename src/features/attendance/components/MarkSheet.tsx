@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { attendanceApi } from '../../../../core/contracts/attendance';
 import type { Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   DecimalField,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
 import { Text, Touchable } from '../../../shared/ui';
+import { useNewestMark } from '../hooks/useNewestMark';
 import {
   OvertimeButton,
   RemarkPill,
@@ -12,8 +14,12 @@ import {
 /** The same marked or not, so the list never moves under a thumb. */
 export const CARD_HEIGHTS = { marking: 126, reading: 74 };
 
-export function MusterCard(row: RowProps): ReactElement {
+export function MusterCard({
+  date,
+  ...listed
+}: RowProps & { date: Day }): ReactElement {
   const formats = useFormats();
+  const row = { ...listed, mark: useNewestMark(listed, date) };
   const { worker, mark, onStatus, onOpen } = row;
   const caption = [mark && formats.time(mark.markedAt), worker.trade]
     .filter(Boolean)

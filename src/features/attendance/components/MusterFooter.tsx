@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, Notice, PageColumn } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
 import { TallyBar } from './TallyBar';

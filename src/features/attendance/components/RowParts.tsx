@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AttendanceStatus } from '../../../../core/domain/attendance';
+import { useTranslation } from '../../../shared/application/translation';
 import { ChoicePills, Icon, Pill, Text, Touchable } from '../../../shared/ui';
 import { PendingPill } from '../../../shared/ui/basics/PendingPill';
 import { useIsLocked } from '../hooks/useIsLocked';

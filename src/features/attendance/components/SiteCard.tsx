@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SiteToday } from '../../../../core/contracts/attendance';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card, DetailRow, Panel } from '../../../shared/ui';
 import { TallyBar } from './TallyBar';
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ATTENDANCE_STATUSES } from '../../../../core/domain/attendance';
 import type { Tally } from '../../../../core/domain/wages';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Text, type StatusTone } from '../../../shared/ui';
 import { STATUS_TONES } from '../hooks/useMarkTexts';
 

@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Worker } from '../../../../core/contracts/workers';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card, IconButton, ProblemNotice, Text } from '../../../shared/ui';
 import { useWorkerMonth } from '../hooks/useWorkerMonth';
 import { DayCell } from './DayCell';

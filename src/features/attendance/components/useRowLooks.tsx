@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import type { Column } from '../../../shared/ui';
 import type { MusterRow } from '../hooks/useMusterRows';
 import { CARD_HEIGHTS, MusterCard } from './MusterCard';
@@ -18,17 +19,17 @@ interface RowLooks {
 }
 
 /** Kept between taps, so that a tap draws its own row and no other. */
-export function useRowLooks({
-  onStatus,
-  onOpen,
-}: Omit<RowProps, keyof MusterRow>): RowLooks {
+export function useRowLooks(
+  date: Day,
+  { onStatus, onOpen }: Omit<RowProps, keyof MusterRow>,
+): RowLooks {
   const { t } = useTranslation();
   const formats = useFormats();
   return useMemo(() => {
     const presses = { onStatus, onOpen };
     return {
       rowHeight: CARD_HEIGHTS[onStatus ? 'marking' : 'reading'],
-      renderRow: row => <MusterCard {...row} {...presses} />,
+      renderRow: row => <MusterCard date={date} {...row} {...presses} />,
       columns: [
         { label: t('common.name'), cell: row => row.worker.name, flex: 2 },
         {
@@ -58,5 +59,5 @@ export function useRowLooks({
         },
       ],
     };
-  }, [onStatus, onOpen, t, formats]);
+  }, [date, onStatus, onOpen, t, formats]);
 }

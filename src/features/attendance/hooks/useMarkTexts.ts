@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import {
   ATTENDANCE_STATUSES,
   type AttendanceStatus,
 } from '../../../../core/domain/attendance';
 import type { Decimal } from '../../../../core/domain/decimal';
+import { useTranslation } from '../../../shared/application/translation';
 import type { StatusTone } from '../../../shared/ui';
 import type { ShownMark } from '../application/layMarks';
 

@@ -5,6 +5,7 @@ import {
   type Mark,
 } from '../../../../core/contracts/attendance';
 import { refuseLockedMark } from '../../../../core/domain/attendance';
+import { afterFrame } from '../../../shared/application/afterFrame';
 import { usePorts } from '../../../shared/application/services';
 import {
   useProject,
@@ -64,9 +65,11 @@ export function useMarking({ isInUse }: { isInUse: boolean }): Marking {
     const settled = Promise.allSettled([stored]).then(() => earlier);
     storing.current = settled;
     await settled;
-    if (storing.current === settled) {
-      storing.current = null;
-    }
+    afterFrame(() => {
+      if (storing.current === settled) {
+        storing.current = null;
+      }
+    });
     await stored;
   }
 

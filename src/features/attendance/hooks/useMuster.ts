@@ -1,10 +1,11 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
 import type { AttendanceStatus } from '../../../../core/domain/attendance';
 import type { Day } from '../../../../core/domain/calendar';
 import { tallyOf, type Tally } from '../../../../core/domain/wages';
 import { useFormats } from '../../../shared/application/formats';
 import { toProblem } from '../../../shared/application/toProblem';
+import { useTranslation } from '../../../shared/application/translation';
+import { useLatest } from '../../../shared/application/useLatest';
 import {
   useProject,
   useWorkspace,
@@ -55,20 +56,10 @@ export function useMuster(): MusterViewModel {
     otHours: mark && status !== 'absent' ? mark.otHours : '0',
     seen: mark,
   });
-  const commands = {
-    markOne: (row: MusterRow, status: AttendanceStatus) =>
-      marking.save([changeTo(status, row)]).catch(error =>
-        dialogs.tell({
-          title: t('common.notDone'),
-          text: toProblem(error, t).detail,
-        }),
-      ),
-    markRest: () => marking.save(unmarked.map(row => changeTo('present', row))),
-  };
-  const latest = useRef(commands);
-  useLayoutEffect(() => {
-    latest.current = commands;
-  });
+  // Whoever is unmarked once the question is answered, not when it was asked.
+  const markRest = useLatest(() =>
+    marking.save(unmarked.map(row => changeTo('present', row))),
+  );
 
   return {
     ...muster,
@@ -79,13 +70,18 @@ export function useMuster(): MusterViewModel {
     marking,
     tally: tallyOf(rows.map(row => row.mark).filter(mark => !!mark)),
     unmarkedCount: unmarked.length,
-    setStatus: useCallback((row, status) => {
+    setStatus: useLatest((row, status) => {
       if (row.mark?.status !== status) {
-        void latest.current.markOne(row, status);
+        marking.save([changeTo(status, row)]).catch(error =>
+          dialogs.tell({
+            title: t('common.notDone'),
+            text: toProblem(error, t).detail,
+          }),
+        );
       }
-    }, []),
-    markRestPresent: () =>
-      action.run(() => latest.current.markRest(), {
+    }),
+    markRestPresent: useLatest(() =>
+      action.run(markRest, {
         confirm: {
           title: t('attendance.markRest'),
           text: t('attendance.markRestText', {
@@ -95,5 +91,6 @@ export function useMuster(): MusterViewModel {
           confirmLabel: t('attendance.markRestConfirm'),
         },
       }),
+    ),
   };
 }

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   attendanceApi,
   attendanceKind,
@@ -12,6 +11,7 @@ import {
   useSearchedList,
   type SearchedList,
 } from '../../../shared/application/search';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePendingItems } from '../../../shared/infrastructure/outbox';
 import { useWholeList } from '../../../shared/infrastructure/query';
@@ -44,23 +44,6 @@ function inGangs(workers: readonly Worker[]): [Worker, ...Worker[]][] {
   );
 }
 
-const lastRows = new WeakMap<Worker, MusterRow>();
-
-/** A row that says the same stays the same object, so it isn't drawn again. */
-function rowOf(worker: Worker, mark: ShownMark | undefined): MusterRow {
-  const last = lastRows.get(worker);
-  if (
-    last &&
-    last.mark?.version === mark?.version &&
-    last.mark?.isPending === mark?.isPending
-  ) {
-    return last;
-  }
-  const row = { worker, mark };
-  lastRows.set(worker, row);
-  return row;
-}
-
 export function useMusterRows(date: Day): MusterRows {
   const { t } = useTranslation();
   const workers = useWorkers();
@@ -68,7 +51,10 @@ export function useMusterRows(date: Day): MusterRows {
     projectId: useProject().id,
     date,
   });
-  const queued = usePendingItems(attendanceKind, stored);
+  const queued = usePendingItems(attendanceKind, stored, {
+    where: ['date', date],
+    shouldYield: true,
+  });
   const [chosenGang, setGang] = useState(EVERY_GANG);
 
   const gangs = useMemo(
@@ -84,10 +70,9 @@ export function useMusterRows(date: Day): MusterRows {
     searchTextOf,
   );
   const data = useMemo(() => {
-    const ofTheDay = queued.filter(item => item.input.date === date);
-    const marks = layMarks(stored.data ?? [], ofTheDay, 'workerId');
-    return found.data?.map(worker => rowOf(worker, marks.get(worker.id)));
-  }, [found.data, stored.data, queued, date]);
+    const marks = layMarks(stored.data ?? [], queued, 'workerId');
+    return found.data?.map(worker => ({ worker, mark: marks.get(worker.id) }));
+  }, [found.data, stored.data, queued]);
   const gangChoices = useMemo(
     () => [
       {

@@ -1,7 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { ListFrame, useDisclosure } from '../../../shared/ui';
 import { WorkerSheet } from '../../workers';
 import { MarkSheet } from '../components/MarkSheet';
@@ -17,7 +17,7 @@ export function MusterScreen(): ReactElement {
   const adding = useDisclosure();
   const opened = useDisclosure<MusterRow>();
   const { isAllowed, save } = vm.marking;
-  const looks = useRowLooks({
+  const looks = useRowLooks(vm.date, {
     onStatus: isAllowed ? vm.setStatus : undefined,
     onOpen: opened.open,
   });
@@ -38,6 +38,7 @@ export function MusterScreen(): ReactElement {
             ? { label: t('workers.add'), icon: Plus, onPress: adding.open }
             : undefined,
         }}
+        rowsInSight={4}
         keyOf={row => row.worker.id}
         groupOf={row => row.worker.contractorName ?? ownGang}
         {...looks}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bill } from '../../../../core/contracts/bills';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Bill } from '../../../../core/contracts/bills';
 import { isUndecided } from '../../../../core/domain/approval';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailCard,
   HeroBanner,

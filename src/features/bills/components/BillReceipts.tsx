@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { ListFrame, RowCard } from '../../../shared/ui';
 import type { BillViewModel } from '../hooks/useBill';
 import { useBillTexts } from '../hooks/useBillTexts';

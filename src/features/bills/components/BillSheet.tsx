@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { billApi, type BilledReceipt } from '../../../../core/contracts/bills';
 import { FIRM_TYPES } from '../../../../core/contracts/parties';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { percentOf, totalOf } from '../../../../core/domain/money';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   DateField,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bill } from '../../../../core/contracts/bills';
 import { billSteps } from '../../../../core/locales/billWording';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard } from '../../../shared/ui';
 import { useBillTexts } from '../hooks/useBillTexts';
 

@@ -1,8 +1,8 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, ButtonRow } from '../../../shared/ui';
 import { useBillable } from '../hooks/useBillable';
 

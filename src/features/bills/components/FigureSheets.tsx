@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import type { Bill, BillLine } from '../../../../core/contracts/bills';
 import {
@@ -8,6 +7,7 @@ import {
   zeroOrMore,
 } from '../../../../core/contracts/fields';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
 import { useFigureWrites } from '../hooks/useBillLine';

@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BillChecks } from '../../../../core/contracts/billing';
 import type { Bill } from '../../../../core/contracts/bills';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card, Icon, Text, Touchable } from '../../../shared/ui';
 import { useFindings, type Finding } from '../hooks/useFindings';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bill, BillLine } from '../../../../core/contracts/bills';
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DetailRow,

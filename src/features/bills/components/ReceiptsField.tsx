@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BilledReceipt } from '../../../../core/contracts/bills';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { MultiSelectField, useBoundField } from '../../../shared/ui';
 import { useBillTexts } from '../hooks/useBillTexts';
 

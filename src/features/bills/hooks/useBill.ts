@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   billingApi,
   type BillChecks,
@@ -15,6 +14,7 @@ import {
   useParams,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type {
   BilledReceipt,
   BillSummary,
@@ -10,6 +9,7 @@ import {
   type TaxNames,
 } from '../../../../core/locales/billWording';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useRead } from '../../../shared/infrastructure/query';
 
 interface BillTexts extends TaxNames {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { billingApi, type Billable } from '../../../../core/contracts/billing';
 import { billApi } from '../../../../core/contracts/bills';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { billApi, type BillSummary } from '../../../../core/contracts/bills';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePagedList } from '../../../shared/infrastructure/query';
 import { useBillTexts } from './useBillTexts';

@@ -1,10 +1,10 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import type { BillChecks } from '../../../../core/contracts/billing';
 import type { Bill } from '../../../../core/contracts/bills';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 
 export interface Finding {
   id: string;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { billApi } from '../../../../core/contracts/bills';
 import { isUndecided } from '../../../../core/domain/approval';
 import { billWorkflowOf } from '../../../../core/domain/bills';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailHeader,
   Loaded,

@@ -1,6 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chips } from '../../../shared/ui';
 import { ApprovalList } from '../../approvals';
 import { useBills } from '../hooks/useBills';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { SelectField } from '../../../shared/ui';
 import { useBoqOptions } from '../hooks/useBoqOptions';
 

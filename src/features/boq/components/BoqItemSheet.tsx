@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { boqApi, type BoqItem } from '../../../../core/contracts/boq';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DecimalField,

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BoqItem } from '../../../../core/contracts/boq';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card, DetailCard, Grid, Text } from '../../../shared/ui';
+import { useBoqItem } from '../hooks/useBoqItems';
 import { useBoqItemTexts } from '../hooks/useBoqItemTexts';
 import { ItemProgress } from './ItemProgress';
+
+function ProgressWithQueued({ id }: { id: string }): ReactElement | undefined {
+  const item = useBoqItem(id).data;
+  return item && <ItemProgress item={item} />;
+}
 
 export function BoqItemSummary({ item }: { item: BoqItem }): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +19,7 @@ export function BoqItemSummary({ item }: { item: BoqItem }): ReactElement {
       <Card>
         {Boolean(item.section) && <Text variant="eyebrow">{item.section}</Text>}
         <Text variant="rowTitle">{item.description}</Text>
-        <ItemProgress item={item} />
+        <ProgressWithQueued id={item.id} />
       </Card>
       <DetailCard
         title={t('boq.planned')}

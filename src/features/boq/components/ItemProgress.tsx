@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isAbovePlan, itemPercent } from '../../../../core/domain/completion';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Pill, ProgressBar, Text } from '../../../shared/ui';
 import { PendingPill } from '../../../shared/ui/basics/PendingPill';
 import type { ShownBoqItem } from '../hooks/useBoqItems';

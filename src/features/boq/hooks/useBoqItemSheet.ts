@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { boqApi, type BoqItem } from '../../../../core/contracts/boq';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 

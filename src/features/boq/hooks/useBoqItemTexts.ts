@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { BoqItem } from '../../../../core/contracts/boq';
 import { lineAmount } from '../../../../core/domain/money';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 
 type BoqItemTexts = Record<

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { boqApi, type BoqItem } from '../../../../core/contracts/boq';
 import {
   progressKind,
@@ -7,11 +6,13 @@ import {
 } from '../../../../core/contracts/progress';
 import { sum, toQuantity } from '../../../../core/domain/decimal';
 import { groupBy } from '../../../../core/domain/groupBy';
+import { hasSameItems } from '../../../shared/application/hasSameItems';
 import {
   pickById,
   type Loadable,
   type LoadableList,
 } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import {
   usePendingItems,
@@ -47,10 +48,9 @@ function withQueuedOnce(item: BoqItem, entries?: QueuedEntry[]): ShownBoqItem {
     return item;
   }
   const [summed = [], last = item] = lastSums.get(item) ?? [];
-  const isSame =
-    summed.length === entries.length &&
-    summed.every((entry, index) => entry === entries[index]);
-  const shown = isSame ? last : withQueued(item, entries);
+  const shown = hasSameItems(summed, entries)
+    ? last
+    : withQueued(item, entries);
   lastSums.set(item, [entries, shown]);
   return shown;
 }
@@ -71,12 +71,20 @@ export function useBoqItems(): LoadableList<ShownBoqItem> {
   return { ...list, data };
 }
 
-export function useBoqItem(
-  id: string | null | undefined,
-): Loadable<ShownBoqItem> {
-  const found = pickById(useServerItems(), id, useTranslation().t);
-  const entries = usePendingItems(progressKind, found).filter(
-    ({ input }) => input.boqItemId === id,
+type ItemId = string | null | undefined;
+
+/** Without this device's queued progress. */
+export const useServerItem = (id: ItemId): Loadable<BoqItem> =>
+  pickById(useServerItems(), id, useTranslation().t);
+
+export function useBoqItem(id: ItemId): Loadable<ShownBoqItem> {
+  const found = useServerItem(id);
+  const entries = usePendingItems(progressKind, found, {
+    where: ['boqItemId', id],
+  });
+  const data = useMemo(
+    () => found.data && withQueued(found.data, entries),
+    [found.data, entries],
   );
-  return { ...found, data: found.data && withQueued(found.data, entries) };
+  return { ...found, data };
 }

@@ -2,7 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ListFrame,
   RowCard,
@@ -40,6 +40,7 @@ export function BoqScreen(): ReactElement {
             />
           </Toolbar>
         }
+        rowsInSight={4}
         empty={{
           icon: ListChecks,
           title: t('boq.emptyTitle'),

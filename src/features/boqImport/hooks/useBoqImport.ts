@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   boqImportApi,
   type BoqPreview,
@@ -7,6 +6,7 @@ import {
 import { lineAmount } from '../../../../core/domain/money';
 import { useFormats } from '../../../shared/application/formats';
 import { useSectionLink } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

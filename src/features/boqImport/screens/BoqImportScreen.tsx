@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { itemTitle } from '../../../../core/domain/itemTitle';
+import { useTranslation } from '../../../shared/application/translation';
 import { SheetImportScreen } from '../../../shared/sheets';
 import { HeroBanner } from '../../../shared/ui';
 import { ImportedItemCard } from '../components/ImportedItemCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Costs } from '../../../../core/contracts/budget';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard, Grid, Table, useIsDesk } from '../../../shared/ui';
 
 type Category = Costs['categories'][number];

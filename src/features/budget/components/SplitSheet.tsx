@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   budgetSplitFields,
   type Costs,
@@ -11,6 +10,7 @@ import {
 } from '../../../../core/domain/cost';
 import { sum, type Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DecimalField,
   DetailRow,

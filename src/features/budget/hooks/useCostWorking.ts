@@ -1,11 +1,11 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import type { Costs } from '../../../../core/contracts/budget';
 import { useFormats } from '../../../shared/application/formats';
 import {
   useNavigator,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 
 export const COST_FIGURES = [
   'budget',

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { overrunOf } from '../../../../core/domain/cost';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 
 /** Says how a projected cost stands against its budget. */
 export function useOverrunText(): (

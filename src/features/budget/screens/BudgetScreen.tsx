@@ -1,9 +1,10 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import {
+  BelowTheFold,
   Button,
   Card,
   Grid,
@@ -45,24 +46,26 @@ export function BudgetScreen(): ReactElement {
               hint={t('clientReceipts.hint')}
               onPress={vm.openReceipts}
             />
-            <Card title={t('budget.byCategory')}>
-              <CategoryChart costs={costs} />
-              {costs.categories.some(({ budget }) => budget === null) && (
-                <Text tone="muted">{t('budget.splitHint')}</Text>
-              )}
-              {costs.categories.some(({ budget }) => Number(budget) < 0) && (
-                <Notice tone="waiting" text={t('budget.splitOutgrown')} />
-              )}
-              <View className="lg:self-start">
-                <Button
-                  variant="secondary"
-                  icon={ChartPie}
-                  label={t('budget.split')}
-                  onPress={splitting.open}
-                />
-              </View>
-            </Card>
-            <CategoryFigures categories={costs.categories} />
+            <BelowTheFold>
+              <Card title={t('budget.byCategory')}>
+                <CategoryChart costs={costs} />
+                {costs.categories.some(({ budget }) => budget === null) && (
+                  <Text tone="muted">{t('budget.splitHint')}</Text>
+                )}
+                {costs.categories.some(({ budget }) => Number(budget) < 0) && (
+                  <Notice tone="waiting" text={t('budget.splitOutgrown')} />
+                )}
+                <View className="lg:self-start">
+                  <Button
+                    variant="secondary"
+                    icon={ChartPie}
+                    label={t('budget.split')}
+                    onPress={splitting.open}
+                  />
+                </View>
+              </Card>
+              <CategoryFigures categories={costs.categories} />
+            </BelowTheFold>
             {splitting.isOpen && (
               <SplitSheet
                 costs={costs}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { changeOrderApi } from '../../../../core/contracts/changeOrders';
 import { FIRM_TYPES } from '../../../../core/contracts/parties';
 import {
   CHANGE_SORTS,
   type ChangeSort,
 } from '../../../../core/domain/changeOrders';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   ChoiceField,

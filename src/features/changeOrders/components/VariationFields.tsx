@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VariationLine } from '../../../../core/contracts/changeOrders';
 import { lineAmount, totalOf } from '../../../../core/domain/money';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   Button,

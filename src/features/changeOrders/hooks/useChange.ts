@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import {
   changeOrderApi,
   type ChangeOrder,
@@ -13,6 +12,7 @@ import {
   useParams,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

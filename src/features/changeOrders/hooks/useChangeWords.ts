@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import type { ChangeSummary } from '../../../../core/contracts/changeOrders';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 
 interface ChangeWords {
   sort(change: ChangeSummary): string;

@@ -7,7 +7,7 @@ import {
 } from '../../../../core/contracts/workOrders';
 import { useRead } from '../../../shared/infrastructure/query';
 import { useFieldValue } from '../../../shared/ui';
-import { useBoqItem } from '../../boq';
+import { useServerItem } from '../../boq';
 
 interface VariationLineViewModel {
   /** The order's line for the chosen item, whose rate then holds. */
@@ -31,6 +31,6 @@ export function useVariationLine(name: string): VariationLineViewModel {
   return {
     ordered,
     isNewToOrder: !!order && !!boqItemId && !ordered,
-    unit: useBoqItem(boqItemId).data?.unit,
+    unit: useServerItem(boqItemId).data?.unit,
   };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { changeOrderApi } from '../../../../core/contracts/changeOrders';
 import { TWO_PERSON_APPROVAL } from '../../../../core/domain/approval';
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DetailCard,

@@ -2,8 +2,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ChangeSummary } from '../../../../core/contracts/changeOrders';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Grid,
   KpiTile,

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   clientReceiptFields,
   type ClientReceipt,
 } from '../../../../core/contracts/clientReceipts';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DateField,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import {
   clientReceiptApi,
@@ -7,6 +6,7 @@ import {
 } from '../../../../core/contracts/clientReceipts';
 import type { Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

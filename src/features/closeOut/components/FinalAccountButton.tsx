@@ -1,8 +1,8 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../../shared/application/navigation';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { TileButton } from '../../../shared/ui';
 
 export function FinalAccountButton({

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   closeOutApi,
   type Check,
@@ -8,6 +7,7 @@ import type { CloseOutCheck } from '../../../../core/domain/closeOut';
 import type { Loadable } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import type { Tab } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import {
   useAction,

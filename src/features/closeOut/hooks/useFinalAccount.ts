@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import {
   closeOutApi,
   type FinalAccount,
@@ -12,6 +11,7 @@ import {
   useNavigator,
   useParams,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,12 +1,12 @@
 import Big from 'big.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   closeOutApi,
   type FinalAccount,
 } from '../../../../core/contracts/closeOut';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePagedList } from '../../../shared/infrastructure/query';
 import type { PillProps, StatusTone } from '../../../shared/ui';

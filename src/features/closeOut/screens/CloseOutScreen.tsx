@@ -2,9 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Check } from '../../../../core/contracts/closeOut';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   Grid,

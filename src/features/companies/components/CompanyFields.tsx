@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CURRENCIES } from '../../../../core/domain/money';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailRow, Panel, SelectField, TextField } from '../../../shared/ui';
 
 const CURRENCY_OPTIONS = [...CURRENCIES].map(([code, { name }]) => ({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { companyApi, type Company } from '../../../../core/contracts/companies';
+import { useTranslation } from '../../../shared/application/translation';
 import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
 import { CompanyFields } from './CompanyFields';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { companyApi, type Company } from '../../../../core/contracts/companies';
 import type { InputOf } from '../../../../core/contracts/operation';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useRead, useWrite } from '../../../shared/infrastructure/query';
 import { useDialogs } from '../../../shared/ui';
 

@@ -2,9 +2,9 @@ import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { companyApi } from '../../../../core/contracts/companies';
 import { inviteApi } from '../../../../core/contracts/members';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailHeader,
   FormSheet,

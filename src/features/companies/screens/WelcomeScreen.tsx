@@ -1,8 +1,8 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { companyApi } from '../../../../core/contracts/companies';
 import { inviteApi } from '../../../../core/contracts/members';
+import { useTranslation } from '../../../shared/application/translation';
 import { ChoicePills, Form, MenuRow } from '../../../shared/ui';
 import { EntranceFrame, UnconfirmedNotice } from '../../accounts';
 import { CompanyFields } from '../components/CompanyFields';

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type { Proof } from '../../../../core/contracts/accounts';
 import {
@@ -7,6 +6,7 @@ import {
   EXPORT_LINK_MINUTES,
 } from '../../../../core/contracts/companyExport';
 import { useService } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { CONNECTION } from '../../../shared/infrastructure/http/connection';
 import { useWrite } from '../../../shared/infrastructure/query';
 import { useDialogs } from '../../../shared/ui';

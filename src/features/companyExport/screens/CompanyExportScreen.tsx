@@ -1,10 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   companyExportApi,
   EXPORT_LINK_MINUTES,
 } from '../../../../core/contracts/companyExport';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   Card,

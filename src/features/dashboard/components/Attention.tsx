@@ -6,8 +6,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Grid,
   Icon,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daysBetween, type Day } from '../../../../core/domain/calendar';
 import type { Forecast } from '../../../../core/domain/forecast';
 import { earlierOf, laterOf } from '../../../../core/domain/periods';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Text } from '../../../shared/ui';
 
 /** The share of the line that the dates take, which leaves room past the last. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Project } from '../../../../core/contracts/projects';
 import { isSlipping } from '../../../../core/domain/concerns';
 import { overrunOf } from '../../../../core/domain/cost';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Grid,
   Panel,

@@ -1,8 +1,8 @@
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Grid, KpiTile, Section } from '../../../shared/ui';
 import { COST_FIGURES, CostTile } from '../../budget';
 import type { ProgressFigure } from '../hooks/useProgressWorking';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Costs } from '../../../../core/contracts/budget';
 import { trendApi } from '../../../../core/contracts/trends';
 import { sum } from '../../../../core/domain/decimal';
@@ -7,6 +6,7 @@ import { groupBy } from '../../../../core/domain/groupBy';
 import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
 import { useSectionLink } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card } from '../../../shared/ui';
 import { Chart } from '../../../shared/ui/charts/Chart';
 import { CategoryChart } from '../../budget';

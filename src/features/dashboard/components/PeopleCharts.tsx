@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { trendApi } from '../../../../core/contracts/trends';
 import { roundTo } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailRow, Panel, Text } from '../../../shared/ui';
 import { Chart } from '../../../shared/ui/charts/Chart';
 import { RankedBars } from '../../../shared/ui/charts/RankedBars';

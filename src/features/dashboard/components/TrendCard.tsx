@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { RANGES } from '../../../../core/domain/periods';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Card,
   Icon,

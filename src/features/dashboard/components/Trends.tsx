@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chips, Grid, Section, useIsDesk } from '../../../shared/ui';
 import type { Standing } from '../hooks/useStanding';
 import { CashFlowChart, CategoryCard, ChangesChart } from './MoneyCharts';

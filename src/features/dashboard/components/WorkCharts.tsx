@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { trendApi } from '../../../../core/contracts/trends';
 import { roundTo } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chart } from '../../../shared/ui/charts/Chart';
 import { plot, useAxes } from '../hooks/useAxes';
 import type { Standing } from '../hooks/useStanding';

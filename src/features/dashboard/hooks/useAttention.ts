@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { dashboardApi } from '../../../../core/contracts/dashboard';
 import {
   rankConcerns,
@@ -11,6 +10,7 @@ import {
   useNavigator,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import type { Standing } from './useStanding';
 import { useReadInView } from '../../../shared/infrastructure/query';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 
 export function useLatenessText(): (daysLate: number | null) => string {
   const { t } = useTranslation();

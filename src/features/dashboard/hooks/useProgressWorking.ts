@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
 import { useSectionLink } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import type { Working } from '../../budget';
 import type { Standing } from './useStanding';

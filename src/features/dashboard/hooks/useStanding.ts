@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   dashboardApi,
   type Dashboard,
@@ -6,6 +5,7 @@ import {
 } from '../../../../core/contracts/dashboard';
 import { healthOf, type Health } from '../../../../core/domain/concerns';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import type { PillProps, StatusTone } from '../../../shared/ui';
 import { useReadInView } from '../../../shared/infrastructure/query';

@@ -1,7 +1,7 @@
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { PartyAction } from '../../ledger';
 import { DebitNoteSheet } from './DebitNoteSheet';
 

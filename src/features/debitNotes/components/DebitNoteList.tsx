@@ -1,6 +1,6 @@
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { useDisclosure } from '../../../shared/ui';
 import { ApprovalList } from '../../approvals';
 import { useDebitNotes } from '../hooks/useDebitNotes';

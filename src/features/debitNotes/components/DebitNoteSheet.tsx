@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   debitNoteApi,
   type DebitNote,
 } from '../../../../core/contracts/debitNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
 import { AnyPartyField } from '../../ledger';
 import { useDebitNoteSheet } from '../hooks/useDebitNoteSheet';

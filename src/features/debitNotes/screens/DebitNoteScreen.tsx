@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { debitNoteApi } from '../../../../core/contracts/debitNotes';
 import { ADMIN_APPROVAL } from '../../../../core/domain/approval';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DetailCard,

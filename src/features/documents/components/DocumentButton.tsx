@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button } from '../../../shared/ui';
 import { useDocument, type DocumentRequest } from '../hooks/useDocument';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldNoteApi } from '../../../../core/contracts/fieldNotes';
 import { aboveZero, id } from '../../../../core/contracts/fields';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   DecimalField,

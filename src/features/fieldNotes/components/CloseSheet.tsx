@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldNoteApi } from '../../../../core/contracts/fieldNotes';
 import { evidentOutcome } from '../../../../core/domain/fieldNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   FormSheet,

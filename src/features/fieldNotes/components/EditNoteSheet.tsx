@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldNoteApi } from '../../../../core/contracts/fieldNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWithPhotos } from '../../../shared/photos';
 import { FormSheet } from '../../../shared/ui';
 import { useNoteWrite } from '../hooks/useNoteWrite';

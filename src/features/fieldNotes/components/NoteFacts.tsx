@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingCharge } from '../../../../core/domain/fieldNotes';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard } from '../../../shared/ui';
 import type { ShownNote } from '../application/shownNote';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FIRM_TYPES } from '../../../../core/contracts/parties';
 import { NOTE_TYPES } from '../../../../core/domain/fieldNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { PhotoField } from '../../../shared/photos';
 import {

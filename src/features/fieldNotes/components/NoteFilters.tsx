@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NOTE_TYPES } from '../../../../core/domain/fieldNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chips } from '../../../shared/ui';
 import { STATE_FILTERS, type NoteFilter } from '../application/shownNote';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoStrip } from '../../../shared/photos';
 import { Text } from '../../../shared/ui';
 import type { NoteInput } from '../hooks/useNewNote';

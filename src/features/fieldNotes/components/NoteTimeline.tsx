@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type {
   FieldNote,
   NoteEvent,
 } from '../../../../core/contracts/fieldNotes';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoStrip } from '../../../shared/photos';
 import {
   Timeline,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldNoteApi } from '../../../../core/contracts/fieldNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoField, useWithPhotos } from '../../../shared/photos';
 import { DateField, FormSheet, TextField } from '../../../shared/ui';
 import type { NoteAction } from '../application/noteActions';

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   fieldNoteKind,
   type fieldNoteApi,
@@ -7,6 +6,7 @@ import {
 import type { InputOf } from '../../../../core/contracts/operation';
 import { toPenalty } from '../../../../core/domain/fieldNotes';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { dayIn, daysBetween } from '../../../../core/domain/calendar';
 import {
   isOverdue,
@@ -6,6 +5,7 @@ import {
   UNRESOLVED_STATES,
 } from '../../../../core/domain/fieldNotes';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { NOTE_STATES } from '../../../../core/domain/fieldNotes';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailHeader,
   PageColumn,

@@ -1,6 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoStrip } from '../../../shared/photos';
 import {
   Button,

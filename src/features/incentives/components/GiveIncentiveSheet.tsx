@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { incentiveApi } from '../../../../core/contracts/incentives';
 import { INCENTIVE_SPLITS } from '../../../../core/domain/incentives';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   DateField,

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import {
   incentiveApi,
   type SharedIncentive,
 } from '../../../../core/contracts/incentives';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import {
   incentiveApi,
   type Incentive,
 } from '../../../../core/contracts/incentives';
 import type { LoadableList } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

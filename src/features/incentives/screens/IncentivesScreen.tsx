@@ -1,7 +1,7 @@
 import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ListFrame,
   Pill,

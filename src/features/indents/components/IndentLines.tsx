@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Indent } from '../../../../core/contracts/indents';
 import { percentage } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { ProgressBar, RowCard, Section } from '../../../shared/ui';
 
 export function IndentLines({ indent }: { indent: Indent }): ReactElement {

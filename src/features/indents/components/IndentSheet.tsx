@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { indentApi, type Indent } from '../../../../core/contracts/indents';
+import { useTranslation } from '../../../shared/application/translation';
 import { DateField, FormSheet, TextField } from '../../../shared/ui';
 import { MaterialLines } from '../../stock';
 import { useIndentSheet } from '../hooks/useIndentSheet';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Material } from '../../../../core/contracts/materials';
 import { sum } from '../../../../core/domain/decimal';
 import { stillDue } from '../../../../core/domain/indents';
 import { isLowStock } from '../../../../core/domain/stock';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Notice, RowCard } from '../../../shared/ui';
 import { useIndents } from '../hooks/useIndents';
 import { useReorder } from '../hooks/useReorder';

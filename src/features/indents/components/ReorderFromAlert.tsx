@@ -1,8 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Alert } from '../../../../core/contracts/alerts';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button } from '../../../shared/ui';
 import { useReorder } from '../hooks/useReorder';
 

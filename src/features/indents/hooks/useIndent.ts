@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { indentApi, type Indent } from '../../../../core/contracts/indents';
 import type { OutputOf } from '../../../../core/contracts/operation';
 import type { Instant } from '../../../../core/domain/calendar';
@@ -14,6 +13,7 @@ import {
   useParams,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Indent } from '../../../../core/contracts/indents';
 import type { IndentState } from '../../../../core/domain/indents';
 import { useFormats } from '../../../shared/application/formats';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import type { PillProps, StatusTone } from '../../../shared/ui';
 

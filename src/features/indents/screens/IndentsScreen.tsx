@@ -1,8 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { INDENT_STATES } from '../../../../core/domain/indents';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Chips,
   ListFrame,

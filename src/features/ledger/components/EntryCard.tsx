@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LedgerEntry } from '../../../../core/contracts/ledger';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { RowCard, Text } from '../../../shared/ui';
 import { useLedgerTexts } from '../hooks/useLedgerTexts';
 

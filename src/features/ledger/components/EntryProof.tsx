@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LedgerEntry } from '../../../../core/contracts/ledger';
+import { useTranslation } from '../../../shared/application/translation';
 import { Panel, Section, Text } from '../../../shared/ui';
 
 export function EntryProof({ entry }: { entry: LedgerEntry }): ReactElement {

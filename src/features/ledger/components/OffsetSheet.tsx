@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ledgerApi,
   type LedgerEntryDetail,
@@ -10,6 +9,7 @@ import {
   leftToOffset,
 } from '../../../../core/domain/ledger';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DecimalField,
   DetailRow,

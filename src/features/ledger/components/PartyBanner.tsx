@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PartyBalance } from '../../../../core/contracts/ledger';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import { HeroBanner } from '../../../shared/ui';
 import { useLedgerTexts } from '../hooks/useLedgerTexts';

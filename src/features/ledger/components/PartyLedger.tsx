@@ -1,8 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ENTRY_KINDS } from '../../../../core/domain/ledger';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chips, FieldRow, ListFrame, Select } from '../../../shared/ui';
 import { useLedgerTexts } from '../hooks/useLedgerTexts';
 import { PERIODS, type PartyLedgerViewModel } from '../hooks/usePartyLedger';
@@ -52,6 +52,7 @@ export function PartyLedger({
           </FieldRow>
         </>
       }
+      rowsInSight={2}
       empty={{
         icon: BookOpen,
         title: t('ledger.noEntriesTitle'),

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ledgerApi } from '../../../../core/contracts/ledger';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 
 /** The row of a record's detail card that leads to its entry, for those who may read the ledger. */

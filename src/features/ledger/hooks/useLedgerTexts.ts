@@ -1,10 +1,10 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import type { LedgerEntry } from '../../../../core/contracts/ledger';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { effectOnBalance, leftToOffset } from '../../../../core/domain/ledger';
 import { entryTitle } from '../../../../core/locales/entryTitle';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 
 interface LedgerTexts {

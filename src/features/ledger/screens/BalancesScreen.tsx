@@ -2,11 +2,11 @@ import Big from 'big.js';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PartyBalance } from '../../../../core/contracts/ledger';
 import { PARTY_TYPES } from '../../../../core/contracts/parties';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   Chips,

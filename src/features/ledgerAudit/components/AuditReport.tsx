@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type {
   ChainBreak,
   LedgerAudit,
 } from '../../../../core/contracts/ledgerAudit';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Card,
   DetailRow,

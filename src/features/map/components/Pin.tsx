@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import { Text, Touchable, type StatusTone } from '../../../shared/ui';
 import { PIN_SIDE, type PinGroup } from '../application/pins';
 

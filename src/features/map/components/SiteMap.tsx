@@ -3,10 +3,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { Coordinates } from '../../../shared/application/ports/location';
+import { useTranslation } from '../../../shared/application/translation';
 import { Icon, IconButton, Text } from '../../../shared/ui';
 import { groupPins, type MapPin } from '../application/pins';
 import {

@@ -1,8 +1,8 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { inviteApi } from '../../../../core/contracts/members';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   FormSheet,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FIRM_TYPES } from '../../../../core/contracts/parties';
 import { ROLES, type Role } from '../../../../core/domain/roles';
+import { useTranslation } from '../../../shared/application/translation';
 import { SelectField, useFieldValue } from '../../../shared/ui';
 import { PartyField } from '../../parties';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { inviteApi, type Invite } from '../../../../core/contracts/members';
 import type { LoadableList } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   usePagedList,

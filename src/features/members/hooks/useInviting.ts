@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { inviteApi } from '../../../../core/contracts/members';
 import type { InputOf, OutputOf } from '../../../../core/contracts/operation';
 import { usePorts, useService } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { CONNECTION } from '../../../shared/infrastructure/http/connection';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';

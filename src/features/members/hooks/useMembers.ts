@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { memberApi, type Member } from '../../../../core/contracts/members';
 import {
   useSearchedList,
   type SearchedList,
 } from '../../../shared/application/search';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { User } from '../../../../core/contracts/accounts';
 import { inviteApi, memberApi } from '../../../../core/contracts/members';
 import type { Loadable } from '../../../shared/application/loadable';
 import { useService } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   useWholeList,

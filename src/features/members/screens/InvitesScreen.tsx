@@ -1,9 +1,9 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

@@ -1,8 +1,8 @@
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { memberApi, type Member } from '../../../../core/contracts/members';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DetailHeader,

@@ -1,7 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   Notice,

@@ -1,7 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openingEffectOf } from '../../../../core/domain/openingBalance';
+import { useTranslation } from '../../../shared/application/translation';
 import { useDisclosure } from '../../../shared/ui';
 import { ApprovalList } from '../../approvals';
 import { useOpenings } from '../hooks/useOpenings';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   openingBalanceApi,
   type OpeningBalance,
 } from '../../../../core/contracts/openingBalances';
+import { useTranslation } from '../../../shared/application/translation';
 import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
 import { AnyPartyField } from '../../ledger';
 import { useOpeningSheet } from '../hooks/useOpeningSheet';

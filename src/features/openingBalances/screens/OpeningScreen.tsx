@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openingBalanceApi } from '../../../../core/contracts/openingBalances';
 import {
   openingEffectOf,
   openingWorkflowOf,
 } from '../../../../core/domain/openingBalance';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailCard,
   DetailHeader,

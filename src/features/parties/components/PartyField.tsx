@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FirmType } from '../../../../core/contracts/parties';
+import { useTranslation } from '../../../shared/application/translation';
 import { SelectField } from '../../../shared/ui';
 import { useFirms } from '../hooks/useFirms';
 import { PartySheet } from './PartySheet';

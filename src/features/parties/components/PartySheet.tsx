@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FIRM_TYPES,
   partyApi,
   type FirmType,
   type Party,
 } from '../../../../core/contracts/parties';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ChoiceField,

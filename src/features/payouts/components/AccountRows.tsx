@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BankAccount } from '../../../../core/domain/bankAccount';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailRow } from '../../../shared/ui';
 
 export function AccountRows({

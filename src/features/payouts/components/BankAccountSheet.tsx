@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { bankAccountInput } from '../../../../core/contracts/beneficiaries';
 import { because } from '../../../../core/contracts/fields';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailRow,
   FormSheet,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { companyApi } from '../../../../core/contracts/companies';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DecimalField,
   FormSheet,

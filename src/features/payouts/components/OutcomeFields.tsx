@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OUTCOMES, type Outcome } from '../../../../core/domain/payouts';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   Notice,

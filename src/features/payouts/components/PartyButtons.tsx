@@ -1,8 +1,8 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { PartyAction } from '../../ledger';
 import { BeneficiarySheet } from './BankAccountSheet';
 import { PayoutSheet } from './PayoutSheet';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PayoutDetail } from '../../../../core/contracts/payouts';
 import { entryTitle } from '../../../../core/locales/entryTitle';
 import { useFormats } from '../../../shared/application/formats';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard, RowCard, Section } from '../../../shared/ui';
 import { useEntryLink } from '../../ledger';
 

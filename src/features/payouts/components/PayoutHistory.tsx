@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Payout } from '../../../../core/contracts/payouts';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Section, Timeline } from '../../../shared/ui';
 import { usePayoutPill } from '../hooks/usePayoutPill';
 

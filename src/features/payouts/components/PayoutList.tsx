@@ -1,9 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Payout } from '../../../../core/contracts/payouts';
 import { PAYOUT_STATES } from '../../../../core/domain/payouts';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Chips,
   ListFrame,

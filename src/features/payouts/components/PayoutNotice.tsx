@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Payout } from '../../../../core/contracts/payouts';
+import { useTranslation } from '../../../shared/application/translation';
 import { Notice } from '../../../shared/ui';
 
 /** Says where the money is, unless it has simply arrived. */

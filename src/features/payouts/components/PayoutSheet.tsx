@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirmation, payoutDraft } from '../../../../core/contracts/payouts';
 import { PAYOUT_METHODS } from '../../../../core/domain/payouts';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   DecimalField,

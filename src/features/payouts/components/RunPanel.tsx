@@ -1,8 +1,8 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, ButtonRow, Notice, useDisclosure } from '../../../shared/ui';
 import { useRunPanel } from '../hooks/useRunPanel';
 import { RunPaymentSheet } from './RunPaymentSheet';

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { payoutApi, type RunPayment } from '../../../../core/contracts/payouts';
 import { PAYOUT_METHODS } from '../../../../core/domain/payouts';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoicePills,
   DetailRow,

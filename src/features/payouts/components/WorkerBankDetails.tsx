@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { MenuRow, useDisclosure } from '../../../shared/ui';
 import { useBeneficiary } from '../hooks/useBankDetails';
 import { BankAccountSheet } from './BankAccountSheet';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import {
   beneficiaryApi,
@@ -6,6 +5,7 @@ import {
   type BankDetails,
 } from '../../../../core/contracts/beneficiaries';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useRead, useWrite } from '../../../shared/infrastructure/query';
 import { useDialogs } from '../../../shared/ui';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { securityApi } from '../../../../core/contracts/security';
 import { Refusal } from '../../../../core/domain/refusal';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useWrite } from '../../../shared/infrastructure/query';
 

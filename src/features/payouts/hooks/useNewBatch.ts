@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { payoutBatchApi } from '../../../../core/contracts/payoutBatches';
 import { payoutApi, type Payout } from '../../../../core/contracts/payouts';
 import { sum } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   useWholeList,

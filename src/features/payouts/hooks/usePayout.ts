@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   payoutApi,
   type PayoutDetail,
@@ -10,6 +9,7 @@ import {
   useNavigator,
   useParams,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

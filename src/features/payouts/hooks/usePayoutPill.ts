@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Payout } from '../../../../core/contracts/payouts';
+import { useTranslation } from '../../../shared/application/translation';
 import type { PillProps, StatusTone } from '../../../shared/ui';
 
 const TONES = {

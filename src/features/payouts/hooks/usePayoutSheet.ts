@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import {
   type payoutDraft,
@@ -10,6 +9,7 @@ import {
   type PayoutQuote,
 } from '../../../../core/contracts/payouts';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type {
   OutputOf,
   ParsedInputOf,
@@ -8,6 +7,7 @@ import {
   useNavigator,
   useParams,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWrite } from '../../../shared/infrastructure/query';
 import { useSheetImport, type SheetImport } from '../../../shared/sheets';
 import { useDialogs, useDisclosure, type Disclosure } from '../../../shared/ui';

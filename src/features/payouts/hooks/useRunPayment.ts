@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ParsedInputOf } from '../../../../core/contracts/operation';
 import { payoutApi, type RunPayment } from '../../../../core/contracts/payouts';
 import type { PayoutMethod } from '../../../../core/domain/payouts';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useRead, useWrite } from '../../../shared/infrastructure/query';
 import { useDialogs } from '../../../shared/ui';
 import { useFees } from './useFees';

@@ -1,8 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BANK_FILE_FORMATS } from '../../../../core/contracts/payoutBatches';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

@@ -1,8 +1,8 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { securityApi } from '../../../../core/contracts/security';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   Card,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   payoutBatchApi,
   type BankResult,
 } from '../../../../core/contracts/payoutBatches';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { SheetImportScreen } from '../../../shared/sheets';
 import { Notice, RowCard, Text } from '../../../shared/ui';
 import { ConfirmSheet } from '../components/ConfirmSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useParams } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailHeader, Screen } from '../../../shared/ui';
 import { PayoutList } from '../components/PayoutList';
 

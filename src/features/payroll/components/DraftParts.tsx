@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PayrollRun } from '../../../../core/contracts/payroll';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, ButtonRow, Notice } from '../../../shared/ui';
 import { useDraft } from '../hooks/useDraft';
 

@@ -1,10 +1,10 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../shared/application/awaiting';
 import { useFormats } from '../../../shared/application/formats';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailCard,
   Grid,

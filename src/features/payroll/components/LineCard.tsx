@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type {
   PayrollLine,
   RunSummary,
 } from '../../../../core/contracts/payroll';
 import { lineWorking } from '../../../../core/locales/lineWorking';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailRow, Panel, RowCard } from '../../../shared/ui';
 import { useRunTexts } from '../hooks/useRunTexts';
 

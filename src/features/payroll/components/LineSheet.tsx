@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type {
   PayrollLine,
@@ -8,6 +7,7 @@ import type {
 import { lineWorking, type Step } from '../../../../core/locales/lineWorking';
 import { useFormats } from '../../../shared/application/formats';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PayrollRun } from '../../../../core/contracts/payroll';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import { DetailCard, Grid, HeroBanner, Pill } from '../../../shared/ui';
 import { useRunTexts } from '../hooks/useRunTexts';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   payrollApi,
   type PayrollRun,
@@ -11,6 +10,7 @@ import {
   useNavigator,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

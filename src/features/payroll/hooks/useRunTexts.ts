@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import type {
   PayrollLine,
   RunSummary,
@@ -9,6 +8,7 @@ import { sum, type Decimal } from '../../../../core/domain/decimal';
 import { daysWorked } from '../../../../core/domain/payroll';
 import { periodText } from '../../../../core/locales/periodText';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import type { PillProps } from '../../../shared/ui';
 
 const TONES = {

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PayrollLine } from '../../../../core/contracts/payroll';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Chips,
   DetailHeader,

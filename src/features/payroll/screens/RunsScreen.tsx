@@ -1,11 +1,11 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   payrollApi,
   type RunSummary,
 } from '../../../../core/contracts/payroll';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DateField,
   FormSheet,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { pieceWorkApi } from '../../../../core/contracts/pieceWork';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DecimalField,
   DetailRow,

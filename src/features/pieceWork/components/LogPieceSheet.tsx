@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   pieceWorkApi,
   type PieceInput,
 } from '../../../../core/contracts/pieceWork';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DateField,
   DecimalField,

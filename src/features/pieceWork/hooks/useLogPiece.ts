@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import {
   pieceWorkKind,
   type PieceInput,
 } from '../../../../core/contracts/pieceWork';
 import { refuseFutureDay, type Day } from '../../../../core/domain/calendar';
 import { refuseUnlessOnPieceRate } from '../../../../core/domain/pieceWork';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useQueuedWrite } from '../../../shared/infrastructure/outbox';
 import { useDialogs } from '../../../shared/ui';

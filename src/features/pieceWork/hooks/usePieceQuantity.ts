@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   pieceWorkApi,
   pieceWorkKind,
@@ -9,6 +8,7 @@ import { lineAmount } from '../../../../core/domain/money';
 import { exceedsMeasured } from '../../../../core/domain/pieceWork';
 import { companyRate, termsOn } from '../../../../core/domain/wages';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

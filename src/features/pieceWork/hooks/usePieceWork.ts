@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   pieceWorkApi,
   pieceWorkKind,
@@ -9,6 +8,7 @@ import {
 } from '../../../../core/contracts/pieceWork';
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

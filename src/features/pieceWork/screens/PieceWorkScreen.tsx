@@ -1,7 +1,7 @@
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ListFrame,
   Pill,

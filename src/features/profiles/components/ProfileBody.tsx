@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SCORES_OF } from '../../../../core/domain/scores';
+import { useTranslation } from '../../../shared/application/translation';
 import { Grid, HeroBanner, Loaded, ScrollBody } from '../../../shared/ui';
 import type { ProfileViewModel } from '../hooks/useProfile';
 import { useProfileTexts } from '../hooks/useProfileTexts';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProfileSummary } from '../../../../core/contracts/profiles';
 import { isLowScore, SCORES_OF } from '../../../../core/domain/scores';
+import { useTranslation } from '../../../shared/application/translation';
 import { RowCard, Text } from '../../../shared/ui';
 import { useProfileTexts } from '../hooks/useProfileTexts';
 

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type {
   Profile,
@@ -8,6 +7,7 @@ import type {
 } from '../../../../core/contracts/profiles';
 import { groupBy } from '../../../../core/domain/groupBy';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Icon, Section, Text, Timeline, Touchable } from '../../../shared/ui';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Profile } from '../../../../core/contracts/profiles';
 import { isLowScore, type ScoreName } from '../../../../core/domain/scores';
+import { useTranslation } from '../../../shared/application/translation';
 import { Card, ProgressBar, Text } from '../../../shared/ui';
 import { useProfileTexts } from '../hooks/useProfileTexts';
 

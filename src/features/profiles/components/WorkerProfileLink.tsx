@@ -1,8 +1,8 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../../shared/application/navigation';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { MenuRow } from '../../../shared/ui';
 
 export function WorkerProfileLink({ worker }: Slots['worker']): ReactElement {

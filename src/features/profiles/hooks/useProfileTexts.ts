@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type {
   Profile,
   ProfileSummary,
 } from '../../../../core/contracts/profiles';
 import type { ScoreName } from '../../../../core/domain/scores';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 
 interface ProfileTexts {
   flag: { label: string; tone: 'problem' };

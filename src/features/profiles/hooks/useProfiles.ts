@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   profileApi,
   type ProfileSummary,
@@ -14,6 +13,7 @@ import {
   useSearchedList,
   type SearchedList,
 } from '../../../shared/application/search';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { useReadInView } from '../../../shared/infrastructure/query';
 

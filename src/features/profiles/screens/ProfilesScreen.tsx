@@ -1,9 +1,9 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ProfileSummary } from '../../../../core/contracts/profiles';
 import { isLowScore, SCORES } from '../../../../core/domain/scores';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Chips,
   ListFrame,

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { progressApi } from '../../../../core/contracts/progress';
+import { useTranslation } from '../../../shared/application/translation';
 import { DecimalField, FormSheet, TextField } from '../../../shared/ui';
 import type { ShownEntry } from '../hooks/useEntries';
 

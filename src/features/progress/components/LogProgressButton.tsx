@@ -1,6 +1,6 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, useDisclosure } from '../../../shared/ui';
 import { LogProgressSheet } from './LogProgressSheet';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   progressApi,
   type ProgressInput,
 } from '../../../../core/contracts/progress';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoField } from '../../../shared/photos';
 import { DateField, FormSheet } from '../../../shared/ui';
 import { BoqItemField } from '../../boq';

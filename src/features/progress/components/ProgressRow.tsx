@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   dimensionsOf,
   lineQuantity,
   type Measurement,
 } from '../../../../core/domain/measurement';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoStrip } from '../../../shared/photos';
 import { RowCard, Text } from '../../../shared/ui';
 import { usePendingPill } from '../../../shared/ui/basics/PendingPill';

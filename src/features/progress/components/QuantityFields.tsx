@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { ChoiceField, DecimalField, Notice, Text } from '../../../shared/ui';
-import { useQuantityFields } from '../hooks/useQuantityFields';
+import {
+  useQuantityFields,
+  type QuantityFieldsViewModel,
+} from '../hooks/useQuantityFields';
 import { MeasurementLines } from './MeasurementLines';
 
-export function QuantityFields(): ReactElement {
+const Fields = memo((vm: QuantityFieldsViewModel): ReactElement => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const vm = useQuantityFields();
   return (
     <>
       <ChoiceField
@@ -48,4 +50,8 @@ export function QuantityFields(): ReactElement {
       )}
     </>
   );
-}
+});
+
+export const QuantityFields = (): ReactElement => (
+  <Fields {...useQuantityFields()} />
+);

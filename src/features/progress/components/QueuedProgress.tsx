@@ -6,14 +6,14 @@ import { useFormats } from '../../../shared/application/formats';
 import type { SummaryProps } from '../../../shared/application/queuedKinds';
 import { PhotoStrip } from '../../../shared/photos';
 import { Text } from '../../../shared/ui';
-import { useBoqItem } from '../../boq';
+import { useServerItem } from '../../boq';
 import { useFirms } from '../../parties';
 
 export function QueuedProgress({
   input,
 }: SummaryProps<typeof progressApi.log>): ReactElement {
   const formats = useFormats();
-  const item = useBoqItem(input.boqItemId).data;
+  const item = useServerItem(input.boqItemId).data;
   const party = useFirms().data?.find(({ id }) => id === input.partyId);
   const facts = [
     formats.quantity(loggedQuantity(input), item?.unit),

@@ -19,13 +19,14 @@ export function useEntries(boqItemId: string): LoadableList<ShownEntry> {
   const { user } = useWorkspace();
   const firms = useFirms().data;
   const list = usePagedList(progressApi.list, { boqItemId });
-  const queued = usePendingItems(progressKind, list);
+  const queued = usePendingItems(progressKind, list, {
+    where: ['boqItemId', boqItemId],
+    shouldYield: true,
+  });
   const data = useMemo(() => {
     const listed = new Set(list.data?.map(({ id }) => id));
     const added = queued
-      .filter(
-        ({ id, input }) => input.boqItemId === boqItemId && !listed.has(id),
-      )
+      .filter(({ id }) => !listed.has(id))
       .map(
         ({ id, input, record, isPending }): ShownEntry =>
           record ?? {

@@ -7,7 +7,7 @@ import type {
 } from '../../../shared/application/loadable';
 import { useParams } from '../../../shared/application/navigation';
 import { useWrite, type Write } from '../../../shared/infrastructure/query';
-import { useBoqItem } from '../../boq';
+import { useServerItem } from '../../boq';
 import { useEntries, type ShownEntry } from './useEntries';
 
 interface ItemHistoryViewModel {
@@ -26,7 +26,7 @@ const isCorrectable = ({
 export function useItemHistory(): ItemHistoryViewModel {
   const { id } = useParams<'BoqItem'>();
   return {
-    item: useBoqItem(id),
+    item: useServerItem(id),
     entries: useEntries(id),
     isCorrectable,
     correct: useWrite(progressApi.correct),

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   progressKind,
   type ProgressInput,
@@ -6,6 +5,7 @@ import {
 import { refuseFutureDay, type Day } from '../../../../core/domain/calendar';
 import { loggedQuantity } from '../../../../core/domain/measurement';
 import { Refusal } from '../../../../core/domain/refusal';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useQueuedWrite } from '../../../shared/infrastructure/outbox';
 import { useDialogs } from '../../../shared/ui';

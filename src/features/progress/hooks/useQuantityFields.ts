@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { useDeferredValue } from 'react';
 import { progressApi } from '../../../../core/contracts/progress';
 import { isAbovePlan } from '../../../../core/domain/completion';
 import {
@@ -10,7 +11,7 @@ import { measuredQuantity } from '../../../../core/domain/measurement';
 import { useFieldValue } from '../../../shared/ui';
 import { useBoqItem } from '../../boq';
 
-interface QuantityFieldsViewModel {
+export interface QuantityFieldsViewModel {
   unit: string | undefined;
   isMeasured: boolean;
   /** What has been typed so far, once it can be read. */
@@ -22,7 +23,10 @@ interface QuantityFieldsViewModel {
 const FIELDS = progressApi.log.input.shape;
 
 export function useQuantityFields(): QuantityFieldsViewModel {
-  const { data: item } = useBoqItem(useFieldValue<string>('boqItemId'));
+  // Deferred, so that the sheet closes before it would count the entry that it has just saved.
+  const item = useDeferredValue(
+    useBoqItem(useFieldValue<string>('boqItemId')).data,
+  );
   const isMeasured = useFieldValue('method') === 'measurements';
   const typed = FIELDS.qty.safeParse(useFieldValue('qty')).data;
   const lines = FIELDS.measurements.safeParse(

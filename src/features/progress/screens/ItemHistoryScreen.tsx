@@ -1,17 +1,15 @@
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Slot } from '../../../shared/slots/Slot';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailHeader,
   ListFrame,
   Loaded,
   Screen,
-  Text,
   useDisclosure,
 } from '../../../shared/ui';
-import { BoqItemSheet, BoqItemSummary } from '../../boq';
+import { BoqItemSheet } from '../../boq';
 import { CorrectionSheet } from '../components/CorrectionSheet';
+import { ItemFacts } from '../components/ItemFacts';
 import { LogProgressButton } from '../components/LogProgressButton';
 import { ProgressRow } from '../components/ProgressRow';
 import type { ShownEntry } from '../hooks/useEntries';
@@ -51,13 +49,8 @@ export function ItemHistoryScreen(): ReactElement {
           <>
             <ListFrame
               source={vm.entries}
-              header={
-                <View className="gap-6">
-                  <BoqItemSummary item={item} />
-                  <Slot name="boqItem" props={{ item }} />
-                  <Text variant="eyebrow">{t('progress.history')}</Text>
-                </View>
-              }
+              header={<ItemFacts item={item} />}
+              rowsInSight={1}
               empty={{
                 title: t('progress.emptyTitle'),
                 hint: t('progress.emptyHint'),

@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, FieldRow, Notice, NumberField } from '../../../shared/ui';
 import { SiteMap } from '../../map';
 import { useLocationFields } from '../hooks/useLocationFields';

@@ -1,9 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Project } from '../../../../core/contracts/projects';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import { Card, IconButton, Text, type PillProps } from '../../../shared/ui';
 

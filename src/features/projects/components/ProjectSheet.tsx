@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { projectApi, type Project } from '../../../../core/contracts/projects';
 import { timeZoneNames } from '../../../../core/domain/calendar';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   DateField,

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { projectApi, type Project } from '../../../../core/contracts/projects';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 

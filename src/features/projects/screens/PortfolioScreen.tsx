@@ -1,8 +1,8 @@
 import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Project } from '../../../../core/contracts/projects';
+import { useTranslation } from '../../../shared/application/translation';
 import { HeaderButtons } from '../../../shared/slots/HeaderButtons';
 import {
   DetailHeader,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { itemCheckApi } from '../../../../core/contracts/materialQuality';
 import {
   CHECK_OUTCOMES,
   CHECK_STAGES,
 } from '../../../../core/domain/reconciliation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   FormSheet,

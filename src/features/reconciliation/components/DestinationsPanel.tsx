@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StockTxn } from '../../../../core/contracts/stock';
+import { useTranslation } from '../../../shared/application/translation';
 import { Loaded, RowCard, Section } from '../../../shared/ui';
 import { useDestinations } from '../hooks/useDestinations';
 

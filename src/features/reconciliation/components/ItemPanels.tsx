@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BoqItem } from '../../../../core/contracts/boq';
 import type { Norm } from '../../../../core/contracts/reconciliation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useDisclosure } from '../../../shared/ui';
 import { useCheckRows } from '../hooks/useChecks';
 import { useMaterialsUsed } from '../hooks/useDeliveries';

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BoqItem } from '../../../../core/contracts/boq';
 import { normApi, type Norm } from '../../../../core/contracts/reconciliation';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, DecimalField, FormSheet, Text } from '../../../shared/ui';
 import { MaterialField, MaterialQtyField } from '../../stock';
 import { useNormSheet } from '../hooks/useNorms';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReconciledMaterial } from '../../../../core/contracts/reconciliation';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard, Grid } from '../../../shared/ui';
 
 export function ReconciliationCards({

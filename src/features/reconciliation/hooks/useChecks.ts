@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { itemCheckApi } from '../../../../core/contracts/materialQuality';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWholeList, useWrite } from '../../../shared/infrastructure/query';
 import { useDialogs } from '../../../shared/ui';
 import type { PanelRow } from '../components/ItemPanel';

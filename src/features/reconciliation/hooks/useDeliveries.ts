@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   traceApi,
   type Delivery,
@@ -11,6 +10,7 @@ import {
   useNavigator,
   useParams,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useRead } from '../../../shared/infrastructure/query';
 import { useGradePill, useMaterial } from '../../stock';
 import type { PanelRow } from '../components/ItemPanel';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { traceApi } from '../../../../core/contracts/materialQuality';
 import type { StockTxn } from '../../../../core/contracts/stock';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useRead } from '../../../shared/infrastructure/query';
 import { usePlaceNames } from '../../stock';
 

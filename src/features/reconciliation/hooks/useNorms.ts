@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { BoqItem } from '../../../../core/contracts/boq';
 import { normApi, type Norm } from '../../../../core/contracts/reconciliation';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   useWholeList,

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import {
   reconciliationApi,
   type ContractorUse,
@@ -10,6 +9,7 @@ import {
   useNavigator,
   useParams,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 import {

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import {
   reconciliationApi,
   type ContractorUse,
@@ -8,6 +7,7 @@ import {
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { useRead } from '../../../shared/infrastructure/query';
 import type { PillProps } from '../../../shared/ui';

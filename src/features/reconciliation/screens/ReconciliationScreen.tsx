@@ -1,8 +1,8 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReconciledMaterial } from '../../../../core/contracts/reconciliation';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   HeroBanner,
   ListFrame,

@@ -1,11 +1,11 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   USE_GROUPS,
   type MaterialUse,
 } from '../../../../core/contracts/reconciliation';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Chips,
   Grid,

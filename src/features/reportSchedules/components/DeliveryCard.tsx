@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReportDelivery } from '../../../../core/contracts/reportSchedules';
 import { isUndelivered } from '../../../../core/domain/reportSchedules';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Notice, RowCard } from '../../../shared/ui';
 
 const TONES = {

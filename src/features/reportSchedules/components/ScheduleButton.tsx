@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, useDisclosure } from '../../../shared/ui';
 import { ScheduleSheet } from './ScheduleSheet';
 

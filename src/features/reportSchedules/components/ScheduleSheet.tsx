@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { REPORT_FORMATS } from '../../../../core/contracts/reports';
 import {
   reportScheduleApi,
   type ReportSchedule,
 } from '../../../../core/contracts/reportSchedules';
 import { FREQUENCIES } from '../../../../core/domain/reportSchedules';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   FormSheet,

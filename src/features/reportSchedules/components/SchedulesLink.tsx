@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { MenuRow } from '../../../shared/ui';
 
 export function SchedulesLink(): ReactElement {

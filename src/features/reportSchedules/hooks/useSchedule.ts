@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   reportScheduleApi,
   type ReportDelivery,
@@ -14,6 +13,7 @@ import {
   useNavigator,
   useParams,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useAction,
   usePagedList,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import {
   reportScheduleApi,
@@ -6,6 +5,7 @@ import {
 } from '../../../../core/contracts/reportSchedules';
 import { maySee } from '../../../../core/domain/reportLayout';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import {
   reportScheduleApi,
   type ReportSchedule,
 } from '../../../../core/contracts/reportSchedules';
 import { addDays } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWholeList } from '../../../shared/infrastructure/query';
 import { useTemplates } from '../../reportTemplates';
 

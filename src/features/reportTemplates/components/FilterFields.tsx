@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { COLUMNS, type ValueKey } from '../../../../core/domain/reportColumns';
 import { isFigure } from '../../../../core/domain/table';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DateField,
   DecimalField,

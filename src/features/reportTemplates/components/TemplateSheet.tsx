@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { templateInput } from '../../../../core/contracts/reportTemplates';
+import { useTranslation } from '../../../shared/application/translation';
 import { FormSheet, MenuRow, TextField } from '../../../shared/ui';
 import { withoutLeftovers } from '../hooks/useLayoutFields';
 import type { Template } from '../hooks/useTemplates';

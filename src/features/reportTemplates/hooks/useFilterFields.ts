@@ -1,5 +1,4 @@
 import { useForm } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
 import { COLUMNS, type ValueKey } from '../../../../core/domain/reportColumns';
 import {
   testLabelOf,
@@ -7,6 +6,7 @@ import {
   type Filter,
   type FilterTest,
 } from '../../../../core/domain/reportLayout';
+import { useTranslation } from '../../../shared/application/translation';
 import { useFieldValue } from '../../../shared/ui';
 import { useFirms } from '../../parties';
 import type { Options } from './useLayoutFields';

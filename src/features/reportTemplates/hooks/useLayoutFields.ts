@@ -1,5 +1,4 @@
 import { useForm } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
 import {
   hasValue,
   isSummable,
@@ -16,6 +15,7 @@ import {
   REPORT_KEYS,
   type ReportKey,
 } from '../../../../core/domain/reportSources';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useFieldValue } from '../../../shared/ui';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { reportTemplateApi } from '../../../../core/contracts/reportTemplates';
 import { layoutFor, type Layout } from '../../../../core/domain/reportLayout';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 import type { Template } from './useTemplates';

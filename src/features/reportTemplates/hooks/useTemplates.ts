@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { reportTemplateApi } from '../../../../core/contracts/reportTemplates';
 import {
   builtInLayout,
@@ -7,6 +6,7 @@ import {
 } from '../../../../core/domain/reportLayout';
 import { REPORT_KEYS } from '../../../../core/domain/reportSources';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useWholeList } from '../../../shared/infrastructure/query';
 

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReportPreview } from '../../../../core/contracts/reports';
 import type { Fact, TableChart } from '../../../../core/contracts/table';
 import { showBriefly, showValue } from '../../../../core/domain/table';
 import { useFormats } from '../../../shared/application/formats';
-import { Card, DetailCard, EmptyState, Grid, Text } from '../../../shared/ui';
+import { useTranslation } from '../../../shared/application/translation';
+import {
+  BelowTheFold,
+  Card,
+  DetailCard,
+  EmptyState,
+  Grid,
+  Text,
+} from '../../../shared/ui';
 import { Chart } from '../../../shared/ui/charts/Chart';
 import { PreviewTable } from './PreviewTable';
 
@@ -75,7 +82,9 @@ export function Preview({ preview }: { preview: ReportPreview }): ReactElement {
       )}
       <View className="gap-2">
         {lines.length > 0 ? (
-          <PreviewTable preview={preview} />
+          <BelowTheFold>
+            <PreviewTable preview={preview} />
+          </BelowTheFold>
         ) : (
           <EmptyState
             title={t('reports.emptyTitle')}

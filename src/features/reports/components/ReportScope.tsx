@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReportKey } from '../../../../core/domain/reportSources';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chips, DayPicker, FieldRow, Grid, Select } from '../../../shared/ui';
 import { usePartyOptions } from '../hooks/usePartyOptions';
 import type { Choice, ReportViewModel } from '../hooks/useReport';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { ReportKey } from '../../../../core/domain/reportSources';
+import { useTranslation } from '../../../shared/application/translation';
 import { useFirms } from '../../parties';
 import { useWorkerOptions } from '../../workers';
 

@@ -1,9 +1,9 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REPORT_FORMATS } from '../../../../core/contracts/reports';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
   Button,

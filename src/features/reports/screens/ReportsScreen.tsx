@@ -13,8 +13,8 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReportKey } from '../../../../core/domain/reportSources';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
   Grid,

@@ -1,7 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Slots } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { PartyAction } from '../../ledger';
 import { useRelease } from '../hooks/useRelease';
 import { ReleaseSheet } from './ReleaseSheet';

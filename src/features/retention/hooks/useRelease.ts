@@ -1,9 +1,9 @@
 import Big from 'big.js';
-import { useTranslation } from 'react-i18next';
 import { ledgerApi } from '../../../../core/contracts/ledger';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { retentionApi } from '../../../../core/contracts/retention';
 import type { Decimal } from '../../../../core/domain/decimal';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { useRead, useWrite } from '../../../shared/infrastructure/query';
 import { useDialogs } from '../../../shared/ui';

@@ -1,7 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { IconButton } from '../../../shared/ui';
 
 export function SettingsButton(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StatementCheck } from '../../../../core/domain/statement';
 import { entryTitle } from '../../../../core/locales/entryTitle';
 import type { Formats } from '../../../../core/locales/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailRow, Panel, RowCard, Text } from '../../../shared/ui';
 
 const MOST_ENTRIES_NAMED = 10;

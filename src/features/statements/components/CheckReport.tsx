@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard, Notice, Section } from '../../../shared/ui';
 import type { CheckedStatement } from '../hooks/useStatementCheck';
 import { CheckCard } from './CheckCard';

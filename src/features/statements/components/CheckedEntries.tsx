@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { effectOnBalance } from '../../../../core/domain/ledger';
 import { entryTitle } from '../../../../core/locales/entryTitle';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, RowCard, Section, Text } from '../../../shared/ui';
 import type { CheckedStatement } from '../hooks/useStatementCheck';
 

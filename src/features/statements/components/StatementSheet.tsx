@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, ButtonRow, Loaded, Sheet, Text } from '../../../shared/ui';
 import { useStatementSheet } from '../hooks/useStatementSheet';
 import { Fingerprint } from './Fingerprint';

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Statement } from '../../../../core/contracts/statements';
 import {
   checkAgainstOlder,
@@ -10,6 +9,7 @@ import {
 } from '../../../../core/domain/statement';
 import { createFormats, type Formats } from '../../../../core/locales/formats';
 import { usePorts } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { useAction } from '../../../shared/infrastructure/query';
 import { usePickStatement } from './usePickStatement';
 

@@ -1,6 +1,6 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

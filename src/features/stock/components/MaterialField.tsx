@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { SelectField } from '../../../shared/ui';
 import { useMaterials } from '../hooks/useMaterials';
 import { MaterialSheet } from './MaterialSheet';

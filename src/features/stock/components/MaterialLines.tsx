@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, Panel, useFieldList } from '../../../shared/ui';
 import { MaterialField } from './MaterialField';
 import { MaterialQtyField } from './MaterialQtyField';

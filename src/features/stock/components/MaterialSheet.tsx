@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   materialApi,
   type Material,
 } from '../../../../core/contracts/materials';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, DecimalField, FormSheet, TextField } from '../../../shared/ui';
 import { useMaterialSheet } from '../hooks/useMaterialSheet';
 

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StockTxn } from '../../../../core/contracts/stock';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard } from '../../../shared/ui';
 import { usePlaceNames } from '../hooks/usePlaceNames';
 

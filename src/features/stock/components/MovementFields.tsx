@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   QUALITY_GRADES,
   type MovementKind,
 } from '../../../../core/domain/stock';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ChoiceField,
   DateField,

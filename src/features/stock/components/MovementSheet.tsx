@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   stockApi,
   type StockEntryInput,
 } from '../../../../core/contracts/stock';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoField } from '../../../shared/photos';
 import { ChoiceField, FormSheet } from '../../../shared/ui';
 import { useMovementSheet } from '../hooks/useMovementSheet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { stockApi } from '../../../../core/contracts/stock';
 import { useFormats } from '../../../shared/application/formats';
 import type { SummaryProps } from '../../../shared/application/queuedKinds';
+import { useTranslation } from '../../../shared/application/translation';
 import { Text } from '../../../shared/ui';
 import { useMaterial } from '../hooks/useMaterials';
 import { usePlaceNames } from '../hooks/usePlaceNames';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import {
   stockCountApi,
@@ -10,6 +9,7 @@ import type { CountState } from '../../../../core/domain/stockCounts';
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

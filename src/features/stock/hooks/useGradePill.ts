@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { QualityGrade } from '../../../../core/domain/stock';
+import { useTranslation } from '../../../shared/application/translation';
 import type { PillProps, StatusTone } from '../../../shared/ui';
 
 const TONES: Record<QualityGrade, StatusTone> = {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import {
   materialApi,
   type Material,
 } from '../../../../core/contracts/materials';
 import type { InputOf } from '../../../../core/contracts/operation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 

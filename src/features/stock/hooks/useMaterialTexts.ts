@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Material } from '../../../../core/contracts/materials';
 import { isLowStock } from '../../../../core/domain/stock';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import type { PillProps } from '../../../shared/ui';
 
 export type MaterialTexts = Record<

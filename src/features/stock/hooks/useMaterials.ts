@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   materialApi,
   type Material,
@@ -13,6 +12,7 @@ import {
   type Loadable,
   type LoadableList,
 } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { zeroOrMore } from '../../../../core/contracts/fields';
 import type { Day } from '../../../../core/domain/calendar';
 import { lineAmount } from '../../../../core/domain/money';
 import type { MovementKind } from '../../../../core/domain/stock';
 import { onSiteQty } from '../../../../core/domain/stockLimits';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { useFieldValue } from '../../../shared/ui';
 import { useMaterial } from './useMaterials';

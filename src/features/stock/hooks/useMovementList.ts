@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   stockApi,
   stockTxnKind,
@@ -13,6 +12,7 @@ import {
 import { useFormats } from '../../../shared/application/formats';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePendingItems } from '../../../shared/infrastructure/outbox';
 import { usePagedList } from '../../../shared/infrastructure/query';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   stockTxnKind,
   type StockEntryInput,
@@ -6,6 +5,7 @@ import {
 import { refuseFutureDay, type Day } from '../../../../core/domain/calendar';
 import { notFound, Refusal } from '../../../../core/domain/refusal';
 import { refuseBeyondTotals } from '../../../../core/domain/stockLimits';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import {
   MOVEMENT_KINDS,
   type MovementKind,
 } from '../../../../core/domain/stock';
+import { useTranslation } from '../../../shared/application/translation';
 import { useDisclosure, type Action } from '../../../shared/ui';
 import { MOVEMENT_ICONS } from '../components/movementIcons';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Material } from '../../../../core/contracts/materials';
 import { sum } from '../../../../core/domain/decimal';
 import { isLowStock } from '../../../../core/domain/stock';
@@ -9,6 +8,7 @@ import {
   useSearchedList,
   type SearchedList,
 } from '../../../shared/application/search';
+import { useTranslation } from '../../../shared/application/translation';
 import { useMaterials } from './useMaterials';
 import { useMaterialTexts, type MaterialTexts } from './useMaterialTexts';
 import { useRecording, type Recording } from './useRecording';

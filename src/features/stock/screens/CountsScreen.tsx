@@ -1,8 +1,8 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { stockCountApi } from '../../../../core/contracts/stockCounts';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DateField,
   FormSheet,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
   Button,

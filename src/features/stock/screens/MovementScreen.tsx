@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { stockApi } from '../../../../core/contracts/stock';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { PhotoStrip } from '../../../shared/photos';
 import { Slot } from '../../../shared/slots/Slot';
 import {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MOVEMENT_KINDS,
   type MovementKind,
 } from '../../../../core/domain/stock';
+import { useTranslation } from '../../../shared/application/translation';
 import { Chips, QuickActions } from '../../../shared/ui';
 import { MovementList } from '../components/MovementList';
 import { MovementSheet } from '../components/MovementSheet';

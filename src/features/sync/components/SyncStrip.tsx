@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { PageColumn, Text } from '../../../shared/ui';
 import { useSiteDataTime } from '../hooks/useSiteReads';
 import { useSyncStatus } from '../hooks/useSyncStatus';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useNavigator } from '../../../shared/application/navigation';
 import { useService } from '../../../shared/application/services';
+import { useTranslation } from '../../../shared/application/translation';
 import { OUTBOX } from '../../../shared/infrastructure/outbox';
 import { isUntold } from '../../../shared/infrastructure/outbox/items';
 import { useDialogs } from '../../../shared/ui';

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Instant } from '../../../../core/domain/calendar';
 import type { LoadableList } from '../../../shared/application/loadable';
 import type { QueuedKind } from '../../../shared/application/queuedKinds';
 import { useService } from '../../../shared/application/services';
 import { useSlices } from '../../../shared/application/slice';
+import { useTranslation } from '../../../shared/application/translation';
 import { OUTBOX } from '../../../shared/infrastructure/outbox';
 import {
   isSetAside,
@@ -13,7 +13,7 @@ import {
   type OutboxItem,
 } from '../../../shared/infrastructure/outbox/items';
 import { SENDER } from '../../../shared/infrastructure/outbox/sender';
-import { useOutboxItems } from '../../../shared/infrastructure/outbox/usePendingItems';
+import { useOutboxItems } from '../../../shared/infrastructure/outbox/useOutbox';
 import { useAction } from '../../../shared/infrastructure/query';
 import type { Action } from '../../../shared/ui';
 import { useSiteDataTime } from './useSiteReads';

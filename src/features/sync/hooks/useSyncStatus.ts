@@ -6,7 +6,7 @@ import {
   isWaiting,
 } from '../../../shared/infrastructure/outbox/items';
 import { SENDER } from '../../../shared/infrastructure/outbox/sender';
-import { useOutboxItems } from '../../../shared/infrastructure/outbox/usePendingItems';
+import { useOutboxItems } from '../../../shared/infrastructure/outbox/useOutbox';
 import { useIsOnline } from '../../../shared/infrastructure/query';
 
 // One failed send is everyday life on a site, and no reason to say anything.
@@ -21,7 +21,7 @@ export interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const navigator = useNavigator();
-  const items = useOutboxItems();
+  const items = useOutboxItems({ shouldYield: true });
   const { actor } = useService(SENDER);
   const whileOnline = useSyncExternalStore(
     useCallback(onChange => actor.subscribe(onChange).unsubscribe, [actor]),

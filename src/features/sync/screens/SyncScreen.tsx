@@ -1,8 +1,8 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shared/application/formats';
 import { MendingContext } from '../../../shared/application/queuedKinds';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   DetailCard,
   DetailHeader,

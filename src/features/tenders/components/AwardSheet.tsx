@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { tenderApi, type Bid } from '../../../../core/contracts/tenders';
 import { isReasonNeeded } from '../../../../core/domain/tenders';
+import { useTranslation } from '../../../shared/application/translation';
 import { FormSheet, Notice, Text, TextField } from '../../../shared/ui';
 import { useAward } from '../hooks/useAward';
 import { BidFigures } from './BidFigures';

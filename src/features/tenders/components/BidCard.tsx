@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../../core/contracts/tenders';
+import { useTranslation } from '../../../shared/application/translation';
 import { Button, ButtonRow, Card, type StatusTone } from '../../../shared/ui';
 import { BidFigures } from './BidFigures';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../../core/contracts/tenders';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailRow, Panel } from '../../../shared/ui';
 
 interface Props {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   tenderApi,
   type Bid,
@@ -9,6 +8,7 @@ import {
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import { valueOfBid } from '../../../../core/domain/tenders';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   Button,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tender } from '../../../../core/contracts/tenders';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { ListFrame, Pill, RowCard, Text } from '../../../shared/ui';
 import {
   useComparison,

@@ -3,13 +3,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   tenderApi,
   type Bid,
   type Tender,
 } from '../../../../core/contracts/tenders';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   Button,
   ButtonRow,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { tenderApi, type Tender } from '../../../../core/contracts/tenders';
+import { useTranslation } from '../../../shared/application/translation';
 import { FormSheet, TextField } from '../../../shared/ui';
 import { OrderLineFields } from '../../workOrders';
 import { useTenderSheet } from '../hooks/useTenderSheet';

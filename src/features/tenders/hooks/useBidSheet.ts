@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import {
   tenderApi,
@@ -6,6 +5,7 @@ import {
   type Tender,
 } from '../../../../core/contracts/tenders';
 import { Refusal } from '../../../../core/domain/refusal';
+import { useTranslation } from '../../../shared/application/translation';
 import { useAction, useWrite } from '../../../shared/infrastructure/query';
 
 export type TypedBid = InputOf<typeof tenderApi.putBid>;

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tender } from '../../../../core/contracts/tenders';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { itemTitle } from '../../../../core/domain/itemTitle';
+import { useTranslation } from '../../../shared/application/translation';
 
 export interface Price {
   rate?: Decimal | null;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { tenderApi, type Tender } from '../../../../core/contracts/tenders';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
@@ -7,6 +6,7 @@ import {
   useParams,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import {
   tenderApi,
   type TenderSummary,
 } from '../../../../core/contracts/tenders';
 import type { LoadableList } from '../../../shared/application/loadable';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useProject } from '../../../shared/application/workspace';
 import { usePagedList } from '../../../shared/infrastructure/query';
 import type { PillProps } from '../../../shared/ui';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ImportedRate } from '../../../../core/contracts/tenders';
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { SheetImportScreen } from '../../../shared/sheets';
 import { HeroBanner, RowCard } from '../../../shared/ui';
 import { useBidImport } from '../hooks/useBidImport';

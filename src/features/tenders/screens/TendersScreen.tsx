@@ -1,8 +1,8 @@
 import Gavel from 'lucide-react-native/icons/gavel';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TenderSummary } from '../../../../core/contracts/tenders';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   ListFrame,
   Pill,

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PricedItem } from '../../../../core/contracts/workOrders';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { ListFrame, RowCard, Text, type StatusTone } from '../../../shared/ui';
 
 interface ItemListProps<Line> {

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WorkOrder } from '../../../../core/contracts/workOrders';
 import { useFormats } from '../../../shared/application/formats';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useTranslation } from '../../../shared/application/translation';
 import { ItemList } from './ItemList';
 
 export function OrderItems({

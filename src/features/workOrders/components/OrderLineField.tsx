@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { itemTitle } from '../../../../core/domain/itemTitle';
@@ -8,6 +7,7 @@ import {
   qtyLeftToOrder,
 } from '../../../../core/domain/workOrders';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { DecimalField, FieldRow, Notice, Text } from '../../../shared/ui';
 import type { OrderableItem } from '../hooks/useOrderableItems';

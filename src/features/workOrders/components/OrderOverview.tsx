@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   workOrderApi,
@@ -9,6 +8,7 @@ import {
 import { ADMIN_APPROVAL } from '../../../../core/domain/approval';
 import { isOpenOrder } from '../../../../core/domain/workOrders';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
   Button,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   workOrderApi,
   type WorkOrder,
 } from '../../../../core/contracts/workOrders';
+import { useTranslation } from '../../../shared/application/translation';
 import { FormSheet, TextField } from '../../../shared/ui';
 import { PartyField } from '../../parties';
 import { useOrderSheet } from '../hooks/useOrderSheet';

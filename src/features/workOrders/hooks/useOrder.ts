@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   workOrderApi,
   type WorkOrder,
@@ -9,6 +8,7 @@ import {
   useParams,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { OrderSummary } from '../../../../core/contracts/workOrders';
+import { useTranslation } from '../../../shared/application/translation';
 
 export function useOrderName(): (
   order: Pick<OrderSummary, 'number' | 'title'>,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { OrderSummary } from '../../../../core/contracts/workOrders';
+import { useTranslation } from '../../../shared/application/translation';
 import type { PillProps } from '../../../shared/ui';
 import { useApprovalPill } from '../../approvals';
 

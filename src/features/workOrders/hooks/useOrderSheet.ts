@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import {
   workOrderApi,
   type WorkOrder,
 } from '../../../../core/contracts/workOrders';
 import { useNavigator } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { workerApi, type Worker } from '../../../../core/contracts/workers';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { DateField, FormSheet } from '../../../shared/ui';
 import { shownPay } from '../application/shownPay';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PAYERS, WORKER_KINDS } from '../../../../core/domain/wages';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { ChoiceField, DecimalField, useFieldValue } from '../../../shared/ui';
 

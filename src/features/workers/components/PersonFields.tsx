@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { DateField, TextField } from '../../../shared/ui';
 import { PartyField } from '../../parties';
 

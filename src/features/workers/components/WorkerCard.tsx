@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WorkerFacts } from '../../../../core/contracts/workers';
+import { useTranslation } from '../../../shared/application/translation';
 import { RowCard } from '../../../shared/ui';
 import { useWorkerTexts } from '../hooks/useWorkerTexts';
 

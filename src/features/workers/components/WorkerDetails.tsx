@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Worker } from '../../../../core/contracts/workers';
 import { firstJoined, stintsOf } from '../../../../core/domain/stints';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 import { DetailCard, Grid } from '../../../shared/ui';
 import { useWorkerTexts } from '../hooks/useWorkerTexts';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { workerApi } from '../../../../core/contracts/workers';
 import type { Day } from '../../../../core/domain/calendar';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { workerApi, type Worker } from '../../../../core/contracts/workers';
 import { useNavigator } from '../../../shared/application/navigation';
 import {
   useSearchedList,
   type SearchedList,
 } from '../../../shared/application/search';
+import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
   useWorkspace,

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { workerApi, type Worker } from '../../../../core/contracts/workers';
 import { pickById, type Loadable } from '../../../shared/application/loadable';
 import {
   useParams,
   useSectionLink,
 } from '../../../shared/application/navigation';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import {
   useAction,

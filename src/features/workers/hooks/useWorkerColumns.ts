@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { WorkerFacts } from '../../../../core/contracts/workers';
+import { useTranslation } from '../../../shared/application/translation';
 import type { Column } from '../../../shared/ui';
 import { useWorkerTexts } from './useWorkerTexts';
 

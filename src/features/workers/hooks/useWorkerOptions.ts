@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Worker } from '../../../../core/contracts/workers';
+import { useTranslation } from '../../../shared/application/translation';
 import { useWorkers } from './useWorkers';
 
 export interface WorkerChoice {

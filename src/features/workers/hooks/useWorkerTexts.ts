@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Worker } from '../../../../core/contracts/workers';
 import type { Day } from '../../../../core/domain/calendar';
 import type { PayTerms } from '../../../../core/domain/wages';
 import { useFormats } from '../../../shared/application/formats';
+import { useTranslation } from '../../../shared/application/translation';
 
 interface WorkerTexts {
   rateOf(terms: Pick<PayTerms, 'kind' | 'rate'>): string;

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
   DetailHeader,

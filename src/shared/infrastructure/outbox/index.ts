@@ -1,7 +1,8 @@
 export { OUTBOX } from './outbox';
+export { useUnsentCount } from './useOutbox';
 export {
+  useNewestItem,
   usePendingItems,
-  useUnsentCount,
   type PendingItem,
 } from './usePendingItems';
 export { useQueuedWrite } from './useQueuedWrite';

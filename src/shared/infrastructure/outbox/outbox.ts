@@ -54,6 +54,9 @@ interface Needs extends Pick<Ports, 'storage' | 'device'> {
 const indexById = (items: OutboxItem[]): Map<string, OutboxItem> =>
   new Map(items.map(item => [item.id, item]));
 
+const byPosition = (a: OutboxItem, b: OutboxItem): number =>
+  a.position - b.position;
+
 const backInQueue = (item: OutboxItem): OutboxItem => ({
   ...item,
   verdict: undefined,
@@ -75,13 +78,21 @@ export function createOutbox({
     if (owner !== state.getState().owner || saved.length + gone.length === 0) {
       return;
     }
+    const { items } = state.getState();
+    const last = items.at(-1);
+    const inOrder = [...saved].sort(byPosition);
+    // An item keeps its position, so those past the end are new and the rest need no look.
+    if (gone.length === 0 && (!last || byPosition(last, inOrder[0]!) < 0)) {
+      state.setState({ items: items.concat(inOrder) });
+      return;
+    }
     const changed = indexById([...saved, ...gone]);
-    state.setState(({ items }) => ({
+    state.setState({
       items: items
         .filter(({ id }) => !changed.has(id))
-        .concat(saved)
-        .sort((a, b) => a.position - b.position),
-    }));
+        .concat(inOrder)
+        .sort(byPosition),
+    });
   }
 
   async function save(owner: string, items: OutboxItem[]): Promise<void> {

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import type {
   InputOf,
   Operation,
@@ -7,11 +6,11 @@ import type {
 } from '../../../../core/contracts/operation';
 import type { SyncKind } from '../../../../core/contracts/sync';
 import type { Instant } from '../../../../core/domain/calendar';
+import { hasSameItems } from '../../application/hasSameItems';
 import type { Loadable } from '../../application/loadable';
-import { useService } from '../../application/services';
 import { useProject } from '../../application/workspace';
-import { isApplied, isMissingFrom, isWaiting, type OutboxItem } from './items';
-import { OUTBOX } from './outbox';
+import { isMissingFrom, isWaiting, type OutboxItem } from './items';
+import { useOutbox, type Urgency } from './useOutbox';
 
 export interface PendingItem<Op extends Operation> {
   id: string;
@@ -37,33 +36,60 @@ function viewOf(item: OutboxItem): PendingItem<Operation> {
   return view;
 }
 
-export const useOutboxItems = (): OutboxItem[] =>
-  useStore(useService(OUTBOX).state, ({ items }) => items);
+/** Gives the same list for as long as the wanted items stay the same. */
+function selectViews(
+  isWanted: (item: OutboxItem) => boolean,
+): (items: OutboxItem[]) => PendingItem<Operation>[] {
+  let lastItems: OutboxItem[] = [];
+  let lastViews: PendingItem<Operation>[] = [];
+  return items => {
+    if (items !== lastItems) {
+      const found = items.filter(isWanted).map(viewOf);
+      lastItems = items;
+      lastViews = hasSameItems(found, lastViews) ? lastViews : found;
+    }
+    return lastViews;
+  };
+}
+
+interface Options<Op extends Operation> extends Urgency {
+  /** Keeps only the items with this value in this field. */
+  where?: [field: keyof InputOf<Op> & string, value: unknown];
+}
 
 /** The project's queued items that `source` doesn't hold yet, oldest first. */
 export function usePendingItems<Op extends Operation>(
   { name }: SyncKind<Op>,
   { readAt = 0 }: Loadable<unknown>,
+  { where, ...urgency }: Options<Op> = {},
 ): PendingItem<Op>[] {
-  const items = useOutboxItems();
   const projectId = useProject().id;
-  return useMemo(
+  const [field, value] = where ?? [];
+  const select = useMemo(
     () =>
-      items
-        .filter(
-          item =>
-            item.op.kind === name &&
-            item.projectId === projectId &&
-            isMissingFrom(readAt, item),
-        )
-        .map(viewOf) as PendingItem<Op>[],
-    [items, name, projectId, readAt],
+      selectViews(
+        item =>
+          item.op.kind === name &&
+          (!field || item.op.payload[field] === value) &&
+          item.projectId === projectId &&
+          isMissingFrom(readAt, item),
+      ),
+    [name, field, value, projectId, readAt],
   );
+  return useOutbox(select, urgency) as PendingItem<Op>[];
 }
 
-/** What only this device has: waiting items and those set aside. */
-export const useUnsentCount = (): number =>
-  useStore(
-    useService(OUTBOX).state,
-    ({ items }) => items.filter(item => !isApplied(item)).length,
-  );
+/** The item queued last, if it is wanted. A row can show it before its list has caught up. */
+export function useNewestItem<Op extends Operation>(
+  { name }: SyncKind<Op>,
+  isWanted: (item: PendingItem<Op>) => boolean,
+): PendingItem<Op> | undefined {
+  return useOutbox(items => {
+    const item = items.at(-1);
+    const view =
+      item?.op.kind === name &&
+      isWaiting(item) &&
+      (viewOf(item) as PendingItem<Op>);
+    return view && isWanted(view) ? view : undefined;
+  });
+}

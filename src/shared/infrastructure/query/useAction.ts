@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRetryable, toProblem } from '../../application/toProblem';
+import { useTranslation } from '../../application/translation';
 import { useDialogs } from '../../ui';
 
 interface ActionOptions {

@@ -4,7 +4,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Page } from '../../../../core/contracts/fields';
 import type {
   InputOf,
@@ -15,6 +14,7 @@ import type { Problem } from '../../../../core/contracts/problem';
 import type { Loadable, LoadableList } from '../../application/loadable';
 import { useService } from '../../application/services';
 import { toProblem } from '../../application/toProblem';
+import { useTranslation } from '../../application/translation';
 import { API } from '../http/api';
 import { SENDER } from '../outbox/sender';
 import { useUser } from '../session/session';

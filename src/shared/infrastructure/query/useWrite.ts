@@ -1,10 +1,10 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as newKey } from 'uuid';
 import type { InputOf, Operation } from '../../../../core/contracts/operation';
 import { Refusal } from '../../../../core/domain/refusal';
 import { useService } from '../../application/services';
+import { useTranslation } from '../../application/translation';
 import { useDialogs } from '../../ui';
 import { API } from '../http/api';
 import { hasStatus, type AnswerOf } from '../http/connection';

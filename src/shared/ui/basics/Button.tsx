@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useColours } from '../theme/colours';
 import { INKS } from '../theme/tones';
@@ -26,37 +26,39 @@ interface Props extends Action {
   isDisabled?: boolean;
 }
 
-export function Button({
-  label,
-  onPress,
-  variant = 'primary',
-  icon,
-  isBusy,
-  isDisabled,
-}: Props): ReactElement {
-  const colours = useColours();
-  const { box, tone } = VARIANTS[variant];
-  const height = variant === 'plain' ? 'min-h-11' : 'min-h-12';
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      disabled={isBusy || isDisabled}
-      onPress={onPress}
-      className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${height} ${box} ${isDisabled ? 'opacity-50' : ''}`}
-    >
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colours[INKS[tone].role]} />
-      ) : (
-        icon && <Icon icon={icon} size={18} tone={tone} />
-      )}
-      <Text
-        variant={variant === 'plain' ? 'label' : 'rowTitle'}
-        tone={tone}
-        className="shrink text-center"
+export const Button = memo(
+  ({
+    label,
+    onPress,
+    variant = 'primary',
+    icon,
+    isBusy,
+    isDisabled,
+  }: Props): ReactElement => {
+    const colours = useColours();
+    const { box, tone } = VARIANTS[variant];
+    const height = variant === 'plain' ? 'min-h-11' : 'min-h-12';
+    return (
+      <Touchable
+        aria-label={label}
+        aria-busy={isBusy}
+        disabled={isBusy || isDisabled}
+        onPress={onPress}
+        className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${height} ${box} ${isDisabled ? 'opacity-50' : ''}`}
       >
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colours[INKS[tone].role]} />
+        ) : (
+          icon && <Icon icon={icon} size={18} tone={tone} />
+        )}
+        <Text
+          variant={variant === 'plain' ? 'label' : 'rowTitle'}
+          tone={tone}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../application/translation';
 import { Pill, type PillProps } from './Pill';
 
 export const usePendingPill = (): PillProps => ({

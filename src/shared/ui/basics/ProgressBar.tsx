@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Decimal } from '../../../../core/domain/decimal';
+import { useTranslation } from '../../application/translation';
 
 interface Props {
   percent: number | Decimal;

@@ -8,6 +8,8 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { STATUS_FILLS, type StatusTone } from '../theme/tones';
 
+const FACTS = 'flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1';
+
 interface Props {
   title: string;
   subtitle?: string | null;
@@ -32,48 +34,61 @@ export function RowCard({
   const Head = onPress ? Touchable : View;
   // Text is cut short only where a press leads to the rest of it.
   const lines = onPress ? 2 : undefined;
+  const figure = !!amount && (
+    <Text isFigure variant="cardTitle" className="max-w-full">
+      {amount}
+    </Text>
+  );
+  const status = pill && <Pill {...pill} />;
+  const facts = (
+    <>
+      <View className="shrink grow basis-28 gap-0.5">
+        <Text variant="rowTitle" numberOfLines={lines}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text tone="muted" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {figure && status ? (
+        <View className="max-w-full items-end gap-1">
+          {figure}
+          {status}
+        </View>
+      ) : (
+        figure || status
+      )}
+    </>
+  );
   return (
     <PressArea
       onPress={onPress}
-      className={`overflow-hidden rounded-xl border border-line bg-card ${onPress ? 'web:hover:border-input' : ''}`}
+      className={`gap-3 overflow-hidden rounded-xl border border-line bg-card p-4 ${onPress ? 'web:hover:border-input' : ''}`}
     >
-      <View className="gap-3 p-[16px]">
+      {icon ? (
         <Head
           onPress={onPress}
           className="flex-row items-center gap-3 rounded-md"
         >
-          {icon && <IconTile icon={icon} />}
-          <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-            <View className="shrink grow basis-28 gap-0.5">
-              <Text variant="rowTitle" numberOfLines={lines}>
-                {title}
-              </Text>
-              {!!subtitle && (
-                <Text tone="muted" numberOfLines={lines}>
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-            {(!!amount || pill) && (
-              <View className="max-w-full items-end gap-1">
-                {!!amount && (
-                  <Text isFigure variant="cardTitle" className="max-w-full">
-                    {amount}
-                  </Text>
-                )}
-                {pill && <Pill {...pill} />}
-              </View>
-            )}
-          </View>
+          <IconTile icon={icon} />
+          <View className={`flex-1 ${FACTS}`}>{facts}</View>
         </Head>
-        {children}
-      </View>
+      ) : (
+        <Head onPress={onPress} className={`rounded-md ${FACTS}`}>
+          {facts}
+        </Head>
+      )}
+      {children}
       {strip && (
-        <View className={`px-[16px] py-2 ${STATUS_FILLS[strip.tone]}`}>
-          <Text variant="pill" tone={strip.tone}>
-            {strip.text}
-          </Text>
-        </View>
+        <Text
+          variant="pill"
+          tone={strip.tone}
+          className={`-mx-4 -mb-4 mt-1 px-4 py-2 ${STATUS_FILLS[strip.tone]}`}
+        >
+          {strip.text}
+        </Text>
       )}
     </PressArea>
   );

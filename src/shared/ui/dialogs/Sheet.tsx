@@ -5,10 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../application/translation';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { useIsDesk } from '../theme/windowShape';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { afterFrame } from '../../application/afterFrame';
 import { useDialogStore, type Question } from './dialogStore';
 
 const TOAST_MS = 3500;
@@ -32,15 +33,18 @@ export function useDialogs(): Dialogs {
       },
       toast: text => {
         const toast = { text };
-        setState({ toast });
         AccessibilityInfo.announceForAccessibility(text);
-        setTimeout(
-          () =>
-            setState(state =>
-              state.toast === toast ? { toast: null } : state,
-            ),
-          TOAST_MS,
-        );
+        // A sheet that is about to close would otherwise draw it first.
+        afterFrame(() => {
+          setState({ toast });
+          setTimeout(
+            () =>
+              setState(state =>
+                state.toast === toast ? { toast: null } : state,
+              ),
+            TOAST_MS,
+          );
+        });
       },
     };
   }, [setState]);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../application/toProblem';
+import { useTranslation } from '../../application/translation';
 import { Notice } from '../basics/Notice';
 import { ProblemNotice } from '../states/ProblemNotice';
 import { errorAt, useFormStatus } from './formStatus';

@@ -1,7 +1,6 @@
 import { createForm, FORM_ERROR } from 'final-form';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Form as FinalForm } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { createStore } from 'zustand';
 import {
@@ -10,6 +9,7 @@ import {
   type Checked,
 } from '../../../../core/contracts/problem';
 import { toProblem } from '../../application/toProblem';
+import { useTranslation } from '../../application/translation';
 import { FormStatusContext, type FormStatus } from './formStatus';
 import { checkValues } from './formValues';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
 import { Sheet } from '../dialogs/Sheet';

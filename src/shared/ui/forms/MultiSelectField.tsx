@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { Button } from '../basics/Button';
 import { ButtonRow } from '../basics/ButtonRow';
 import { useDisclosure } from '../dialogs/useDisclosure';

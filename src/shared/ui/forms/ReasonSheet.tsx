@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { reason } from '../../../../core/contracts/fields';
+import { useTranslation } from '../../application/translation';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 

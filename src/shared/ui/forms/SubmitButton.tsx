@@ -1,11 +1,23 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-final-form';
 import { Button } from '../basics/Button';
 import { useFormStatus } from './formStatus';
 
+const NOTICEABLE_MS = 150;
+
 export interface SubmitLook {
   submitLabel: string;
   isDanger?: boolean;
+}
+
+/** A save to the device is over before a spinner could be read. */
+function useIsTakingLong(isRunning: boolean): boolean {
+  const [isLong, setIsLong] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLong(isRunning), NOTICEABLE_MS);
+    return () => clearTimeout(timer);
+  }, [isRunning]);
+  return isRunning && isLong;
 }
 
 export function SubmitButton({
@@ -13,7 +25,7 @@ export function SubmitButton({
   isDanger,
 }: SubmitLook): ReactElement {
   const form = useForm();
-  const isBusy = useFormStatus(status => status.submitting);
+  const isBusy = useIsTakingLong(useFormStatus(status => !!status.submitting));
   return (
     <Button
       variant={isDanger ? 'danger' : 'primary'}

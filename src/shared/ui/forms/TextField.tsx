@@ -1,8 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { IconButton } from '../basics/IconButton';
 import { TextBox } from '../inputs/TextBox';
 import { useBoundField, type FieldProps } from './useBoundField';

@@ -2,11 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, type Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../application/formats';
 import { usePorts } from '../../application/services';
+import { useTranslation } from '../../application/translation';
 import { IconButton } from '../basics/IconButton';
 import { FieldFrame, inputBox, type FieldLabels } from './FieldFrame';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { Sheet } from '../dialogs/Sheet';
 import { EmptyState } from '../states/EmptyState';
 import { OptionRow } from './OptionRow';

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { TextBox } from './TextBox';

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { Button } from '../basics/Button';
 import { useDisclosure } from '../dialogs/useDisclosure';
 import type { FieldLabels } from './FieldFrame';

@@ -2,13 +2,14 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {
+  memo,
   startTransition,
   useEffect,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { useTextScale } from '../theme/windowShape';
@@ -20,50 +21,56 @@ interface Props {
   children?: ReactNode;
 }
 
-export function DetailHeader({ title, onEdit, children }: Props): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const textScale = useTextScale();
-  // Names the browser's tab, and this page in its history.
-  useEffect(
-    () => startTransition(() => navigation.setOptions({ title })),
-    [navigation, title],
-  );
-
-  const goBack = (): void => {
-    if (navigation.canGoBack()) {
-      navigation.goBack();
-      return;
-    }
-    // A reloaded or shared address has no screen under it.
-    navigation.dispatch(({ routeNames }) =>
-      CommonActions.reset({
-        routes: routeNames.slice(0, 1).map(name => ({ name })),
-      }),
+export const DetailHeader = memo(
+  ({ title, onEdit, children }: Props): ReactElement => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const textScale = useTextScale();
+    // Names the browser's tab, and this page in its history.
+    useEffect(
+      () => startTransition(() => navigation.setOptions({ title })),
+      [navigation, title],
     );
-  };
 
-  return (
-    <View className="border-b border-line">
-      <PageColumn className="flex-row items-center gap-2 py-2">
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.back')}
-          onPress={goBack}
-        />
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={textScale > 1 ? 2 : 1}
-          className="ml-1 flex-1"
-        >
-          {title}
-        </Text>
-        {children}
-        {onEdit && (
-          <IconButton icon={Pencil} label={t('common.edit')} onPress={onEdit} />
-        )}
-      </PageColumn>
-    </View>
-  );
-}
+    const goBack = (): void => {
+      if (navigation.canGoBack()) {
+        navigation.goBack();
+        return;
+      }
+      // A reloaded or shared address has no screen under it.
+      navigation.dispatch(({ routeNames }) =>
+        CommonActions.reset({
+          routes: routeNames.slice(0, 1).map(name => ({ name })),
+        }),
+      );
+    };
+
+    return (
+      <View className="border-b border-line">
+        <PageColumn className="flex-row items-center gap-2 py-2">
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={goBack}
+          />
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={textScale > 1 ? 2 : 1}
+            className="ml-1 flex-1"
+          >
+            {title}
+          </Text>
+          {children}
+          {onEdit && (
+            <IconButton
+              icon={Pencil}
+              label={t('common.edit')}
+              onPress={onEdit}
+            />
+          )}
+        </PageColumn>
+      </View>
+    );
+  },
+);

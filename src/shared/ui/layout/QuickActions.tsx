@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import type { Action } from '../basics/action';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';

@@ -6,8 +6,8 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { useLatest } from '../../application/useLatest';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';

@@ -1,8 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
+import { useTranslation } from '../../application/translation';
 import { Button } from '../basics/Button';
 import { PageColumn } from '../layout/PageColumn';
 import { ProblemNotice } from '../states/ProblemNotice';

@@ -27,6 +27,8 @@ interface Props<Item> {
   header?: ReactNode;
   /** Give it only when every row is exactly this high. It spares measuring them. */
   rowHeight?: number;
+  /** How many rows a phone shows before scrolling, where a tall header or tall rows leave room for few. */
+  rowsInSight?: number;
   groupOf?(item: Item): string | null;
   /** With these the list is a table at desk width. */
   columns?: readonly Column<Item>[];
@@ -41,13 +43,15 @@ export function ListFrame<Item>({
   empty,
   header,
   rowHeight = 0,
+  rowsInSight = 6,
   groupOf,
   columns,
   onRowPress,
 }: Props<Item>): ReactElement {
   const { data, problem } = source;
   const fontScale = useTextScale();
-  const table = useIsDesk() ? columns : undefined;
+  const isDesk = useIsDesk();
+  const table = isDesk ? columns : undefined;
   const refreshControl = usePullToRefresh(source);
   const headerHeight = useRef(0);
   const lineHeight = table ? TABLE_ROW_HEIGHT : rowHeight + ROW_GAP;
@@ -125,7 +129,7 @@ export function ListFrame<Item>({
       onEndReached={
         source.hasMore && !problem ? () => source.loadMore?.() : undefined
       }
-      initialNumToRender={table ? 14 : 6}
+      initialNumToRender={isDesk ? 14 : rowsInSight}
       maxToRenderPerBatch={6}
       windowSize={5}
       removeClippedSubviews={false}

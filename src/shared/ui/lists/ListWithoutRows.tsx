@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LoadableList } from '../../application/loadable';
+import { useTranslation } from '../../application/translation';
 import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
 import { Spinner } from '../states/Spinner';
 

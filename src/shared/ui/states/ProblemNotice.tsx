@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Problem } from '../../../../core/contracts/problem';
+import { useTranslation } from '../../application/translation';
 import { Notice } from '../basics/Notice';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useTranslation } from '../../application/translation';
 import { useColours } from '../theme/colours';
 
 export function Spinner({ label }: { label?: string }): ReactElement {
