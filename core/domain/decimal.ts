@@ -40,8 +40,9 @@ export const roundTo = (value: Numeric, decimals: number): Big =>
 export const toQuantity = (value: Numeric): Decimal =>
   roundTo(value, QUANTITY_DECIMALS).toFixed();
 
+// Big would work out twenty places, which is slow, only for them to be rounded away.
+const Hundredths = Object.assign(Big(), { DP: 2, RM: Big.roundHalfUp });
+
 /** `part` as a percentage of `whole`, or null with nothing under the line. */
 export const percentage = (part: Numeric, whole: Numeric): Decimal | null =>
-  Big(whole).eq(0)
-    ? null
-    : roundTo(Big(part).times(100).div(whole), 2).toFixed();
+  Big(whole).eq(0) ? null : Hundredths(part).times(100).div(whole).toFixed();

@@ -3,6 +3,7 @@ import { clientReceiptApi } from '../../core/contracts/clientReceipts';
 import { companyApi } from '../../core/contracts/companies';
 import { dashboardApi } from '../../core/contracts/dashboard';
 import { fieldNoteApi } from '../../core/contracts/fieldNotes';
+import { progressApi } from '../../core/contracts/progress';
 import { normApi } from '../../core/contracts/reconciliation';
 import { stockApi } from '../../core/contracts/stock';
 import { trendApi } from '../../core/contracts/trends';
@@ -18,6 +19,23 @@ const read = (
   operation = dashboardApi.read,
   range = undefined,
 ) => admin.call(operation, { id: projectId, range });
+
+test('the values planned and installed are totals of rounded lines, and the share is exact', async () => {
+  const company = await newCompany();
+  for (let line = 0; line < 3; line++) {
+    const { id } = await company.addBoqItem({ plannedQty: '3', rate: '0.335' });
+    await company.admin.call(progressApi.log, {
+      boqItemId: id,
+      qty: '1',
+      date: today(),
+    });
+  }
+  expect(await read(company)).toMatchObject({
+    plannedValue: '3.03',
+    installedValue: '1.02',
+    percentComplete: '33.33',
+  });
+});
 
 describe('an empty project', () => {
   test.each([

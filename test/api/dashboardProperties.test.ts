@@ -13,9 +13,11 @@ import { workerApi } from '../../core/contracts/workers';
 import { workOrderApi } from '../../core/contracts/workOrders';
 import { totalOf } from '../../core/domain/money';
 import { today } from '../support/company';
+import { runJob } from '../support/jobs';
 import { newPayer } from '../support/payouts';
 import { day, ON_PIECE_RATE, payrollOf } from '../support/payroll';
 import { plainFigures } from '../support/plainFigures';
+import { driftedSums, foldSums } from '../support/runningSums';
 
 const reason = 'As agreed';
 
@@ -136,6 +138,16 @@ async function writesOn(site) {
         ...(await some(attendanceApi, n)),
         status: 'half',
       }),
+    changeGang: n =>
+      admin.call(workerApi.update, {
+        id: mason.id,
+        contractorId: pick([partyId, null], n),
+      }),
+    foldSums,
+    async markThenRefreshByJob(n) {
+      await wages.mark(mason, n);
+      await runJob('refreshStaleAccruals');
+    },
     rise: n =>
       admin.call(workerApi.update, {
         id: mason.id,
@@ -199,17 +211,19 @@ test('after every write, edit and offset, the figures are those of a plain recom
     if (status === 'fulfilled') {
       accepted.add(name);
     }
-    const [{ costs, ...progress }, plain] = await Promise.all([
+    const [{ costs, ...progress }, plain, drifted] = await Promise.all([
       read(dashboardApi.read),
       plainFigures(site.companyId, today()),
+      driftedSums(site.companyId),
     ]);
     const figures = Object.keys(plain).map(key => [
       key,
       Number(costs[key] ?? progress[key]),
     ]);
-    expect({ step, name, ...Object.fromEntries(figures) }).toEqual({
+    expect({ step, name, drifted, ...Object.fromEntries(figures) }).toEqual({
       step,
       name,
+      drifted: [],
       ...plain,
     });
   }

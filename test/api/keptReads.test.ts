@@ -1,5 +1,7 @@
 import { afterEach, expect, it } from '@jest/globals';
 import { boqApi } from '../../core/contracts/boq';
+import { partyApi } from '../../core/contracts/parties';
+import { projectApi } from '../../core/contracts/projects';
 import { drawPhoto } from '../../dev/sample/photos';
 import { isMissingFrom } from '../../src/shared/infrastructure/outbox/items';
 import { runSql } from '../support/database';
@@ -52,6 +54,24 @@ it('starts offline with a list larger than one stored value may be', async () =>
     data: bill.getCurrentResult().data,
     dataUpdatedAt: bill.getCurrentResult().dataUpdatedAt,
   });
+});
+
+it('lets go of a closed screen’s oversized list, and keeps the small ones read before it', async () => {
+  const { site, phone, bill, storedKeys } = await withBill({ extraItems: 800 });
+  const isStored = async path =>
+    (await storedKeys('cache:')).some(key => key.includes(`"${path}"`));
+  const parties = phone.watch(partyApi.list, {}, 'wholeList');
+  await until(() => isStored('/parties'));
+  await bill.refetch();
+  parties.destroy();
+  bill.destroy();
+
+  phone.watch(projectApi.read, { id: site.projectId });
+  await until(async () => !(await isStored('/boq-items')));
+  phone.watch(projectApi.list, {});
+  await until(() => isStored('/projects'));
+
+  expect(await isStored('/parties')).toBe(true);
 });
 
 it('clears cached reads at sign-out and keeps the outbox', async () => {

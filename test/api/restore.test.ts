@@ -8,6 +8,7 @@ import { builtServers } from '../support/builtServers';
 import { newCompany, PASSWORD, today, visitor } from '../support/company';
 import { runSql } from '../support/database';
 import { newPhone, switchOffPhones } from '../support/outbox/phone';
+import { driftedSums } from '../support/runningSums';
 import { forkServer, newDatabaseUrl } from '../support/testServer';
 
 const releases = readdirSync('test/formats', { withFileTypes: true })
@@ -75,6 +76,14 @@ for (const release of releases) {
         await response.text();
         // A record may have expired since, such as a photo that nothing shows.
         expect(`${response.status} ${path}`).toMatch(/^(200|404)/);
+      }
+
+      for (const { id } of await runSql(
+        'select id from companies',
+        [],
+        databaseUrl,
+      )) {
+        expect(await driftedSums(id, databaseUrl)).toEqual([]);
       }
 
       const {

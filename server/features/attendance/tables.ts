@@ -4,6 +4,7 @@ import {
   date,
   doublePrecision,
   index,
+  integer,
   numeric,
   pgTable,
   text,
@@ -19,6 +20,7 @@ import type { Decimal } from '../../../core/domain/decimal';
 import {
   companyKey,
   companyOwned,
+  companyWall,
   instant,
   oneOfItsValues,
   refersTo,
@@ -61,6 +63,23 @@ export const attendance = pgTable(
     index('attendance_unrun')
       .on(table.companyId, table.projectId, table.workerId)
       .where(isNull(table.payrollRunId)),
+  ],
+);
+
+/** Running sums of each gang's marks by day. A worker's days count for the gang that they are in now. */
+export const attendanceSums = pgTable(
+  'attendance_sums',
+  {
+    companyId: companyKey.companyId,
+    projectId: uuid().notNull(),
+    date: date().notNull(),
+    contractorId: uuid(),
+    status: text({ enum: ATTENDANCE_STATUSES }).notNull(),
+    marks: integer().notNull(),
+  },
+  table => [
+    companyWall(table),
+    index().on(table.companyId, table.projectId, table.date),
   ],
 );
 

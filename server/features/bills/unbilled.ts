@@ -6,7 +6,7 @@ import { toMoney, totalOf } from '../../../core/domain/money';
 import { valueOfUnbilled } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
-import { isAcceptedDelivery, stockTransactions } from '../stock';
+import { isAcceptedIn, stockSums } from '../stock';
 import { readItemWork, workOrders } from '../workOrders';
 import { bills } from './tables';
 
@@ -32,9 +32,9 @@ export async function readOpenSums(
   context: CompanyContext,
   { projectId, partyId, partyIds }: Scope,
 ): Promise<OpenSums[]> {
-  const { vendorId, value } = stockTransactions;
+  const { vendorId, value } = stockSums;
   const within = (
-    table: typeof bills | typeof workOrders | typeof stockTransactions,
+    table: typeof bills | typeof workOrders | typeof stockSums,
     ...conditions: SQL[]
   ): SQL | undefined => {
     const party = 'partyId' in table ? table.partyId : vendorId;
@@ -55,8 +55,8 @@ export async function readOpenSums(
       where ${within(workOrders, eq(workOrders.state, 'approved'), not(workOrders.isClosed))}
       union all
       select ${vendorId}, 0, sum(${value}), 0
-      from ${stockTransactions}
-      where ${within(stockTransactions, isAcceptedDelivery)}
+      from ${stockSums}
+      where ${within(stockSums, isAcceptedIn(stockSums))}
       group by ${vendorId}
       union all
       select ${bills.partyId}, 0,

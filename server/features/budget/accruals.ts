@@ -6,6 +6,8 @@ import { valueOfUnbilled } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { amongIds, owned } from '../../shared/database/records';
+import { inCompany } from '../../shared/database/tenancy';
+import type { Job } from '../../shared/jobs';
 import { boqItems } from '../boq';
 import { readCompany } from '../companies';
 import { readDues } from '../payroll';
@@ -100,3 +102,19 @@ export async function refreshAccruals(context: CompanyContext): Promise<void> {
     fresh.flat().filter(({ amount }) => !Big(amount).eq(0)),
   );
 }
+
+/** So that no reader has more than a minute of the site's writes to take in. */
+export const refreshStaleAccruals: Job<unknown> = {
+  name: 'refreshStaleAccruals',
+  schedule: '* * * * *',
+  async run(services) {
+    const stale = await services.database.transact(tx =>
+      tx
+        .selectDistinct({ companyId: staleAccruals.companyId })
+        .from(staleAccruals),
+    );
+    for (const { companyId } of stale) {
+      await inCompany(services, companyId, refreshAccruals);
+    }
+  },
+};

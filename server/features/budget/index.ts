@@ -1,6 +1,7 @@
 import { budgetApi } from '../../../core/contracts/budget';
 import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
+import { refreshStaleAccruals } from './accruals';
 import { splitBudget } from './splitBudget';
 
 export { readCashFlow } from './readCashFlow';
@@ -8,4 +9,5 @@ export { readCosts } from './readCosts';
 
 export const budgetSlice: ServerSlice = {
   routes: [handle(budgetApi.split, splitBudget)],
+  jobs: [refreshStaleAccruals],
 };

@@ -1,4 +1,3 @@
-import { eq, sql } from 'drizzle-orm';
 import { lessOnAccount } from '../../../core/domain/bills';
 import type { WorkValues } from '../../../core/domain/completion';
 import {
@@ -7,34 +6,25 @@ import {
   type CostFact,
   type CostFigures,
 } from '../../../core/domain/cost';
-import type { Decimal } from '../../../core/domain/decimal';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, one, owned } from '../../shared/database/records';
 import { readOpenSums } from '../bills';
-import { ledgerBalances } from '../ledger';
 import { parties } from '../parties';
-import { payouts } from '../payouts';
 import type { ProjectRow } from '../projects';
-import { materials } from '../stock';
 import { refreshAccruals } from './accruals';
-import { accruals, budgetSplits } from './tables';
+import {
+  selectAccruedByParty,
+  selectFees,
+  selectPostedByType,
+  selectSplit,
+  selectStockOnHand,
+} from './costSums';
 
 async function readPosted(
   context: CompanyContext,
   projectId: string,
 ): Promise<CostFact[]> {
-  const rows = await context.tx
-    .select({
-      type: parties.type,
-      posted: sql<Decimal>`sum(${ledgerBalances.cost})`,
-      paidOut: sql<Decimal>`sum(${ledgerBalances.paidOut})`,
-    })
-    .from(ledgerBalances)
-    .innerJoin(parties, eq(parties.id, ledgerBalances.partyId))
-    .where(
-      owned(context, ledgerBalances, eq(ledgerBalances.projectId, projectId)),
-    )
-    .groupBy(parties.type);
+  const rows = await selectPostedByType(context, { projectId });
   return rows.map(({ type, ...sums }) => ({
     ...sums,
     category: CATEGORY_OF_PARTY[type],
@@ -57,14 +47,7 @@ async function readUnposted(
     .from(parties)
     .where(owned(context, parties, amongIds(parties.id, [...openSums.keys()])));
   await refreshAccruals(context);
-  const accrued = await tx
-    .select({
-      partyId: accruals.partyId,
-      amount: sql<Decimal>`sum(${accruals.amount})`,
-    })
-    .from(accruals)
-    .where(owned(context, accruals, eq(accruals.projectId, projectId)))
-    .groupBy(accruals.partyId);
+  const accrued = await selectAccruedByParty(context, { projectId });
   const accruedBy = new Map(
     accrued.map(({ partyId, amount }) => [partyId, amount]),
   );
@@ -87,38 +70,15 @@ async function readUnposted(
 
 export async function readCosts(
   context: CompanyContext,
-  { id, budget }: ProjectRow,
+  { id: projectId, budget }: ProjectRow,
   work: WorkValues,
 ): Promise<CostFigures> {
-  const { tx, currency } = context;
-  const posted = await readPosted(context, id);
-  const { stockOnHand } = await one(
-    tx
-      .select({
-        stockOnHand: sql<Decimal>`coalesce(sum(${materials.stockValue}), 0)`,
-      })
-      .from(materials)
-      .where(owned(context, materials, eq(materials.projectId, id))),
-  );
-  const { fees } = await one(
-    tx
-      .select({ fees: sql<Decimal>`coalesce(sum(${payouts.fee}), 0)` })
-      .from(payouts)
-      .where(
-        owned(
-          context,
-          payouts,
-          eq(payouts.projectId, id),
-          eq(payouts.state, 'paid'),
-        ),
-      ),
-  );
-  const [split] = await tx
-    .select()
-    .from(budgetSplits)
-    .where(owned(context, budgetSplits, eq(budgetSplits.projectId, id)));
+  const posted = await readPosted(context, projectId);
+  const { stockOnHand } = await one(selectStockOnHand(context, { projectId }));
+  const { fees } = await one(selectFees(context, { projectId }));
+  const [split] = await selectSplit(context, { projectId });
   // Last, since a refresh makes the company's other readers wait for this transaction.
-  const unposted = await readUnposted(context, id);
+  const unposted = await readUnposted(context, projectId);
   return figureCosts(
     [
       ...posted,
@@ -127,6 +87,6 @@ export async function readCosts(
       { category: 'other', fees },
     ],
     { budget, split, work },
-    currency,
+    context.currency,
   );
 }

@@ -6,11 +6,14 @@ import { csvFile, type WrittenFile } from '../../shared/files';
 const ROWS_AT_ONCE = 1000;
 
 const WORKING_TABLES = [
+  'attendance_sums',
   'idempotency_keys',
   'letters',
   'payout_quotes',
   'photo_files',
+  'progress_sums',
   'sheet_imports',
+  'stock_sums',
   'sync_receipts',
 ];
 const SECRET_COLUMN = '(^|_)(digest|sealed|secret|token|password|pin)(_|$)';

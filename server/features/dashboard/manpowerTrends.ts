@@ -1,7 +1,7 @@
 import { between, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import type { OutputOf } from '../../../core/contracts/operation';
 import type { trendApi } from '../../../core/contracts/trends';
-import type { Period } from '../../../core/domain/calendar';
+import type { Day, Period } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
 import { groupBy } from '../../../core/domain/groupBy';
 import {
@@ -20,19 +20,19 @@ import {
 import { stintsOf } from '../../../core/domain/stints';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
-import { attendance, tallyColumns } from '../attendance';
+import { attendanceSums } from '../attendance';
 import { boqItems } from '../boq';
 import { parties } from '../parties';
 import { pieceWork } from '../pieceWork';
+import { readValueBy } from '../progress';
 import type { ProjectRow } from '../projects';
 import { workers } from '../workers';
-import { readValueBy } from './workValues';
 
 type ProductivityTrend = OutputOf<typeof trendApi.productivity>;
 
 const datedIn = (
   context: CompanyContext,
-  table: typeof attendance | typeof pieceWork,
+  table: typeof attendanceSums | typeof pieceWork,
   projectId: string,
   { from, to }: Period,
   condition: SQL,
@@ -75,31 +75,38 @@ async function readPieceWorkers(
     .sort(mostProductiveFirst);
 }
 
+function readGangDays(
+  context: CompanyContext,
+  projectId: string,
+  period: Period,
+): Promise<
+  { date: Day; partyId: string | null; present: number; half: number }[]
+> {
+  const { date, contractorId, status, marks } = attendanceSums;
+  const marked = (wanted: 'present' | 'half'): SQL<number> =>
+    sql`coalesce(sum(${marks}) filter (where ${status} = ${wanted}), 0)::int`;
+  return context.tx
+    .select({
+      date,
+      partyId: contractorId,
+      present: marked('present'),
+      half: marked('half'),
+    })
+    .from(attendanceSums)
+    .where(
+      datedIn(context, attendanceSums, projectId, period, ne(status, 'absent')),
+    )
+    .groupBy(date, contractorId)
+    .having(sql`sum(${marks}) > 0`);
+}
+
 export async function readProductivity(
   context: CompanyContext,
   project: ProjectRow,
   period: Period,
 ): Promise<ProductivityTrend> {
   const { tx, currency } = context;
-  const marks = await tx
-    .select({
-      date: attendance.date,
-      partyId: workers.contractorId,
-      present: tallyColumns.present,
-      half: tallyColumns.half,
-    })
-    .from(attendance)
-    .innerJoin(workers, eq(workers.id, attendance.workerId))
-    .where(
-      datedIn(
-        context,
-        attendance,
-        project.id,
-        period,
-        ne(attendance.status, 'absent'),
-      ),
-    )
-    .groupBy(attendance.date, workers.contractorId);
+  const marks = await readGangDays(context, project.id, period);
   const days = await readValueBy(context, project.id, 'date', period);
   const workOf = groupBy(
     await readValueBy(context, project.id, 'partyId', period),

@@ -21,9 +21,10 @@ import {
   shareDoneOf,
 } from '../../../core/domain/progressCurve';
 import type { CompanyContext } from '../../shared/context';
+import { readValueBy } from '../progress';
 import type { ProjectRow } from '../projects';
 import { readSchedule } from './readSchedule';
-import { readValueBy, readWorkValues } from './workValues';
+import { readWorkValues } from './workValues';
 
 export async function readProduction(
   context: CompanyContext,

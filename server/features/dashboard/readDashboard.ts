@@ -10,8 +10,9 @@ import { sum } from '../../../core/domain/decimal';
 import { toMoney } from '../../../core/domain/money';
 import type { MemberContext } from '../../shared/context';
 import { readCosts } from '../budget';
+import { readValueBy } from '../progress';
 import { todayOn, type ProjectRow } from '../projects';
-import { countFirstEntries, readValueBy, readWorkValues } from './workValues';
+import { countFirstEntries, readWorkValues } from './workValues';
 
 const WITHOUT_COSTS = {
   budget: null,
@@ -39,8 +40,8 @@ export async function readDashboard(
   const costs =
     context.role === 'admin' ? await readCosts(context, project, values) : null;
   return {
-    plannedValue: toMoney(values.planned, currency),
-    installedValue: toMoney(values.installed, currency),
+    plannedValue: toMoney(values.plannedValue, currency),
+    installedValue: toMoney(values.installedValue, currency),
     remainingValue: toMoney(values.remaining, currency),
     percentComplete: percentComplete(values),
     cappedPercentComplete: cappedPercentComplete(values),

@@ -1,6 +1,5 @@
 import {
   and,
-  between,
   eq,
   isNull,
   lte,
@@ -14,42 +13,60 @@ import {
   type WorkValues,
 } from '../../../core/domain/completion';
 import type { Decimal } from '../../../core/domain/decimal';
+import { currencyDigits } from '../../../core/domain/money';
 import type { CompanyContext } from '../../shared/context';
+import { isInProject, prepared } from '../../shared/database/prepared';
 import { one, owned } from '../../shared/database/records';
 import { boqItems } from '../boq';
 import { progressEntries } from '../progress';
 
 const { plannedQty, rate } = boqItems;
 
-const valuesAt = (
-  installedQty: SQLWrapper,
+/** `planned` and `installed` are one item's values. */
+const addedUp = (
+  planned: SQLWrapper,
+  installed: SQLWrapper,
 ): Record<keyof WorkValues, SQL<Decimal>> => ({
-  planned: sql`coalesce(sum(${plannedQty} * ${rate}), 0)`,
-  installed: sql`coalesce(sum(${installedQty} * ${rate}), 0)`,
-  remaining: sql`coalesce(sum((${plannedQty} - ${installedQty}) * ${rate}) filter (where ${plannedQty} > ${installedQty}), 0)`,
+  planned: sql`coalesce(sum(${planned}), 0)`,
+  installed: sql`coalesce(sum(${installed}), 0)`,
+  remaining: sql`coalesce(sum(${planned} - ${installed}) filter (where ${planned} > ${installed}), 0)`,
 });
 
-const entriesOf = (
-  context: CompanyContext,
-  projectId: string,
-  ...conditions: SQL[]
-): SQL | undefined =>
-  owned(
-    context,
-    progressEntries,
-    eq(progressEntries.projectId, projectId),
-    ...conditions,
-  );
+const valueOf = (qty: SQLWrapper): SQL => sql`${qty} * ${rate}`;
+
+/** Totals of rounded lines, which agree with the BOQ and the progress report. Shares come from the exact values. */
+interface WorkAmounts {
+  plannedValue: Decimal;
+  installedValue: Decimal;
+}
+
+const roundedTotal = (value: SQLWrapper): SQL<Decimal> =>
+  sql`coalesce(sum(round(${value}, ${sql.placeholder('digits')})), 0)`;
+
+const selectWorkValues = prepared('work_values', tx => {
+  const [planned, installed] = [sql`planned`, sql`installed`];
+  // The offset keeps PostgreSQL from multiplying again for each sum.
+  const items = sql`(
+    select ${valueOf(plannedQty)} as planned, ${valueOf(boqItems.installedQty)} as installed
+    from ${boqItems} where ${isInProject(boqItems)} offset 0) as items`;
+  return tx
+    .select({
+      ...addedUp(planned, installed),
+      plannedValue: roundedTotal(planned),
+      installedValue: roundedTotal(installed),
+    })
+    .from(items);
+});
 
 export const readWorkValues = (
   context: CompanyContext,
   projectId: string,
-): Promise<WorkValues> =>
+): Promise<WorkValues & WorkAmounts> =>
   one(
-    context.tx
-      .select(valuesAt(boqItems.installedQty))
-      .from(boqItems)
-      .where(owned(context, boqItems, eq(boqItems.projectId, projectId))),
+    selectWorkValues(context, {
+      projectId,
+      digits: currencyDigits(context.currency),
+    }),
   );
 
 /** Today's plan, with only the work that was done by the end of that day. */
@@ -62,60 +79,40 @@ export function readWorkValuesOn(
   const logged = context.tx
     .select({ boqItemId, qty: sql`sum(${qty})`.as('logged_qty') })
     .from(progressEntries)
-    .where(entriesOf(context, projectId, lte(date, day)))
+    .where(
+      owned(
+        context,
+        progressEntries,
+        eq(progressEntries.projectId, projectId),
+        lte(date, day),
+      ),
+    )
     .groupBy(boqItemId)
     .as('logged');
   return one(
     context.tx
-      .select(valuesAt(sql`coalesce(${logged.qty}, 0)`))
+      .select(
+        addedUp(valueOf(plannedQty), valueOf(sql`coalesce(${logged.qty}, 0)`)),
+      )
       .from(boqItems)
       .leftJoin(logged, eq(logged.boqItemId, boqItems.id))
       .where(owned(context, boqItems, eq(boqItems.projectId, projectId))),
   );
 }
 
-/** The value installed, by day or by party. With no `from`, since the first entry. */
-export const readValueBy = <Key extends 'date' | 'partyId'>(
-  context: CompanyContext,
-  projectId: string,
-  key: Key,
-  { from, to }: { from?: Day; to: Day },
-): Promise<
-  { key: (typeof progressEntries.$inferSelect)[Key]; value: Decimal }[]
-> =>
-  context.tx
-    .select({
-      key: sql<
-        (typeof progressEntries.$inferSelect)[Key]
-      >`${progressEntries[key]}`,
-      value: sql<Decimal>`coalesce(sum(${progressEntries.qty} * ${rate}), 0)`,
-    })
-    .from(progressEntries)
-    .innerJoin(
-      boqItems,
-      and(
-        eq(boqItems.projectId, projectId),
-        eq(boqItems.id, progressEntries.boqItemId),
-      ),
-    )
-    .where(
-      entriesOf(
-        context,
-        projectId,
-        between(progressEntries.date, from ?? '-infinity', to),
-      ),
-    )
-    .groupBy(progressEntries[key]);
-
-/** Stops counting once there are enough for an estimate. Corrections don't count. */
-export async function countFirstEntries(
-  context: CompanyContext,
-  projectId: string,
-): Promise<number> {
-  const entries = await context.tx
+const selectFirstEntries = prepared('first_entries', tx =>
+  tx
     .select({ id: progressEntries.id })
     .from(progressEntries)
-    .where(entriesOf(context, projectId, isNull(progressEntries.correctsId)))
-    .limit(FEWEST_ENTRIES_FOR_ESTIMATE);
-  return entries.length;
-}
+    .where(
+      and(isInProject(progressEntries), isNull(progressEntries.correctsId)),
+    )
+    .orderBy(progressEntries.date)
+    .limit(FEWEST_ENTRIES_FOR_ESTIMATE),
+);
+
+/** Stops counting once there are enough for an estimate. Corrections don't count. */
+export const countFirstEntries = async (
+  context: CompanyContext,
+  projectId: string,
+): Promise<number> => (await selectFirstEntries(context, { projectId })).length;

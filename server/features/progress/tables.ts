@@ -70,3 +70,19 @@ export const progressTotals = pgTable(
       .nullsNotDistinct(),
   ],
 );
+
+/** Running sums of the value that each party installed each day, at the items' present rates. */
+export const progressSums = pgTable(
+  'progress_sums',
+  {
+    companyId: companyKey.companyId,
+    projectId: uuid().notNull(),
+    date: date().notNull(),
+    partyId: uuid(),
+    value: numeric().notNull(),
+  },
+  table => [
+    companyWall(table),
+    index().on(table.companyId, table.projectId, table.date),
+  ],
+);

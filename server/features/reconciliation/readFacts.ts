@@ -1,4 +1,13 @@
-import { and, eq, inArray, lte, notInArray, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  lte,
+  notInArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Day } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
@@ -7,7 +16,7 @@ import type { CompanyContext } from '../../shared/context';
 import { eqIfGiven, owned } from '../../shared/database/records';
 import { debitNotes } from '../debitNotes';
 import { progressEntries, progressTotals } from '../progress';
-import { isStanding, movementTotals, stockTransactions } from '../stock';
+import { isStanding, stockSums, stockTransactions, totalsIn } from '../stock';
 import { excessCharges, norms } from './tables';
 
 export interface Scope {
@@ -31,8 +40,10 @@ export async function readFacts(
   const { tx } = context;
   const partyIn = (column: AnyPgColumn): SQL<string | null> =>
     isOverallOnly ? sql`null::uuid` : sql`${column}`;
+  const movements = lastDay ? stockTransactions : stockSums;
+  const totals = totalsIn(movements);
   const { materialId, kind, purpose, qualityGrade, toPartyId, boqItemId } =
-    stockTransactions;
+    movements;
   const alike = {
     materialId,
     kind,
@@ -42,8 +53,8 @@ export async function readFacts(
     isOutsideNorms: sql<boolean>`${boqItemId} is not null and ${norms.id} is null`,
   };
   const moved = await tx
-    .select({ ...alike, ...movementTotals })
-    .from(stockTransactions)
+    .select({ ...alike, ...totals })
+    .from(movements)
     .leftJoin(
       norms,
       and(eq(norms.boqItemId, boqItemId), eq(norms.materialId, materialId)),
@@ -51,15 +62,17 @@ export async function readFacts(
     .where(
       owned(
         context,
-        stockTransactions,
-        eq(stockTransactions.projectId, projectId),
+        movements,
+        eq(movements.projectId, projectId),
         eqIfGiven(materialId, onlyMaterialId),
         eqIfGiven(toPartyId, onlyPartyId),
-        lastDay ? lte(stockTransactions.date, lastDay) : undefined,
-        isStanding,
+        lastDay
+          ? and(lte(stockTransactions.date, lastDay), isStanding)
+          : undefined,
       ),
     )
-    .groupBy(...Object.values(alike));
+    .groupBy(...Object.values(alike))
+    .having(gt(totals.qty, '0'));
 
   const isNormWanted = owned(
     context,
@@ -84,7 +97,9 @@ export async function readFacts(
       owned(
         context,
         logged,
-        inArray(logged.boqItemId, normedItems),
+        lastDay || onlyMaterialId
+          ? inArray(logged.boqItemId, normedItems)
+          : undefined,
         eqIfGiven(logged.partyId, onlyPartyId),
         lastDay ? lte(progressEntries.date, lastDay) : undefined,
       ),

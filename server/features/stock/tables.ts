@@ -19,6 +19,7 @@ import { COUNT_STATES } from '../../../core/domain/stockCounts';
 import {
   companyKey,
   companyOwned,
+  companyWall,
   instant,
   oneOfItsValues,
   refersTo,
@@ -116,6 +117,29 @@ export const stockTransactions = pgTable(
       .where(
         sql`${table.vendorId} is not null and ${table.cancelledAt} is null`,
       ),
+  ],
+);
+
+/** Running sums of the movements that stand. */
+export const stockSums = pgTable(
+  'stock_sums',
+  {
+    companyId: companyKey.companyId,
+    projectId: uuid().notNull(),
+    vendorId: uuid(),
+    materialId: uuid().notNull(),
+    kind: text({ enum: MOVEMENT_KINDS }).notNull(),
+    purpose: text({ enum: MOVEMENT_PURPOSES }),
+    qualityGrade: text({ enum: QUALITY_GRADES }),
+    toPartyId: uuid(),
+    boqItemId: uuid(),
+    qty: numeric().notNull(),
+    value: numeric().notNull(),
+    costAdjustment: numeric().notNull(),
+  },
+  table => [
+    companyWall(table),
+    index().on(table.companyId, table.projectId, table.vendorId),
   ],
 );
 

@@ -18,6 +18,12 @@ export type Prepared<Result> = (
 export const isOwned = (table: { companyId: AnyPgColumn }): SQL =>
   sql`${table.companyId} = ${sql.placeholder('companyId')}`;
 
+/** The company's rows of the project in the placeholder `projectId`. */
+export const isInProject = (
+  table: Record<'companyId' | 'projectId', AnyPgColumn>,
+): SQL =>
+  sql`${isOwned(table)} and ${table.projectId} = ${sql.placeholder('projectId')}`;
+
 /** The company's rows whose ids are in the placeholder `ids`. */
 export const ownedAmongIds = (table: CompanyTable): SQL =>
   sql`${isOwned(table)} and ${table.id} = any(${sql.placeholder('ids')}::uuid[])`;

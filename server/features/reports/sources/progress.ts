@@ -5,12 +5,12 @@ import {
   percentComplete,
 } from '../../../../core/domain/completion';
 import { sum, toQuantity, type Decimal } from '../../../../core/domain/decimal';
-import { lineAmount, toMoney } from '../../../../core/domain/money';
+import { lineAmount, totalOf } from '../../../../core/domain/money';
 import { owned } from '../../../shared/database/records';
 import { boqItems } from '../../boq';
-import { progressEntries } from '../../progress';
+import { progressEntries, readValueBy } from '../../progress';
 import { chartOverTime } from './charts';
-import { allAtOnce, datedIn, type Source } from './source';
+import { allAtOnce, type Source } from './source';
 
 export const readProgress: Source = async (context, scope) => {
   const { tx, t, currency } = context;
@@ -33,15 +33,7 @@ export const readProgress: Source = async (context, scope) => {
     .where(owned(context, boqItems, eq(boqItems.projectId, scope.project.id)))
     .groupBy(boqItems.companyId, boqItems.id)
     .orderBy(boqItems.position, boqItems.id);
-  const days = await tx
-    .select({
-      date,
-      value: sql<Decimal>`coalesce(sum(${qty} * ${boqItems.rate}), 0)`,
-    })
-    .from(progressEntries)
-    .innerJoin(boqItems, eq(boqItems.id, boqItemId))
-    .where(datedIn(context, progressEntries, scope))
-    .groupBy(date);
+  const days = await readValueBy(context, scope.project.id, 'date', scope);
 
   const planned = sum(
     items.map(({ item }) => Big(item.plannedQty ?? 0).times(item.rate ?? 0)),
@@ -53,7 +45,12 @@ export const readProgress: Source = async (context, scope) => {
     facts: [
       {
         label: t('reports.facts.plannedValue'),
-        value: toMoney(planned, currency),
+        value: totalOf(
+          items.map(({ item }) =>
+            lineAmount(item.plannedQty ?? '0', item.rate ?? '0', currency),
+          ),
+          currency,
+        ),
         kind: 'money',
       },
       {
@@ -65,7 +62,7 @@ export const readProgress: Source = async (context, scope) => {
     chart: chartOverTime(
       scope,
       { label: t('reports.charts.workDone'), valueKind: 'money' },
-      days,
+      days.map(({ key, value }) => ({ date: key, value })),
     ),
     readMore: allAtOnce(
       items.map(
