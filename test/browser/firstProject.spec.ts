@@ -84,6 +84,23 @@ test.describe(() => {
   // A page's routes miss calls that pass through a service worker.
   test.use({ serviceWorkers: 'block' });
 
+  test('a page whose code doesn’t arrive says so, leaves the rest working, and opens on Retry', async ({
+    page,
+  }) => {
+    const { admin } = await newCompany();
+    await page.route(/assets\/(indents|settings)-/, route => route.abort());
+    await signIn(page, admin, 'materials/indents');
+    await expect(shown(page, 'This page could not be opened')).toBeVisible();
+    await openTab(page, 'Stock');
+    await expect(shown(page, 'This page could not be opened')).toBeHidden();
+
+    await press(page, 'Settings');
+    await expect(shown(page, 'This page could not be opened')).toBeVisible();
+    await page.unrouteAll();
+    await press(page, 'Retry');
+    await expect(shown(page, 'Sign out')).toBeVisible();
+  });
+
   test('a call that times out keeps the form, and its retry saves once', async ({
     page,
   }) => {

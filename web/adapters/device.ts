@@ -37,6 +37,7 @@ export const device: Device = {
   textScale:
     parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
   whenCodeIsStored: () => navigator.serviceWorker.ready,
+  reload: () => location.reload(),
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   now: () => new Date().toISOString(),
 };

@@ -14,6 +14,8 @@ export const ui = {
   refresh: 'Refresh',
   loading: 'Loading',
   loadingMore: 'Loading more',
+  faultTitle: 'This page could not be opened',
+  faultHint: 'What you saved is safe. Check your connection and try again.',
   progress: 'Progress',
   reveal: 'Show what I typed',
   conceal: 'Hide what I typed',

@@ -16,6 +16,8 @@ export const ui: typeof english.ui = {
   refresh: 'ताज़ा करें',
   loading: 'लोड हो रहा है',
   loadingMore: 'और लोड हो रहा है',
+  faultTitle: 'यह पेज खुल नहीं सका',
+  faultHint: 'आपने जो सहेजा है वह सुरक्षित है। कनेक्शन जाँचें और फिर कोशिश करें।',
   progress: 'प्रगति',
   reveal: 'लिखा हुआ दिखाएँ',
   conceal: 'लिखा हुआ छिपाएँ',

@@ -13,7 +13,10 @@ import type { RouteParams } from '../../shared/application/navigation';
 import { TABS, useSlices, type AppSlice } from '../../shared/application/slice';
 import { useTranslation } from '../../shared/application/translation';
 import {
+  DetailHeader,
+  FaultBoundary,
   FONTS,
+  Screen,
   Spinner,
   useColours,
   useIsDark,
@@ -68,8 +71,19 @@ function useNavigationTheme(): Theme {
   );
 }
 
+function FaultScreen({ children }: { children: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<DetailHeader title={t('common.appName')} />}>
+      {children}
+    </Screen>
+  );
+}
+
 const awaitScreen: NavigatorProps['screenLayout'] = ({ children }) => (
-  <Awaiting fallback={<Spinner />}>{children}</Awaiting>
+  <FaultBoundary frame={message => <FaultScreen>{message}</FaultScreen>}>
+    <Awaiting fallback={<Spinner />}>{children}</Awaiting>
+  </FaultBoundary>
 );
 
 const frame =

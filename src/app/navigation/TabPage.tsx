@@ -4,7 +4,12 @@ import { Awaiting } from '../../shared/application/awaiting';
 import type { TabParams } from '../../shared/application/slice';
 import { useTranslation } from '../../shared/application/translation';
 import { useProject } from '../../shared/application/workspace';
-import { BelowTheFold, SectionTabs, Spinner } from '../../shared/ui';
+import {
+  BelowTheFold,
+  FaultBoundary,
+  SectionTabs,
+  Spinner,
+} from '../../shared/ui';
 import { CodeLoader } from './CodeLoader';
 import { useSections } from './tabs';
 
@@ -30,12 +35,14 @@ export function TabPage({
           onChange={key => navigation.setParams({ section: key })}
         />
       )}
-      <Awaiting fallback={<Spinner />}>
-        {section && <section.component key={project.id} />}
-        <BelowTheFold>
-          <CodeLoader />
-        </BelowTheFold>
-      </Awaiting>
+      <FaultBoundary key={`${project.id}:${section?.key}`}>
+        <Awaiting fallback={<Spinner />}>
+          {section && <section.component />}
+          <BelowTheFold>
+            <CodeLoader />
+          </BelowTheFold>
+        </Awaiting>
+      </FaultBoundary>
     </>
   );
 }

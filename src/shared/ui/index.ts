@@ -66,6 +66,7 @@ export { Table } from './lists/Table';
 export { Toolbar } from './lists/Toolbar';
 export { usePullToRefresh } from './lists/usePullToRefresh';
 export { EmptyState } from './states/EmptyState';
+export { FaultBoundary } from './states/FaultBoundary';
 export { Loaded } from './states/Loaded';
 export { ProblemNotice } from './states/ProblemNotice';
 export { Spinner } from './states/Spinner';

@@ -87,6 +87,7 @@ export function BalancesScreen(): ReactElement {
           />
         </>
       }
+      rowsInSight={3}
       empty={{
         icon: BookOpen,
         title: t('ledger.noPartiesTitle'),

@@ -57,6 +57,7 @@ export function StockScreen(): ReactElement {
             materials.data && <Toolbar actions={[add, importing]} />
           )
         }
+        rowsInSight={3}
         empty={{
           icon: Package,
           title: t('stock.emptyTitle'),

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
+  BelowTheFold,
   DetailHeader,
   Grid,
   HeroBanner,
@@ -74,39 +75,41 @@ export function WorkerScreen(): ReactElement {
                 )}
               />
               <Slot name="worker" props={{ worker }} />
-              <WorkerDetails worker={worker} />
-              {vm.isEditable && (
-                <Grid columns={{ phone: 1, desk: 2 }}>
-                  <MenuRow
-                    icon={Banknote}
-                    label={t('workers.changePay')}
-                    onPress={() => changing.open('pay')}
-                  />
-                  <MenuRow
-                    icon={worker.leftAt ? UserPlus : UserMinus}
-                    label={t(
-                      worker.leftAt ? 'workers.rejoin' : 'workers.leave',
-                    )}
-                    onPress={() =>
-                      changing.open(worker.leftAt ? 'rejoin' : 'leave')
-                    }
-                  />
-                  <MenuRow
-                    isDanger
-                    icon={Trash}
-                    label={t('workers.delete.title')}
-                    onPress={vm.remove}
-                  />
-                  {vm.isErasable && (
+              <BelowTheFold>
+                <WorkerDetails worker={worker} />
+                {vm.isEditable && (
+                  <Grid columns={{ phone: 1, desk: 2 }}>
+                    <MenuRow
+                      icon={Banknote}
+                      label={t('workers.changePay')}
+                      onPress={() => changing.open('pay')}
+                    />
+                    <MenuRow
+                      icon={worker.leftAt ? UserPlus : UserMinus}
+                      label={t(
+                        worker.leftAt ? 'workers.rejoin' : 'workers.leave',
+                      )}
+                      onPress={() =>
+                        changing.open(worker.leftAt ? 'rejoin' : 'leave')
+                      }
+                    />
                     <MenuRow
                       isDanger
-                      icon={Eraser}
-                      label={t('workers.erase.title')}
-                      onPress={vm.erase}
+                      icon={Trash}
+                      label={t('workers.delete.title')}
+                      onPress={vm.remove}
                     />
-                  )}
-                </Grid>
-              )}
+                    {vm.isErasable && (
+                      <MenuRow
+                        isDanger
+                        icon={Eraser}
+                        label={t('workers.erase.title')}
+                        onPress={vm.erase}
+                      />
+                    )}
+                  </Grid>
+                )}
+              </BelowTheFold>
               {OpenSheet && (
                 <OpenSheet worker={worker} onClose={changing.close} />
               )}

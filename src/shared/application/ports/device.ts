@@ -13,6 +13,8 @@ export interface Device {
   textScale?: number;
   /** Settles once a browser has stored all of the app's code, as a phone always has. */
   whenCodeIsStored?(): Promise<unknown>;
+  /** Starts a browser's page afresh, which also fetches code that failed to arrive. */
+  reload?(): void;
   timeZone(): string;
   now(): Instant;
 }
