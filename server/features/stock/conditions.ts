@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Decimal } from '../../../core/domain/decimal';
-import { stockSums, stockTransactions } from './tables';
+import { stockTransactions, type stockSums } from './tables';
 
 /** Every figure leaves out what was cancelled or replaced. */
 export const isStanding: SQL = sql`${stockTransactions.cancelledAt} is null`;

@@ -42,6 +42,6 @@ export function useEntries(boqItemId: string): LoadableList<ShownEntry> {
       )
       .reverse();
     return added.length > 0 ? [...added, ...(list.data ?? [])] : list.data;
-  }, [list.data, queued, boqItemId, firms, user.name]);
+  }, [list.data, queued, firms, user.name]);
   return { ...list, data };
 }
