@@ -114,6 +114,27 @@ test('quick changes of mind and overtime, all offline, end as one mark', async (
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a slip that is put right before it is drawn leaves the mark as it was', async ({
+  page,
+  context,
+}) => {
+  const site = await siteWith(1);
+  await openSheetThenLoseSignal(page, site.supervisor);
+  await mark(page, site.crew[0], 'Present');
+  await page
+    .getByRole('radiogroup', { name: site.crew[0].name })
+    .getByRole('radio')
+    .evaluateAll(([present, half]) =>
+      [half, present, present].forEach(each => each.click()),
+    );
+  await expect(shown(page, '3 waiting')).toBeVisible();
+  await expect(pill(page, site.crew[0], 'Present')).toBeChecked();
+
+  await context.setOffline(false);
+  await expect(pending(page)).toHaveCount(0);
+  expect(await storedMarks(site)).toMatchObject([{ status: 'present' }]);
+});
+
 test('of two offline phones the first to sync wins, and the other is told', async ({
   page,
   browser,

@@ -23,6 +23,11 @@ export interface MarkChange extends Pick<
   seen: ShownMark | undefined;
 }
 
+type UndrawnMarks = Map<
+  string,
+  Pick<ShownMark, 'status' | 'otHours' | 'version'>
+>;
+
 export interface Marking {
   isAllowed: boolean;
   fix: HeldFix;
@@ -36,12 +41,21 @@ export function useMarking({ isInUse }: { isInUse: boolean }): Marking {
   const fix = useHeldFix(isAllowed && isInUse);
   const queue = useQueuedWrite(attendanceKind);
   // A second tap can come before the first is stored and drawn. It must edit that mark, not rival it.
-  const storing = useRef<Promise<Map<string, string | undefined>>>(null);
+  const storing = useRef<Promise<UndrawnMarks>>(null);
 
   async function store(
-    changes: MarkChange[],
-    undrawn: Map<string, string | undefined>,
+    wanted: MarkChange[],
+    undrawn: UndrawnMarks,
   ): Promise<void> {
+    const changes = wanted.filter(
+      ({ workerId, date, status, otHours, seen }) => {
+        const current = undrawn.get(workerId + date) ?? seen;
+        return current?.status !== status || current.otHours !== otHours;
+      },
+    );
+    if (changes.length === 0) {
+      return;
+    }
     const markedAt = device.now();
     const place = fix.current() ?? { lat: null, lng: null };
     const ids = await queue(
@@ -49,13 +63,16 @@ export function useMarking({ isInUse }: { isInUse: boolean }): Marking {
         if (seen) {
           refuseLockedMark(seen.markedAt, markedAt);
         }
-        const replaces =
-          undrawn.get(change.workerId + change.date) ?? seen?.version;
+        const replaces = (undrawn.get(change.workerId + change.date) ?? seen)
+          ?.version;
         return { ...change, ...place, markedAt, replaces };
       }),
     );
-    changes.forEach(({ workerId, date }, index) =>
-      undrawn.set(workerId + date, ids[index]),
+    changes.forEach((change, index) =>
+      undrawn.set(change.workerId + change.date, {
+        ...change,
+        version: ids[index]!,
+      }),
     );
   }
 

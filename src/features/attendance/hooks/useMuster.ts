@@ -71,14 +71,12 @@ export function useMuster(): MusterViewModel {
     tally: tallyOf(rows.map(row => row.mark).filter(mark => !!mark)),
     unmarkedCount: unmarked.length,
     setStatus: useLatest((row, status) => {
-      if (row.mark?.status !== status) {
-        marking.save([changeTo(status, row)]).catch(error =>
-          dialogs.tell({
-            title: t('common.notDone'),
-            text: toProblem(error, t).detail,
-          }),
-        );
-      }
+      marking.save([changeTo(status, row)]).catch(error =>
+        dialogs.tell({
+          title: t('common.notDone'),
+          text: toProblem(error, t).detail,
+        }),
+      );
     }),
     markRestPresent: useLatest(() =>
       action.run(markRest, {
