@@ -9,5 +9,5 @@ export const map: typeof english.map = {
   square: 'हर खाना {{distance}} का है। उत्तर ऊपर है।',
   metres: '{{value}} मी',
   kilometres: '{{value}} किमी',
-  group: 'यहाँ {{number}} PIN',
+  group: 'यहाँ {{number}} निशान',
 };

@@ -1,17 +1,23 @@
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Slots } from '../../../shared/application/slice';
 import { useTranslation } from '../../../shared/application/translation';
-import { PartyAction } from '../../ledger';
+import { Button, useDisclosure } from '../../../shared/ui';
 import { ChangeSheet } from './ChangeSheet';
 
 export function VariationButton({ order }: Slots['workOrder']): ReactElement {
   const { t } = useTranslation();
+  const sheet = useDisclosure();
   return (
-    <PartyAction
-      icon={FileDiff}
-      label={t('changeOrders.raise')}
-      renderSheet={onClose => <ChangeSheet order={order} onClose={onClose} />}
-    />
+    <View className="max-w-full grow">
+      <Button
+        variant="secondary"
+        icon={FileDiff}
+        label={t('changeOrders.raise')}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && <ChangeSheet order={order} onClose={sheet.close} />}
+    </View>
   );
 }

@@ -77,16 +77,18 @@ export function NewBatchScreen(): ReactElement {
               size={24}
               tone={vm.isChosen(payout) ? 'accent' : 'muted'}
             />
-            <View className="flex-1 gap-0.5">
-              <Text variant="rowTitle">{payout.partyName}</Text>
-              <Text tone="muted">{`${payout.beneficiary?.accountNumber} · ${payout.projectName}`}</Text>
-              {payout.isUncovered && (
-                <Text tone="danger">{t('payouts.uncovered')}</Text>
-              )}
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+              <View className="shrink grow basis-32 gap-0.5">
+                <Text variant="rowTitle">{payout.partyName}</Text>
+                <Text tone="muted">{`${payout.beneficiary?.accountNumber} · ${payout.projectName}`}</Text>
+                {payout.isUncovered && (
+                  <Text tone="danger">{t('payouts.uncovered')}</Text>
+                )}
+              </View>
+              <Text isFigure variant="cardTitle">
+                {money(payout.amount)}
+              </Text>
             </View>
-            <Text isFigure variant="cardTitle">
-              {money(payout.amount)}
-            </Text>
           </Touchable>
         )}
       />

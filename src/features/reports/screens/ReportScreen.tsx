@@ -35,7 +35,7 @@ export function ReportScreen(): ReactElement {
         <View
           role="group"
           aria-label={t('reports.shareAs')}
-          className="flex-row gap-3 lg:w-[420px]"
+          className="flex-row flex-wrap gap-3 lg:min-w-[420px]"
         >
           {REPORT_FORMATS.map(format => (
             <View key={format} className="grow">

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {
   memo,
   startTransition,
+  useContext,
   useEffect,
   type ReactElement,
   type ReactNode,
@@ -12,7 +13,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../application/translation';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { useTextScale } from '../theme/windowShape';
+import { WindowShapeContext } from '../theme/windowShape';
 import { PageColumn } from './PageColumn';
 
 interface Props {
@@ -25,7 +26,7 @@ export const DetailHeader = memo(
   ({ title, onEdit, children }: Props): ReactElement => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const textScale = useTextScale();
+    const { isSmall, textScale } = useContext(WindowShapeContext);
     // Names the browser's tab, and this page in its history.
     useEffect(
       () => startTransition(() => navigation.setOptions({ title })),
@@ -56,7 +57,7 @@ export const DetailHeader = memo(
           <Text
             role="heading"
             variant="heading"
-            numberOfLines={textScale > 1 ? 2 : 1}
+            numberOfLines={isSmall || textScale > 1 ? 2 : 1}
             className="ml-1 flex-1"
           >
             {title}
