@@ -10,11 +10,13 @@ import { payoutApi } from '../../core/contracts/payouts';
 import { payrollApi } from '../../core/contracts/payroll';
 import { tenderApi } from '../../core/contracts/tenders';
 import { workOrderApi } from '../../core/contracts/workOrders';
+import type { Step } from './steps';
 import { first, type Stop } from './stop';
 
 export const contractor = first(partyApi.list, { name: 'Patil Civil Works' });
 const batch = first(payoutBatchApi.list);
 const tender = first(tenderApi.list);
+const BILL_LINE: Step[] = [{ press: 'workOrders.lines', role: 'tab' }, /RCC/];
 
 export const FINANCE_STOPS: Stop[] = [
   { path: 'finance/ledger' },
@@ -24,6 +26,11 @@ export const FINANCE_STOPS: Stop[] = [
     params: [contractor],
     sheets: [
       'payouts.pay',
+      [
+        'payouts.pay',
+        { field: 'common.amount', text: '1000' },
+        'payouts.review',
+      ],
       'advances.give',
       'debitNotes.one',
       'retention.release',
@@ -51,18 +58,33 @@ export const FINANCE_STOPS: Stop[] = [
     params: [first(billApi.list, { state: 'draft' })],
     sheets: ['common.edit'],
   },
+  {
+    path: 'bills/:id',
+    variant: 'measured',
+    as: 'engineer',
+    params: [first(billApi.list, { state: 'draft', basis: 'measured' })],
+    sheets: [BILL_LINE, [...BILL_LINE, 'bills.certify']],
+  },
   { path: 'finance/orders', sheets: ['workOrders.add'] },
   {
     path: 'work-orders/:id',
     params: [first(workOrderApi.list, { state: 'approved' })],
   },
   { path: 'finance/tenders', sheets: ['tenders.add'] },
-  { path: 'tenders/:id', params: [tender] },
+  {
+    path: 'tenders/:id',
+    params: [tender],
+    sheets: ['tenders.enterBid', 'tenders.importBid', 'tenders.award'],
+  },
   { path: 'tenders/:id/import/:partyId', params: [tender, contractor] },
   { path: 'finance/changes', sheets: ['changeOrders.add'] },
   { path: 'change-orders/:id', params: [first(changeOrderApi.list)] },
   { path: 'finance/payouts', sheets: ['payouts.add'] },
-  { path: 'payouts/:id', params: [first(payoutApi.list)] },
+  {
+    path: 'payouts/:id',
+    params: [first(payoutApi.list, { state: 'pending' })],
+    sheets: ['payouts.settle'],
+  },
   {
     path: 'run-payouts/:id',
     params: [first(payrollApi.list, { state: 'paid' })],
@@ -71,9 +93,21 @@ export const FINANCE_STOPS: Stop[] = [
   { path: 'bank-batches/new' },
   { path: 'bank-batches/:id', params: [batch] },
   { path: 'bank-batches/:id/results', params: [batch] },
-  { path: 'finance/budget', sheets: ['budget.split'] },
+  {
+    path: 'finance/budget',
+    sheets: ['budget.split', 'budget.figures.projectedCost'],
+  },
   { path: 'client-receipts', sheets: ['clientReceipts.add'] },
-  { path: 'finance/adjustments' },
+  {
+    path: 'finance/adjustments',
+    sheets: [
+      'debitNotes.add',
+      [
+        { press: 'openingBalances.title', role: 'radio' },
+        'openingBalances.add',
+      ],
+    ],
+  },
   { path: 'advances/:id', params: [first(advanceApi.list)] },
   { path: 'debit-notes/:id', params: [first(debitNoteApi.list)] },
   { path: 'opening-balances/:id', params: [first(openingBalanceApi.list)] },

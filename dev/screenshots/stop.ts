@@ -1,10 +1,9 @@
-import type { ParseKeys } from 'i18next';
 import type { Operation } from '../../core/contracts/operation';
 import { projectApi } from '../../core/contracts/projects';
 import type { Role } from '../../core/domain/roles';
 import type { Client } from '../client';
+import type { Step } from './steps';
 
-type Press = ParseKeys | RegExp;
 type Fields = Record<string, unknown>;
 type Finder = (admin: Client, projectId: string) => Promise<string>;
 
@@ -16,8 +15,10 @@ export interface Stop {
   as?: Role | 'visitor' | 'newcomer' | 'claimant';
   /** One for each parameter of the path. */
   params?: (string | Finder)[];
-  /** For each sheet there, the presses that open it: a button's label, or a pattern for a row. */
-  sheets?: (Press | Press[])[];
+  /** Tells apart two stops of one person at one path. */
+  variant?: string;
+  /** For each sheet there, the steps that open it. */
+  sheets?: (Step | Step[])[];
 }
 
 export type LocatedStop = Stop & { address: string };
@@ -63,5 +64,7 @@ export async function locate(
   );
 }
 
-export const nameOf = ({ path, as }: Stop): string =>
-  [path.replace(/\/:?/g, '-'), as].filter(Boolean).join('-as-');
+export const nameOf = ({ path, variant, as }: Stop): string =>
+  [path.replace(/\/:?/g, '-'), variant, as && `as-${as}`]
+    .filter(Boolean)
+    .join('-');

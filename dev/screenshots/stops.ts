@@ -12,20 +12,34 @@ import { first, type Stop } from './stop';
 
 const itemWithNorm = first(normApi.list, {}, 'boqItemId');
 const materialWithNorm = first(normApi.list, {}, 'materialId');
+const BOQ_CSV = 'Item,Description,Unit,Qty,Rate\n7.1,Kerb stones,m,120,450';
 
 export const STOPS: Stop[] = [
   { path: 'sign-in', as: 'visitor' },
   { path: 'sign-up', as: 'visitor' },
   { path: 'new-password', as: 'visitor' },
   { path: 'check', as: 'visitor' },
-  { path: 'welcome', as: 'newcomer' },
+  { path: 'welcome', as: 'newcomer', sheets: ['accounts.confirm.action'] },
   { path: 'your-company', as: 'claimant' },
   { path: 'projects', sheets: ['projects.create'] },
 
-  { path: 'dashboard/overview', sheets: ['common.quickActions'] },
+  {
+    path: 'dashboard/overview',
+    sheets: [
+      'common.quickActions',
+      ['common.quickActions', 'progress.log'],
+      'dashboard.complete',
+    ],
+  },
   { path: 'dashboard/profiles' },
   { path: 'profiles/:id', params: [contractor] },
-  { path: 'dashboard/reports', sheets: ['reportTemplates.add'] },
+  {
+    path: 'dashboard/reports',
+    sheets: [
+      'reportTemplates.add',
+      ['reportTemplates.add', 'reportTemplates.reorder'],
+    ],
+  },
   {
     path: 'reports/:template',
     params: ['progress'],
@@ -40,6 +54,7 @@ export const STOPS: Stop[] = [
     params: [itemWithNorm],
     sheets: [
       'progress.log',
+      /Patil|Shaikh/,
       'materialQuality.record',
       'reconciliation.norms.add',
     ],
@@ -48,7 +63,10 @@ export const STOPS: Stop[] = [
     path: 'boq/:id/deliveries/:materialId',
     params: [itemWithNorm, materialWithNorm],
   },
-  { path: 'boq-import' },
+  {
+    path: 'boq-import',
+    sheets: [[{ button: 'sheets.chooseFile', csv: BOQ_CSV }, 'sheets.adjust']],
+  },
   { path: 'site/notes', sheets: ['fieldNotes.newNote'] },
   {
     path: 'notes/:id',
@@ -58,9 +76,10 @@ export const STOPS: Stop[] = [
       'fieldNotes.actions.charge',
       'fieldNotes.actions.close',
       'common.edit',
+      { press: 'photos.position', values: { number: '1', total: '' } },
     ],
   },
-  { path: 'map' },
+  { path: 'map', sheets: [/Bedroom/] },
   { path: 'site/parties', sheets: ['parties.add'] },
   { path: 'site/scores', as: 'contractor' },
 
@@ -82,10 +101,14 @@ export const STOPS: Stop[] = [
   {
     path: 'movements/:id',
     params: [first(stockApi.list, { kind: 'receive' })],
-    sheets: ['stock.correct'],
+    sheets: ['stock.correct', 'stock.cancel'],
   },
   { path: 'materials/indents', sheets: ['indents.add'] },
-  { path: 'indents/:id', params: [first(indentApi.list)] },
+  {
+    path: 'indents/:id',
+    params: [first(indentApi.list, { state: 'submitted' })],
+    sheets: ['common.reject'],
+  },
   { path: 'materials/counts', sheets: ['stock.counts.add'] },
   { path: 'counts/:id', params: [first(stockCountApi.list)] },
   { path: 'materials/reconciliation' },
@@ -98,17 +121,23 @@ export const STOPS: Stop[] = [
   {
     path: 'workers/:id',
     params: [first(workerApi.list, { kind: 'muster' })],
-    sheets: ['workers.changePay'],
+    sheets: ['common.edit', 'workers.changePay', 'workers.leave'],
   },
   { path: 'worker-import' },
   { path: 'workforce/advances' },
-  { path: 'workforce/pieceWork', sheets: ['pieceWork.log'] },
-  { path: 'workforce/incentives', sheets: ['incentives.give'] },
+  { path: 'workforce/pieceWork', sheets: ['pieceWork.log', /Santosh/] },
+  {
+    path: 'workforce/incentives',
+    sheets: [
+      'incentives.give',
+      { press: 'incentives.teamOf', values: { size: '5' } },
+    ],
+  },
   { path: 'workforce/payroll', sheets: ['payroll.start'] },
   {
     path: 'payroll-runs/:id',
-    params: [first(payrollApi.list)],
-    sheets: [/Birju/],
+    params: [first(payrollApi.list, { state: 'approved' })],
+    sheets: [/Birju/, 'payouts.wages.pay'],
   },
   { path: 'workforce/allSites' },
   { path: 'workforce/reports', as: 'supervisor' },
@@ -130,9 +159,25 @@ export const STOPS: Stop[] = [
     sheets: ['companies.haveInvite', 'companies.start'],
   },
   { path: 'settings/company', sheets: ['common.edit'] },
-  { path: 'settings/members', sheets: ['members.invite'] },
+  {
+    path: 'settings/members',
+    sheets: [
+      'members.invite',
+      [
+        'members.invite',
+        { field: 'accounts.email', text: 'nisha@sahyadri.example' },
+        { press: 'members.role', role: 'combobox' },
+        { press: 'common.roles.engineer', role: 'radio' },
+        'members.send',
+      ],
+      /Ganesh/,
+    ],
+  },
   { path: 'settings/invites' },
-  { path: 'settings/payouts' },
+  {
+    path: 'settings/payouts',
+    sheets: ['payouts.settings.changeFees', 'beneficiaries.change'],
+  },
   { path: 'settings/activity' },
   { path: 'settings/export' },
 ];

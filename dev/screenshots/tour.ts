@@ -3,6 +3,7 @@ import type { Language } from '../../core/locales/catalogue';
 import { SAMPLE_PASSWORD } from '../sample/people';
 import { photograph, WINDOW_HEIGHT, type Look } from './camera';
 import { emailOf } from './people';
+import { nameOfSteps, takeStep } from './steps';
 import { nameOf, type LocatedStop, type Stop } from './stop';
 
 export interface Tour extends Look {
@@ -39,6 +40,20 @@ async function signIn(
   return page;
 }
 
+async function arrive(page: Page, { address }: LocatedStop): Promise<void> {
+  await page.goto(address, { waitUntil: 'networkidle' });
+  await page.getByRole('heading').first().waitFor();
+}
+
+async function closeSheets(page: Page, { t }: Tour): Promise<void> {
+  while (await page.getByRole('dialog').count()) {
+    await page
+      .getByRole('button', { name: t('common.close'), exact: true })
+      .last()
+      .click();
+  }
+}
+
 /** Photographs each stop and its sheets at one width. */
 export async function takeTour(
   stops: LocatedStop[],
@@ -56,28 +71,19 @@ export async function takeTour(
         pages.get(stop.as) ??
         (await signIn(stop.as, tour)).on('pageerror', report);
       pages.set(stop.as, page);
-      await page.goto(stop.address, { waitUntil: 'networkidle' });
-      await page.getByRole('heading').first().waitFor();
+      await arrive(page, stop);
       (await photograph(page, name, tour)).forEach(report);
 
-      for (const presses of stop.sheets ?? []) {
-        name = `${nameOf(stop)}+${String(presses).match(/\w+/g)?.join('-') ?? 'row'}`;
-        for (const press of [presses].flat()) {
-          const label = typeof press === 'string' ? tour.t(press) : press;
-          const dialog = page.getByRole('dialog');
-          await ((await dialog.count()) ? dialog : page)
-            .getByRole('button', { name: label })
-            .first()
-            .click({ timeout: 8000 });
+      for (const sheet of stop.sheets ?? []) {
+        const steps = [sheet].flat();
+        name = `${nameOf(stop)}+${nameOfSteps(steps)}`;
+        for (const step of steps) {
+          await takeStep(page, step, tour.t);
         }
-        await page.getByRole('dialog').waitFor();
+        await page.getByRole('dialog').last().waitFor();
         (await photograph(page, name, tour)).forEach(report);
-        while (await page.getByRole('dialog').count()) {
-          await page
-            .getByRole('button', { name: tour.t('common.close'), exact: true })
-            .last()
-            .click();
-        }
+        // Several steps can leave typed text or another list behind.
+        await (steps.length > 1 ? arrive(page, stop) : closeSheets(page, tour));
       }
     } catch (error) {
       report(error);
