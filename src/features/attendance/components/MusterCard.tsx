@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Day } from '../../../../core/domain/calendar';
 import { useFormats } from '../../../shared/application/formats';
-import { Text, Touchable } from '../../../shared/ui';
+import { Text, Touchable, useTextScale } from '../../../shared/ui';
 import { useNewestMark } from '../hooks/useNewestMark';
 import {
   OvertimeButton,
@@ -19,6 +19,7 @@ export function MusterCard({
   ...listed
 }: RowProps & { date: Day }): ReactElement {
   const formats = useFormats();
+  const textScale = useTextScale();
   const row = { ...listed, mark: useNewestMark(listed, date) };
   const { worker, mark, onStatus, onOpen } = row;
   const caption = [mark && formats.time(mark.markedAt), worker.trade]
@@ -31,7 +32,7 @@ export function MusterCard({
           onPress={() => onOpen({ worker, mark })}
           className="min-h-12 flex-1 justify-center rounded-md pl-1"
         >
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={textScale > 1 ? 2 : 1}>
             {worker.name}
           </Text>
           <View className="flex-row items-center gap-2">

@@ -49,7 +49,8 @@ export function WorkerMonth({ worker }: { worker: Worker }): ReactElement {
                 key={weekday}
                 variant="caption"
                 tone="muted"
-                className="flex-1 text-center"
+                maxFontSizeMultiplier={1.4}
+                className="flex-1 text-center web:text-[length:min(0.75rem,17px)]"
               >
                 {weekday}
               </Text>

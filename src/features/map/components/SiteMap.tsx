@@ -79,7 +79,7 @@ export function SiteMap({
       <View
         role="img"
         aria-label={t('map.site')}
-        className="absolute -ml-4 -mt-4 h-8 w-8 items-center justify-center rounded-lg border border-accent bg-tint"
+        className="absolute -ml-4 -mt-4 h-[32px] w-[32px] items-center justify-center rounded-lg border border-accent bg-tint"
         style={{ left: origin.x, top: origin.y }}
       >
         <Icon icon={HardHat} tone="accent" />
@@ -115,7 +115,7 @@ export function SiteMap({
         />
       </View>
       {hasGrid && (
-        <View className="pointer-events-none absolute bottom-3 left-3 rounded-full border border-line bg-card px-3 py-1">
+        <View className="pointer-events-none absolute bottom-3 left-0 mx-3 rounded-full border border-line bg-card px-3 py-1">
           <Text variant="caption" tone="muted">
             {t('map.square', { distance })}
           </Text>

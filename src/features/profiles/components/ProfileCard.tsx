@@ -27,7 +27,7 @@ export function ProfileCard({ profile, onPress }: Props): ReactElement {
     >
       <View className="flex-row flex-wrap gap-y-2">
         {SCORES_OF[profile.kind].map(name => (
-          <View key={name} className="min-w-[25%] pr-1">
+          <View key={name} className="min-w-[25%] pr-[0.375rem]">
             <Text variant="caption" tone="muted">
               {t(`profiles.scores.${name}`)}
             </Text>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../application/translation';
 import { Text } from '../basics/Text';
+import { useTextScale } from '../theme/windowShape';
 
 export interface FieldLabels {
   label: string;
@@ -42,6 +43,7 @@ export function FieldFrame({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   return (
     <View className="gap-1.5">
       {!isLabelHidden && (
@@ -54,7 +56,7 @@ export function FieldFrame({
               variant="caption"
               tone="muted"
               numberOfLines={1}
-              className="flex-1 text-right"
+              className={`flex-1 text-right ${textScale > 1 ? 'min-w-14' : ''}`}
             >
               {aside ?? t('ui.optional')}
             </Text>

@@ -20,6 +20,7 @@ import { SectionTab } from './SectionTab';
 
 /** The row's last gutter, which may lie out of sight with no tab in it. */
 const END_SLACK = 24;
+const MENU_WIDTH = 48;
 
 export function SectionTabs<Value>({
   options,
@@ -38,11 +39,14 @@ export function SectionTabs<Value>({
   const chosen = options.findIndex(option => option.value === value);
   // Scrolling to the tab before the chosen one shows that there is more on both sides.
   const start = starts[Math.max(0, chosen - 1)];
+  const end = chosen === options.length - 1 ? fullWidth : starts[chosen + 1];
+  // Where both don't fit, the chosen one stays whole.
+  const least = Math.max(0, (end ?? 0) + MENU_WIDTH - width);
   useEffect(() => {
     if (start !== undefined && hasMore) {
-      row.current?.scrollTo({ x: Math.max(0, start - END_SLACK) });
+      row.current?.scrollTo({ x: Math.max(least, start - END_SLACK) });
     }
-  }, [start, hasMore]);
+  }, [start, least, hasMore]);
   const choose = useLatest((index: number) => onChange(options[index]!.value));
   const place = useCallback(
     (index: number, x: number) =>
