@@ -138,3 +138,25 @@ test('an online-only action is refused offline, keeps its form and never fires l
   );
   expect((await admin.call(partyApi.list, {})).items).toHaveLength(1);
 });
+
+test('a double tap on Save makes one entry, and presses nothing under the sheet', async ({
+  page,
+}) => {
+  await offlineOnSite(page);
+  await openTab(page, 'Site');
+  await shown(page, 'Concrete').click();
+  await press(page, 'Log progress');
+  await fill(sheet(page, 'Log progress'), { 'Quantity installed': '25' });
+
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await press(page, 'Save');
+  await expect(shown(page, /25 of 100/)).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await expect(shown(page, 'Progress logged')).toBeVisible();
+  await expect(sheet(page, 'Log progress')).toBeHidden();
+  await expect(shown(page, /25 of 100/)).toBeVisible();
+});

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '../theme/ThemeScope';
+import { Vanishing } from './Vanishing';
 
 interface Props {
   label: string;
@@ -40,25 +41,27 @@ export function Overlay({
       onRequestClose={close}
     >
       <ThemeScope>
-        <View
-          className="flex-1 bg-scrim/50"
-          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
-          onAccessibilityEscape={close}
-        >
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
-            <View className={`flex-1 ${className}`}>
-              {children}
-              {/* It comes last, so that a browser's first focus lands on the panel. */}
-              <Pressable
-                aria-hidden
-                accessible={false}
-                tabIndex={-1}
-                className="absolute inset-0 web:cursor-default"
-                onPress={close}
-              />
-            </View>
-          </KeyboardAvoidingView>
-        </View>
+        <Vanishing>
+          <View
+            className="flex-1 bg-scrim/50"
+            style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+            onAccessibilityEscape={close}
+          >
+            <KeyboardAvoidingView behavior="padding" className="flex-1">
+              <View className={`flex-1 ${className}`}>
+                {children}
+                {/* It comes last, so that a browser's first focus lands on the panel. */}
+                <Pressable
+                  aria-hidden
+                  accessible={false}
+                  tabIndex={-1}
+                  className="absolute inset-0 web:cursor-default"
+                  onPress={close}
+                />
+              </View>
+            </KeyboardAvoidingView>
+          </View>
+        </Vanishing>
       </ThemeScope>
     </Modal>
   );
