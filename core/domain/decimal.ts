@@ -9,17 +9,26 @@ export const QUANTITY_DECIMALS = 6;
 /** Every number that is entered stays below this. */
 export const NUMBER_LIMIT = '1e15';
 
+const ZERO = Big(0);
+
+/** A Big never changes, so it needs no copy. Most figures on a line are zero, which needs no parsing. */
+function asBig(value: Numeric): Big {
+  if (value instanceof Big) {
+    return value;
+  }
+  return value === '0' || value === '0.00' ? ZERO : new Big(value);
+}
+
 export function sum(values: Iterable<Numeric>): Big {
-  let total = Big(0);
+  let total = ZERO;
   for (const value of values) {
-    total = total.plus(value);
+    const next = asBig(value);
+    if (next !== ZERO) {
+      total = total === ZERO ? next : total.plus(next);
+    }
   }
   return total;
 }
-
-/** A Big never changes, so it needs no copy. */
-const asBig = (value: Numeric): Big =>
-  value instanceof Big ? value : new Big(value);
 
 export function larger(a: Numeric, b: Numeric): Big {
   const first = asBig(a);

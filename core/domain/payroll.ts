@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { planRecovery, type OpenAdvance, type RecoveryPlan } from './advances';
 import { MARK_FLAGS } from './attendance';
-import { roundTo, smaller, sum, type Decimal } from './decimal';
+import { larger, roundTo, smaller, sum, type Decimal } from './decimal';
 import { currencyDigits, toMoney, totalOf } from './money';
 import { ADMINS } from './roles';
 import {
@@ -98,9 +98,9 @@ export function settleLine(
   }: { advances: readonly OpenAdvance[]; capPct: Decimal; hasLeft: boolean },
   currency: string,
 ): PayFigures & { carried: Decimal; plan: RecoveryPlan } {
-  const owed = Big(earnedOf(due, currency));
+  const owed = sum([due.gross, due.incentives, due.arrears]);
   const carried = smaller(owed, '0');
-  const earned = toMoney(owed.minus(carried), currency);
+  const earned = toMoney(larger(owed, '0'), currency);
   const plan =
     advances.length > 0
       ? planRecovery(

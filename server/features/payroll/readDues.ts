@@ -1,8 +1,7 @@
-import Big from 'big.js';
 import { and, eq, gte, isNull, lte, sql } from 'drizzle-orm';
 import type { UnrunWages, Working } from '../../../core/contracts/payroll';
 import type { Day, Period } from '../../../core/domain/calendar';
-import type { Decimal } from '../../../core/domain/decimal';
+import { sum, type Decimal } from '../../../core/domain/decimal';
 import { groupBy } from '../../../core/domain/groupBy';
 import { toMoney, totalOf } from '../../../core/domain/money';
 import {
@@ -127,7 +126,7 @@ function dueFor(
 
 /** A remainder that was carried waits until there are earnings to take it from. */
 export const isWorthALine = ({ gross, incentives, working }: Due): boolean =>
-  Big(gross).plus(incentives).gt(0) ||
+  sum([gross, incentives]).gt(0) ||
   working.arrears.some(row => row.cause !== 'carried');
 
 /** What each worker has earned that is in no approved run. */
