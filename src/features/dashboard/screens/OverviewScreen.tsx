@@ -44,12 +44,12 @@ export function OverviewScreen(): ReactElement {
                   onExplain={explaining.open}
                 />
               </Grid>
-              <Attention
-                standing={standing}
-                onExplainFinish={() => explaining.open('likelyFinish')}
-              />
-              <KeyFigures standing={standing} onExplain={explaining.open} />
               <BelowTheFold>
+                <Attention
+                  standing={standing}
+                  onExplainFinish={() => explaining.open('likelyFinish')}
+                />
+                <KeyFigures standing={standing} onExplain={explaining.open} />
                 <Trends standing={standing} />
               </BelowTheFold>
               {explaining.value && (

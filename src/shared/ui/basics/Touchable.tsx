@@ -3,6 +3,8 @@ import { Platform, Pressable, type PressableProps } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?(): void;
+  /** A control with a shape of its own gives a fill, which is quicker to draw than fading. */
+  pressedLook?: string;
 }
 
 /** What every control is built on: a role, a pressed look and keyboard use. */
@@ -10,6 +12,7 @@ export function Touchable({
   role = 'button',
   className = '',
   onPress,
+  pressedLook = 'active:opacity-70',
   ...rest
 }: Props): ReactElement {
   // In a browser the space bar presses buttons only; choices and tabs need it too.
@@ -28,7 +31,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      className={`active:opacity-70 ${className}`}
+      className={`${pressedLook} ${className}`}
       onPress={() => onPress?.()}
       {...spaceBar}
       {...rest}
