@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { AppState } from 'react-native';
 import { attendanceApi } from '../../../../core/contracts/attendance';
 import type { OutputOf } from '../../../../core/contracts/operation';
 import type { Loadable } from '../../../shared/application/loadable';
+import { useLatest } from '../../../shared/application/useLatest';
 import { useRead } from '../../../shared/infrastructure/query';
 
 const REFRESH_EVERY_MS = 5000;
@@ -13,17 +14,16 @@ export function useSitesToday(): Loadable<
   OutputOf<typeof attendanceApi.today>
 > {
   const figures = useRead(attendanceApi.today, {});
-  const isFocused = useIsFocused();
-  const refresh = useEffectEvent(() => {
+  const refresh = useLatest(() => {
     if (AppState.currentState === 'active' && !figures.isRefreshing) {
       figures.refresh();
     }
   });
-  useEffect(() => {
-    const timer = isFocused
-      ? setInterval(refresh, REFRESH_EVERY_MS)
-      : undefined;
-    return () => clearInterval(timer);
-  }, [isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(refresh, REFRESH_EVERY_MS);
+      return () => clearInterval(timer);
+    }, [refresh]),
+  );
   return figures;
 }
