@@ -229,6 +229,7 @@ test('after every write, edit and offset, the figures are those of a plain recom
   }
 
   expect(accepted.size).toBeGreaterThan(0.85 * names.length);
+  expect([...accepted]).toContain('foldSums');
   const { months } = await read(trendApi.cashFlow);
   expect(
     totalOf(
