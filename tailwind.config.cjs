@@ -11,11 +11,32 @@ const fixedSpace = Object.fromEntries(
   ]),
 );
 
+// These would give every element dozens of CSS variables, which a browser is slow to work out.
+const BUILT_ON_VARIABLES = [
+  'backdropFilter',
+  'backgroundOpacity',
+  'borderOpacity',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'textOpacity',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./{src,web}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(
+    BUILT_ON_VARIABLES.map(name => [name, false]),
+  ),
   theme: {
     // Only the theme's roles exist as classes. ThemeProvider gives them their values.
     colors: {

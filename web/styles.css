@@ -36,3 +36,28 @@ body {
   content-visibility: auto;
   contain-intrinsic-height: auto 200px;
 }
+
+/* A change inside it leaves the layout of the page around it alone. */
+.laid-out-apart {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
+/* react-native-web makes each view a layer of its own, which only overlapping views need. */
+.painted-as-one * {
+  position: static;
+  z-index: auto;
+}
+
+svg {
+  flex-shrink: 0;
+}
+
+.shadow-sm {
+  box-shadow: theme('boxShadow.sm');
+}
+
+.shadow-lg {
+  box-shadow: theme('boxShadow.lg');
+}

@@ -2,7 +2,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { DependencyContainer } from 'tsyringe';
 import { addLanguage } from '../../../core/locales/translator';
+import { loadCodeOf } from '../../shared/application/onDemand';
 import { PORTS, resolve } from '../../shared/application/services';
+import { SLICES } from '../../shared/application/slice';
 import { CONNECTION } from '../../shared/infrastructure/http/connection';
 import { TRANSLATOR } from '../../shared/infrastructure/i18n/translator';
 import { OUTBOX } from '../../shared/infrastructure/outbox/outbox';
@@ -11,6 +13,7 @@ import { startOffline } from '../../shared/infrastructure/outbox/startOffline';
 import { PREFERENCES } from '../../shared/infrastructure/preferences/preferences';
 import { SESSION } from '../../shared/infrastructure/session/session';
 import { forgetAbandonedPhotos } from '../../shared/photos/forgetAbandoned';
+import { sectionsFor } from '../navigation/tabs';
 
 /** Restores what the device kept and connects the services to each other. It waits for no network. */
 export async function startServices(
@@ -37,6 +40,9 @@ export async function startServices(
     );
 
   await Promise.all([preferences.persist.rehydrate(), session.restore()]);
+  const role = session.state.getState().user?.role;
+  const [home] = role ? sectionsFor(resolve(container, SLICES), role) : [];
+  void loadCodeOf([home?.component]);
   await applyLanguage();
   watchServer();
   await startOffline(container);

@@ -4,10 +4,12 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Package from 'lucide-react-native/icons/package';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
+import type { Role } from '../../../core/domain/roles';
 import {
   isForRole,
   TABS,
   useSlices,
+  type AppSlice,
   type Tab,
   type TabSection,
 } from '../../shared/application/slice';
@@ -21,13 +23,17 @@ export const TAB_ICONS: Record<Tab, LucideIcon> = {
   Finance: Wallet,
 };
 
-export function useSections(): TabSection[] {
-  const { role } = useWorkspace();
-  return useSlices()
+/** In the order of the tabs, so the first is where the role's day starts. */
+export const sectionsFor = (slices: AppSlice[], role: Role): TabSection[] =>
+  slices
     .flatMap(slice => slice.sections ?? [])
     .filter(section => isForRole(section, role))
-    .sort((a, b) => a.order - b.order);
-}
+    .sort(
+      (a, b) => TABS.indexOf(a.tab) - TABS.indexOf(b.tab) || a.order - b.order,
+    );
+
+export const useSections = (): TabSection[] =>
+  sectionsFor(useSlices(), useWorkspace().role);
 
 export function useTabs(): Tab[] {
   const sections = useSections();

@@ -6,7 +6,7 @@ import {
 } from 'react';
 import { awaited } from './awaiting';
 
-const unloaded = new Set<() => Promise<unknown>>();
+const unloaded = new Map<unknown, () => Promise<unknown>>();
 
 /** Keeps a component out of the browser's first download. Unlike `lazy`, it doesn't suspend once its code is here. */
 export function onDemand<Name extends string, Props extends object>(
@@ -16,20 +16,27 @@ export function onDemand<Name extends string, Props extends object>(
   let loaded: ComponentType<Props> | undefined;
   let wanted: Promise<ComponentType<Props>> | undefined;
 
+  const OnDemand: FunctionComponent<Props> = props =>
+    createElement(loaded ?? use((wanted ??= awaited(load()))), props);
+
   async function load(): Promise<ComponentType<Props>> {
-    unloaded.delete(load);
+    unloaded.delete(OnDemand);
     return (loaded = (await importModule())[name]);
   }
 
-  unloaded.add(load);
-  return props =>
-    createElement(loaded ?? use((wanted ??= awaited(load()))), props);
+  unloaded.set(OnDemand, load);
+  return OnDemand;
+}
+
+/** A failure is met again, and shown, when the component is drawn. */
+export async function loadCodeOf(components: unknown[]): Promise<void> {
+  await Promise.allSettled(components.map(each => unloaded.get(each)?.()));
 }
 
 /** After this, no screen or sheet waits for its code. */
 export async function loadAhead(): Promise<void> {
   // Code that arrives can name more.
   while (unloaded.size > 0) {
-    await Promise.allSettled([...unloaded].map(load => load()));
+    await loadCodeOf([...unloaded.keys()]);
   }
 }

@@ -25,42 +25,51 @@ export function DayCell({
   const formats = useFormats();
   const { summaryOf } = useMarkTexts();
   const pending = usePendingPill();
-  if (!isInMonth) {
-    return <View className="flex-1" />;
+  const number = Number(date.slice(-2));
+  if (!isInMonth || (!isMarkable && !mark)) {
+    return (
+      <Text
+        isFigure
+        tone="muted"
+        className="flex-1 self-center px-0.5 py-3.5 text-center"
+      >
+        {isInMonth && number}
+      </Text>
+    );
   }
   const tone = mark ? STATUS_TONES[mark.status] : 'muted';
-  const emptyFill = isMarkable ? 'bg-subtle' : '';
+
+  const label = [
+    formats.day(date),
+    summaryOf(mark),
+    mark?.isPending && pending.label,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const letters = mark && (
+    <Text variant="caption" tone={tone} numberOfLines={1}>
+      {t(`attendance.letters.${mark.status}`)}
+      {Number(mark.otHours) > 0 && `+${formats.quantity(mark.otHours)}`}
+    </Text>
+  );
   return (
     <Touchable
-      aria-label={[
-        formats.day(date),
-        summaryOf(mark),
-        mark?.isPending && pending.label,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={label}
       disabled={!isMarkable}
       onPress={onPress}
-      className="flex-1 rounded-lg"
+      className={`min-h-12 flex-1 items-center justify-center rounded-[10px] border-2 border-card ${mark ? FILLS[mark.status] : 'bg-subtle'}`}
     >
-      <View
-        className={`m-0.5 min-h-11 items-center justify-center rounded-lg ${mark ? FILLS[mark.status] : emptyFill}`}
-      >
-        <Text isFigure variant={mark ? 'label' : 'body'} tone={tone}>
-          {Number(date.slice(-2))}
-        </Text>
-        {mark && (
-          <View className="flex-row items-center gap-0.5">
-            <Text variant="caption" tone={tone} numberOfLines={1}>
-              {t(`attendance.letters.${mark.status}`)}
-              {Number(mark.otHours) > 0 && `+${formats.quantity(mark.otHours)}`}
-            </Text>
-            {mark.isPending && (
-              <Icon icon={CloudUpload} size={14} tone={tone} />
-            )}
-          </View>
-        )}
-      </View>
+      <Text isFigure variant={mark ? 'label' : 'body'} tone={tone}>
+        {number}
+      </Text>
+      {mark?.isPending ? (
+        <View className="flex-row items-center gap-0.5">
+          {letters}
+          <Icon icon={CloudUpload} size={14} tone={tone} />
+        </View>
+      ) : (
+        letters
+      )}
     </Touchable>
   );
 }

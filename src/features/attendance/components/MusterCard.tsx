@@ -26,7 +26,7 @@ export function MusterCard({
     .filter(Boolean)
     .join(' · ');
   return (
-    <View className="gap-2 rounded-xl border border-line bg-card p-3">
+    <View className="painted-as-one gap-2 rounded-xl border border-line bg-card p-3">
       <View className="min-h-12 flex-row items-center gap-2">
         <Touchable
           onPress={() => onOpen({ worker, mark })}

@@ -55,6 +55,7 @@ export function NewBillScreen(): ReactElement {
             <Text variant="eyebrow">{t('bills.ready')}</Text>
           )
         }
+        rowsInSight={5}
         empty={{
           icon: CircleCheck,
           title: t('bills.nothingReady'),

@@ -67,7 +67,7 @@ export function CloseOutScreen(): ReactElement {
               onPress={vm.openAccounts}
             />
             <Section title={t('closeOut.checklist')}>
-              <Grid columns={{ phone: 1, desk: 2 }}>
+              <Grid columns={{ phone: 1, desk: 2 }} rowsInSight={4}>
                 {vm.checklist.map(renderCheck)}
               </Grid>
             </Section>

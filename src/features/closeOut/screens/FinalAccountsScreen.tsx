@@ -41,6 +41,7 @@ export function FinalAccountsScreen(): ReactElement {
             }))}
           />
         }
+        rowsInSight={7}
         empty={{
           icon: Scale,
           title: t('closeOut.noAccounts'),

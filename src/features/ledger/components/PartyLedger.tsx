@@ -52,7 +52,7 @@ export function PartyLedger({
           </FieldRow>
         </>
       }
-      rowsInSight={2}
+      rowsInSight={3}
       empty={{
         icon: BookOpen,
         title: t('ledger.noEntriesTitle'),

@@ -88,7 +88,7 @@ export function SiteMap({
         <View
           role="group"
           aria-label={t('map.title')}
-          className="absolute inset-0 web:cursor-grab web:touch-none web:-outline-offset-2"
+          className="absolute inset-0 web:cursor-grab web:[touch-action:none] web:-outline-offset-2"
           {...gestures}
         />
       )}

@@ -49,6 +49,7 @@ export function PartiesScreen(): ReactElement {
             />
           </Toolbar>
         }
+        rowsInSight={4}
         empty={{
           icon: Handshake,
           title: t('parties.emptyTitle'),

@@ -6,6 +6,7 @@ import { useFormats } from '../../../shared/application/formats';
 import type { Slots } from '../../../shared/application/slice';
 import { useTranslation } from '../../../shared/application/translation';
 import {
+  BelowTheFold,
   DetailCard,
   Grid,
   KpiTile,
@@ -54,14 +55,16 @@ export function EarningsPanel({
               />
             </Grid>
             {latestRuns.length > 0 && (
-              <DetailCard
-                title={t('payroll.latestRuns')}
-                rows={latestRuns.map(run => ({
-                  label: periodOf(run),
-                  value: money(run.net),
-                  onPress: () => vm.openRun(run.id),
-                }))}
-              />
+              <BelowTheFold>
+                <DetailCard
+                  title={t('payroll.latestRuns')}
+                  rows={latestRuns.map(run => ({
+                    label: periodOf(run),
+                    value: money(run.net),
+                    onPress: () => vm.openRun(run.id),
+                  }))}
+                />
+              </BelowTheFold>
             )}
           </>
         )}

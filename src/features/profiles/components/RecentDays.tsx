@@ -65,6 +65,7 @@ export function RecentDays({ profile, onOpenNote }: Props): ReactElement {
         </Text>
       ) : (
         <Timeline
+          eventsInSight={1}
           events={days.map(([date, records]) => ({
             id: date,
             time: formats.day(date),

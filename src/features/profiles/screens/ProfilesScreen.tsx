@@ -56,6 +56,7 @@ export function ProfilesScreen(): ReactElement {
           </Toolbar>
         )
       }
+      rowsInSight={4}
       empty={{
         icon: Gauge,
         title: t('profiles.emptyTitle'),

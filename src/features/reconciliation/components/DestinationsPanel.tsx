@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StockTxn } from '../../../../core/contracts/stock';
 import { useTranslation } from '../../../shared/application/translation';
-import { Loaded, RowCard, Section } from '../../../shared/ui';
+import { BelowTheFold, Loaded, RowCard, Section } from '../../../shared/ui';
 import { useDestinations } from '../hooks/useDestinations';
 
 export function DestinationsPanel({
@@ -13,7 +13,13 @@ export function DestinationsPanel({
   return (
     <Section title={t('materialQuality.whereItWent')}>
       <Loaded source={useDestinations(receipt)}>
-        {shares => shares.map((share, at) => <RowCard key={at} {...share} />)}
+        {shares => (
+          <BelowTheFold after={2}>
+            {shares.map((share, at) => (
+              <RowCard key={at} {...share} />
+            ))}
+          </BelowTheFold>
+        )}
       </Loaded>
     </Section>
   );

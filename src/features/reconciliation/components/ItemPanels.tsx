@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { BoqItem } from '../../../../core/contracts/boq';
 import type { Norm } from '../../../../core/contracts/reconciliation';
 import { useTranslation } from '../../../shared/application/translation';
-import { useDisclosure } from '../../../shared/ui';
+import { BelowTheFold, useDisclosure } from '../../../shared/ui';
 import { useCheckRows } from '../hooks/useChecks';
 import { useMaterialsUsed } from '../hooks/useDeliveries';
 import { useNormRows } from '../hooks/useNorms';
@@ -40,11 +40,13 @@ export function ItemPanels({ item }: { item: BoqItem }): ReactElement {
             onPress: adding.open,
           }}
         />
-        <ItemPanel
-          title={t('materialQuality.deliveries')}
-          rows={used}
-          emptyText={t('materialQuality.noDeliveries')}
-        />
+        <BelowTheFold>
+          <ItemPanel
+            title={t('materialQuality.deliveries')}
+            rows={used}
+            emptyText={t('materialQuality.noDeliveries')}
+          />
+        </BelowTheFold>
       </View>
       {checking.isOpen && (
         <CheckSheet boqItemId={item.id} onClose={checking.close} />

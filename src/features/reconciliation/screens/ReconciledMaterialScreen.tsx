@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormats } from '../../../shared/application/formats';
 import { useTranslation } from '../../../shared/application/translation';
 import {
+  BelowTheFold,
   Button,
   DetailHeader,
   Grid,
@@ -46,45 +47,47 @@ export function ReconciledMaterialScreen(): ReactElement {
                       text={t('reconciliation.unusedHint')}
                     />
                   )}
-                  <Grid columns={{ phone: 1, desk: 2 }}>
-                    {material.contractors.map(use => (
-                      <RowCard
-                        key={use.partyId}
-                        title={use.partyName}
-                        subtitle={vm.summaryOf(use, material.unit)}
-                        amount={
-                          use.excessQty === '0'
-                            ? null
-                            : formats.quantity(use.excessQty, material.unit)
-                        }
-                        pill={vm.pillOf(use)}
-                        strip={
-                          use.chargedQty === '0'
-                            ? undefined
-                            : {
-                                tone: 'moving',
-                                text: t('reconciliation.charged', {
-                                  qty: formats.quantity(
-                                    use.chargedQty,
-                                    material.unit,
-                                  ),
-                                }),
-                              }
-                        }
-                      >
-                        {vm.isChargeable(use) && (
-                          <Button
-                            variant="secondary"
-                            label={t('reconciliation.charge', {
-                              amount: formats.money(use.chargeableCost),
-                            })}
-                            isBusy={vm.isBusy}
-                            onPress={() => vm.charge(use)}
-                          />
-                        )}
-                      </RowCard>
-                    ))}
-                  </Grid>
+                  <BelowTheFold>
+                    <Grid columns={{ phone: 1, desk: 2 }}>
+                      {material.contractors.map(use => (
+                        <RowCard
+                          key={use.partyId}
+                          title={use.partyName}
+                          subtitle={vm.summaryOf(use, material.unit)}
+                          amount={
+                            use.excessQty === '0'
+                              ? null
+                              : formats.quantity(use.excessQty, material.unit)
+                          }
+                          pill={vm.pillOf(use)}
+                          strip={
+                            use.chargedQty === '0'
+                              ? undefined
+                              : {
+                                  tone: 'moving',
+                                  text: t('reconciliation.charged', {
+                                    qty: formats.quantity(
+                                      use.chargedQty,
+                                      material.unit,
+                                    ),
+                                  }),
+                                }
+                          }
+                        >
+                          {vm.isChargeable(use) && (
+                            <Button
+                              variant="secondary"
+                              label={t('reconciliation.charge', {
+                                amount: formats.money(use.chargeableCost),
+                              })}
+                              isBusy={vm.isBusy}
+                              onPress={() => vm.charge(use)}
+                            />
+                          )}
+                        </RowCard>
+                      ))}
+                    </Grid>
+                  </BelowTheFold>
                 </Section>
               )}
             </>

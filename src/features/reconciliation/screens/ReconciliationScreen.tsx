@@ -44,6 +44,7 @@ export function ReconciliationScreen(): ReactElement {
           />
         )
       }
+      rowsInSight={5}
       empty={{
         icon: Scale,
         title: t('reconciliation.emptyTitle'),

@@ -17,6 +17,7 @@ import type { ReportKey } from '../../../../core/domain/reportSources';
 import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
+  BelowTheFold,
   Grid,
   Loaded,
   MenuRow,
@@ -67,24 +68,28 @@ export function ReportsScreen(): ReactElement {
       <ScrollBody>
         <Slot name="reports" props={{}} />
         <Section title={t('reports.builtIn')}>
-          <Grid columns={COLUMNS}>{builtIn.map(rowOf)}</Grid>
+          <Grid columns={COLUMNS} rowsInSight={6}>
+            {builtIn.map(rowOf)}
+          </Grid>
         </Section>
         {saved && (
-          <Section title={t('reportTemplates.title')}>
-            <Loaded source={saved}>
-              {templates => (
-                <Grid columns={COLUMNS}>
-                  {templates.map(rowOf)}
-                  <MenuRow
-                    icon={Plus}
-                    label={t('reportTemplates.add')}
-                    hint={t('reportTemplates.addHint')}
-                    onPress={() => adding.open(builtIn[0]!)}
-                  />
-                </Grid>
-              )}
-            </Loaded>
-          </Section>
+          <BelowTheFold>
+            <Section title={t('reportTemplates.title')}>
+              <Loaded source={saved}>
+                {templates => (
+                  <Grid columns={COLUMNS}>
+                    {templates.map(rowOf)}
+                    <MenuRow
+                      icon={Plus}
+                      label={t('reportTemplates.add')}
+                      hint={t('reportTemplates.addHint')}
+                      onPress={() => adding.open(builtIn[0]!)}
+                    />
+                  </Grid>
+                )}
+              </Loaded>
+            </Section>
+          </BelowTheFold>
         )}
       </ScrollBody>
       {adding.value && (

@@ -4,6 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../shared/application/translation';
 import {
+  BelowTheFold,
   Button,
   ChoicePills,
   DetailHeader,
@@ -40,44 +41,46 @@ export function SettingsScreen(): ReactElement {
           />
         )}
         <UnconfirmedNotice />
-        {vm.groups.map(({ name, rows }) => (
-          <Section key={name} title={t(`settings.groups.${name}`)}>
-            {rows.map(({ label, icon, screen }) => (
-              <MenuRow
-                key={screen}
-                icon={icon}
-                label={t(label)}
-                onPress={() => vm.open(screen)}
-              />
-            ))}
+        <BelowTheFold after={1}>
+          {vm.groups.map(({ name, rows }) => (
+            <Section key={name} title={t(`settings.groups.${name}`)}>
+              {rows.map(({ label, icon, screen }) => (
+                <MenuRow
+                  key={screen}
+                  icon={icon}
+                  label={t(label)}
+                  onPress={() => vm.open(screen)}
+                />
+              ))}
+            </Section>
+          ))}
+          <Section title={t('settings.theme')}>
+            <ChoicePills
+              label={t('settings.theme')}
+              options={THEMES.map(value => ({
+                value,
+                label: t(`settings.themes.${value}`),
+              }))}
+              value={vm.theme}
+              onChange={vm.setTheme}
+            />
           </Section>
-        ))}
-        <Section title={t('settings.theme')}>
-          <ChoicePills
-            label={t('settings.theme')}
-            options={THEMES.map(value => ({
-              value,
-              label: t(`settings.themes.${value}`),
-            }))}
-            value={vm.theme}
-            onChange={vm.setTheme}
+          <Section title={t('accounts.language')}>
+            <LanguageChoice />
+          </Section>
+          <Button
+            {...vm.signOut}
+            variant="secondary"
+            icon={LogOut}
+            label={t('accounts.signOut')}
           />
-        </Section>
-        <Section title={t('accounts.language')}>
-          <LanguageChoice />
-        </Section>
-        <Button
-          {...vm.signOut}
-          variant="secondary"
-          icon={LogOut}
-          label={t('accounts.signOut')}
-        />
-        <MenuRow
-          isDanger
-          icon={Trash}
-          label={t('accounts.erase.title')}
-          onPress={() => vm.open('DeleteMyData')}
-        />
+          <MenuRow
+            isDanger
+            icon={Trash}
+            label={t('accounts.erase.title')}
+            onPress={() => vm.open('DeleteMyData')}
+          />
+        </BelowTheFold>
       </ScrollBody>
     </Screen>
   );

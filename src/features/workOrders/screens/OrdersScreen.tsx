@@ -45,6 +45,7 @@ export function OrdersScreen(): ReactElement {
         header={
           action && !!vm.orders.data?.length && <Toolbar actions={[action]} />
         }
+        rowsInSight={4}
         empty={{
           icon: FilePenLine,
           title: t('workOrders.emptyTitle'),

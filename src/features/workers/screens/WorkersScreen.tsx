@@ -50,6 +50,7 @@ export function WorkersScreen(): ReactElement {
             </Toolbar>
           </>
         }
+        rowsInSight={5}
         empty={
           vm.hasWorkers
             ? { icon: Users, title: t('workers.noneInGroup') }

@@ -8,13 +8,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { box: 'bg-primary px-5 web:hover:brightness-95', tone: 'onAccent' },
+  primary: {
+    box: 'bg-primary px-5 web:hover:[filter:brightness(0.95)]',
+    tone: 'onAccent',
+  },
   secondary: {
     box: 'border border-input/50 bg-card px-5 web:hover:bg-subtle',
     tone: 'default',
   },
   danger: {
-    box: 'bg-danger-fill px-5 web:hover:brightness-95',
+    box: 'bg-danger-fill px-5 web:hover:[filter:brightness(0.95)]',
     tone: 'onAccent',
   },
   plain: { box: 'px-2 web:hover:bg-tint', tone: 'accent' },

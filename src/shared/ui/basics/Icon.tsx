@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+
 import { useColours } from '../theme/colours';
 import { INKS, type TextTone } from '../theme/tones';
 
@@ -13,10 +13,6 @@ interface Props {
 export const Icon = memo(
   ({ icon: Glyph, size = 20, tone = 'default' }: Props): ReactElement => {
     const colours = useColours();
-    return (
-      <View aria-hidden>
-        <Glyph size={size} color={colours[INKS[tone].role]} />
-      </View>
-    );
+    return <Glyph aria-hidden size={size} color={colours[INKS[tone].role]} />;
   },
 );

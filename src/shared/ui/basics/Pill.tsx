@@ -11,11 +11,13 @@ export interface PillProps {
 export function Pill({ label, tone }: PillProps): ReactElement {
   return (
     <View className="max-w-full flex-row">
-      <View className={`shrink rounded-full px-2.5 py-1 ${STATUS_FILLS[tone]}`}>
-        <Text variant="pill" tone={tone}>
-          {label}
-        </Text>
-      </View>
+      <Text
+        variant="pill"
+        tone={tone}
+        className={`shrink rounded-full px-2.5 py-1 ${STATUS_FILLS[tone]}`}
+      >
+        {label}
+      </Text>
     </View>
   );
 }

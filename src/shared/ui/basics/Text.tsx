@@ -18,6 +18,7 @@ const VARIANTS = {
   caption: 'font-sans text-xs',
   pill: 'font-strong text-xs',
   eyebrow: 'font-strong text-xs uppercase',
+  tab: 'font-strong text-[11px] leading-[16px]',
 };
 
 export type TextVariant = keyof typeof VARIANTS;

@@ -19,7 +19,7 @@ export function TileButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className={`min-h-12 grow basis-[5.5rem] items-center justify-center gap-1 rounded-xl border px-1 py-2.5 lg:grow-0 lg:basis-auto lg:flex-row lg:gap-2 lg:px-4 ${isMain ? 'border-primary bg-primary web:hover:brightness-95' : 'border-input/50 bg-card web:hover:bg-subtle'}`}
+      className={`min-h-12 grow basis-[5.5rem] items-center justify-center gap-1 rounded-xl border px-1 py-2.5 lg:grow-0 lg:basis-auto lg:flex-row lg:gap-2 lg:px-4 ${isMain ? 'border-primary bg-primary web:hover:[filter:brightness(0.95)]' : 'border-input/50 bg-card web:hover:bg-subtle'}`}
     >
       <Icon icon={icon} tone={isMain ? 'onAccent' : 'accent'} />
       <Text

@@ -24,12 +24,11 @@ export function DetailCard({ title, rows }: Props): ReactElement {
       {rows
         .filter(row => !!row)
         .map((row, index) => (
-          <View
+          <DetailRow
             key={index}
+            {...row}
             className={`py-3 ${index > 0 ? 'border-t border-line' : ''}`}
-          >
-            <DetailRow {...row} />
-          </View>
+          />
         ))}
     </View>
   );

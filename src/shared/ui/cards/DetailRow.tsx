@@ -18,36 +18,43 @@ export function DetailRow({
   value,
   isStrong,
   onPress,
-}: DetailRowProps): ReactElement {
-  const Row = onPress ? Touchable : View;
-  return (
-    <Row
-      onPress={onPress}
-      className={`flex-row items-center gap-1 ${onPress ? '-my-3 rounded-md py-3' : ''}`}
+  className = onPress ? '-my-3 rounded-md py-3' : '',
+}: DetailRowProps & { className?: string }): ReactElement {
+  const pair = (
+    <View
+      className={`flex-row flex-wrap items-center justify-between gap-x-4 gap-y-0.5 ${onPress ? 'flex-1' : className}`}
     >
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4 gap-y-0.5">
+      <Text
+        variant={isStrong ? 'label' : 'body'}
+        tone={isStrong ? 'default' : 'muted'}
+        className="max-w-full"
+      >
+        {label}
+      </Text>
+      {typeof value === 'object' ? (
+        value
+      ) : (
         <Text
-          variant={isStrong ? 'label' : 'body'}
-          tone={isStrong ? 'default' : 'muted'}
+          // Figures widen a hyphen, which would split a word.
+          isFigure={!String(value).includes('-')}
+          variant={isStrong ? 'cardTitle' : 'label'}
+          tone={onPress ? 'accent' : 'default'}
           className="max-w-full"
         >
-          {label}
+          {value}
         </Text>
-        {typeof value === 'object' ? (
-          value
-        ) : (
-          <Text
-            // Figures widen a hyphen, which would split a word.
-            isFigure={!String(value).includes('-')}
-            variant={isStrong ? 'cardTitle' : 'label'}
-            tone={onPress ? 'accent' : 'default'}
-            className="max-w-full"
-          >
-            {value}
-          </Text>
-        )}
-      </View>
-      {onPress && <Icon icon={ChevronRight} size={16} tone="accent" />}
-    </Row>
+      )}
+    </View>
+  );
+  return onPress ? (
+    <Touchable
+      onPress={onPress}
+      className={`flex-row items-center gap-1 ${className}`}
+    >
+      {pair}
+      <Icon icon={ChevronRight} size={16} tone="accent" />
+    </Touchable>
+  ) : (
+    pair
   );
 }

@@ -62,30 +62,33 @@ export function RowCard({
       )}
     </>
   );
+  const box = `rounded-xl border border-line bg-card p-4 ${onPress ? 'web:hover:border-input' : ''}`;
+  const renderHead = (className: string): ReactElement =>
+    icon ? (
+      <Head
+        onPress={onPress}
+        className={`flex-row items-center gap-3 ${className}`}
+      >
+        <IconTile icon={icon} />
+        <View className={`flex-1 ${FACTS}`}>{facts}</View>
+      </Head>
+    ) : (
+      <Head onPress={onPress} className={`${FACTS} ${className}`}>
+        {facts}
+      </Head>
+    );
+  if (!children && !strip) {
+    return renderHead(box);
+  }
   return (
-    <PressArea
-      onPress={onPress}
-      className={`gap-3 overflow-hidden rounded-xl border border-line bg-card p-4 ${onPress ? 'web:hover:border-input' : ''}`}
-    >
-      {icon ? (
-        <Head
-          onPress={onPress}
-          className="flex-row items-center gap-3 rounded-md"
-        >
-          <IconTile icon={icon} />
-          <View className={`flex-1 ${FACTS}`}>{facts}</View>
-        </Head>
-      ) : (
-        <Head onPress={onPress} className={`rounded-md ${FACTS}`}>
-          {facts}
-        </Head>
-      )}
+    <PressArea onPress={onPress} className={`gap-3 ${box}`}>
+      {renderHead('rounded-md')}
       {children}
       {strip && (
         <Text
           variant="pill"
           tone={strip.tone}
-          className={`-mx-4 -mb-4 mt-1 px-4 py-2 ${STATUS_FILLS[strip.tone]}`}
+          className={`-mx-4 -mb-4 mt-1 rounded-b-[11px] px-4 py-2 ${STATUS_FILLS[strip.tone]}`}
         >
           {strip.text}
         </Text>

@@ -10,8 +10,8 @@ import { errorAt, useFormStatus } from './formStatus';
 export function FormNotice(): ReactElement | null {
   const { t } = useTranslation();
   const form = useForm();
-  const status = useFormStatus(whole => whole);
-  if (!status.submitFailed) {
+  const status = useFormStatus(whole => whole.submitFailed && whole);
+  if (!status) {
     return null;
   }
   const problem = status.error ? undefined : status.submitError?.problem;

@@ -1,7 +1,7 @@
+import type { FormApi } from 'final-form';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-final-form';
 import { Button } from '../basics/Button';
-import { useFormStatus } from './formStatus';
 
 const NOTICEABLE_MS = 150;
 
@@ -11,13 +11,23 @@ export interface SubmitLook {
 }
 
 /** A save to the device is over before a spinner could be read. */
-function useIsTakingLong(isRunning: boolean): boolean {
+function useIsTakingLong(form: FormApi): boolean {
   const [isLong, setIsLong] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsLong(isRunning), NOTICEABLE_MS);
-    return () => clearTimeout(timer);
-  }, [isRunning]);
-  return isRunning && isLong;
+    let timer: ReturnType<typeof setTimeout>;
+    return form.subscribe(
+      ({ submitting }) => {
+        clearTimeout(timer);
+        if (submitting) {
+          timer = setTimeout(() => setIsLong(true), NOTICEABLE_MS);
+        } else {
+          setIsLong(false);
+        }
+      },
+      { submitting: true },
+    );
+  }, [form]);
+  return isLong;
 }
 
 export function SubmitButton({
@@ -25,7 +35,7 @@ export function SubmitButton({
   isDanger,
 }: SubmitLook): ReactElement {
   const form = useForm();
-  const isBusy = useIsTakingLong(useFormStatus(status => !!status.submitting));
+  const isBusy = useIsTakingLong(form);
   return (
     <Button
       variant={isDanger ? 'danger' : 'primary'}

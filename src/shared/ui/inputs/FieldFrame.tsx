@@ -23,7 +23,7 @@ export function inputBox(
   const calm = hasFocus
     ? 'border-focus'
     : 'border-input web:focus-within:border-focus';
-  return `min-h-12 flex-row items-center rounded-xl border bg-card web:focus-within:ring-1 ${error ? 'border-danger web:ring-danger' : `${calm} web:ring-focus`}`;
+  return `min-h-12 flex-row items-center rounded-xl border bg-card web:outline-1 web:focus-within:outline ${error ? 'border-danger web:outline-danger' : `${calm} web:outline-focus`}`;
 }
 
 interface Props extends FieldLabels {

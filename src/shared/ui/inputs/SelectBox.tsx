@@ -35,7 +35,7 @@ export function SelectBox({
           Keyboard.dismiss();
           onOpen();
         }}
-        className={`gap-2 px-[14px] py-2 web:outline-none ${inputBox(labels.error)}`}
+        className={`gap-2 px-[14px] py-2 web:!outline-1 web:!outline-offset-0 ${inputBox(labels.error)}`}
       >
         <Text
           variant="input"

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useGutter } from './gutter';
+import { usePageColumn } from './gutter';
 
 interface Props {
   isNarrow?: boolean;
@@ -8,17 +8,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Keeps content inside the gutters, and centred in a wide window. */
 export function PageColumn({
   isNarrow,
   className = '',
   children,
 }: Props): ReactElement {
-  const gutter = useGutter();
   return (
-    <View
-      className={`w-full self-center ${isNarrow ? 'max-w-narrow' : 'max-w-page'} ${gutter.inset} ${className}`}
-    >
+    <View className={`${usePageColumn(isNarrow)} ${className}`}>
       {children}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
-import { PageColumn } from './PageColumn';
+import { usePageColumn } from './gutter';
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   isNarrow?: boolean;
@@ -15,13 +15,12 @@ export function ScrollBody({
   return (
     <ScrollView
       className="flex-1 web:-outline-offset-2"
+      contentContainerClassName={`gap-6 pb-28 pt-4 ${usePageColumn(isNarrow)}`}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       refreshControl={refreshControl}
     >
-      <PageColumn isNarrow={isNarrow} className="gap-6 pb-28 pt-4">
-        {children}
-      </PageColumn>
+      {children}
     </ScrollView>
   );
 }

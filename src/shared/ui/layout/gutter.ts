@@ -14,3 +14,7 @@ export function useGutter(): { inset: string; bleed: string } {
     ? { inset: 'px-[24px]', bleed: '-mx-[24px]' }
     : { inset: 'px-[16px]', bleed: '-mx-[16px]' };
 }
+
+/** Classes that keep content inside the gutters, and centred in a wide window. */
+export const usePageColumn = (isNarrow?: boolean): string =>
+  `w-full self-center ${isNarrow ? 'max-w-narrow' : 'max-w-page'} ${useGutter().inset}`;

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
 import { useTranslation } from '../../application/translation';
 import { Button } from '../basics/Button';
-import { PageColumn } from '../layout/PageColumn';
+
 import { ProblemNotice } from '../states/ProblemNotice';
 import { Spinner } from '../states/Spinner';
 
@@ -19,7 +19,7 @@ export function ListFooter({
   const hasRefreshButton =
     Platform.OS === 'web' && !!data && !hasMore && !problem;
   return (
-    <PageColumn className="pb-28 pt-2">
+    <View className="pb-28 pt-2">
       {hasMore &&
         (problem ? (
           <ProblemNotice problem={problem} onRetry={loadMore} />
@@ -37,6 +37,6 @@ export function ListFooter({
           />
         </View>
       )}
-    </PageColumn>
+    </View>
   );
 }

@@ -1,14 +1,15 @@
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
-import { PageColumn } from '../layout/PageColumn';
+import { BelowTheFold } from '../layout/BelowTheFold';
+import { useGutter, usePageColumn } from '../layout/gutter';
 import type { EmptyStateProps } from '../states/EmptyState';
 import { ProblemNotice } from '../states/ProblemNotice';
 import { useIsDesk, useTextScale } from '../theme/windowShape';
 import type { Column } from './column';
 import { ListFooter } from './ListFooter';
 import { toListLines, type ListLine } from './listLines';
-import { ListHeading, ListRow } from './ListLineView';
+import { CardCell, ListHeading, ListRow } from './ListLineView';
 import { TABLE_ROW_HEIGHT } from './ListTableRow';
 import { ListWithoutRows } from './ListWithoutRows';
 import { TableCell } from './TableCell';
@@ -51,6 +52,8 @@ export function ListFrame<Item>({
   const { data, problem } = source;
   const fontScale = useTextScale();
   const isDesk = useIsDesk();
+  const gutter = useGutter();
+  const firstLines = isDesk ? 14 : rowsInSight;
   const table = isDesk ? columns : undefined;
   const refreshControl = usePullToRefresh(source);
   const headerHeight = useRef(0);
@@ -60,6 +63,7 @@ export function ListFrame<Item>({
     [data, lineHeight, keyOf, groupOf],
   );
   const hasKnownHeights = rowHeight > 0 && fontScale === 1;
+  const hasTableHead = table && lines.length > 0;
   const isEmpty =
     data?.length === 0 && !source.hasMore && !source.search?.trim();
 
@@ -77,37 +81,36 @@ export function ListFrame<Item>({
     );
 
   return (
-    <FlatList
-      className="flex-1 web:-outline-offset-2"
-      data={lines}
-      renderItem={({ item }) => renderLine(item)}
-      getItemLayout={
-        hasKnownHeights
-          ? (_, index) => ({
-              index,
-              length: lines[index]?.length ?? 0,
-              offset: headerHeight.current + (lines[index]?.offset ?? 0),
-            })
-          : undefined
-      }
-      ListHeaderComponent={
-        <View
-          onLayout={({ nativeEvent: { layout } }) => {
-            headerHeight.current = layout.height || headerHeight.current;
-          }}
-        >
-          <PageColumn className="pt-4">
-            {(!!header || problem) && (
-              <View className="gap-3 pb-3">
-                <EmptyActionContext
-                  value={isEmpty ? empty.action?.label : undefined}
-                >
-                  {header}
-                </EmptyActionContext>
-                <ProblemNotice problem={problem} onRetry={source.refresh} />
-              </View>
-            )}
-            {table && lines.length > 0 && (
+    <View className="flex-1">
+      <FlatList
+        className="laid-out-apart flex-1 web:-outline-offset-2"
+        contentContainerClassName={usePageColumn()}
+        CellRendererComponent={table ? undefined : CardCell}
+        data={lines}
+        renderItem={({ item }) => renderLine(item)}
+        getItemLayout={
+          hasKnownHeights
+            ? (_, index) => ({
+                index,
+                length: lines[index]?.length ?? 0,
+                offset: headerHeight.current + (lines[index]?.offset ?? 0),
+              })
+            : undefined
+        }
+        ListHeaderComponent={
+          <View
+            className={`gap-3 pt-4 ${(header || problem) && !hasTableHead ? 'pb-3' : ''}`}
+            onLayout={({ nativeEvent: { layout } }) => {
+              headerHeight.current = layout.height || headerHeight.current;
+            }}
+          >
+            <EmptyActionContext
+              value={isEmpty ? empty.action?.label : undefined}
+            >
+              {header}
+            </EmptyActionContext>
+            <ProblemNotice problem={problem} onRetry={source.refresh} />
+            {hasTableHead && (
               <View className="flex-row items-center rounded-t-xl border border-line bg-subtle px-2 py-3">
                 {table.map((column, at) => (
                   <TableCell key={at} column={column} variant="eyebrow">
@@ -116,25 +119,29 @@ export function ListFrame<Item>({
                 ))}
               </View>
             )}
-          </PageColumn>
-        </View>
-      }
-      ListEmptyComponent={
-        <View>
-          <ListWithoutRows source={source} empty={empty} />
-        </View>
-      }
-      ListFooterComponent={<ListFooter source={source} />}
-      refreshControl={refreshControl}
-      onEndReached={
-        source.hasMore && !problem ? () => source.loadMore?.() : undefined
-      }
-      initialNumToRender={isDesk ? 14 : rowsInSight}
-      maxToRenderPerBatch={6}
-      windowSize={5}
-      removeClippedSubviews={false}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-    />
+          </View>
+        }
+        ListEmptyComponent={
+          <View className={gutter.bleed}>
+            <ListWithoutRows source={source} empty={empty} />
+          </View>
+        }
+        ListFooterComponent={
+          <BelowTheFold after={Number(lines.length < firstLines)}>
+            <ListFooter source={source} />
+          </BelowTheFold>
+        }
+        refreshControl={refreshControl}
+        onEndReached={
+          source.hasMore && !problem ? () => source.loadMore?.() : undefined
+        }
+        initialNumToRender={firstLines}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+    </View>
   );
 }

@@ -1,10 +1,28 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type CellRendererProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Text } from '../basics/Text';
-import { PageColumn } from '../layout/PageColumn';
+
 import type { Column } from './column';
+import type { ListLine } from './listLines';
 import { ListTableRow } from './ListTableRow';
+
+/** Holds the gap under a card, which the list measures as part of its row. */
+export function CardCell({
+  item,
+  onLayout,
+  onFocusCapture,
+  children,
+}: CellRendererProps<ListLine<unknown>>): ReactElement {
+  return (
+    <View
+      className={'item' in item ? 'pb-3' : ''}
+      {...{ onLayout, onFocusCapture }}
+    >
+      {children}
+    </View>
+  );
+}
 
 interface HeadingProps {
   heading: string;
@@ -13,15 +31,13 @@ interface HeadingProps {
 
 export const ListHeading = memo(
   ({ heading, isInTable }: HeadingProps): ReactElement => (
-    <PageColumn>
-      <View
-        className={`min-h-9 justify-center ${isInTable ? 'border-x border-b border-line px-4' : 'pb-1'}`}
-      >
-        <Text role="heading" aria-level={2} variant="eyebrow" numberOfLines={1}>
-          {heading}
-        </Text>
-      </View>
-    </PageColumn>
+    <View
+      className={`min-h-9 justify-center ${isInTable ? 'border-x border-b border-line px-4' : 'pb-1'}`}
+    >
+      <Text role="heading" aria-level={2} variant="eyebrow" numberOfLines={1}>
+        {heading}
+      </Text>
+    </View>
   ),
 );
 
@@ -39,20 +55,16 @@ function Row<Item>({
   renderRow,
   table,
   onRowPress,
-}: RowProps<Item>): ReactElement {
-  return (
-    <PageColumn className={table ? '' : 'pb-3'}>
-      {table ? (
-        <ListTableRow
-          columns={table}
-          item={item}
-          isLast={isLast}
-          onPress={onRowPress && (() => onRowPress(item))}
-        />
-      ) : (
-        renderRow(item)
-      )}
-    </PageColumn>
+}: RowProps<Item>): ReactNode {
+  return table ? (
+    <ListTableRow
+      columns={table}
+      item={item}
+      isLast={isLast}
+      onPress={onRowPress && (() => onRowPress(item))}
+    />
+  ) : (
+    renderRow(item)
   );
 }
 
