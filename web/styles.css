@@ -38,10 +38,10 @@ body {
 }
 
 /* A change inside it leaves the layout of the page around it alone. */
-.laid-out-apart {
+.laid-out-apart > * {
   position: absolute;
   inset: 0;
-  contain: strict;
+  contain: size layout;
 }
 
 /* react-native-web makes each view a layer of its own, which only overlapping views need. */
@@ -50,8 +50,18 @@ body {
   z-index: auto;
 }
 
-svg {
+.lucide {
   flex-shrink: 0;
+  overflow: visible;
+}
+
+/* Hidden overflow would make a scroll area of each line of text. */
+.cut-short {
+  overflow: clip;
+}
+
+:where(.cut-short) {
+  min-width: 0;
 }
 
 .shadow-sm {

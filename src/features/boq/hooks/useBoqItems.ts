@@ -17,6 +17,7 @@ import { useProject } from '../../../shared/application/workspace';
 import {
   usePendingItems,
   type PendingItem,
+  type Urgency,
 } from '../../../shared/infrastructure/outbox';
 import { useWholeList } from '../../../shared/infrastructure/query';
 
@@ -77,9 +78,13 @@ type ItemId = string | null | undefined;
 export const useServerItem = (id: ItemId): Loadable<BoqItem> =>
   pickById(useServerItems(), id, useTranslation().t);
 
-export function useBoqItem(id: ItemId): Loadable<ShownBoqItem> {
+export function useBoqItem(
+  id: ItemId,
+  urgency?: Urgency,
+): Loadable<ShownBoqItem> {
   const found = useServerItem(id);
   const entries = usePendingItems(progressKind, found, {
+    ...urgency,
     where: ['boqItemId', id],
   });
   const data = useMemo(

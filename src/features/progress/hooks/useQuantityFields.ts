@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { useDeferredValue } from 'react';
+
 import { progressApi } from '../../../../core/contracts/progress';
 import { isAbovePlan } from '../../../../core/domain/completion';
 import {
@@ -23,10 +23,10 @@ export interface QuantityFieldsViewModel {
 const FIELDS = progressApi.log.input.shape;
 
 export function useQuantityFields(): QuantityFieldsViewModel {
-  // Deferred, so that the sheet closes before it would count the entry that it has just saved.
-  const item = useDeferredValue(
-    useBoqItem(useFieldValue<string>('boqItemId')).data,
-  );
+  // It yields, so that the sheet closes before it would count the entry that it has just saved.
+  const item = useBoqItem(useFieldValue<string>('boqItemId'), {
+    shouldYield: true,
+  }).data;
   const isMeasured = useFieldValue('method') === 'measurements';
   const typed = FIELDS.qty.safeParse(useFieldValue('qty')).data;
   const lines = FIELDS.measurements.safeParse(

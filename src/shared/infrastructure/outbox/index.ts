@@ -6,3 +6,4 @@ export {
   type PendingItem,
 } from './usePendingItems';
 export { useQueuedWrite } from './useQueuedWrite';
+export type { Urgency } from './useOutbox';

@@ -40,8 +40,8 @@ export function Text({
 }: Props): ReactElement {
   return (
     <NativeText
-      className={`${VARIANTS[variant]} ${INKS[tone].text} ${className}`}
-      style={[isFigure && styles.figure, style]}
+      className={`${VARIANTS[variant]} ${INKS[tone].text} ${rest.numberOfLines === 1 ? 'cut-short' : ''} ${className}`}
+      style={isFigure ? [styles.figure, style] : style}
       maxFontSizeMultiplier={
         HEADINGS.includes(variant) ? HEADING_GROWTH : undefined
       }

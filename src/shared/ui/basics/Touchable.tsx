@@ -5,7 +5,13 @@ interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?(): void;
   /** A control with a shape of its own gives a fill, which is quicker to draw than fading. */
   pressedLook?: string;
+  /** A browser leaves the focus, and with it the keyboard, where it is, as a phone does. */
+  shouldLeaveFocus?: boolean;
 }
+
+const WITHOUT_FOCUS: object = {
+  onMouseDown: (event: MouseEvent): void => event.preventDefault(),
+};
 
 /** What every control is built on: a role, a pressed look and keyboard use. */
 export function Touchable({
@@ -13,6 +19,7 @@ export function Touchable({
   className = '',
   onPress,
   pressedLook = 'active:opacity-70',
+  shouldLeaveFocus,
   ...rest
 }: Props): ReactElement {
   // In a browser the space bar presses buttons only; choices and tabs need it too.
@@ -34,6 +41,7 @@ export function Touchable({
       className={`${pressedLook} ${className}`}
       onPress={() => onPress?.()}
       {...spaceBar}
+      {...(shouldLeaveFocus && WITHOUT_FOCUS)}
       {...rest}
     />
   );

@@ -16,7 +16,7 @@ export function Vanishing({ children }: { children: ReactNode }): ReactElement {
   return (
     <View
       collapsable={false}
-      className={`flex-1 ${hasVanished ? 'opacity-0' : ''}`}
+      className={`flex-1 web:will-change-[opacity] ${hasVanished ? 'opacity-0' : ''}`}
     >
       {children}
     </View>

@@ -41,6 +41,7 @@ export function SubmitButton({
       variant={isDanger ? 'danger' : 'primary'}
       label={submitLabel}
       isBusy={isBusy}
+      shouldLeaveFocus
       onPress={form.submit}
     />
   );

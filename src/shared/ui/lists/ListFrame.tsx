@@ -1,22 +1,27 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
 import { BelowTheFold } from '../layout/BelowTheFold';
 import { useGutter, usePageColumn } from '../layout/gutter';
 import type { EmptyStateProps } from '../states/EmptyState';
 import { ProblemNotice } from '../states/ProblemNotice';
-import { useIsDesk, useTextScale } from '../theme/windowShape';
+import { WindowShapeContext } from '../theme/windowShape';
+import { CARD_GAP, FixedCell, MeasuredCell } from './cardCells';
 import type { Column } from './column';
 import { ListFooter } from './ListFooter';
 import { toListLines, type ListLine } from './listLines';
-import { CardCell, ListHeading, ListRow } from './ListLineView';
+import { ListHeading, ListRow } from './ListLineView';
 import { TABLE_ROW_HEIGHT } from './ListTableRow';
 import { ListWithoutRows } from './ListWithoutRows';
 import { TableCell } from './TableCell';
 import { EmptyActionContext } from './Toolbar';
 import { usePullToRefresh } from './usePullToRefresh';
-
-const ROW_GAP = 12;
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
@@ -50,19 +55,20 @@ export function ListFrame<Item>({
   onRowPress,
 }: Props<Item>): ReactElement {
   const { data, problem } = source;
-  const fontScale = useTextScale();
-  const isDesk = useIsDesk();
+  const { isDesk, isSmall, textScale } = useContext(WindowShapeContext);
   const gutter = useGutter();
   const firstLines = isDesk ? 14 : rowsInSight;
   const table = isDesk ? columns : undefined;
   const refreshControl = usePullToRefresh(source);
   const headerHeight = useRef(0);
-  const lineHeight = table ? TABLE_ROW_HEIGHT : rowHeight + ROW_GAP;
+  const lineHeight = table ? TABLE_ROW_HEIGHT : rowHeight + CARD_GAP;
   const lines = useMemo(
     () => toListLines(data ?? [], { rowHeight: lineHeight, keyOf, groupOf }),
     [data, lineHeight, keyOf, groupOf],
   );
-  const hasKnownHeights = rowHeight > 0 && fontScale === 1;
+  // Large text or a narrow phone can make a row wrap.
+  const hasKnownHeights = rowHeight > 0 && textScale === 1 && !isSmall;
+  const CardCell = hasKnownHeights ? FixedCell : MeasuredCell;
   const hasTableHead = table && lines.length > 0;
   const isEmpty =
     data?.length === 0 && !source.hasMore && !source.search?.trim();
@@ -81,9 +87,9 @@ export function ListFrame<Item>({
     );
 
   return (
-    <View className="flex-1">
+    <View className="laid-out-apart flex-1">
       <FlatList
-        className="laid-out-apart flex-1 web:-outline-offset-2"
+        className="flex-1 web:-outline-offset-2"
         contentContainerClassName={usePageColumn()}
         CellRendererComponent={table ? undefined : CardCell}
         data={lines}

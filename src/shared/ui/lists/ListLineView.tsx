@@ -1,28 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View, type CellRendererProps } from 'react-native';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Text } from '../basics/Text';
 
 import type { Column } from './column';
-import type { ListLine } from './listLines';
 import { ListTableRow } from './ListTableRow';
-
-/** Holds the gap under a card, which the list measures as part of its row. */
-export function CardCell({
-  item,
-  onLayout,
-  onFocusCapture,
-  children,
-}: CellRendererProps<ListLine<unknown>>): ReactElement {
-  return (
-    <View
-      className={'item' in item ? 'pb-3' : ''}
-      {...{ onLayout, onFocusCapture }}
-    >
-      {children}
-    </View>
-  );
-}
 
 interface HeadingProps {
   heading: string;
