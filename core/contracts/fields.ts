@@ -80,10 +80,16 @@ export const longitude = z.number().min(-180).max(180);
 /** A yes or no in a query string. */
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 
+export const USUAL_PAGE = 50;
 export const LARGEST_PAGE = 500;
 
 export const pageInput = z.object({
-  limit: z.coerce.number<number>().int().min(1).max(LARGEST_PAGE).default(50),
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(LARGEST_PAGE)
+    .default(USUAL_PAGE),
   cursor: z.string().max(2000).optional(),
 });
 

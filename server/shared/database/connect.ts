@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setTimeout as wait } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
@@ -10,6 +11,8 @@ export interface Database {
   pool: pg.Pool;
   /** Commits what `work` did, or nothing. After a deadlock, `work` runs again. */
   transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** For work that changes nothing, which PostgreSQL enforces. It waits for neither the begin nor the commit. */
+  read: Database['transact'];
 }
 
 const POOL_SIZE = 16;
@@ -33,6 +36,9 @@ export const databaseError = (error: unknown): pg.DatabaseError | undefined =>
 export const isDeadlock = (error: unknown): boolean =>
   databaseError(error)?.code === DEADLOCK;
 
+/** In place of a prepared statement's name, for one that is built in several shapes. */
+export const NAMED_BY_ITS_TEXT = 'named_by_its_text';
+
 const queryByCallback = promisify(pg.Client.prototype.query);
 
 /**
@@ -41,6 +47,10 @@ const queryByCallback = promisify(pg.Client.prototype.query);
  */
 class LeanClient extends pg.Client {
   override query(...given: unknown[]): never {
+    const config = given[0] as pg.QueryConfig;
+    if (config.name === NAMED_BY_ITS_TEXT) {
+      config.name = hash('sha256', config.text, 'base64url');
+    }
     const hasCallback = given.some(part => typeof part === 'function');
     return Reflect.apply(
       hasCallback ? super.query : queryByCallback,
@@ -58,6 +68,8 @@ export function connect(
     Client: LeanClient,
     connectionString: url,
     max: POOL_SIZE,
+    // Queries that are asked together are sent together.
+    pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: SESSION_OPTIONS,
   });
@@ -71,22 +83,20 @@ export function connect(
     throw new Refusal('databaseAway', { status: 503 });
   }
 
-  async function transactOnce<Result>(
-    work: (tx: Transaction) => Promise<Result>,
+  function builderFor(client: pg.PoolClient): Transaction {
+    const tx =
+      builders.get(client) ?? drizzle({ client, casing: 'snake_case' });
+    builders.set(client, tx);
+    return tx;
+  }
+
+  /** `work` ends its transaction and releases the client, unless it throws. */
+  async function withClient<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch(refuseAsAway);
     try {
-      await client.query('begin');
-      const tx =
-        builders.get(client) ?? drizzle({ client, casing: 'snake_case' });
-      builders.set(client, tx);
-      const result = await work(tx);
-      const { command } = await client.query('commit');
-      if (command !== 'COMMIT') {
-        throw new Error('The transaction had already failed');
-      }
-      client.release();
-      return result;
+      return await work(client);
     } catch (error) {
       await client.query('rollback').then(
         () => client.release(),
@@ -99,8 +109,38 @@ export function connect(
     }
   }
 
+  const transactOnce: Database['transact'] = work =>
+    withClient(async client => {
+      await client.query('begin');
+      const result = await work(builderFor(client));
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT') {
+        throw new Error('The transaction had already failed');
+      }
+      client.release();
+      return result;
+    });
+
   return {
     pool,
+    read: work =>
+      withClient(async client => {
+        const [begun, worked] = await Promise.allSettled([
+          client.query('begin read only'),
+          work(builderFor(client)),
+        ]);
+        if (begun.status === 'rejected') {
+          throw begun.reason;
+        }
+        if (worked.status === 'rejected') {
+          throw worked.reason;
+        }
+        // After the answer has gone out.
+        setImmediate(() =>
+          client.query('commit', lost => client.release(lost)),
+        );
+        return worked.value;
+      }),
     async transact(work) {
       for (let tries = 1; ; tries++) {
         try {

@@ -1,8 +1,13 @@
 import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgSelect } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
-import type { Page } from '../../../core/contracts/fields';
+import {
+  LARGEST_PAGE,
+  USUAL_PAGE,
+  type Page,
+} from '../../../core/contracts/fields';
 import { Refusal } from '../../../core/domain/refusal';
+import { NAMED_BY_ITS_TEXT } from './connect';
 
 interface Paging<Row> {
   where: SQL | undefined;
@@ -40,6 +45,14 @@ function cutPage<Row>(
   };
 }
 
+/** One more than `limit`. Planning a page takes longer than reading it, and a plan is kept only for a fixed limit. */
+function readFirst(ordered: PgSelect, limit: number): Promise<unknown[]> {
+  const query = ordered.limit(sql`${limit + 1}`.inlineParams() as never);
+  return [USUAL_PAGE, LARGEST_PAGE].includes(limit)
+    ? query.prepare(NAMED_BY_ITS_TEXT).execute()
+    : query;
+}
+
 /** One page by keyset, so the last costs no more than the first. */
 export async function readPage<Row>(
   query: { execute(): Promise<Row[]>; $dynamic(): unknown },
@@ -50,10 +63,10 @@ export async function readPage<Row>(
   const afterCursor = page.cursor
     ? sql`${columns} ${sql.raw(isDescending ? '<' : '>')} ${readCursor(page.cursor, columns.length)}`
     : undefined;
-  const rows = (await (query.$dynamic() as PgSelect)
+  const ordered = (query.$dynamic() as PgSelect)
     .where(and(where, afterCursor))
-    .orderBy(...columns.map(isDescending ? desc : asc))
-    .limit(page.limit + 1)) as Row[];
+    .orderBy(...columns.map(isDescending ? desc : asc));
+  const rows = (await readFirst(ordered, page.limit)) as Row[];
   return cutPage(rows, page.limit, row => fields.map(field => row[field]));
 }
 

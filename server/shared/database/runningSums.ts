@@ -1,6 +1,6 @@
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Job } from '../jobs';
 
 const nameOf = (column: AnyPgColumn): SQL =>
@@ -33,4 +33,19 @@ export function foldNightly(
       await database.transact(tx => tx.execute(fold));
     },
   };
+}
+
+/** Stands in for a table of sums, under its name, with some of its records taken off again. */
+export function sumsWithout(
+  sums: PgTable,
+  figures: string[],
+  records: PgTable,
+  where: SQL | undefined,
+): SQL {
+  const columns = Object.values<AnyPgColumn>(getTableColumns(sums));
+  const takenOff = columns.map(column =>
+    figures.includes(column.name) ? sql`-${nameOf(column)}` : nameOf(column),
+  );
+  return sql`(select ${listOf(columns.map(nameOf))} from ${sums}
+    union all select ${listOf(takenOff)} from ${records} where ${where}) as ${sums}`;
 }

@@ -15,11 +15,14 @@ import type { Route } from './route';
 
 const UPLOADS_AT_ONCE = 2;
 
-/** Reading a file takes long, so uploads queue for their turn before they take a connection. */
 function transactorFor(
   { database }: Services,
   { operation }: Route,
 ): Database['transact'] {
+  if (operation.method === 'GET' && 'cursor' in operation.input.shape) {
+    return database.read;
+  }
+  // Reading a file takes long, so uploads queue for their turn before they take a connection.
   const inTurn = operation.uploadMegabytes && pLimit(UPLOADS_AT_ONCE);
   return inTurn
     ? work => inTurn(() => database.transact(work))
@@ -96,7 +99,7 @@ const sendFile = (
         : Readable.from(content, { objectMode: false }),
     );
 
-/** The one way in: authenticate, check the role, parse, transact, and answer only after the commit. */
+/** The one way in: authenticate, check the role, parse, transact, and answer a write only after its commit. */
 export function mountRoute(
   app: FastifyInstance,
   services: Services,
