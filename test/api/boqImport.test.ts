@@ -121,16 +121,17 @@ test('unreadable rows are named, and skipped only with consent', async () => {
 });
 
 test('the same sheet twice asks first, even at once or saved anew', async () => {
-  const previews = [
-    await preview(BILL),
-    await preview(csv('Tower B', BILL.toString())),
-  ];
+  const files = [BILL, csv('Tower B', BILL.toString())];
+  const previews = [await preview(files[0]), await preview(files[1])];
   const answers = await Promise.all(
     previews.map(({ id }) => admin.send(boqImportApi.commit, { id })),
   );
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 422]);
 
-  const { id, importedAt } = await preview(BILL, { columns: { code: null } });
+  const imported = files[answers.findIndex(({ ok }) => ok)];
+  const { id, importedAt } = await preview(imported, {
+    columns: { code: null },
+  });
   expect(importedAt).toMatch(/^\d{4}-.+Z$/);
   expect(await admin.refused(boqImportApi.commit, { id })).toMatchObject({
     code: 'importedBefore',
