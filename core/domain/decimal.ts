@@ -42,16 +42,26 @@ export function smaller(a: Numeric, b: Numeric): Big {
   return first.lt(second) ? first : second;
 }
 
-export const roundTo = (value: Numeric, decimals: number): Big =>
-  asBig(value).round(decimals, Big.roundHalfUp);
+export function roundTo(value: Numeric, decimals: number): Big {
+  const exact = asBig(value);
+  const places = exact.c.length - exact.e - 1;
+  return places > decimals ? exact.round(decimals, Big.roundHalfUp) : exact;
+}
 
 /** A quantity or a rate as it is stored. */
 export const toQuantity = (value: Numeric): Decimal =>
   roundTo(value, QUANTITY_DECIMALS).toFixed();
 
-// Big would work out twenty places, which is slow, only for them to be rounded away.
-const Hundredths = Object.assign(Big(), { DP: 2, RM: Big.roundHalfUp });
+const Divider = Object.assign(Big(), { RM: Big.roundHalfUp });
+
+/** Big would work out twenty places, which is slow, only for them to be rounded away. */
+export function divideTo(value: Big, by: Numeric, decimals: number): Big {
+  Divider.DP = decimals;
+  return Big(Divider(value).div(by));
+}
 
 /** `part` as a percentage of `whole`, or null with nothing under the line. */
 export const percentage = (part: Numeric, whole: Numeric): Decimal | null =>
-  Big(whole).eq(0) ? null : Hundredths(part).times(100).div(whole).toFixed();
+  asBig(whole).eq(ZERO)
+    ? null
+    : divideTo(asBig(part).times(100), whole, 2).toFixed();

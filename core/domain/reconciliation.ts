@@ -56,17 +56,20 @@ function compareWithNorm(
   { moved, work, charges }: Facts,
   currency: string,
 ): AgainstNorm {
-  const expectedFor = (each: Facts['work'][number]): Big =>
-    Big(each.installedQty).times(each.qtyPerUnit);
-  const expectedQty = toQuantity(sum(work.map(expectedFor)));
+  const expected = work.map(each =>
+    Big(each.installedQty).times(each.qtyPerUnit),
+  );
+  const expectedQty = toQuantity(sum(expected));
   const allowedWasteQty = toQuantity(
-    sum(work.map(each => expectedFor(each).times(each.allowedWastePct))).times(
-      '0.01',
-    ),
+    sum(
+      work.map((each, at) => expected[at]!.times(each.allowedWastePct)),
+    ).times('0.01'),
   );
   const traffic = moved.filter(isBetweenStoreAndSite);
   const issued = outOfStore(traffic);
-  const judged = outOfStore(traffic.filter(each => !each.isOutsideNorms));
+  const judged = traffic.some(each => each.isOutsideNorms)
+    ? outOfStore(traffic.filter(each => !each.isOutsideNorms))
+    : issued;
   const excess = Big(expectedQty).gt(0)
     ? larger(judged.qty.minus(expectedQty).minus(allowedWasteQty), '0')
     : Big(0);
@@ -112,7 +115,7 @@ export function reconcileMaterial(facts: Facts, currency: string): Reconciled {
         work: workOf.get(partyId) ?? [],
         charges: chargesOf.get(partyId) ?? [],
       };
-      return partyId ? { ...compareWithNorm(own, currency), partyId } : [];
+      return partyId ? { partyId, ...compareWithNorm(own, currency) } : [];
     },
   );
   return {

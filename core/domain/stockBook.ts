@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { Day } from './calendar';
 import {
+  divideTo,
   larger,
   smaller,
   sum,
@@ -8,7 +9,7 @@ import {
   type Decimal,
   type Numeric,
 } from './decimal';
-import { lineAmount, toMoney } from './money';
+import { currencyDigits, lineAmount, toMoney } from './money';
 import { Refusal } from './refusal';
 import {
   directionOf,
@@ -64,10 +65,15 @@ export const unitCost = (value: Numeric, qty: Numeric): Decimal | null =>
 /** What the movements took out of the store, less what they brought in. */
 export const outOfStore = (
   movements: readonly Omit<CostedMovement, 'date'>[],
-): { qty: Big; cost: Big } => ({
-  qty: sum(movements.map(each => Big(each.qty).times(-directionOf(each)))),
-  cost: sum(movements.map(each => Big(each.cost).times(-directionOf(each)))),
-});
+): { qty: Big; cost: Big } => {
+  const outward = movements.filter(each => directionOf(each) < 0);
+  const inward = movements.filter(each => directionOf(each) > 0);
+  const net = (figure: 'qty' | 'cost'): Big =>
+    sum(outward.map(each => each[figure])).minus(
+      sum(inward.map(each => each[figure])),
+    );
+  return { qty: net('qty'), cost: net('cost') };
+};
 
 /** The cost of part of a pile. The last of it takes all that is left, so no coin is stranded. */
 export const costOfPart = (
@@ -77,7 +83,11 @@ export const costOfPart = (
 ): Decimal =>
   toMoney(
     Big(pile.qty).gt(0)
-      ? larger(pile.cost, '0').times(smaller(qty, pile.qty)).div(pile.qty)
+      ? divideTo(
+          larger(pile.cost, '0').times(smaller(qty, pile.qty)),
+          pile.qty,
+          currencyDigits(currency),
+        )
       : '0',
     currency,
   );

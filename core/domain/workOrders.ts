@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { ApprovalState } from './approval';
-import { larger, smaller, toQuantity, type Decimal } from './decimal';
+import { larger, smaller, sum, toQuantity, type Decimal } from './decimal';
 import { lineAmount, toMoney } from './money';
 
 export interface OrderedWork {
@@ -21,7 +21,7 @@ export const isOpenOrder = (order: {
 
 export const qtyOnBills = (
   line: Pick<OrderedWork, 'billedQty' | 'pendingQty'>,
-): Big => Big(line.billedQty).plus(line.pendingQty);
+): Big => sum([line.billedQty, line.pendingQty]);
 
 /** The most that a new bill may take. `unclaimedQty` is the party's progress that is on no bill of any order. */
 export const billableQtyOf = (line: OrderedWork, unclaimedQty: Big): Decimal =>

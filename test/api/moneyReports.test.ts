@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { changeOrderApi } from '../../core/contracts/changeOrders';
 import { clientReceiptApi } from '../../core/contracts/clientReceipts';
 import { advanceApi } from '../../core/contracts/advances';
+import { reportApi } from '../../core/contracts/reports';
 import { daysAgo, today } from '../support/company';
 import { newLedger } from '../support/ledger';
 import { csvOf, request } from '../support/reports';
@@ -38,6 +39,26 @@ test('a statement runs from opening to closing balance by the site’s days, and
     'Head of the chain: entry': '3',
     'Head of the chain: hash': head.hash,
   });
+});
+
+test('a long statement’s preview has the totals and the row count of its file', async () => {
+  const site = await newLedger();
+  for (let count = 1; count <= 52; count++) {
+    await site.advance(`${count}.01`);
+  }
+  await site.debit('70');
+  await site.offset((await site.entries()).at(-1).id, '30');
+  const asked = request(site, 'ledger');
+
+  const { lines, linesLeftOut } = await site.admin.call(
+    reportApi.preview,
+    asked,
+  );
+  const { rows } = await csvOf(site.admin, asked);
+  expect(lines.length + linesLeftOut).toBe(rows.length);
+  expect(lines[49].cells.at(-1)).toBe(rows[49]['Party’s balance']);
+  expect(lines.at(-1).cells.filter(Boolean)).toEqual(['30.00', '1448.52']);
+  expect(rows.at(-1)).toMatchObject({ Credit: '30.00', Debit: '1448.52' });
 });
 
 test('cash flow sets what came in against what was paid', async () => {

@@ -50,10 +50,11 @@ const saved = async world => ({
 });
 
 export const rights = [
-  ...Object.entries(READERS).map(([template, roles]) =>
-    right(reportApi.file, roles, asking(template)),
+  ...Object.entries(READERS).flatMap(([template, roles]) =>
+    [reportApi.file, reportApi.preview].map(operation =>
+      right(operation, roles, asking(template)),
+    ),
   ),
-  right(reportApi.preview, READERS.ledger, asking('ledger')),
   right(reportApi.preview, STAFF, async world =>
     asking((await saved(world)).id)(world),
   ),

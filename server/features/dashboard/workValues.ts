@@ -1,6 +1,7 @@
 import {
   and,
   eq,
+  gt,
   isNull,
   lte,
   sql,
@@ -18,7 +19,7 @@ import type { CompanyContext } from '../../shared/context';
 import { isInProject, prepared } from '../../shared/database/prepared';
 import { one, owned } from '../../shared/database/records';
 import { boqItems } from '../boq';
-import { progressEntries } from '../progress';
+import { progressEntries, progressSums } from '../progress';
 
 const { plannedQty, rate } = boqItems;
 
@@ -75,27 +76,43 @@ export function readWorkValuesOn(
   projectId: string,
   day: Day,
 ): Promise<WorkValues> {
+  const { tx } = context;
   const { boqItemId, qty, date } = progressEntries;
-  const logged = context.tx
-    .select({ boqItemId, qty: sql`sum(${qty})`.as('logged_qty') })
+  const logged = tx
+    .select({ qty: sql`coalesce(sum(${qty}), 0)` })
     .from(progressEntries)
     .where(
       owned(
         context,
         progressEntries,
-        eq(progressEntries.projectId, projectId),
+        eq(boqItemId, boqItems.id),
         lte(date, day),
       ),
-    )
-    .groupBy(boqItemId)
-    .as('logged');
+    );
+  const installed = tx
+    .select({ value: sql`coalesce(sum(${progressSums.value}), 0)` })
+    .from(progressSums)
+    .where(
+      owned(
+        context,
+        progressSums,
+        eq(progressSums.projectId, projectId),
+        lte(progressSums.date, day),
+      ),
+    );
+  const planned = sql<Decimal>`coalesce(sum(${valueOf(plannedQty)}), 0)`;
+  const planOrZero = sql`coalesce(${plannedQty}, 0)`;
+  // A correction takes its mistake's date, so an item within its plan today has always been.
+  const abovePlan = sql`coalesce(sum(${valueOf(sql`greatest(${logged} - ${planOrZero}, 0)`)})
+    filter (where ${gt(boqItems.installedQty, planOrZero)}), 0)`;
   return one(
-    context.tx
-      .select(
-        addedUp(valueOf(plannedQty), valueOf(sql`coalesce(${logged.qty}, 0)`)),
-      )
+    tx
+      .select({
+        planned,
+        installed: sql<Decimal>`${installed}`,
+        remaining: sql<Decimal>`${planned} - ${installed} + ${abovePlan}`,
+      })
       .from(boqItems)
-      .leftJoin(logged, eq(logged.boqItemId, boqItems.id))
       .where(owned(context, boqItems, eq(boqItems.projectId, projectId))),
   );
 }

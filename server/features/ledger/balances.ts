@@ -42,11 +42,11 @@ const moneySum = (
   figure: SQLWrapper,
 ): SQL<Decimal> => sql`coalesce(sum(${figure}), ${toMoney('0', currency)})`;
 
-async function withAvailable(
+async function withAvailable<Row extends Pick<PartyBalance, 'id' | 'balance'>>(
   context: CompanyContext,
-  rows: Omit<PartyBalance, 'available'>[],
+  rows: Row[],
   projectId: string | undefined,
-): Promise<PartyBalance[]> {
+): Promise<(Row & Pick<PartyBalance, 'available'>)[]> {
   const answers = await emit(context, reservationsWanted, {
     partyIds: rows.map(row => row.id),
     projectId,
@@ -123,6 +123,29 @@ export async function readBalances(
   return items;
 }
 
+/** Only what a payment needs, for parties that have entries. */
+export async function readAvailable(
+  context: CompanyContext,
+  { partyIds, projectId }: Scope,
+): Promise<Map<string, Pick<PartyBalance, 'balance' | 'available'>>> {
+  const { partyId, balance } = ledgerBalances;
+  const rows = await context.tx
+    .select({ id: partyId, balance: moneySum(context, balance) })
+    .from(ledgerBalances)
+    .where(
+      owned(
+        context,
+        ledgerBalances,
+        amongIds(partyId, partyIds),
+        eqIfGiven(ledgerBalances.projectId, projectId),
+      ),
+    )
+    .groupBy(partyId);
+  return new Map(
+    (await withAvailable(context, rows, projectId)).map(row => [row.id, row]),
+  );
+}
+
 export const readBalance = (
   context: CompanyContext,
   partyId: string,
@@ -157,13 +180,14 @@ export function readTotals(
   context: CompanyContext,
   { projectId }: ParsedInputOf<typeof ledgerApi.totals>,
 ): Promise<LedgerTotals> {
+  // Within one project a party has one row already.
+  const ofParty = (column: AnyPgColumn): SQL =>
+    projectId ? sql`${column}` : sql`sum(${column})`;
   const byParty = context.tx
     .select({
-      balance: moneySum(context, ledgerBalances.balance).as('balance'),
-      held: moneySum(context, ledgerBalances.retentionHeld).as('held'),
-      notYetDue: moneySum(context, ledgerBalances.advanceNotYetDue).as(
-        'not_yet_due',
-      ),
+      balance: ofParty(ledgerBalances.balance).as('balance'),
+      held: ofParty(ledgerBalances.retentionHeld).as('held'),
+      notYetDue: ofParty(ledgerBalances.advanceNotYetDue).as('not_yet_due'),
     })
     .from(ledgerBalances)
     .where(
@@ -173,7 +197,7 @@ export function readTotals(
         eqIfGiven(ledgerBalances.projectId, projectId),
       ),
     )
-    .groupBy(ledgerBalances.partyId)
+    .groupBy(...(projectId ? [] : [ledgerBalances.partyId]))
     .as('by_party');
   return one(
     context.tx

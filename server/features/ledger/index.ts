@@ -3,7 +3,12 @@ import { listeners } from './erasure';
 import { routes } from './handlers';
 
 export { accountKey } from './accounts';
-export { readBalance, readBalances, reservationsWanted } from './balances';
+export {
+  readAvailable,
+  readBalance,
+  readBalances,
+  reservationsWanted,
+} from './balances';
 export { isEarning, signedAmount } from './direction';
 export { entriesOffset, type Offset } from './offsetEntry';
 export { lockLedger, postEntries, type NewEntry } from './postEntries';

@@ -3,7 +3,7 @@ import { FIRST_PREV_HASH } from '../../../core/domain/chain';
 import type { Outlay } from '../../../core/domain/cost';
 import type { Standing } from '../../../core/domain/ledger';
 import type { CompanyContext } from '../../shared/context';
-import { eqIfGiven, one, owned } from '../../shared/database/records';
+import { amongIds, one, owned } from '../../shared/database/records';
 import { companies } from '../../shared/database/tables';
 import type { Account } from './accounts';
 import type { SignedHead } from './signing';
@@ -35,7 +35,7 @@ export async function readHead(context: CompanyContext): Promise<SignedHead> {
 /** All that posting changes, at one moment. The entries up to it can then be read at leisure, with no lock. */
 export async function readSnapshot(
   context: CompanyContext,
-  partyId?: string,
+  partyIds?: readonly string[],
 ): Promise<Snapshot> {
   const snapshot = await one(
     context.tx
@@ -47,7 +47,7 @@ export async function readSnapshot(
             'partyId', party_id, 'projectId', project_id, 'balance', balance::text,
             'retentionHeld', retention_held::text, 'advanceNotYetDue', advance_not_yet_due::text,
             'cost', cost::text, 'paidOut', paid_out::text)), '[]')
-          from ${ledgerBalances} where ${owned(context, ledgerBalances, eqIfGiven(ledgerBalances.partyId, partyId))})`,
+          from ${ledgerBalances} where ${owned(context, ledgerBalances, partyIds && amongIds(ledgerBalances.partyId, partyIds))})`,
       })
       .from(companies)
       .leftJoin(ledgerHeads, eq(ledgerHeads.companyId, companies.id))

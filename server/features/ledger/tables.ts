@@ -57,6 +57,17 @@ export const ledgerEntries = pgTable(
     uniqueIndex(CHAIN_ORDER).on(table.companyId, table.seq),
     index().on(table.companyId, table.partyId, table.seq),
     index().on(table.companyId, table.projectId, table.seq),
+    index().on(table.companyId, table.projectId, table.postedAt, table.seq),
+    index('ledger_entries_figures').on(
+      table.companyId,
+      table.projectId,
+      table.partyId,
+      table.kind,
+      table.purpose,
+      table.postedAt,
+      table.seq,
+      table.amount,
+    ),
     index().on(table.companyId, table.refId, table.partyId),
     index()
       .on(table.companyId, table.reversesId)

@@ -1,10 +1,12 @@
 import Big from 'big.js';
 import type { Decimal } from '../../../core/domain/decimal';
-import { exactMoney } from '../../../core/domain/money';
+import { exactMoney, toMoney } from '../../../core/domain/money';
 import { payableOf } from '../../../core/domain/payouts';
-import { notFound, Refusal } from '../../../core/domain/refusal';
+import { Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext } from '../../shared/context';
-import { readBalances } from '../ledger';
+import { findOwned } from '../../shared/database/records';
+import { readAvailable } from '../ledger';
+import { parties } from '../parties';
 import { findProject } from '../projects';
 
 interface Limit {
@@ -27,33 +29,20 @@ export async function readLimits(
   projectId: string,
   partyIds: readonly string[],
 ): Promise<(partyId: string) => Limit> {
-  const onProject = await readBalances(context, { partyIds, projectId });
-  const companyWide = new Map(
-    (await readBalances(context, { partyIds })).map(party => [
-      party.id,
-      party.available,
-    ]),
-  );
-  const limits = new Map(
-    onProject.map(({ id, balance, available }) => [
-      id,
-      {
-        available,
-        payable: payableOf(
-          available,
-          companyWide.get(id) ?? '0',
-          context.currency,
-        ),
-        hasPayoutInFlight: Big(available).lt(balance),
-      },
-    ]),
-  );
+  const onProject = await readAvailable(context, { partyIds, projectId });
+  const companyWide = await readAvailable(context, { partyIds });
+  const zero = toMoney('0', context.currency);
   return partyId => {
-    const limit = limits.get(partyId);
-    if (!limit) {
-      throw notFound();
-    }
-    return limit;
+    const { balance = zero, available = zero } = onProject.get(partyId) ?? {};
+    return {
+      available,
+      payable: payableOf(
+        available,
+        companyWide.get(partyId)?.available ?? zero,
+        context.currency,
+      ),
+      hasPayoutInFlight: Big(available).lt(balance),
+    };
   };
 }
 
@@ -67,6 +56,7 @@ export async function checkPayment(
 ): Promise<CheckedPayment> {
   const { currency } = context;
   await findProject(context, projectId);
+  await findOwned(context, parties, partyId);
   const { available, payable } = (
     await readLimits(context, projectId, [partyId])
   )(partyId);

@@ -111,10 +111,10 @@ export async function planPayment(
   const payments = due
     .filter(line => !isLeftOut(line))
     .map(line => ({
-      ...line,
       id: newId(),
       fee: feeFor(line.amount, isByBank ? payoutFee : null, currency),
       sealedAccount: accounts.get(line.partyId)?.sealedAccount,
+      ...line,
     }));
   const amount = totalOf(
     payments.map(payment => payment.amount),

@@ -42,12 +42,14 @@ export async function raiseArrears(
   const { tx, currency } = context;
   const changed = groupBy(changes, change => change.workerId);
   const workerIds = [...changed.keys()];
-  const { byWorker } = await readWork(context, table =>
-    and(
-      amongIds(table.workerId, workerIds),
-      between(table.date, run.from, run.to),
-      eq(table.payrollRunId, run.id),
-    ),
+  const { byWorker } = await readWork(
+    context,
+    table =>
+      and(
+        between(table.date, run.from, run.to),
+        eq(table.payrollRunId, run.id),
+      ),
+    workerIds,
   );
   const lines = groupBy(
     await tx

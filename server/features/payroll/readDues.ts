@@ -135,7 +135,11 @@ export async function readDues(
   scope: Scope,
   settings: OvertimeSettings,
 ): Promise<{ dues: Map<string, Due>; firstDay: Day | null }> {
-  const { byWorker, firstDay } = await readWork(context, unrunIn(scope));
+  const { byWorker, firstDay } = await readWork(
+    context,
+    unrunIn(scope),
+    scope.workerId ? [scope.workerId] : scope.workerIds,
+  );
   const open = await readOpenArrears(context, scope);
   const dues = new Map<string, Due>();
   for (const id of new Set([...byWorker.keys(), ...open.keys()])) {

@@ -1,11 +1,11 @@
-import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Day } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
 import type { LineFlag, Work } from '../../../core/domain/payroll';
 import { companyRate } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
-import { owned } from '../../shared/database/records';
+import { amongIds, owned } from '../../shared/database/records';
 import { attendance, tallyColumns } from '../attendance';
 import { incentives, incentiveShares } from '../incentives';
 import { itemsAboveMeasured, pieceWork } from '../pieceWork';
@@ -48,22 +48,53 @@ const firstDayOf = (table: WorkTable): SQL<Day> => sql`min(${table.date})`;
 export async function readWork(
   context: CompanyContext,
   filter: WorkFilter,
+  workerIds?: readonly string[],
 ): Promise<{ byWorker: Map<string, WorkDone>; firstDay: Day | null }> {
   const { tx } = context;
   const { workerId } = payTerms;
+  const isWanted = (
+    table: WorkTable | typeof payTerms,
+    ...conditions: (SQL | undefined)[]
+  ): SQL | undefined =>
+    owned(
+      context,
+      table,
+      workerIds && amongIds(table.workerId, workerIds),
+      ...conditions,
+    );
+  const { present, half, absent, otHours } = tallyColumns;
+  // Added up terms by terms, which spares sorting the marks.
+  const marks = tx
+    .select({
+      firstDay:
+        sql<Day | null>`${firstDayOf(attendance)} filter (where ${attendance.status} <> 'absent')`.as(
+          'first_day',
+        ),
+      flags: flagsIn(attendance.flags).as('flags'),
+      present: present.as('present'),
+      half: half.as('half'),
+      absent: absent.as('absent'),
+      otHours: otHours.as('ot_hours'),
+    })
+    .from(attendance)
+    .where(and(termsFor(attendance), filter(attendance)))
+    .having(gt(count(), 0))
+    .as('marks');
   const days = await tx
     .select({
       workerId,
-      firstDay: sql<Day | null>`${firstDayOf(attendance)} filter (where ${attendance.status} <> 'absent')`,
-      flags: flagsIn(attendance.flags),
       ...terms,
-      ...tallyColumns,
+      firstDay: marks.firstDay,
+      flags: marks.flags,
+      present: marks.present,
+      half: marks.half,
+      absent: marks.absent,
+      otHours: marks.otHours,
     })
-    .from(attendance)
-    .innerJoin(payTerms, termsFor(attendance))
-    .where(owned(context, attendance, filter(attendance)))
-    .groupBy(...byTerms)
-    .orderBy(firstDayOf(attendance));
+    .from(payTerms)
+    .crossJoinLateral(marks)
+    .where(isWanted(payTerms))
+    .orderBy(sql`${payTerms.startsOn} nulls first`);
   const pieces = await tx
     .select({
       workerId,
@@ -74,7 +105,7 @@ export async function readWork(
     })
     .from(pieceWork)
     .innerJoin(payTerms, termsFor(pieceWork))
-    .where(owned(context, pieceWork, filter(pieceWork), gt(pieceWork.qty, '0')))
+    .where(isWanted(pieceWork, filter(pieceWork), gt(pieceWork.qty, '0')))
     .groupBy(...byTerms)
     .orderBy(firstDayOf(pieceWork));
   const rewards = await tx
@@ -91,7 +122,7 @@ export async function readWork(
         not(incentives.isCancelled),
       ),
     )
-    .where(owned(context, incentiveShares, filter(incentiveShares)))
+    .where(isWanted(incentiveShares, filter(incentiveShares)))
     .groupBy(incentiveShares.workerId);
   const above = await itemsAboveMeasured(
     context,

@@ -54,14 +54,16 @@ function activeDaysOf(
   if (kind !== 'worker' && !isTakingPart(participant, site, tallies)) {
     return NO_SHARE;
   }
-  const recorded = subjectIdsOf(participant).map(id =>
-    tallies.activeDays.get(id),
+  const recorded = subjectIdsOf(participant).map(
+    id => tallies.activeDays.get(id) ?? 0,
   );
   const share = { ...NO_SHARE };
   site.workingDays.forEach((day, index) => {
     if (kind !== 'worker' || crew.some(worker => isOnRoll(worker, day))) {
       share.of += 1;
-      share.met += Number(recorded.some(days => days?.[index] === '1'));
+      share.met += Number(
+        recorded.some(days => Math.floor(days / 2 ** index) % 2),
+      );
     }
   });
   return share;

@@ -21,8 +21,8 @@ export interface Tallies {
   onTimeDeliveries: ById<Share>;
   acceptedDeliveries: ById<Share>;
   notes: ById<ScoredNote[]>;
-  /** A digit for each of the site's working days: 1 if it has a record by or for them. */
-  activeDays: ById<string>;
+  /** A bit for each of the site's working days, set if it has a record by or for them. */
+  activeDays: ById<number>;
   withOpenOrder: Set<string>;
 }
 
@@ -150,10 +150,9 @@ const readNotes: Tally<'notes'> = async (context, site, only) => {
 
 const tallyActiveDays: Tally<'activeDays'> = async ({ tx }, site, only) => {
   const workingDays = sql`${sql.param(site.workingDays)}::date[]`;
-  const firstDay = '1'.padEnd(site.workingDays.length, '0');
-  const { rows } = await tx.execute<{ id: string | null; days: string }>(sql`
+  const { rows } = await tx.execute<{ id: string | null; days: number }>(sql`
     select coalesce(subject_id, author_id) as id,
-      bit_or(${firstDay}::varbit >> (array_position(${workingDays}, date) - 1)) as days
+      bit_or(1 << (array_position(${workingDays}, date) - 1)) as days
     from ${siteRecords({ ...site, since: site.workingDays.at(-1) ?? site.today })}
     where date = any(${workingDays}) and kind <> 'absent' and ${only ? concerns(only) : sql`true`}
     group by grouping sets (subject_id, author_id)`);
@@ -170,13 +169,30 @@ const readOpenOrders: Tally<'withOpenOrder'> = async (context, site) => {
   return new Set(orders.filter(isOpenOrder).map(order => order.partyId));
 };
 
-export const readTallies = async (
+export async function readTallies(
   ...scope: Parameters<Tally<'notes'>>
-): Promise<Tallies> => ({
-  onTimeMarks: await tallyMarks(...scope),
-  onTimeDeliveries: await tallyFills(...scope),
-  acceptedDeliveries: await tallyGrades(...scope),
-  notes: await readNotes(...scope),
-  activeDays: await tallyActiveDays(...scope),
-  withOpenOrder: await readOpenOrders(...scope),
-});
+): Promise<Tallies> {
+  const [
+    withOpenOrder,
+    notes,
+    onTimeMarks,
+    activeDays,
+    onTimeDeliveries,
+    acceptedDeliveries,
+  ] = await Promise.all([
+    readOpenOrders(...scope),
+    readNotes(...scope),
+    tallyMarks(...scope),
+    tallyActiveDays(...scope),
+    tallyFills(...scope),
+    tallyGrades(...scope),
+  ]);
+  return {
+    withOpenOrder,
+    notes,
+    onTimeMarks,
+    activeDays,
+    onTimeDeliveries,
+    acceptedDeliveries,
+  };
+}

@@ -5,7 +5,7 @@ import { listeners } from './listeners';
 import { progressSums } from './tables';
 
 export { progressCorrected } from './correctProgress';
-export { progressEntries, progressTotals } from './tables';
+export { progressEntries, progressSums, progressTotals } from './tables';
 export { readValueBy } from './installedValue';
 
 export const progressSlice: ServerSlice = {

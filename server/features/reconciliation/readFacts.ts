@@ -2,18 +2,18 @@ import {
   and,
   eq,
   gt,
-  inArray,
-  lte,
   notInArray,
   sql,
+  type GetColumnData,
   type SQL,
 } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Day } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
 import type { Facts } from '../../../core/domain/reconciliation';
 import type { CompanyContext } from '../../shared/context';
 import { eqIfGiven, owned } from '../../shared/database/records';
+import { sumsWithout } from '../../shared/database/runningSums';
 import { debitNotes } from '../debitNotes';
 import { progressEntries, progressTotals } from '../progress';
 import { isStanding, stockSums, stockTransactions, totalsIn } from '../stock';
@@ -33,28 +33,59 @@ type OfMaterials = {
   [Part in keyof Facts]: (Facts[Part][number] & { materialId: string })[];
 };
 
+/** Drizzle selects a plain column only from the table itself. */
+const valueOf = <Column extends AnyPgColumn>(
+  column: Column,
+): SQL<GetColumnData<Column>> => sql`${column}`;
+
 export async function readFacts(
   context: CompanyContext,
   { projectId, onlyMaterialId, onlyPartyId, lastDay, isOverallOnly }: Scope,
 ): Promise<OfMaterials> {
   const { tx } = context;
+  const asOf = (
+    sums: PgTable,
+    records: typeof stockTransactions | typeof progressEntries,
+    figures: string[],
+    condition?: SQL,
+  ): SQL =>
+    lastDay
+      ? sumsWithout(
+          sums,
+          figures,
+          records,
+          owned(
+            context,
+            records,
+            eq(records.projectId, projectId),
+            gt(records.date, lastDay),
+            condition,
+          ),
+        )
+      : sql`${sums}`;
   const partyIn = (column: AnyPgColumn): SQL<string | null> =>
     isOverallOnly ? sql`null::uuid` : sql`${column}`;
-  const movements = lastDay ? stockTransactions : stockSums;
-  const totals = totalsIn(movements);
+  const totals = totalsIn(stockSums);
   const { materialId, kind, purpose, qualityGrade, toPartyId, boqItemId } =
-    movements;
+    stockSums;
   const alike = {
-    materialId,
-    kind,
-    purpose,
-    qualityGrade,
+    materialId: valueOf(materialId),
+    kind: valueOf(kind),
+    purpose: valueOf(purpose),
+    qualityGrade: valueOf(qualityGrade),
     partyId: partyIn(toPartyId),
     isOutsideNorms: sql<boolean>`${boqItemId} is not null and ${norms.id} is null`,
   };
   const moved = await tx
     .select({ ...alike, ...totals })
-    .from(movements)
+    .from(
+      asOf(
+        stockSums,
+        stockTransactions,
+        ['qty', 'value', 'costAdjustment'],
+        isStanding,
+      ),
+    )
     .leftJoin(
       norms,
       and(eq(norms.boqItemId, boqItemId), eq(norms.materialId, materialId)),
@@ -62,61 +93,44 @@ export async function readFacts(
     .where(
       owned(
         context,
-        movements,
-        eq(movements.projectId, projectId),
+        stockSums,
+        eq(stockSums.projectId, projectId),
         eqIfGiven(materialId, onlyMaterialId),
         eqIfGiven(toPartyId, onlyPartyId),
-        lastDay
-          ? and(lte(stockTransactions.date, lastDay), isStanding)
-          : undefined,
       ),
     )
     .groupBy(...Object.values(alike))
     .having(gt(totals.qty, '0'));
 
-  const isNormWanted = owned(
-    context,
-    norms,
-    eq(norms.projectId, projectId),
-    eqIfGiven(norms.materialId, onlyMaterialId),
-  );
-  const normedItems = tx
-    .select({ id: norms.boqItemId })
-    .from(norms)
-    .where(isNormWanted);
-  // Added up first, or each entry would be joined to every norm of its item.
-  const logged = lastDay ? progressEntries : progressTotals;
-  const installed = tx
-    .select({
-      boqItemId: logged.boqItemId,
-      partyId: logged.partyId,
-      qty: sql<Decimal>`sum(${logged.qty})`.as('qty'),
-    })
-    .from(logged)
-    .where(
-      owned(
-        context,
-        logged,
-        lastDay || onlyMaterialId
-          ? inArray(logged.boqItemId, normedItems)
-          : undefined,
-        eqIfGiven(logged.partyId, onlyPartyId),
-        lastDay ? lte(progressEntries.date, lastDay) : undefined,
-      ),
-    )
-    .groupBy(logged.boqItemId, logged.partyId)
-    .as('installed');
   const sameNorm = {
     materialId: norms.materialId,
-    partyId: partyIn(installed.partyId),
+    partyId: partyIn(progressTotals.partyId),
     qtyPerUnit: norms.qtyPerUnit,
     allowedWastePct: norms.allowedWastePct,
   };
   const work = await tx
-    .select({ ...sameNorm, installedQty: sql<Decimal>`sum(${installed.qty})` })
+    .select({
+      ...sameNorm,
+      installedQty: sql<Decimal>`sum(${progressTotals.qty})`,
+    })
     .from(norms)
-    .innerJoin(installed, eq(installed.boqItemId, norms.boqItemId))
-    .where(isNormWanted)
+    .innerJoin(
+      asOf(progressTotals, progressEntries, ['qty']),
+      owned(
+        context,
+        progressTotals,
+        eq(progressTotals.boqItemId, norms.boqItemId),
+        eqIfGiven(progressTotals.partyId, onlyPartyId),
+      ),
+    )
+    .where(
+      owned(
+        context,
+        norms,
+        eq(norms.projectId, projectId),
+        eqIfGiven(norms.materialId, onlyMaterialId),
+      ),
+    )
     .groupBy(...Object.values(sameNorm));
 
   const charges = await tx

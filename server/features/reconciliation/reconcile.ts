@@ -64,8 +64,8 @@ export async function reconcile(
       ...material,
       ...figures,
       contractors: contractors.map(use => ({
-        ...use,
         partyName: names.get(use.partyId)!,
+        ...use,
       })),
     };
   });

@@ -24,10 +24,6 @@ export interface Arrangement extends Layout {
   totalOf(heading?: string): string;
 }
 
-const MARK_WORTH: Record<string, Big> = {
-  [MARKS.present]: daysWorked({ present: 1, half: 0 }),
-  [MARKS.half]: daysWorked({ present: 0, half: 1 }),
-};
 const collator = new Intl.Collator('en', {
   numeric: true,
   sensitivity: 'base',
@@ -80,18 +76,21 @@ function startSums({ cellKeys, totals, currency }: Arrangement): {
   cells(): Cell[];
 } {
   const sums = cellKeys.map(key => (totals.includes(key) ? Big(0) : null));
+  // Most of a muster roll is marks, which are quicker to count than to add.
+  const tallies = cellKeys.map(() => ({ present: 0, half: 0 }));
   return {
     add: cells =>
       cells.forEach((cell, at) => {
-        const worth =
-          cell && cellKeys[at] === 'marks' ? MARK_WORTH[cell] : cell;
-        if (worth) {
-          sums[at] &&= sums[at].plus(worth);
+        if (cellKeys[at] === 'marks') {
+          tallies[at]!.present += Number(cell === MARKS.present);
+          tallies[at]!.half += Number(cell === MARKS.half);
+        } else if (cell) {
+          sums[at] &&= sums[at].plus(cell);
         }
       }),
     cells: () =>
       cellKeys.map((key, at) => {
-        const sum = sums[at] ?? null;
+        const sum = sums[at]?.plus(daysWorked(tallies[at]!)) ?? null;
         const isMoney = COLUMNS[key].kind === 'money';
         return sum && (isMoney ? toMoney(sum, currency) : toQuantity(sum));
       }),
@@ -99,12 +98,14 @@ function startSums({ cellKeys, totals, currency }: Arrangement): {
 }
 
 function lineOf(row: ReportRow, { columns }: Layout): TableLine {
-  const cells = columns.flatMap(key => {
-    if (key === 'marks' || key === 'photos') {
-      return (key === 'marks' && row.marks) || [];
+  const cells: Cell[] = [];
+  for (const key of columns) {
+    if (key === 'marks') {
+      cells.push(...(row.marks ?? []));
+    } else if (key !== 'photos') {
+      cells.push((hasValue(key) && row[key]) || null);
     }
-    return [(hasValue(key) && row[key]) || null];
-  });
+  }
   return columns.includes('photos')
     ? { cells, photoIds: row.photos }
     : { cells };

@@ -36,6 +36,8 @@ export interface Report {
   columns: TableColumn[];
   /** Can be read once. */
   batches: AsyncIterable<TableLine[]>;
+  /** Rows that the batches hold only as part of a sum. */
+  rowsSaved: number;
 }
 
 const MOST_SORTED_ROWS = 100_000;
@@ -56,11 +58,15 @@ async function partyAskedFor(
   return partyId ? findOwned(context, parties, partyId) : undefined;
 }
 
-/** A `streamed` report reads each batch in a transaction of its own, so a slow download holds no connection. */
+interface Manner extends Pick<Scope, 'rowsShown'> {
+  /** Reads each batch in a transaction of its own, so a slow download holds no connection. */
+  isStreamed?: boolean;
+}
+
 export async function openReport(
   context: ReaderContext,
   { template, projectId, from, to, partyId }: ReportRequest,
-  manner?: 'streamed',
+  { isStreamed, rowsShown }: Manner = {},
 ): Promise<Report> {
   const { t, role, services, companyId, currency } = context;
   const found = await findTemplate(context, template);
@@ -72,13 +78,21 @@ export async function openReport(
   const project = await findProject(context, projectId);
   const party = await partyAskedFor(context, layout, partyId);
   const formats = formatsFor(context, project.timeZone);
+  const isAsRead = filters.length === 0 && !groupBy && !sortBy;
   const {
     readMore,
+    rowsSaved = 0,
     days = [],
     facts = [],
     note,
     chart,
-  } = await SOURCES[source](context, { project, from, to, partyId: party?.id });
+  } = await SOURCES[source](context, {
+    project,
+    from,
+    to,
+    partyId: party?.id,
+    rowsShown: isAsRead ? rowsShown : undefined,
+  });
   const wording = await readWording(context, layout);
 
   async function* readRows(
@@ -95,7 +109,7 @@ export async function openReport(
     }
   }
 
-  let rows: Batches<WordedRow> = readRows(manner ? undefined : context);
+  let rows: Batches<WordedRow> = readRows(isStreamed ? undefined : context);
   if (sortBy || (groupBy && groupBy !== REPORT_SOURCES[source].groupBy)) {
     const all = await gather(readRows(context), {
       most: MOST_SORTED_ROWS,
@@ -129,6 +143,7 @@ export async function openReport(
     note,
     chart: hasChart ? chart : undefined,
     columns: shown,
+    rowsSaved,
     batches: arrange(rows, {
       ...layout,
       currency,

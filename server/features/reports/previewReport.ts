@@ -13,10 +13,10 @@ export async function previewReport(
   context: ReaderContext,
   request: ReportRequest,
 ): Promise<ReportPreview> {
-  const report = await openReport(context, request);
+  const report = await openReport(context, request, { rowsShown: MOST_LINES });
   const room = Math.min(MOST_LINES, MOST_CELLS / report.columns.length);
   const lines: TableLine[] = [];
-  let linesLeftOut = 0;
+  let linesLeftOut = report.rowsSaved;
   for await (const batch of report.batches) {
     for (const line of batch) {
       if (lines.length < room || line.role === 'total') {

@@ -61,11 +61,9 @@ export async function renderReport(
   context: ReaderContext,
   { format, ...request }: ReportRequest & { format: ReportFormat },
 ): Promise<WrittenFile & { title: string }> {
-  const report = await openReport(
-    context,
-    request,
-    format === 'csv' ? 'streamed' : undefined,
-  );
+  const report = await openReport(context, request, {
+    isStreamed: format === 'csv',
+  });
   const { title, project } = report;
   const name = [
     title,

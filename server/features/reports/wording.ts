@@ -61,7 +61,7 @@ export async function readWording(
   return {
     ofRow(row) {
       const group = (layout.groupBy && row[layout.groupBy]) ?? '';
-      const worded = { ...row, group };
+      const worded = { group, ...row };
       for (const key of coded) {
         worded[key] = inWords(key, row[key]);
       }

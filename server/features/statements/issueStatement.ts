@@ -49,7 +49,7 @@ async function draftStatement(
         ),
       ),
   );
-  const { head, lastSeq, balances } = await readSnapshot(context, partyId);
+  const { head, lastSeq, balances } = await readSnapshot(context, [partyId]);
   const entries = await readChain(
     context,
     and(eq(ledgerEntries.partyId, partyId), lte(ledgerEntries.seq, lastSeq)),

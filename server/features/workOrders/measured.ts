@@ -29,28 +29,8 @@ export interface ItemWork {
   lines: (typeof workOrderLines.$inferSelect & { isClosed: boolean })[];
 }
 
-const keyOf = (row: { partyId: string | null; boqItemId: string }): string =>
+const keyOf = (row: { partyId: string; boqItemId: string }): string =>
   row.partyId + row.boqItemId;
-
-async function readMeasured(
-  context: CompanyContext,
-  scope: Scope,
-  ordered: { partyId: string; boqItemId: string }[],
-): Promise<Map<string, Decimal>> {
-  const { partyId, boqItemId, qty } = progressTotals;
-  const sums = await context.tx
-    .select({ partyId, boqItemId, qty: sql<Decimal>`trim_scale(${qty})` })
-    .from(progressTotals)
-    .where(
-      owned(
-        context,
-        progressTotals,
-        eqIfGiven(partyId, scope.partyId),
-        amongIds(boqItemId, [...new Set(ordered.map(row => row.boqItemId))]),
-      ),
-    );
-  return new Map(sums.map(row => [keyOf(row), row.qty]));
-}
 
 /** Ordered work, set against the progress logged for its party. */
 export async function readItemWork(
@@ -59,9 +39,23 @@ export async function readItemWork(
 ): Promise<ItemWork[]> {
   const { partyId, isClosed } = workOrders;
   const ordered = await context.tx
-    .select({ ...getTableColumns(workOrderLines), partyId, isClosed })
+    .select({
+      ...getTableColumns(workOrderLines),
+      partyId,
+      isClosed,
+      measuredQty: sql<Decimal>`trim_scale(coalesce(${progressTotals.qty}, 0))`,
+    })
     .from(workOrders)
     .innerJoin(workOrderLines, eq(workOrderLines.workOrderId, workOrders.id))
+    .leftJoin(
+      progressTotals,
+      owned(
+        context,
+        progressTotals,
+        eq(progressTotals.boqItemId, workOrderLines.boqItemId),
+        eq(progressTotals.partyId, partyId),
+      ),
+    )
     .where(
       owned(
         context,
@@ -75,9 +69,8 @@ export async function readItemWork(
       ),
     )
     .orderBy(workOrders.number);
-  const measured = await readMeasured(context, scope, ordered);
-  return [...groupBy(ordered, keyOf)].map(([key, lines]) => {
-    const measuredQty = measured.get(key) ?? '0';
+  return [...groupBy(ordered, keyOf).values()].map(lines => {
+    const { measuredQty } = lines[0];
     return {
       partyId: lines[0].partyId,
       boqItemId: lines[0].boqItemId,

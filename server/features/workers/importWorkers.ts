@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type {
@@ -10,7 +10,7 @@ import type { workerImportApi } from '../../../core/contracts/workerImport';
 import type { WorkerFacts } from '../../../core/contracts/workers';
 import type { MemberContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
-import { lookUp, owned } from '../../shared/database/records';
+import { one, owned } from '../../shared/database/records';
 import { previewStore } from '../../shared/sheets/previews';
 import { findingAt } from '../../shared/sheets/tableSpec';
 import { toWords } from '../../shared/sheets/titles';
@@ -43,11 +43,14 @@ async function readNamesOnSite(
   context: MemberContext,
   projectId: string,
 ): Promise<Set<string>> {
-  const rows = await context.tx
-    .select({ name: lookUp(parties.name, workers.partyId) })
-    .from(workers)
-    .where(owned(context, workers, eq(workers.projectId, projectId)));
-  return new Set(rows.map(({ name }) => toWords(name)));
+  const { names } = await one(
+    context.tx
+      .select({ names: sql<string[] | null>`json_agg(${parties.name})` })
+      .from(workers)
+      .innerJoin(parties, eq(parties.id, workers.partyId))
+      .where(owned(context, workers, eq(workers.projectId, projectId))),
+  );
+  return new Set(names?.map(toWords));
 }
 
 export async function previewImport(

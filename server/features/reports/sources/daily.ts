@@ -80,9 +80,12 @@ const work: Part = async (context, scope) => {
     .having(sql`sum(${qty}) <> 0`)
     .orderBy(boqItems.position, boqItems.id, partyId);
   return done.map(row => ({
-    ...row,
+    date: row.date,
+    party: row.party,
     record: 'work',
     description: itemTitle(row),
+    quantity: row.quantity,
+    unit: row.unit,
   }));
 };
 
@@ -113,9 +116,12 @@ const stock: Part = async (context, scope) => {
       toPartyId,
     );
   return moved.map(row => ({
-    ...row,
-    record: headOf(row),
+    date: row.date,
     party: row.vendorId ?? row.toPartyId,
+    record: headOf(row),
+    description: row.description,
+    quantity: row.quantity,
+    unit: row.unit,
   }));
 };
 

@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lt, lte, notInArray, sql, type SQL } from 'drizzle-orm';
 import {
   addDays,
   dayIn,
@@ -27,12 +27,25 @@ import {
 } from '../../../shared/database/records';
 import { readCompany } from '../../companies';
 import { ledgerEntries, ledgerReasons, readSnapshot } from '../../ledger';
-import { beforeTheEnd, partByPart, timedIn, type Source } from './source';
+import { allAtOnce, partByPart, timedIn, type Source } from './source';
 
 const ENTRIES_TO_A_BATCH = 1000;
 
 const { seq, partyId, kind, purpose, amount, reversesId, postedAt } =
   ledgerEntries;
+
+const total = sql<Decimal>`sum(${amount})`;
+
+function figuresOf(figure: Figure, currency: string): ReportRow {
+  const effect = effectOnBalance(figure);
+  const isCredit = effect.gt(0);
+  const size = toMoney(effect.abs(), currency);
+  return {
+    amount: toMoney(effect, currency),
+    credit: isCredit ? size : null,
+    debit: isCredit ? null : size,
+  };
+}
 
 export const readLedger: Source = async (context, scope) => {
   const { t, currency } = context;
@@ -41,7 +54,7 @@ export const readLedger: Source = async (context, scope) => {
     tax: taxName,
     withholding: withholdingName,
   };
-  const { head, lastSeq } = await readSnapshot(context, scope.partyId);
+  const { head, lastSeq } = await readSnapshot(context, []);
   // What is posted while the rows are being read stays out, so they add up to the closing balance.
   const account = owned(
     context,
@@ -51,17 +64,17 @@ export const readLedger: Source = async (context, scope) => {
     lte(seq, lastSeq),
   );
   const inPeriod = timedIn(postedAt, scope);
-  const sums = await context.tx
-    .select({
-      partyId,
-      kind,
-      purpose,
-      amount: sql<Decimal>`sum(${amount})`,
-      isInPeriod: sql<boolean>`${inPeriod}`.as('is_in_period'),
-    })
-    .from(ledgerEntries)
-    .where(and(account, beforeTheEnd(postedAt, scope)))
-    .groupBy(partyId, kind, purpose, sql`is_in_period`);
+  const sumsOf = (
+    condition: SQL | undefined,
+  ): Promise<(Figure & { partyId: string })[]> =>
+    context.tx
+      .select({ partyId, kind, purpose, amount: total })
+      .from(ledgerEntries)
+      .where(and(account, condition))
+      .groupBy(partyId, kind, purpose);
+  const earlier = await sumsOf(
+    lt(postedAt, instantAt(scope.project.timeZone, scope.from)),
+  );
 
   const balances = new Map<string, Big>();
   const balanceAfter = (figure: Figure & { partyId: string }): Big => {
@@ -71,9 +84,9 @@ export const readLedger: Source = async (context, scope) => {
     balances.set(figure.partyId, balance);
     return balance;
   };
-  const earlier = sums.filter(each => !each.isInPeriod);
+
   earlier.forEach(balanceAfter);
-  const closing = standingOf(sums, currency);
+  const closing = standingOf(earlier.concat(await sumsOf(inPeriod)), currency);
   // Entries come in the order of time, so the calendar is asked once a day.
   let current = { day: '', endsAt: '' };
   const dayOf = (time: Instant): Day => {
@@ -89,12 +102,24 @@ export const readLedger: Source = async (context, scope) => {
     context.tx
       .select({
         order: sql<
-          number[] | null
-        >`json_agg(${seq} order by ${postedAt}, ${seq})`,
+          number[]
+        >`coalesce(json_agg(${seq} order by ${postedAt}, ${seq}), '[]')`,
       })
       .from(ledgerEntries)
       .where(and(account, inPeriod)),
   );
+
+  const shown = order.slice(0, scope.rowsShown);
+  const rest =
+    shown.length === order.length
+      ? []
+      : await context.tx
+          .select({ kind, amount: total })
+          .from(ledgerEntries)
+          .where(and(account, inPeriod, notInArray(seq, shown)))
+          .groupBy(kind, sql`sign(${amount})`);
+  const readShown = partByPart(chunksOf(shown, ENTRIES_TO_A_BATCH), readRows);
+  const readRest = allAtOnce(rest.map(sum => figuresOf(sum, currency)));
 
   return {
     note: t('reports.notes.ledger'),
@@ -126,7 +151,8 @@ export const readLedger: Source = async (context, scope) => {
       },
       { label: t('reports.facts.headHash'), value: head.hash },
     ],
-    readMore: partByPart(chunksOf(order ?? [], ENTRIES_TO_A_BATCH), readRows),
+    rowsSaved: order.length - shown.length - rest.length,
+    readMore: async later => (await readShown(later)) ?? readRest(later),
   };
 
   async function readRows(
@@ -154,9 +180,6 @@ export const readLedger: Source = async (context, scope) => {
       )
       .orderBy(postedAt, seq);
     return entries.map(entry => {
-      const effect = effectOnBalance(entry);
-      const isCredit = effect.gt(0);
-      const size = toMoney(effect.abs(), currency);
       const sort = `${entry.kind} ${entry.purpose} ${!entry.reversesId}`;
       titles[sort] ??= entryTitle(
         t,
@@ -170,10 +193,8 @@ export const readLedger: Source = async (context, scope) => {
         entry: titles[sort],
         entryKind: entry.kind,
         reason: entry.reason,
-        amount: toMoney(effect, currency),
-        credit: isCredit ? size : null,
-        debit: isCredit ? null : size,
         balance: toMoney(balanceAfter(entry), currency),
+        ...figuresOf(entry, currency),
       };
     });
   }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { addDays, type Day } from '../../../../core/domain/calendar';
 import {
   itemPercent,
   percentComplete,
@@ -10,43 +11,49 @@ import { owned } from '../../../shared/database/records';
 import { boqItems } from '../../boq';
 import { progressEntries, readValueBy } from '../../progress';
 import { chartOverTime } from './charts';
-import { allAtOnce, type Source } from './source';
+import { allAtOnce, datedIn, type Source } from './source';
 
 export const readProgress: Source = async (context, scope) => {
   const { tx, t, currency } = context;
-  const { qty, date, boqItemId, projectId } = progressEntries;
+  const { qty, date, boqItemId } = progressEntries;
+  // Looked up, not joined: before a new bill's statistics are gathered, a join can take minutes.
+  const loggedIn = (from: Day, to: Day): SQL<Decimal> => {
+    const sums = tx
+      .select({ boqItemId, qty: sql`sum(${qty})`.as('qty') })
+      .from(progressEntries)
+      .where(datedIn(context, progressEntries, { ...scope, from, to }))
+      .groupBy(boqItemId);
+    return sql`coalesce(((select jsonb_object_agg(boq_item_id, qty) from ${sums} as sums) -> ${boqItems.id}::text)::numeric, 0)`;
+  };
   const items = await tx
     .select({
-      item: boqItems,
-      toDate: sql<Decimal>`coalesce(sum(${qty}), 0)`,
-      inPeriod: sql<Decimal>`coalesce(sum(${qty}) filter (where ${gte(date, scope.from)}), 0)`,
+      section: boqItems.section,
+      code: boqItems.code,
+      description: boqItems.description,
+      unit: boqItems.unit,
+      plannedQty: boqItems.plannedQty,
+      rate: boqItems.rate,
+      toDate: sql<Decimal>`${boqItems.installedQty} - ${loggedIn(addDays(scope.to, 1), 'infinity')}`,
+      inPeriod: loggedIn(scope.from, scope.to),
     })
     .from(boqItems)
-    .leftJoin(
-      progressEntries,
-      and(
-        eq(boqItemId, boqItems.id),
-        eq(projectId, scope.project.id),
-        lte(date, scope.to),
-      ),
-    )
+
     .where(owned(context, boqItems, eq(boqItems.projectId, scope.project.id)))
-    .groupBy(boqItems.companyId, boqItems.id)
     .orderBy(boqItems.position, boqItems.id);
   const days = await readValueBy(context, scope.project.id, 'date', scope);
 
   const planned = sum(
-    items.map(({ item }) => Big(item.plannedQty ?? 0).times(item.rate ?? 0)),
+    items.map(item => Big(item.plannedQty ?? 0).times(item.rate ?? 0)),
   );
   const installed = sum(
-    items.map(({ item, toDate }) => Big(toDate).times(item.rate ?? 0)),
+    items.map(item => Big(item.toDate).times(item.rate ?? 0)),
   );
   return {
     facts: [
       {
         label: t('reports.facts.plannedValue'),
         value: totalOf(
-          items.map(({ item }) =>
+          items.map(item =>
             lineAmount(item.plannedQty ?? '0', item.rate ?? '0', currency),
           ),
           currency,
@@ -67,7 +74,12 @@ export const readProgress: Source = async (context, scope) => {
     readMore: allAtOnce(
       items.map(
         ({
-          item: { section, code, description, unit, plannedQty, rate },
+          section,
+          code,
+          description,
+          unit,
+          plannedQty,
+          rate,
           toDate,
           inPeriod,
         }) => ({

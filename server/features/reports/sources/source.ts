@@ -20,6 +20,8 @@ export interface Scope extends Period {
   project: ProjectRow;
   /** Always given for a contractor. */
   partyId?: string;
+  /** Given when only the first rows are shown. The rest may then come added up. */
+  rowsShown?: number;
 }
 
 export interface Reading {
@@ -27,6 +29,8 @@ export interface Reading {
   readMore(context: CompanyContext): Promise<ReportRow[] | null>;
   /** The days that a row's `marks` stand for. */
   days?: Day[];
+  /** How many fewer rows there are for being added up. */
+  rowsSaved?: number;
   facts?: Fact[];
   note?: string;
   chart?: TableChart;
@@ -63,11 +67,8 @@ export const datedIn = (
     ...conditions,
   );
 
-export const beforeTheEnd = (time: AnyPgColumn, { project, to }: Scope): SQL =>
-  lt(time, instantAt(project.timeZone, addDays(to, 1)));
-
 export const timedIn = (time: AnyPgColumn, scope: Scope): SQL | undefined =>
   and(
     gte(time, instantAt(scope.project.timeZone, scope.from)),
-    beforeTheEnd(time, scope),
+    lt(time, instantAt(scope.project.timeZone, addDays(scope.to, 1))),
   );

@@ -1,0 +1,2 @@
+CREATE INDEX "ledger_entries_company_id_project_id_posted_at_seq_index" ON "ledger_entries" USING btree ("company_id","project_id","posted_at","seq");--> statement-breakpoint
+CREATE INDEX "ledger_entries_figures" ON "ledger_entries" USING btree ("company_id","project_id","party_id","kind","purpose","posted_at","seq","amount");
