@@ -13,6 +13,19 @@
     />
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="./fonts/Inter-Regular.woff2"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="./fonts/Inter-SemiBold.woff2"
+    />
+    <link rel="preload" as="font" crossorigin href="./fonts/Inter-Bold.woff2" />
     <title>Plinthbook</title>
   </head>
   <body>

@@ -1,6 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 import { ENGLISH, loadCatalogue, type Language } from './catalogue';
-import { createFormats } from './formats';
+import { createFormats, type Formats } from './formats';
 
 const NO_CURRENCY = 'XXX';
 
@@ -15,11 +15,16 @@ export function createTranslator(): i18n {
     // Messages end up in native text, PDFs and plain mail, never in markup.
     interpolation: { escapeValue: false },
   });
+  const formats: Record<string, Formats> = {};
   for (const format of ['money', 'quantity', 'day'] as const) {
     translator.services.formatter?.add(
       format,
       (value: string, locale = 'en', { currency = NO_CURRENCY }) =>
-        createFormats({ locale, currency, timeZone: 'UTC' })[format](value),
+        (formats[locale + currency] ??= createFormats({
+          locale,
+          currency,
+          timeZone: 'UTC',
+        }))[format](value),
     );
   }
   return translator;

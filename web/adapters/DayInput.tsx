@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DayInputProps } from '../../src/shared/application/ports/dayInput';
 import { FONTS, Icon, Text, useColours, useIsDark } from '../../src/shared/ui';
@@ -14,6 +14,8 @@ export function DayInput({
   onChange,
 }: DayInputProps): ReactElement {
   const [isTyping, setIsTyping] = useState(false);
+  // The input is slow to build, and starts covered.
+  const isDrawn = useDeferredValue(true, false);
   const look = {
     color: useColours().ink,
     fontFamily: FONTS.regular.fontFamily,
@@ -21,19 +23,21 @@ export function DayInput({
   };
   return (
     <>
-      <input
-        type="date"
-        aria-label={label}
-        className="min-h-[46px] w-full min-w-0 flex-1 cursor-pointer rounded-xl bg-transparent px-3.5 text-base"
-        style={look}
-        value={value ?? ''}
-        min={earliest}
-        max={latest ?? '2199-12-31'}
-        onChange={event => onChange(event.target.value || null)}
-        onClick={event => event.currentTarget.showPicker()}
-        onKeyUp={() => setIsTyping(true)}
-        onBlur={() => setIsTyping(false)}
-      />
+      {isDrawn && (
+        <input
+          type="date"
+          aria-label={label}
+          className="min-h-[46px] w-full min-w-0 flex-1 cursor-pointer rounded-xl bg-transparent px-3.5 text-base"
+          style={look}
+          value={value ?? ''}
+          min={earliest}
+          max={latest ?? '2199-12-31'}
+          onChange={event => onChange(event.target.value || null)}
+          onClick={event => event.currentTarget.showPicker()}
+          onKeyUp={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
+        />
+      )}
       {!isTyping && (
         <View
           aria-hidden

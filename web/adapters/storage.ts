@@ -10,32 +10,21 @@ const DATABASE = 'plinthbook';
 const inTable = createStore(DATABASE, 'entries');
 
 /** AsyncStorage makes a request for each key, which for a long outbox takes half of the app's start. */
-const getManyAsRange: KeyValueStore['getMany'] = async keys => {
-  const sorted = [...keys].sort();
-  const values = Object.fromEntries<string | null>(
-    keys.map(key => [key, null]),
+const getUnder: KeyValueStore['getUnder'] = async prefix => {
+  const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+  const [keys, texts] = await inTable('readonly', table =>
+    Promise.all([
+      promisifyRequest(table.getAllKeys(range)),
+      promisifyRequest(table.getAll(range)),
+    ]),
   );
-  if (keys.length > 0) {
-    const range = IDBKeyRange.bound(sorted[0], sorted.at(-1));
-    const [found, texts] = await inTable('readonly', table =>
-      Promise.all([
-        promisifyRequest(table.getAllKeys(range)),
-        promisifyRequest(table.getAll(range)),
-      ]),
-    );
-    (found as string[]).forEach((key, at) => {
-      if (key in values) {
-        values[key] = texts[at];
-      }
-    });
-  }
-  return values;
+  return keys.map((key, at) => [key as string, texts[at]]);
 };
 
 /** In a browser, a named AsyncStorage is an IndexedDB database. */
 export const createStorage = (): KeyValueStore => ({
   ...createAsyncStorage(DATABASE),
-  getMany: getManyAsRange,
+  getUnder,
 });
 
 export const secrets: SecretStore = {

@@ -3,6 +3,7 @@ import { Awaiting } from '../../shared/application/awaiting';
 import { useSlices } from '../../shared/application/slice';
 import { WorkspaceContext } from '../../shared/application/workspace';
 import { ownerKey } from '../../shared/infrastructure/session/session';
+import { BelowTheFold } from '../../shared/ui';
 
 export function Companions(): ReactElement | null {
   const workspace = useContext(WorkspaceContext);
@@ -10,9 +11,11 @@ export function Companions(): ReactElement | null {
   return (
     workspace && (
       <Awaiting key={ownerKey(workspace.user)}>
-        {companions.map((Companion, index) => (
-          <Companion key={index} />
-        ))}
+        <BelowTheFold>
+          {companions.map((Companion, index) => (
+            <Companion key={index} />
+          ))}
+        </BelowTheFold>
       </Awaiting>
     )
   );

@@ -7,6 +7,8 @@ export interface KeyValueStore {
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
+  /** Where a store can read a range quicker than its keys one by one. */
+  getUnder?(prefix: string): Promise<[key: string, text: string | null][]>;
 }
 
 /** The safest place that the device has: the keychain on a phone. */

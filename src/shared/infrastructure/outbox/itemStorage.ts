@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../../application/ports/storage';
-import { keysUnder, readFormat } from '../storage/storedJson';
+import { entriesUnder, keysUnder, readFormat } from '../storage/storedJson';
 import { isSetAside, isWaiting, ITEM_FORMAT, type OutboxItem } from './items';
 
 const keyOf = (owner: string, id: string = ''): string =>
@@ -10,9 +10,8 @@ export async function readItems(
   storage: KeyValueStore,
   owner: string,
 ): Promise<OutboxItem[]> {
-  const texts = await storage.getMany(await keysUnder(storage, keyOf(owner)));
-  return Object.values(texts).flatMap(
-    text => readFormat<OutboxItem>(text, ITEM_FORMAT) ?? [],
+  return (await entriesUnder(storage, keyOf(owner))).flatMap(
+    ([, text]) => readFormat<OutboxItem>(text, ITEM_FORMAT) ?? [],
   );
 }
 

@@ -6,7 +6,12 @@ import {
 } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../application/ports/storage';
 import { serviceToken } from '../../application/services';
-import { keysUnder, readFormat, readJson } from '../storage/storedJson';
+import {
+  entriesUnder,
+  keysUnder,
+  readFormat,
+  readJson,
+} from '../storage/storedJson';
 
 const PREFIX = 'cache:';
 const CACHE_FORMAT = 1;
@@ -116,7 +121,7 @@ export function createKeptReads(
   }
 
   async function restore(): Promise<void> {
-    const texts = await storage.getMany(await keysUnder(storage, PREFIX));
+    const texts = Object.fromEntries(await entriesUnder(storage, PREFIX));
     const unusable = new Set(Object.keys(texts));
     for (const [key, text] of Object.entries(texts)) {
       const header =

@@ -6,6 +6,13 @@ export const keysUnder = async (
 ): Promise<string[]> =>
   (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
+export const entriesUnder = async (
+  storage: KeyValueStore,
+  prefix: string,
+): Promise<[key: string, text: string | null][]> =>
+  storage.getUnder?.(prefix) ??
+  Object.entries(await storage.getMany(await keysUnder(storage, prefix)));
+
 /** Undefined for damaged text, which must not keep the app from starting. */
 export function readJson<Value>(text?: string | null): Value | undefined {
   try {
