@@ -1,11 +1,11 @@
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { Awaiting } from '../../shared/application/awaiting';
 import { useSlices } from '../../shared/application/slice';
 import { WorkspaceContext } from '../../shared/application/workspace';
 import { ownerKey } from '../../shared/infrastructure/session/session';
 import { BelowTheFold } from '../../shared/ui';
 
-export function Companions(): ReactElement | null {
+export const Companions = memo((): ReactElement | null => {
   const workspace = useContext(WorkspaceContext);
   const companions = useSlices().flatMap(slice => slice.companions ?? []);
   return (
@@ -19,4 +19,4 @@ export function Companions(): ReactElement | null {
       </Awaiting>
     )
   );
-}
+});

@@ -118,6 +118,7 @@ export function RunScreen(): ReactElement {
             </>
           )
         }
+        rowsInSight={1}
         empty={{
           icon: Calculator,
           title: t('payroll.noLines'),

@@ -6,6 +6,7 @@ import { REPORT_FORMATS } from '../../../../core/contracts/reports';
 import { useTranslation } from '../../../shared/application/translation';
 import { Slot } from '../../../shared/slots/Slot';
 import {
+  BelowTheFold,
   Button,
   DetailHeader,
   Loaded,
@@ -58,17 +59,19 @@ export function ReportScreen(): ReactElement {
           <Loaded source={preview}>{data => <Preview preview={data} />}</Loaded>
         )}
         {template && (
-          <View className="gap-3 lg:flex-row">
-            {report.isCopyable && (
-              <Button
-                variant="secondary"
-                icon={CopyPlus}
-                label={t('reportTemplates.saveAs')}
-                onPress={() => sheet.open('copy')}
-              />
-            )}
-            <Slot name="report" props={{ template: template.key }} />
-          </View>
+          <BelowTheFold>
+            <View className="gap-3 lg:flex-row">
+              {report.isCopyable && (
+                <Button
+                  variant="secondary"
+                  icon={CopyPlus}
+                  label={t('reportTemplates.saveAs')}
+                  onPress={() => sheet.open('copy')}
+                />
+              )}
+              <Slot name="report" props={{ template: template.key }} />
+            </View>
+          </BelowTheFold>
         )}
       </ScrollBody>
       {template && sheet.isOpen && (

@@ -9,6 +9,9 @@ interface Props extends Omit<PressableProps, 'onPress'> {
   shouldLeaveFocus?: boolean;
 }
 
+// There the pressed look comes from CSS, so Pressable's own redraw can wait for the press to be answered.
+const IN_A_BROWSER = Platform.select<object>({ web: { delayPressOut: 300 } });
+
 const WITHOUT_FOCUS: object = {
   onMouseDown: (event: MouseEvent): void => event.preventDefault(),
 };
@@ -40,6 +43,7 @@ export function Touchable({
       role={role}
       className={`${pressedLook} ${className}`}
       onPress={() => onPress?.()}
+      {...IN_A_BROWSER}
       {...spaceBar}
       {...(shouldLeaveFocus && WITHOUT_FOCUS)}
       {...rest}

@@ -14,7 +14,7 @@ export function ScrollBody({
 }: Props): ReactElement {
   return (
     <ScrollView
-      className="flex-1 web:-outline-offset-2"
+      className="flex-1 web:block web:-outline-offset-2"
       contentContainerClassName={`gap-6 pb-28 pt-4 ${usePageColumn(isNarrow)}`}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

@@ -17,4 +17,4 @@ export function useGutter(): { inset: string; bleed: string } {
 
 /** Classes that keep content inside the gutters, and centred in a wide window. */
 export const usePageColumn = (isNarrow?: boolean): string =>
-  `w-full self-center ${isNarrow ? 'max-w-narrow' : 'max-w-page'} ${useGutter().inset}`;
+  `w-full self-center web:mx-auto ${isNarrow ? 'max-w-narrow' : 'max-w-page'} ${useGutter().inset}`;

@@ -89,8 +89,10 @@ export function ListFrame<Item>({
   return (
     <View className="laid-out-apart flex-1">
       <FlatList
-        className="flex-1 web:-outline-offset-2"
-        contentContainerClassName={usePageColumn()}
+        // A browser lays a change out sooner among blocks than among flex items.
+        className="flex-1 web:block web:-outline-offset-2"
+        contentContainerClassName={`web:block ${usePageColumn()}`}
+        ListHeaderComponentClassName="web:block"
         CellRendererComponent={table ? undefined : CardCell}
         data={lines}
         renderItem={({ item }) => renderLine(item)}
