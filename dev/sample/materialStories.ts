@@ -62,7 +62,7 @@ async function addIndents(
   await submitted(1, 'Third-floor walls start on Monday', [blocks, '2400']);
 }
 
-/** Indents in each state, a count that finds cement short, and cement running low. */
+/** Indents in each state, a count that finds cement short, one that waits, and cement running low. */
 export async function addStoreStories(
   sample: Sample,
   materials: Material[],
@@ -85,6 +85,14 @@ export async function addStoreStories(
     ],
   });
   await admin.call(stockCountApi.approve, { id: count.id });
+  await storekeeper.call(stockCountApi.submit, {
+    projectId,
+    date: sampleToday(),
+    lines: others.slice(-1).map(other => ({
+      materialId: other.id,
+      countedQty: String(Math.floor(Number(other.onHand) * 0.98)),
+    })),
+  });
   await storekeeper.call(materialApi.update, {
     id,
     reorderLevel: String(Math.ceil(Number(onHand) / 50) * 50),

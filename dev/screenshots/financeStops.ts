@@ -65,6 +65,12 @@ export const FINANCE_STOPS: Stop[] = [
     params: [first(billApi.list, { state: 'draft', basis: 'measured' })],
     sheets: [BILL_LINE, [...BILL_LINE, 'bills.certify']],
   },
+  {
+    path: 'bills/:id',
+    as: 'contractor',
+    params: [first(billApi.list, { state: 'draft', basis: 'measured' })],
+    sheets: [[...BILL_LINE, 'bills.changeClaim']],
+  },
   { path: 'finance/orders', sheets: ['workOrders.add'] },
   {
     path: 'work-orders/:id',

@@ -23,6 +23,9 @@ export interface Stop {
 
 export type LocatedStop = Stop & { address: string };
 
+/** Stands for any value but null. */
+export const ANY = '';
+
 /** Finds a field of the first record on a list that has the wanted values. */
 export const first =
   (list: Operation, wanted: Fields = {}, field = 'id'): Finder =>
@@ -33,7 +36,9 @@ export const first =
       ...wanted,
     })) as { items: Fields[] };
     const found = items.find(item =>
-      Object.entries(wanted).every(([name, value]) => item[name] === value),
+      Object.entries(wanted).every(([name, value]) =>
+        value === ANY ? item[name] !== null : item[name] === value,
+      ),
     );
     if (!found) {
       throw new Error(

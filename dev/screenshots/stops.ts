@@ -8,7 +8,7 @@ import { stockApi } from '../../core/contracts/stock';
 import { stockCountApi } from '../../core/contracts/stockCounts';
 import { workerApi } from '../../core/contracts/workers';
 import { contractor, FINANCE_STOPS } from './financeStops';
-import { first, type Stop } from './stop';
+import { ANY, first, type Stop } from './stop';
 
 const itemWithNorm = first(normApi.list, {}, 'boqItemId');
 const materialWithNorm = first(normApi.list, {}, 'materialId');
@@ -109,8 +109,18 @@ export const STOPS: Stop[] = [
     params: [first(indentApi.list, { state: 'submitted' })],
     sheets: ['common.reject'],
   },
+  {
+    path: 'indents/:id',
+    variant: 'approved',
+    params: [first(indentApi.list, { state: 'approved' })],
+    sheets: ['indents.close'],
+  },
   { path: 'materials/counts', sheets: ['stock.counts.add'] },
-  { path: 'counts/:id', params: [first(stockCountApi.list)] },
+  {
+    path: 'counts/:id',
+    params: [first(stockCountApi.list, { state: 'submitted' })],
+    sheets: ['common.reject'],
+  },
   { path: 'materials/reconciliation' },
   { path: 'reconciliation/:id', params: [materialWithNorm] },
   { path: 'materials/use' },
@@ -122,6 +132,12 @@ export const STOPS: Stop[] = [
     path: 'workers/:id',
     params: [first(workerApi.list, { kind: 'muster' })],
     sheets: ['common.edit', 'workers.changePay', 'workers.leave'],
+  },
+  {
+    path: 'workers/:id',
+    variant: 'left',
+    params: [first(workerApi.list, { leftAt: ANY })],
+    sheets: ['workers.rejoin'],
   },
   { path: 'worker-import' },
   { path: 'workforce/advances' },

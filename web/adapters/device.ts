@@ -38,6 +38,10 @@ export const device: Device = {
     parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
   whenCodeIsStored: () => navigator.serviceWorker.ready,
   reload: () => location.reload(),
-  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  // Chromium still gives India's zone its old name.
+  timeZone: () =>
+    Intl.DateTimeFormat()
+      .resolvedOptions()
+      .timeZone.replace('Calcutta', 'Kolkata'),
   now: () => new Date().toISOString(),
 };
