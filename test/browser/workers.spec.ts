@@ -20,6 +20,9 @@ test('a supervisor adds a worker, who gets a rise, leaves, rejoins and is marked
   const contractor = await addParty();
   await signIn(page, await addMember('supervisor'), 'workforce/workers');
   await press(page, 'Add worker');
+  const field = name => page.getByRole('textbox', { name });
+  await press(page, 'Save');
+  await expect(field('Name')).toBeFocused();
   await fill(sheet(page, 'Add worker'), {
     Name: 'Anil More',
     Trade: 'Mason',
@@ -28,6 +31,7 @@ test('a supervisor adds a worker, who gets a rise, leaves, rejoins and is marked
   await choose(page, 'Contractor', contractor.name);
   await press(page, 'Save');
   await expect(shown(page, 'Enter the daily wage.')).toBeVisible();
+  await expect(field('Daily wage')).toBeFocused();
   await submit(page, 'Add worker', { 'Daily wage': '800' });
 
   await shown(page, 'Anil More').click();

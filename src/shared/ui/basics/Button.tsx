@@ -27,7 +27,6 @@ interface Props extends Action {
   variant?: keyof typeof VARIANTS;
   isBusy?: boolean;
   isDisabled?: boolean;
-  shouldLeaveFocus?: boolean;
 }
 
 export const Button = memo(
@@ -38,7 +37,6 @@ export const Button = memo(
     icon,
     isBusy,
     isDisabled,
-    shouldLeaveFocus,
   }: Props): ReactElement => {
     const colours = useColours();
     const { box, tone } = VARIANTS[variant];
@@ -49,7 +47,7 @@ export const Button = memo(
         aria-busy={isBusy}
         disabled={isBusy || isDisabled}
         onPress={onPress}
-        shouldLeaveFocus={shouldLeaveFocus}
+
         pressedLook={variant === 'primary' ? 'active:bg-primary/70' : undefined}
         className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${height} ${box} ${isDisabled ? 'opacity-50' : ''}`}
       >

@@ -5,16 +5,10 @@ interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?(): void;
   /** A control with a shape of its own gives a fill, which is quicker to draw than fading. */
   pressedLook?: string;
-  /** A browser leaves the focus, and with it the keyboard, where it is, as a phone does. */
-  shouldLeaveFocus?: boolean;
 }
 
 // There the pressed look comes from CSS, so Pressable's own redraw can wait for the press to be answered.
 const IN_A_BROWSER = Platform.select<object>({ web: { delayPressOut: 300 } });
-
-const WITHOUT_FOCUS: object = {
-  onMouseDown: (event: MouseEvent): void => event.preventDefault(),
-};
 
 /** What every control is built on: a role, a pressed look and keyboard use. */
 export function Touchable({
@@ -22,7 +16,6 @@ export function Touchable({
   className = '',
   onPress,
   pressedLook = 'active:opacity-70',
-  shouldLeaveFocus,
   ...rest
 }: Props): ReactElement {
   // In a browser the space bar presses buttons only; choices and tabs need it too.
@@ -45,7 +38,7 @@ export function Touchable({
       onPress={() => onPress?.()}
       {...IN_A_BROWSER}
       {...spaceBar}
-      {...(shouldLeaveFocus && WITHOUT_FOCUS)}
+
       {...rest}
     />
   );

@@ -7,12 +7,14 @@ export function DecimalField({
   name,
   ...look
 }: FieldProps & DecimalLook): ReactElement {
-  const { value, error, change, enterKey } = useBoundField<TypedDecimal>(name);
+  const { value, error, change, enterKey, inputRef } =
+    useBoundField<TypedDecimal>(name);
   return (
     <DecimalBox
       {...look}
       value={value}
       error={error}
+      inputRef={inputRef}
       onChange={change}
       input={enterKey}
     />

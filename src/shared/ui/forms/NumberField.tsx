@@ -12,14 +12,15 @@ export function NumberField({
   name,
   ...look
 }: FieldProps & DecimalLook): ReactElement {
-  const { value, error, change, enterKey } = useBoundField<number | Unreadable>(
-    name,
-  );
+  const { value, error, change, enterKey, inputRef } = useBoundField<
+    number | Unreadable
+  >(name);
   return (
     <DecimalBox
       {...look}
       value={typeof value === 'number' ? Big(String(value)).toFixed() : value}
       error={error}
+      inputRef={inputRef}
       onChange={typed =>
         change(typeof typed === 'string' ? Number(typed) : typed)
       }

@@ -1,7 +1,7 @@
-import type { FormApi } from 'final-form';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-final-form';
 import { Button } from '../basics/Button';
+import { useSubmit } from './useSubmit';
 
 const NOTICEABLE_MS = 150;
 
@@ -11,7 +11,8 @@ export interface SubmitLook {
 }
 
 /** A save to the device is over before a spinner could be read. */
-function useIsTakingLong(form: FormApi): boolean {
+function useIsTakingLong(): boolean {
+  const form = useForm();
   const [isLong, setIsLong] = useState(false);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -34,15 +35,14 @@ export function SubmitButton({
   submitLabel,
   isDanger,
 }: SubmitLook): ReactElement {
-  const form = useForm();
-  const isBusy = useIsTakingLong(form);
+  const isBusy = useIsTakingLong();
   return (
     <Button
       variant={isDanger ? 'danger' : 'primary'}
       label={submitLabel}
       isBusy={isBusy}
-      shouldLeaveFocus
-      onPress={form.submit}
+
+      onPress={useSubmit()}
     />
   );
 }

@@ -51,13 +51,15 @@ export function TextField({
   ...labels
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { value, error, change, enterKey } = useBoundField<string>(name);
+  const { value, error, change, enterKey, inputRef } =
+    useBoundField<string>(name);
   const [isRevealed, setIsRevealed] = useState(false);
   const traits: TextInputProps = KINDS[kind];
   return (
     <TextBox
       {...labels}
       error={error}
+      inputRef={inputRef}
       input={{
         ...traits,
         ...(!traits.multiline && enterKey),

@@ -1,9 +1,10 @@
 import { getIn } from 'final-form';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-final-form';
-import { Platform, type TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import type { FieldLabels } from '../inputs/FieldFrame';
 import { errorAt, useFormStatus } from './formStatus';
+import { useSubmit, type FieldData } from './useSubmit';
 
 export interface FieldProps extends Omit<FieldLabels, 'error'> {
   /** A dotted path into the form's values, such as `lines.0.qty`. */
@@ -13,7 +14,7 @@ export interface FieldProps extends Omit<FieldLabels, 'error'> {
 // final-form checks the form again as a field comes or goes only if that field has a validator.
 const RECHECKING = { getValidator: () => (): undefined => undefined };
 
-interface BoundField<Value> {
+interface BoundField<Value> extends FieldData {
   value: Value | null;
   error: string | undefined;
   change(value: Value | null): void;
@@ -27,9 +28,17 @@ interface BoundField<Value> {
  */
 export function useBoundField<Value>(name: string): BoundField<Value> {
   const form = useForm();
+  const submit = useSubmit();
+  const inputRef = useRef<TextInput>(null);
   const path = name.replace(/\[(\d+)\]/g, '.$1');
   useEffect(
-    () => form.registerField(path, () => {}, {}, RECHECKING),
+    () =>
+      form.registerField(
+        path,
+        () => {},
+        {},
+        { ...RECHECKING, data: { inputRef } },
+      ),
     [form, path],
   );
   return {
@@ -37,9 +46,10 @@ export function useBoundField<Value>(name: string): BoundField<Value> {
       ({ values }) => (getIn(values, path) as Value | undefined) ?? null,
     ),
     error: useFormStatus(status => errorAt(path, status)),
+    inputRef,
     change: value => form.change(path, value),
     enterKey: {
-      onSubmitEditing: () => void form.submit(),
+      onSubmitEditing: () => void submit(),
       blurOnSubmit: Platform.OS !== 'web',
     },
   };
