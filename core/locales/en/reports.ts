@@ -19,7 +19,8 @@ export const reports = {
   days: 'worker-day',
   emptyTitle: 'Nothing to report for this period',
   emptyHint: 'Choose a longer period, or another project.',
-  linesLeftOut: 'More rows are in the file: {{rows}}. Totals count them all.',
+  linesLeftOut:
+    'More rows are in the file: {{rows}}. Any totals count them all.',
   formats: {
     pdf: 'Share PDF',
     csv: 'CSV',

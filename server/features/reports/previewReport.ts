@@ -21,7 +21,7 @@ export async function previewReport(
     for (const line of batch) {
       if (lines.length < room || line.role === 'total') {
         lines.push(line);
-      } else {
+      } else if (line.role !== 'heading') {
         linesLeftOut++;
       }
     }

@@ -10,6 +10,9 @@ import { TAB_ICONS } from './tabs';
 // Android tells only afterwards.
 const KEYBOARD_EVENT = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
 
+// iOS has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function useIsKeyboardUp(): boolean {
   const [isUp, setIsUp] = useState(false);
   useEffect(() => {
@@ -34,7 +37,7 @@ const TabButton = memo(
     const tone = isCurrent ? 'accent' : 'muted';
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isCurrent}
         onPress={() => onOpen(tab)}
         className="h-[60px] flex-1 items-center justify-center gap-0.5 web:-outline-offset-2"

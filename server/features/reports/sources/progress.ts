@@ -15,7 +15,7 @@ import { allAtOnce, datedIn, type Source } from './source';
 
 export const readProgress: Source = async (context, scope) => {
   const { tx, t, currency } = context;
-  const { qty, date, boqItemId } = progressEntries;
+  const { qty, boqItemId } = progressEntries;
   // Looked up, not joined: before a new bill's statistics are gathered, a join can take minutes.
   const loggedIn = (from: Day, to: Day): SQL<Decimal> => {
     const sums = tx
