@@ -20,13 +20,18 @@ interface Paging<Row> {
 const cursorValues = z.array(z.union([z.string(), z.number(), z.boolean()]));
 
 function readCursor(cursor: string, length: number): unknown[] {
+  let values: unknown[];
   try {
-    return cursorValues
-      .length(length)
-      .parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    values = cursorValues.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
   } catch {
+    values = [];
+  }
+  if (values.length !== length) {
     throw new Refusal('badCursor', { status: 400, field: 'cursor' });
   }
+  return values;
 }
 
 /** `rows` runs past the limit when there is a next page. */
