@@ -1,4 +1,5 @@
 import { hash as digest } from 'node:crypto';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { and, gt, lte, sql } from 'drizzle-orm';
 import type {
   AuditFindings,
@@ -21,6 +22,7 @@ import {
 import { checkBalances } from './checkBalances';
 
 const AUDIT_PAGE = 1000;
+const BETWEEN_PAUSES = 200;
 const PROGRESS_EVERY = 10 * AUDIT_PAGE;
 const MOST_BREAKS_NAMED = 100;
 
@@ -115,6 +117,9 @@ export async function auditChain(
         hashAt.set(seq, entry.hash);
       }
       before = entry;
+      if (seq % BETWEEN_PAUSES === 0) {
+        await letOthersRun();
+      }
     }
     findings.checked += page.length;
     if (findings.checked % PROGRESS_EVERY === 0) {
