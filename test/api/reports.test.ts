@@ -167,6 +167,27 @@ test('quality shows photos, place and what stays charged, and a contractor only 
   }
 });
 
+test('a long daily report’s preview counts the rows that its file has beyond it', async () => {
+  const site = await newPayroll();
+  const { id: boqItemId } = await site.addBoqItem();
+  for (let number = 5; number <= 40; number++) {
+    await site.mark(site.worker, number);
+    await site.admin.call(progressApi.log, {
+      boqItemId,
+      qty: '1',
+      date: day(number),
+    });
+  }
+  const asked = request(site, 'daily', { from: day(1) });
+  const { lines, linesLeftOut } = await site.admin.call(
+    reportApi.preview,
+    asked,
+  );
+  expect(lines).toHaveLength(50);
+  expect(lines.filter(line => !line.role).length + linesLeftOut).toBe(72);
+  expect((await csvOf(site.admin, asked)).rows).toHaveLength(72);
+});
+
 test('a day’s report, productivity and turnover come from the site’s records', async () => {
   const site = await newPayroll();
   const { admin, worker } = site;

@@ -36,7 +36,7 @@ export interface Report {
   columns: TableColumn[];
   /** Can be read once. */
   batches: AsyncIterable<TableLine[]>;
-  /** Rows that the batches hold only as part of a sum. */
+  /** Rows that the batches leave out, or hold only as part of a sum. */
   rowsSaved: number;
 }
 
@@ -78,7 +78,13 @@ export async function openReport(
   const project = await findProject(context, projectId);
   const party = await partyAskedFor(context, layout, partyId);
   const formats = formatsFor(context, project.timeZone);
-  const isAsRead = filters.length === 0 && !groupBy && !sortBy;
+  const isReordered =
+    sortBy || (groupBy && groupBy !== REPORT_SOURCES[source].groupBy);
+  // Rows that come in groups can't be added up across them.
+  const isEveryRowNeeded =
+    isReordered ||
+    filters.length > 0 ||
+    (REPORT_SOURCES[source].groupBy && layout.totals.length > 0);
   const {
     readMore,
     rowsSaved = 0,
@@ -91,7 +97,7 @@ export async function openReport(
     from,
     to,
     partyId: party?.id,
-    rowsShown: isAsRead ? rowsShown : undefined,
+    rowsShown: isEveryRowNeeded ? undefined : rowsShown,
   });
   const wording = await readWording(context, layout);
 
@@ -110,7 +116,7 @@ export async function openReport(
   }
 
   let rows: Batches<WordedRow> = readRows(isStreamed ? undefined : context);
-  if (sortBy || (groupBy && groupBy !== REPORT_SOURCES[source].groupBy)) {
+  if (isReordered) {
     const all = await gather(readRows(context), {
       most: MOST_SORTED_ROWS,
       code: 'tooManyToSort',

@@ -5,8 +5,18 @@ import {
   itemPercent,
   percentComplete,
 } from '../../../../core/domain/completion';
-import { sum, toQuantity, type Decimal } from '../../../../core/domain/decimal';
-import { lineAmount, totalOf } from '../../../../core/domain/money';
+import {
+  roundTo,
+  sum,
+  toQuantity,
+  type Decimal,
+} from '../../../../core/domain/decimal';
+import {
+  currencyDigits,
+  lineAmount,
+  toMoney,
+  totalOf,
+} from '../../../../core/domain/money';
 import { owned } from '../../../shared/database/records';
 import { boqItems } from '../../boq';
 import { progressEntries, readValueBy } from '../../progress';
@@ -42,20 +52,19 @@ export const readProgress: Source = async (context, scope) => {
     .orderBy(boqItems.position, boqItems.id);
   const days = await readValueBy(context, scope.project.id, 'date', scope);
 
-  const planned = sum(
-    items.map(item => Big(item.plannedQty ?? 0).times(item.rate ?? 0)),
+  const plannedValues = items.map(item =>
+    Big(item.plannedQty ?? 0).times(item.rate ?? 0),
   );
-  const installed = sum(
-    items.map(item => Big(item.toDate).times(item.rate ?? 0)),
+  const installedValues = items.map(item =>
+    Big(item.toDate).times(item.rate ?? 0),
   );
+  const [planned, installed] = [sum(plannedValues), sum(installedValues)];
   return {
     facts: [
       {
         label: t('reports.facts.plannedValue'),
         value: totalOf(
-          items.map(item =>
-            lineAmount(item.plannedQty ?? '0', item.rate ?? '0', currency),
-          ),
+          plannedValues.map(value => roundTo(value, currencyDigits(currency))),
           currency,
         ),
         kind: 'money',
@@ -73,16 +82,19 @@ export const readProgress: Source = async (context, scope) => {
     ),
     readMore: allAtOnce(
       items.map(
-        ({
-          section,
-          code,
-          description,
-          unit,
-          plannedQty,
-          rate,
-          toDate,
-          inPeriod,
-        }) => ({
+        (
+          {
+            section,
+            code,
+            description,
+            unit,
+            plannedQty,
+            rate,
+            toDate,
+            inPeriod,
+          },
+          at,
+        ) => ({
           section,
           code,
           description,
@@ -92,9 +104,12 @@ export const readProgress: Source = async (context, scope) => {
           qtyBefore: toQuantity(Big(toDate).minus(inPeriod)),
           qtyInPeriod: toQuantity(inPeriod),
           qtyToDate: toQuantity(toDate),
-          percentDone: itemPercent({ plannedQty, installedQty: toDate }),
+          percentDone:
+            at < (scope.rowsShown ?? Infinity)
+              ? itemPercent({ plannedQty, installedQty: toDate })
+              : null,
           valueInPeriod: rate && lineAmount(inPeriod, rate, currency),
-          valueToDate: rate && lineAmount(toDate, rate, currency),
+          valueToDate: rate && toMoney(installedValues[at]!, currency),
         }),
       ),
     ),

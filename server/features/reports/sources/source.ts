@@ -20,7 +20,7 @@ export interface Scope extends Period {
   project: ProjectRow;
   /** Always given for a contractor. */
   partyId?: string;
-  /** Given when only the first rows are shown. The rest may then come added up. */
+  /** Given when only the first rows are shown. The rest may then come added up, or, if they come in groups, not at all. */
   rowsShown?: number;
 }
 
@@ -29,7 +29,7 @@ export interface Reading {
   readMore(context: CompanyContext): Promise<ReportRow[] | null>;
   /** The days that a row's `marks` stand for. */
   days?: Day[];
-  /** How many fewer rows there are for being added up. */
+  /** How many fewer rows there are for `rowsShown`. */
   rowsSaved?: number;
   facts?: Fact[];
   note?: string;

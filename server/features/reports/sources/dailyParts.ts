@@ -1,0 +1,157 @@
+import Big from 'big.js';
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
+import type { TFunction } from 'i18next';
+import { dayIn } from '../../../../core/domain/calendar';
+import { toQuantity, type Decimal } from '../../../../core/domain/decimal';
+import { itemTitle } from '../../../../core/domain/itemTitle';
+import { daysWorked } from '../../../../core/domain/payroll';
+import type { ReportRow } from '../../../../core/domain/reportColumns';
+import type { CompanyContext } from '../../../shared/context';
+import { attendance, tallyColumns } from '../../attendance';
+import { boqItems } from '../../boq';
+import { progressEntries } from '../../progress';
+import {
+  isStanding,
+  materials,
+  movementTotals,
+  stockTransactions,
+} from '../../stock';
+import { workers } from '../../workers';
+import { headOf } from './materials';
+import { readNotes } from './quality';
+import { datedIn, type Scope } from './source';
+
+interface Part {
+  read(
+    context: CompanyContext,
+    scope: Scope,
+    t: TFunction,
+  ): Promise<ReportRow[]>;
+  count(context: CompanyContext, scope: Scope): Promise<number>;
+}
+
+const partOf = <Row>(
+  select: (
+    context: CompanyContext,
+    scope: Scope,
+  ) => SQLWrapper & PromiseLike<Row[]>,
+  toRow: (row: Row, t: TFunction) => ReportRow,
+): Part => ({
+  read: async (context, scope, t) =>
+    (await select(context, scope)).map(row => toRow(row, t)),
+  count: (context, scope) =>
+    context.tx.$count(sql`${select(context, scope)} as part`),
+});
+
+const labour = partOf(
+  (context, scope) => {
+    const alike = {
+      date: attendance.date,
+      party: workers.contractorId,
+      trade: workers.trade,
+    };
+    return context.tx
+      .select({ ...alike, ...tallyColumns })
+      .from(attendance)
+      .innerJoin(workers, eq(workers.id, attendance.workerId))
+      .where(datedIn(context, attendance, scope))
+      .groupBy(...Object.values(alike))
+      .orderBy(alike.party, alike.trade);
+  },
+  ({ date, party, trade, ...tally }, t) => {
+    const counts = (['present', 'half', 'absent', 'otHours'] as const)
+      .filter(key => Big(tally[key]).gt(0))
+      .map(key =>
+        t(`reports.tallies.${key}`, { figure: toQuantity(String(tally[key])) }),
+      );
+    return {
+      date,
+      party,
+      record: 'labour',
+      description: `${trade ?? t('reports.workers')}: ${counts.join(', ')}`,
+      quantity: toQuantity(daysWorked(tally)),
+      unit: t('reports.days'),
+    };
+  },
+);
+
+const work = partOf(
+  (context, scope) => {
+    const { date, partyId, qty, boqItemId } = progressEntries;
+    const { code, description, unit } = boqItems;
+    return context.tx
+      .select({
+        date,
+        party: partyId,
+        code,
+        description,
+        unit,
+        quantity: sql<Decimal>`trim_scale(sum(${qty}))`,
+      })
+      .from(progressEntries)
+      .innerJoin(boqItems, eq(boqItems.id, boqItemId))
+      .where(datedIn(context, progressEntries, scope))
+      .groupBy(date, partyId, boqItems.companyId, boqItems.id)
+      .having(sql`sum(${qty}) <> 0`)
+      .orderBy(boqItems.position, boqItems.id, partyId);
+  },
+  row => ({
+    date: row.date,
+    party: row.party,
+    record: 'work',
+    description: itemTitle(row),
+    quantity: row.quantity,
+    unit: row.unit,
+  }),
+);
+
+const stock = partOf(
+  (context, scope) => {
+    const { date, kind, purpose, qualityGrade, vendorId, toPartyId } =
+      stockTransactions;
+    const alike = {
+      date,
+      kind,
+      purpose,
+      qualityGrade,
+      vendorId,
+      toPartyId,
+      description: materials.name,
+      unit: materials.unit,
+    };
+    return context.tx
+      .select({ ...alike, quantity: movementTotals.qty })
+      .from(stockTransactions)
+      .innerJoin(materials, eq(materials.id, stockTransactions.materialId))
+      .where(datedIn(context, stockTransactions, scope, isStanding))
+      .groupBy(...Object.values(alike))
+      .orderBy(
+        sql`${kind} <> 'receive'`,
+        kind,
+        materials.name,
+        vendorId,
+        toPartyId,
+      );
+  },
+  row => ({
+    date: row.date,
+    party: row.vendorId ?? row.toPartyId,
+    record: headOf(row),
+    description: row.description,
+    quantity: row.quantity,
+    unit: row.unit,
+  }),
+);
+
+export const notes: Part = {
+  count: async (context, scope) => (await readNotes(context, scope)).length,
+  read: async (context, scope, t) =>
+    (await readNotes(context, scope)).map(note => ({
+      date: dayIn(scope.project.timeZone, note.capturedAt),
+      record: 'note',
+      description: `${t(`fieldNotes.types.${note.type}`)}: ${note.text}`,
+      party: note.partyId,
+    })),
+};
+
+export const PARTS = [labour, work, stock, notes];
