@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { eq, ne } from 'drizzle-orm';
+import { eq, ne, sql } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { Advance, advanceApi } from '../../../core/contracts/advances';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
@@ -7,6 +7,7 @@ import { refuseFutureDay } from '../../../core/domain/calendar';
 import { exactMoney, toMoney } from '../../../core/domain/money';
 import { notAllowed, Refusal } from '../../../core/domain/refusal';
 import type { MemberContext } from '../../shared/context';
+import { prepared } from '../../shared/database/prepared';
 import { findOwned, one, owned } from '../../shared/database/records';
 import { postEntries, type NewEntry } from '../ledger';
 import { parties } from '../parties';
@@ -18,6 +19,26 @@ import { timingEntry } from './timing';
 
 type AdvanceInput = ParsedInputOf<typeof advanceApi.give>;
 
+const insertAdvance = prepared('insert_advance', tx =>
+  tx
+    .insert(advances)
+    .values({
+      id: sql.placeholder('id'),
+      projectId: sql.placeholder('projectId'),
+      partyId: sql.placeholder('partyId'),
+      amount: sql.placeholder('amount'),
+      date: sql.placeholder('date'),
+      recoveryPct: sql.placeholder('recoveryPct'),
+      note: sql.placeholder('note'),
+      recovered: sql.placeholder('recovered'),
+      notYetDue: sql.placeholder('notYetDue'),
+      ledgerEntryId: sql.placeholder('ledgerEntryId'),
+      createdBy: sql.placeholder('createdBy'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .returning(withNames),
+);
+
 /** Stores an advance, and gives the entries that the caller must post. Its id is their `refId`. */
 export async function recordAdvance(
   context: MemberContext,
@@ -27,18 +48,18 @@ export async function recordAdvance(
   const amount = exactMoney(input.amount, context.currency);
   const zero = toMoney('0', context.currency);
   const row = await one(
-    context.tx
-      .insert(advances)
-      .values({
-        ...input,
-        amount,
-        recovered: zero,
-        notYetDue: input.recoveryPct ? amount : zero,
-        ledgerEntryId: newId(),
-        createdBy: context.userId,
-        createdAt: context.now,
-      })
-      .returning(withNames),
+    insertAdvance(context, {
+      ...input,
+      id: input.id ?? newId(),
+      recoveryPct: input.recoveryPct ?? null,
+      note: input.note ?? null,
+      amount,
+      recovered: zero,
+      notYetDue: input.recoveryPct ? amount : zero,
+      ledgerEntryId: newId(),
+      createdBy: context.userId,
+      createdAt: context.now,
+    }),
   );
   const origin = {
     projectId: row.projectId,
