@@ -3,7 +3,6 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ComponentProps, ReactElement } from 'react';
-
 import type { Tab, TabParams } from '../../shared/application/slice';
 import { useTranslation } from '../../shared/application/translation';
 import { IsInTabContext, Screen, useIsDesk } from '../../shared/ui';
@@ -44,7 +43,6 @@ export function TabNavigator(): ReactElement {
       backBehavior="history"
       detachInactiveScreens
       layout={underHeading(barEdge)}
-
       tabBar={barEdge === 'bottom' ? drawBar : drawNoBar}
       screenOptions={{ headerShown: false }}
     >

@@ -47,7 +47,6 @@ export const readProgress: Source = async (context, scope) => {
       inPeriod: loggedIn(scope.from, scope.to),
     })
     .from(boqItems)
-
     .where(owned(context, boqItems, eq(boqItems.projectId, scope.project.id)))
     .orderBy(boqItems.position, boqItems.id);
   const days = await readValueBy(context, scope.project.id, 'date', scope);

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { progressApi } from '../../../../core/contracts/progress';
 import { isAbovePlan } from '../../../../core/domain/completion';
 import {

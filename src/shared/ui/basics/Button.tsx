@@ -47,7 +47,6 @@ export const Button = memo(
         aria-busy={isBusy}
         disabled={isBusy || isDisabled}
         onPress={onPress}
-
         pressedLook={variant === 'primary' ? 'active:bg-primary/70' : undefined}
         className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${height} ${box} ${isDisabled ? 'opacity-50' : ''}`}
       >

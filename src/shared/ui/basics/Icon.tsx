@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-
 import { useColours } from '../theme/colours';
 import { INKS, type TextTone } from '../theme/tones';
 

@@ -38,7 +38,6 @@ export function Touchable({
       onPress={() => onPress?.()}
       {...IN_A_BROWSER}
       {...spaceBar}
-
       {...rest}
     />
   );

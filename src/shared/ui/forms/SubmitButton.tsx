@@ -41,7 +41,6 @@ export function SubmitButton({
       variant={isDanger ? 'danger' : 'primary'}
       label={submitLabel}
       isBusy={isBusy}
-
       onPress={useSubmit()}
     />
   );

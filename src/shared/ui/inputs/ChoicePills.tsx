@@ -42,7 +42,6 @@ const ChoicePill = memo(
         aria-checked={isChosen}
         disabled={isDisabled}
         onPress={() => onChoose(index)}
-
         pressedLook="active:!bg-input/30"
         className={`min-h-11 max-w-full grow justify-center rounded-full border px-2.5 py-1 ${isChosen ? CHOSEN[tone] : 'border-input/50 bg-card web:hover:bg-subtle'}`}
       >

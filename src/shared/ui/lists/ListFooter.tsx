@@ -4,7 +4,6 @@ import { Platform, View } from 'react-native';
 import type { LoadableList } from '../../application/loadable';
 import { useTranslation } from '../../application/translation';
 import { Button } from '../basics/Button';
-
 import { ProblemNotice } from '../states/ProblemNotice';
 import { Spinner } from '../states/Spinner';
 

@@ -2,7 +2,6 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Text } from '../basics/Text';
-
 import type { Column } from './column';
 import { ListTableRow } from './ListTableRow';
 
