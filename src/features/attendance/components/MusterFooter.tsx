@@ -2,20 +2,31 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../shared/application/translation';
-import { Button, Notice, PageColumn } from '../../../shared/ui';
+import { Button, Notice, PageColumn, useTextScale } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
 import { TallyBar } from './TallyBar';
 
-export function MusterFooter({ vm }: { vm: MusterViewModel }): ReactElement {
+export function MusterFooter({
+  vm,
+}: {
+  vm: MusterViewModel;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { isAllowed, fix } = vm.marking;
   const isUnfinished = isAllowed && vm.unmarkedCount > 0;
+  // Large text would leave little room for the workers, so the counts then scroll with the header.
+  const hasTally = useTextScale() <= 1;
+  if (!hasTally && !isUnfinished) {
+    return null;
+  }
   return (
     <View className="border-t border-line bg-card py-2">
       <PageColumn className="gap-2 lg:flex-row lg:items-center lg:gap-6">
-        <View className="lg:flex-1">
-          <TallyBar tally={vm.tally} unmarkedCount={vm.unmarkedCount} />
-        </View>
+        {hasTally && (
+          <View className="lg:flex-1">
+            <TallyBar tally={vm.tally} unmarkedCount={vm.unmarkedCount} />
+          </View>
+        )}
         {isUnfinished && fix.isUnavailable && (
           <View className="lg:w-80">
             <Notice

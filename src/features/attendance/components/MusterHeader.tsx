@@ -12,9 +12,11 @@ import {
   SearchField,
   useDisclosure,
   useIsDesk,
+  useTextScale,
 } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
 import { EVERY_GANG } from '../hooks/useMusterRows';
+import { TallyBar } from './TallyBar';
 
 type FilterProps = Pick<
   MusterViewModel,
@@ -88,11 +90,15 @@ export function MusterHeader({ vm }: { vm: MusterViewModel }): ReactElement {
   const { t } = useTranslation();
   const { date, today, setDate, gangs, gang, setGang } = vm;
   const { search, setSearch, refresh } = vm.rows;
+  const hasTally = useTextScale() > 1 && !!vm.rows.data?.length;
   return (
     <>
       <Filters
         {...{ date, today, setDate, gangs, gang, setGang, search, setSearch }}
       />
+      {hasTally && (
+        <TallyBar tally={vm.tally} unmarkedCount={vm.unmarkedCount} />
+      )}
       {!vm.marking.isAllowed && (
         <Notice
           tone="neutral"
