@@ -14,6 +14,8 @@ export function chromiumOptions(): LaunchOptions {
   }
   return {
     executablePath,
+    // Under a locale that isn't UTF-8, Chromium drops a download's Hindi name.
+    env: { ...process.env, LC_CTYPE: 'C.UTF-8' },
     args: [
       '--disable-gpu',
       '--disable-quic',
