@@ -12,7 +12,7 @@ import {
 } from '../../../core/domain/payroll';
 import type { OvertimeSettings } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
-import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
+import { amongIds, owned } from '../../shared/database/records';
 import { readCompany } from '../companies';
 import {
   flagsIn,
@@ -25,7 +25,6 @@ import { arrears, payrollRuns } from './tables';
 
 interface Scope extends Partial<Period> {
   projectId: string;
-  workerId?: string;
   workerIds?: readonly string[];
 }
 
@@ -33,13 +32,11 @@ type Due = Earnings & { working: Working };
 type OpenArrears = Working['arrears'][number] & { flags: LineFlag[][] | null };
 
 export const unrunIn =
-  ({ projectId, workerId, workerIds, from, to }: Scope): WorkFilter =>
+  ({ projectId, from, to }: Omit<Scope, 'workerIds'>): WorkFilter =>
   table =>
     and(
       isNull(table.payrollRunId),
       eq(table.projectId, projectId),
-      eqIfGiven(table.workerId, workerId),
-      workerIds && amongIds(table.workerId, workerIds),
       from ? gte(table.date, from) : undefined,
       to ? lte(table.date, to) : undefined,
     );
@@ -69,7 +66,6 @@ async function readOpenArrears(
         arrears,
         isNull(arrears.payrollRunId),
         eq(arrears.projectId, scope.projectId),
-        eqIfGiven(workerId, scope.workerId),
         scope.workerIds && amongIds(workerId, scope.workerIds),
       ),
     )
@@ -138,7 +134,7 @@ export async function readDues(
   const { byWorker, firstDay } = await readWork(
     context,
     unrunIn(scope),
-    scope.workerId ? [scope.workerId] : scope.workerIds,
+    scope.workerIds,
   );
   const open = await readOpenArrears(context, scope);
   const dues = new Map<string, Due>();

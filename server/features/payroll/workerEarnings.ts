@@ -41,7 +41,7 @@ export async function readWorkerEarnings(
   );
   const { amount: unrun } = await readUnrunWages(context, {
     projectId,
-    workerId,
+    workerIds: [workerId],
   });
   const advances = await readOpenAdvances(context, projectId, [partyId]);
   return {
