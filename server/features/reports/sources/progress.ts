@@ -5,18 +5,8 @@ import {
   itemPercent,
   percentComplete,
 } from '../../../../core/domain/completion';
-import {
-  roundTo,
-  sum,
-  toQuantity,
-  type Decimal,
-} from '../../../../core/domain/decimal';
-import {
-  currencyDigits,
-  lineAmount,
-  toMoney,
-  totalOf,
-} from '../../../../core/domain/money';
+import { sum, toQuantity, type Decimal } from '../../../../core/domain/decimal';
+import { lineAmount, toMoney, totalOf } from '../../../../core/domain/money';
 import { owned } from '../../../shared/database/records';
 import { boqItems } from '../../boq';
 import { progressEntries, readValueBy } from '../../progress';
@@ -63,7 +53,7 @@ export const readProgress: Source = async (context, scope) => {
       {
         label: t('reports.facts.plannedValue'),
         value: totalOf(
-          plannedValues.map(value => roundTo(value, currencyDigits(currency))),
+          plannedValues.map(value => toMoney(value, currency)),
           currency,
         ),
         kind: 'money',
