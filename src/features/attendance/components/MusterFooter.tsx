@@ -2,7 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../shared/application/translation';
-import { Button, Notice, PageColumn, useTextScale } from '../../../shared/ui';
+import { Button, Notice, PageColumn } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
 import { TallyBar } from './TallyBar';
 
@@ -14,15 +14,13 @@ export function MusterFooter({
   const { t } = useTranslation();
   const { isAllowed, fix } = vm.marking;
   const isUnfinished = isAllowed && vm.unmarkedCount > 0;
-  // Large text would leave little room for the workers, so the counts then scroll with the header.
-  const hasTally = useTextScale() <= 1;
-  if (!hasTally && !isUnfinished) {
+  if (!vm.isTallyPinned && !isUnfinished) {
     return null;
   }
   return (
     <View className="border-t border-line bg-card py-2">
       <PageColumn className="gap-2 lg:flex-row lg:items-center lg:gap-6">
-        {hasTally && (
+        {vm.isTallyPinned && (
           <View className="lg:flex-1">
             <TallyBar tally={vm.tally} unmarkedCount={vm.unmarkedCount} />
           </View>

@@ -12,7 +12,6 @@ import {
   SearchField,
   useDisclosure,
   useIsDesk,
-  useTextScale,
 } from '../../../shared/ui';
 import type { MusterViewModel } from '../hooks/useMuster';
 import { EVERY_GANG } from '../hooks/useMusterRows';
@@ -90,7 +89,7 @@ export function MusterHeader({ vm }: { vm: MusterViewModel }): ReactElement {
   const { t } = useTranslation();
   const { date, today, setDate, gangs, gang, setGang } = vm;
   const { search, setSearch, refresh } = vm.rows;
-  const hasTally = useTextScale() > 1 && !!vm.rows.data?.length;
+  const hasTally = !vm.isTallyPinned && !!vm.rows.data?.length;
   return (
     <>
       <Filters

@@ -11,7 +11,7 @@ import {
   useWorkspace,
 } from '../../../shared/application/workspace';
 import { useAction } from '../../../shared/infrastructure/query';
-import { useDialogs } from '../../../shared/ui';
+import { useDialogs, useTextScale } from '../../../shared/ui';
 import { useMarking, type MarkChange, type Marking } from './useMarking';
 import {
   useMusterRows,
@@ -27,6 +27,8 @@ export interface MusterViewModel extends MusterRows {
   marking: Marking;
   tally: Tally;
   unmarkedCount: number;
+  /** Large text would leave little room for the workers, so the counts then scroll with the header. */
+  isTallyPinned: boolean;
   /** Keeps its identity, so that a tap redraws one row only. */
   setStatus(row: MusterRow, status: AttendanceStatus): void;
   markRestPresent(): void;
@@ -70,6 +72,7 @@ export function useMuster(): MusterViewModel {
     marking,
     tally: tallyOf(rows.map(row => row.mark).filter(mark => !!mark)),
     unmarkedCount: unmarked.length,
+    isTallyPinned: useTextScale() <= 1,
     setStatus: useLatest((row, status) => {
       marking.save([changeTo(status, row)]).catch(error =>
         dialogs.tell({
