@@ -5,11 +5,13 @@ import { useTranslation } from '../../application/translation';
 import { Notice } from '../basics/Notice';
 import { ProblemNotice } from '../states/ProblemNotice';
 import { errorAt, useFormStatus } from './formStatus';
+import { useSubmit } from './useSubmit';
 
 /** Says why the form did not go through, unless it is all said beside the fields. */
 export function FormNotice(): ReactElement | null {
   const { t } = useTranslation();
   const form = useForm();
+  const submit = useSubmit();
   const status = useFormStatus(whole => whole.submitFailed && whole);
   if (!status) {
     return null;
@@ -20,7 +22,7 @@ export function FormNotice(): ReactElement | null {
     return (
       <ProblemNotice
         problem={problem}
-        onRetry={isRetryable(problem) ? form.submit : undefined}
+        onRetry={isRetryable(problem) ? submit : undefined}
       />
     );
   }
