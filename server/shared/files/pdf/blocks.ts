@@ -2,6 +2,7 @@ import type { Fact } from '../../../../core/contracts/table';
 import { chunksOf } from '../../../../core/domain/chunks';
 import { showValue } from '../../../../core/domain/table';
 import { rule, shade, type Band, type Canvas } from './canvas';
+import { widthOf } from './lines';
 import {
   BODY,
   CAPTION,
@@ -10,7 +11,7 @@ import {
   STRONG,
   type TextStyle,
 } from './look';
-import { widthOf, wrap, write, type Box } from './text';
+import { wrap, write, type Box } from './text';
 
 const GUTTER = 12;
 const FACT_WIDTH = 125;

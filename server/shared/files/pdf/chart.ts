@@ -2,8 +2,9 @@ import { scaleLinear } from 'd3-scale';
 import type { TableChart } from '../../../../core/contracts/table';
 import { showBriefly } from '../../../../core/domain/table';
 import { rule, shade, type Band, type Canvas } from './canvas';
+import { widthOf } from './lines';
 import { BODY, CAPTION, COLOURS, type TextStyle } from './look';
-import { clip, widthOf, write } from './text';
+import { clip, write } from './text';
 
 const TITLE_HEIGHT = 22;
 const PLOT_HEIGHT = 100;

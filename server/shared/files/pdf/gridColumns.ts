@@ -2,8 +2,9 @@ import type { TableColumn } from '../../../../core/contracts/table';
 import { isFigure } from '../../../../core/domain/table';
 import { shareWidth, totalWidth } from '../../../../core/domain/tableWidths';
 import type { Canvas } from './canvas';
+import { widthOf } from './lines';
 import type { TextStyle } from './look';
-import { widthOf, type Box } from './text';
+import type { Box } from './text';
 
 export interface GridColumn extends Box, TableColumn {
   padding: number;

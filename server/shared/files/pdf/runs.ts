@@ -32,8 +32,6 @@ const SCRIPT_RUN = new RegExp(
     .join('|')})`,
   'u',
 );
-const FIGURE = /^−?[\p{Sc}A-Z]{0,4}\s?\d[\d.,]*$/u;
-const THREE_DIGITS = /(?:\D*\d){1,3}\D*/g;
 const WORD_OR_SIGN = /[\p{L}\p{M}\p{Join_Control}]+|./gsu;
 
 const bidi = bidiFactory();
@@ -61,12 +59,6 @@ export const isShaped = (text: string): boolean => SCRIPT_RUN.test(text);
 
 /** One line's runs, from left to right. */
 export function runsOf(text: string): Run[] {
-  // Shaping is slow and is remembered word by word. No two amounts are alike, but their pieces are.
-  if (FIGURE.test(text)) {
-    return Array.from(text.matchAll(THREE_DIGITS), ([piece]) => ({
-      text: piece,
-    }));
-  }
   if (!isShaped(text)) {
     return [{ text }];
   }

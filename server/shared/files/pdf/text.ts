@@ -1,5 +1,5 @@
+import { drawLine, widthOf } from './lines';
 import { COLOURS, lineHeightOf, type TextStyle } from './look';
-import { isShaped, runsOf, type Run } from './runs';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -8,22 +8,10 @@ export interface Box {
   width: number;
 }
 
-const FONTS = 'assets/pdf-fonts';
+const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 const BASELINE = 1.05;
 const SLACK = 0.01;
 const graphemes = new Intl.Segmenter();
-
-const withFont = (pdf: Pdf, { script }: Run, style: TextStyle): Pdf =>
-  pdf.font(
-    `${FONTS}/NotoSans${script ?? ''}-${style.isBold && !script ? 'SemiBold' : 'Regular'}.ttf`,
-    style.size,
-  );
-
-export const widthOf = (pdf: Pdf, text: string, style: TextStyle): number =>
-  runsOf(text).reduce(
-    (width, run) => width + withFont(pdf, run, style).widthOfString(run.text),
-    0,
-  );
 
 /** Breaks at spaces, and inside a word only when it is wider than the line. */
 export function wrap(
@@ -70,33 +58,6 @@ export function clip(
   return rest.length > 0 ? `${first}…` : first;
 }
 
-function writeLine(
-  pdf: Pdf,
-  line: string,
-  { x, width }: Box,
-  y: number,
-  style: TextStyle,
-): void {
-  const share = { left: 0, center: 0.5, right: 1 }[style.align ?? 'left'];
-  let left = x + (share && share * (width - widthOf(pdf, line, style)));
-  runsOf(line).forEach((run, at, runs) => {
-    withFont(pdf, run, style).text(run.text, left, y + style.size * BASELINE, {
-      lineBreak: false,
-      baseline: 'alphabetic',
-    });
-    left += at + 1 < runs.length ? pdf.widthOfString(run.text) : 0;
-  });
-}
-
-/** Keeps the typed text for searching and copying. Readers place it by the axes at the mark, which pdfkit keeps upside down. */
-function asTyped(pdf: Pdf, actual: string, draw: () => void): void {
-  const flip = (): Pdf => pdf.save().transform(1, 0, 0, -1, 0, pdf.page.height);
-  flip().markContent('Span', { actual });
-  flip();
-  draw();
-  pdf.restore().endMarkedContent().restore();
-}
-
 /** Writes in the page's ink, unless the style has a colour. */
 export function write(
   pdf: Pdf,
@@ -108,13 +69,11 @@ export function write(
   if (style.colour) {
     pdf.fillColor(style.colour);
   }
+  const share = SHARE_BEFORE[style.align ?? 'left'];
   lines.forEach((line, at) => {
-    const y = top + at * lineHeightOf(style);
-    if (isShaped(line)) {
-      asTyped(pdf, line, () => writeLine(pdf, line, box, y, style));
-    } else if (line) {
-      writeLine(pdf, line, box, y, style);
-    }
+    const x = box.x + share * (box.width - widthOf(pdf, line, style));
+    const y = top + at * lineHeightOf(style) + style.size * BASELINE;
+    drawLine(pdf, line, x, y, style);
   });
   if (style.colour) {
     pdf.fillColor(COLOURS.ink);

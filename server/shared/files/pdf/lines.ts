@@ -1,0 +1,94 @@
+import type { TextStyle } from './look';
+import { isShaped, runsOf } from './runs';
+
+type Pdf = PDFKit.PDFDocument;
+
+/** A line that is ready to draw. Its widths are for type of size 1. */
+interface SetLine {
+  width: number;
+  isShaped: boolean;
+  pieces: { text: string; font: string; width: number; wordSpacing: number }[];
+}
+
+const FIGURE = /^−?[\p{Sc}A-Z]{0,4}\d[\d.,]{2,}$/u;
+const TWO_DIGITS = /\D*\d{0,2}/g;
+const MOST_REMEMBERED = 5000;
+
+const fontOf = (name: string): string => `assets/pdf-fonts/NotoSans${name}.ttf`;
+const REGULAR = fontOf('-Regular');
+const BOLD = fontOf('-SemiBold');
+
+function piecesOf(pdf: Pdf, line: string, main: string): SetLine['pieces'] {
+  // pdfkit shapes each new word, slowly. No two amounts are alike, so each is set as short words with no gaps.
+  if (FIGURE.test(line)) {
+    const words = line.match(TWO_DIGITS)!.filter(Boolean);
+    const text = words.join(' ');
+    const wordSpacing = -pdf.font(main, 1).widthOfString(' ');
+    const width = words.reduce((sum, word) => sum + pdf.widthOfString(word), 0);
+    return [{ text, font: main, width, wordSpacing }];
+  }
+  return runsOf(line).map(({ text, script }) => {
+    const font = script ? fontOf(`${script}-Regular`) : main;
+    const width = pdf.font(font, 1).widthOfString(text);
+    return { text, font, width, wordSpacing: 0 };
+  });
+}
+
+/** A table repeats its dates, names and marks, and each cell is measured before it is drawn. */
+const setLines = new WeakMap<Pdf, Map<string, SetLine>[]>();
+
+function setLine(pdf: Pdf, text: string, { isBold }: TextStyle): SetLine {
+  if (!setLines.has(pdf)) {
+    setLines.set(pdf, [new Map(), new Map()]);
+  }
+  const known = setLines.get(pdf)![isBold ? 1 : 0]!;
+  let line = known.get(text);
+  if (!line) {
+    const pieces = piecesOf(pdf, text, isBold ? BOLD : REGULAR);
+    const width = pieces.reduce((sum, piece) => sum + piece.width, 0);
+    line = { width, pieces, isShaped: isShaped(text) };
+    if (known.size >= MOST_REMEMBERED) {
+      known.clear();
+    }
+    known.set(text, line);
+  }
+  return line;
+}
+
+export const widthOf = (pdf: Pdf, text: string, style: TextStyle): number =>
+  setLine(pdf, text, style).width * style.size;
+
+/** Keeps the typed text for searching and copying. Readers place it by the axes at the mark, which pdfkit keeps upside down. */
+function asTyped(pdf: Pdf, actual: string, draw: () => void): void {
+  const flip = (): Pdf => pdf.save().transform(1, 0, 0, -1, 0, pdf.page.height);
+  flip().markContent('Span', { actual });
+  flip();
+  draw();
+  pdf.restore().endMarkedContent().restore();
+}
+
+export function drawLine(
+  pdf: Pdf,
+  text: string,
+  x: number,
+  baseline: number,
+  style: TextStyle,
+): void {
+  const line = setLine(pdf, text, style);
+  const draw = (): void => {
+    let left = x;
+    for (const piece of line.pieces) {
+      pdf.font(piece.font, style.size).text(piece.text, left, baseline, {
+        lineBreak: false,
+        baseline: 'alphabetic',
+        wordSpacing: piece.wordSpacing * style.size,
+      });
+      left += piece.width * style.size;
+    }
+  };
+  if (line.isShaped) {
+    asTyped(pdf, text, draw);
+  } else if (text) {
+    draw();
+  }
+}
