@@ -76,6 +76,20 @@ test('one idempotency key makes one record, also from simultaneous calls', async
   ).toMatchObject({ code: 'keyReused' });
 });
 
+test('a write whose answer can’t be kept for its key is undone', async () => {
+  const keyed = company.admin.with({ 'idempotency-key': 'first' });
+  const vendor = { type: 'vendor', name: 'Depot' };
+  await runSql(
+    `alter table idempotency_keys add constraint no_answer check (answer is null or company_id <> '${company.companyId}') not valid`,
+  );
+  const { status } = await keyed.send(partyApi.create, vendor);
+  await runSql('alter table idempotency_keys drop constraint no_answer');
+  expect(status).toBe(500);
+  expect((await company.admin.call(partyApi.list, {})).items).toEqual([]);
+  await keyed.call(partyApi.create, vendor);
+  expect((await company.admin.call(partyApi.list, {})).items).toHaveLength(1);
+});
+
 test('pages hold every row once, also among equal names', async () => {
   const added = await Promise.all(
     Array.from({ length: 5 }, () => company.addParty()),

@@ -60,6 +60,16 @@ class LeanClient extends pg.Client {
   }
 }
 
+const lastWrites = new WeakMap<pg.PoolClient, () => Promise<unknown>>();
+
+/** Sends one statement together with the commit, so that locks are not held through another round trip. It must be sent as soon as it is called. */
+export function withCommit(
+  { $client }: Transaction,
+  send: () => Promise<unknown>,
+): void {
+  lastWrites.set($client, send);
+}
+
 export function connect(
   url: string,
   onLostConnection: (error: Error) => void,
@@ -111,9 +121,13 @@ export function connect(
 
   const transactOnce: Database['transact'] = work =>
     withClient(async client => {
+      lastWrites.delete(client);
       await client.query('begin');
       const result = await work(builderFor(client));
-      const { command } = await client.query('commit');
+      const [, { command }] = await Promise.all([
+        lastWrites.get(client)?.(),
+        client.query('commit'),
+      ]);
       if (command !== 'COMMIT') {
         throw new Error('The transaction had already failed');
       }

@@ -3,7 +3,8 @@ import { and, eq, lt, or, sql } from 'drizzle-orm';
 import type { Operation } from '../../../core/contracts/operation';
 import { Refusal } from '../../../core/domain/refusal';
 import type { CompanyContext, MemberContext } from '../context';
-import { isOwned, prepared } from '../database/prepared';
+import { withCommit } from '../database/connect';
+import { isOwned, prepared, preparedSql } from '../database/prepared';
 import { one, owned } from '../database/records';
 import { idempotencyKeys } from '../database/tables';
 import { inTransaction } from '../database/tenancy';
@@ -47,11 +48,9 @@ const deleteUnanswered = prepared('delete_key_claim', tx =>
     .where(sql`${isThisKey} and ${idempotencyKeys.answer} is null`),
 );
 
-const keepAnswer = prepared('answer_key_claim', tx =>
-  tx
-    .update(idempotencyKeys)
-    .set({ answer: sql`${sql.placeholder('answer')}` })
-    .where(isThisKey),
+const keepAnswer = preparedSql(
+  'answer_key_claim',
+  sql`update ${idempotencyKeys} set answer = ${sql.placeholder('answer')} where ${isThisKey}`,
 );
 
 /** Runs `work` once for a key. A repeat waits for the first call's commit and gets its answer. */
@@ -60,7 +59,7 @@ export async function onceForKey(
   { operation, key, input }: KeyedCall,
   work: () => Promise<unknown>,
 ): Promise<unknown> {
-  const { userId, now, services } = context;
+  const { tx, companyId, userId, now, services } = context;
   const digest = (...parts: (string | Buffer)[]): string =>
     parts
       .reduce(
@@ -75,6 +74,7 @@ export async function onceForKey(
       ? Buffer.from(await input.file.arrayBuffer())
       : '';
   const claim = {
+    companyId,
     userId,
     now,
     route: `${operation.method} ${operation.path}`,
@@ -102,7 +102,8 @@ export async function onceForKey(
     return onceForKey(context, { operation, key, input }, work);
   }
   const body = await work();
-  await keepAnswer(context, { ...claim, answer: JSON.stringify({ body }) });
+  const answer = JSON.stringify({ body });
+  withCommit(tx, () => keepAnswer(context, { ...claim, answer }));
   return body;
 }
 
