@@ -30,6 +30,10 @@ export function sum(values: Iterable<Numeric>): Big {
   return total;
 }
 
+export const isZero = (value: Numeric): boolean => asBig(value).eq(ZERO);
+
+export const isPositive = (value: Numeric): boolean => asBig(value).gt(ZERO);
+
 export function larger(a: Numeric, b: Numeric): Big {
   const first = asBig(a);
   const second = asBig(b);
@@ -62,6 +66,4 @@ export function divideTo(value: Big, by: Numeric, decimals: number): Big {
 
 /** `part` as a percentage of `whole`, or null with nothing under the line. */
 export const percentage = (part: Numeric, whole: Numeric): Decimal | null =>
-  asBig(whole).eq(ZERO)
-    ? null
-    : divideTo(asBig(part).times(100), whole, 2).toFixed();
+  isZero(whole) ? null : divideTo(asBig(part).times(100), whole, 2).toFixed();

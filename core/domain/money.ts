@@ -19,11 +19,13 @@ export function currencyDigits(currency: string): number {
   return known.digits;
 }
 
-/** Rounds half away from zero and writes all of the currency's digits. */
-export function toMoney(value: Numeric, currency: string): Decimal {
-  const digits = currencyDigits(currency);
-  return roundTo(value, digits).toFixed(digits);
-}
+/** Rounds half away from zero. */
+export const toCoins = (value: Numeric, currency: string): Big =>
+  roundTo(value, currencyDigits(currency));
+
+/** Rounds, and writes all of the currency's digits. */
+export const toMoney = (value: Numeric, currency: string): Decimal =>
+  toCoins(value, currency).toFixed(currencyDigits(currency));
 
 /** An amount that someone typed. It is never rounded: a fraction of a coin is refused. */
 export function exactMoney(

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { planRecovery, type OpenAdvance, type RecoveryPlan } from './advances';
 import { MARK_FLAGS } from './attendance';
-import { larger, roundTo, smaller, sum, type Decimal } from './decimal';
-import { currencyDigits, toMoney, totalOf } from './money';
+import { larger, smaller, sum, type Decimal } from './decimal';
+import { toCoins, toMoney, totalOf } from './money';
 import { ADMINS } from './roles';
 import {
   companyRate,
@@ -69,11 +69,9 @@ export function priceWork(
   const forPieces = sum(
     pieces.map(part => Big(part.qty).times(companyRate(part, 'piece') ?? 0)),
   );
-  const toCoins = (amount: Big): Big =>
-    roundTo(amount, currencyDigits(currency));
-  const dayPay = toCoins(sum(priced.map(part => part.wages)));
-  const withOvertime = toCoins(forDays);
-  const gross = toCoins(forDays.plus(forPieces));
+  const dayPay = toCoins(sum(priced.map(part => part.wages)), currency);
+  const withOvertime = toCoins(forDays, currency);
+  const gross = toCoins(forDays.plus(forPieces), currency);
   return {
     dayPay: toMoney(dayPay, currency),
     overtimePay: toMoney(withOvertime.minus(dayPay), currency),

@@ -2,6 +2,8 @@ import Big from 'big.js';
 import type { Day } from './calendar';
 import {
   divideTo,
+  isPositive,
+  isZero,
   larger,
   smaller,
   sum,
@@ -82,7 +84,7 @@ export const costOfPart = (
   currency: string,
 ): Decimal =>
   toMoney(
-    Big(pile.qty).gt(0)
+    isPositive(pile.qty) && !isZero(qty)
       ? divideTo(
           larger(pile.cost, '0').times(smaller(qty, pile.qty)),
           pile.qty,

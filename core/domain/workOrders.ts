@@ -1,7 +1,15 @@
 import Big from 'big.js';
 import type { ApprovalState } from './approval';
-import { larger, smaller, sum, toQuantity, type Decimal } from './decimal';
-import { lineAmount, toMoney } from './money';
+import {
+  isZero,
+  larger,
+  smaller,
+  sum,
+  toQuantity,
+  type Decimal,
+  type Numeric,
+} from './decimal';
+import { toCoins, toMoney } from './money';
 
 export interface OrderedWork {
   qty: Decimal;
@@ -23,28 +31,43 @@ export const qtyOnBills = (
   line: Pick<OrderedWork, 'billedQty' | 'pendingQty'>,
 ): Big => sum([line.billedQty, line.pendingQty]);
 
+const roomFor = (line: OrderedWork, unclaimedQty: Big): Big =>
+  larger(smaller(Big(line.qty).minus(qtyOnBills(line)), unclaimedQty), '0');
+
 /** The most that a new bill may take. `unclaimedQty` is the party's progress that is on no bill of any order. */
 export const billableQtyOf = (line: OrderedWork, unclaimedQty: Big): Decimal =>
-  toQuantity(
-    larger(smaller(Big(line.qty).minus(qtyOnBills(line)), unclaimedQty), '0'),
-  );
+  toQuantity(roomFor(line, unclaimedQty));
+
+type BilledWork = Pick<OrderedWork, 'rate' | 'billedQty' | 'billedAmount'>;
 
 /** The value to date less what was certified before, so that rounding never builds up from bill to bill. */
-export function valueOfNext(
+function worthOfNext(qty: Numeric, line: BilledWork, currency: string): Big {
+  if (isZero(qty)) {
+    return Big(0);
+  }
+  const toDate = toCoins(sum([line.billedQty, qty]).times(line.rate), currency);
+  return larger(toDate.minus(line.billedAmount), '0');
+}
+
+export const valueOfNext = (
   qty: Decimal,
-  line: Pick<OrderedWork, 'rate' | 'billedQty' | 'billedAmount'>,
+  line: BilledWork,
   currency: string,
-): Decimal {
-  const toDate = lineAmount(Big(line.billedQty).plus(qty), line.rate, currency);
-  return toMoney(
-    Big(qty).eq(0) ? '0' : larger(Big(toDate).minus(line.billedAmount), '0'),
-    currency,
-  );
+): Decimal => toMoney(worthOfNext(qty, line, currency), currency);
+
+/** The value of the most that a new bill may take, or null if it may take nothing. */
+export function valueOfBillable(
+  line: OrderedWork,
+  unclaimedQty: Big,
+  currency: string,
+): Big | null {
+  const qty = roomFor(line, unclaimedQty);
+  return isZero(qty) ? null : worthOfNext(qty, line, currency);
 }
 
 /** What one party's progress on one item is worth and is on no posted bill. `lines` are all that order it from them, oldest first. */
 export function valueOfUnbilled(
-  measuredQty: Decimal,
+  measuredQty: Numeric,
   lines: readonly (OrderedWork & { isClosed: boolean })[],
   currency: string,
 ): Big {
@@ -54,9 +77,9 @@ export function valueOfUnbilled(
   );
   let value = Big(0);
   for (const line of lines.filter(({ isClosed }) => !isClosed)) {
-    const qty = billableQtyOf({ ...line, pendingQty: '0' }, left);
+    const qty = roomFor({ ...line, pendingQty: '0' }, left);
     left = left.minus(qty);
-    value = value.plus(valueOfNext(qty, line, currency));
+    value = value.plus(worthOfNext(qty, line, currency));
   }
   return value;
 }

@@ -2,9 +2,8 @@ import Big from 'big.js';
 import { count, desc, eq, not, sql } from 'drizzle-orm';
 import type { Billable } from '../../../core/contracts/billing';
 import type { Decimal } from '../../../core/domain/decimal';
-import { groupBy } from '../../../core/domain/groupBy';
 import { totalOf } from '../../../core/domain/money';
-import { billableQtyOf, valueOfNext } from '../../../core/domain/workOrders';
+import { valueOfBillable } from '../../../core/domain/workOrders';
 import type { MemberContext } from '../../shared/context';
 import { lookUp, owned, visibleParty } from '../../shared/database/records';
 import { parties } from '../parties';
@@ -43,16 +42,17 @@ async function readOpenOrders(
     projectId,
     partyId: context.role === 'contractor' ? context.partyId : null,
   });
-  const billable = work
-    .flatMap(({ lines, unclaimedQty }) =>
-      lines.map(line => ({ line, qty: billableQtyOf(line, unclaimedQty) })),
-    )
-    .filter(({ qty }) => Big(qty).gt(0));
-  const billableOn = groupBy(billable, ({ line }) => line.workOrderId);
+  const amountsOn = new Map(orders.map(order => [order.id, [] as Big[]]));
+  for (const { lines, unclaimedQty } of work) {
+    for (const line of lines) {
+      const amount = valueOfBillable(line, unclaimedQty, currency);
+      if (amount) {
+        amountsOn.get(line.workOrderId)?.push(amount);
+      }
+    }
+  }
   return orders.map(order => {
-    const amounts = (billableOn.get(order.id) ?? []).map(({ line, qty }) =>
-      valueOfNext(qty, line, currency),
-    );
+    const amounts = amountsOn.get(order.id)!;
     return {
       ...order,
       workOrderId: order.id,
@@ -66,29 +66,31 @@ async function readVendors(
   context: MemberContext,
   projectId: string,
 ): Promise<Source[]> {
+  const { vendorId } = stockTransactions;
   const vendors = await context.tx
     .select({
-      partyId: parties.id,
-      partyName: parties.name,
+      partyId: vendorId,
+      partyName: lookUp(parties.name, vendorId),
       count: count(),
       amount: sql<Decimal>`sum(${stockTransactions.value})`,
     })
     .from(stockTransactions)
-    .innerJoin(parties, eq(parties.id, stockTransactions.vendorId))
     .where(
       owned(
         context,
         stockTransactions,
         eq(stockTransactions.projectId, projectId),
-        visibleParty(context, parties.id),
+        visibleParty(context, vendorId),
         isAcceptedDelivery,
         isOnNoBill,
       ),
     )
-    .groupBy(parties.id, parties.name);
-  return vendors.map(vendor => ({
-    ...vendor,
-    id: vendor.partyId,
+    .groupBy(vendorId);
+  return vendors.map(({ partyId, partyName, ...figures }) => ({
+    ...figures,
+    id: partyId!,
+    partyId: partyId!,
+    partyName: partyName!,
     workOrderId: null,
     orderNumber: null,
     orderTitle: null,

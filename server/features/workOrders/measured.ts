@@ -1,10 +1,10 @@
 import Big from 'big.js';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ProgressEntry } from '../../../core/contracts/progress';
-import { sum, toQuantity, type Decimal } from '../../../core/domain/decimal';
+import { sum, toQuantity } from '../../../core/domain/decimal';
 import { groupBy } from '../../../core/domain/groupBy';
 import { Refusal } from '../../../core/domain/refusal';
-import { qtyOnBills } from '../../../core/domain/workOrders';
+import { qtyOnBills, type OrderedWork } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
 import { progressTotals } from '../progress';
@@ -22,11 +22,11 @@ interface Scope {
 export interface ItemWork {
   partyId: string;
   boqItemId: string;
-  measuredQty: Decimal;
+  measuredQty: Big;
   /** Measured, and on no bill, open or posted. */
   unclaimedQty: Big;
   /** Of orders that are or were in force, oldest first. */
-  lines: (typeof workOrderLines.$inferSelect & { isClosed: boolean })[];
+  lines: (OrderedWork & { workOrderId: string; isClosed: boolean })[];
 }
 
 const keyOf = (row: { partyId: string; boqItemId: string }): string =>
@@ -38,12 +38,15 @@ export async function readItemWork(
   scope: Scope,
 ): Promise<ItemWork[]> {
   const { partyId, isClosed } = workOrders;
+  const { workOrderId, boqItemId, qty, rate } = workOrderLines;
+  const { billedQty, billedAmount, pendingQty } = workOrderLines;
   const ordered = await context.tx
     .select({
-      ...getTableColumns(workOrderLines),
+      ...{ workOrderId, boqItemId, qty, rate },
+      ...{ billedQty, billedAmount, pendingQty },
       partyId,
       isClosed,
-      measuredQty: sql<Decimal>`trim_scale(coalesce(${progressTotals.qty}, 0))`,
+      loggedQty: progressTotals.qty,
     })
     .from(workOrders)
     .innerJoin(workOrderLines, eq(workOrderLines.workOrderId, workOrders.id))
@@ -70,12 +73,12 @@ export async function readItemWork(
     )
     .orderBy(workOrders.number);
   return [...groupBy(ordered, keyOf).values()].map(lines => {
-    const { measuredQty } = lines[0];
+    const measured = Big(lines[0].loggedQty ?? 0);
     return {
       partyId: lines[0].partyId,
       boqItemId: lines[0].boqItemId,
-      measuredQty,
-      unclaimedQty: Big(measuredQty).minus(sum(lines.map(qtyOnBills))),
+      measuredQty: measured,
+      unclaimedQty: measured.minus(sum(lines.map(qtyOnBills))),
       lines,
     };
   });

@@ -110,7 +110,7 @@ export async function readOrderLines(
     const work = workOn.get(line.boqItemId);
     return {
       ...line,
-      measuredQty: work?.measuredQty ?? '0',
+      measuredQty: work?.measuredQty.toFixed() ?? '0',
       billableQty: billableQtyOf(line, work?.unclaimedQty ?? Big(0)),
     };
   });
