@@ -41,7 +41,10 @@ export function feeFor(
   schedule: { flat: Decimal; pct: Decimal; cap: Decimal | null } | null,
   currency: string,
 ): Decimal {
-  const { flat = '0', pct = '0', cap } = schedule ?? {};
+  if (!schedule) {
+    return toMoney('0', currency);
+  }
+  const { flat, pct, cap } = schedule;
   const fee = Big(flat).plus(percentOf(amount, pct, currency));
   return toMoney(smaller(fee, cap ?? fee), currency);
 }

@@ -55,14 +55,15 @@ async function withAvailable<Row extends Pick<PartyBalance, 'id' | 'balance'>>(
   for (const { partyId, amount } of answers.flat()) {
     reserved.set(partyId, Big(amount).plus(reserved.get(partyId) ?? 0));
   }
-  return rows.map(row => ({
-    available: availableOf(
-      row.balance,
-      reserved.get(row.id) ?? '0',
-      context.currency,
-    ),
-    ...row,
-  }));
+  return rows.map(row => {
+    const promised = reserved.get(row.id);
+    return {
+      available: promised
+        ? availableOf(row.balance, promised, context.currency)
+        : row.balance,
+      ...row,
+    };
+  });
 }
 
 const hasEntries = sql`count(*) > 0`.as('has_entries');

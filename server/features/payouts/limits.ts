@@ -29,8 +29,10 @@ export async function readLimits(
   projectId: string,
   partyIds: readonly string[],
 ): Promise<(partyId: string) => Limit> {
-  const onProject = await readAvailable(context, { partyIds, projectId });
-  const companyWide = await readAvailable(context, { partyIds });
+  const [onProject, companyWide] = await Promise.all([
+    readAvailable(context, { partyIds, projectId }),
+    readAvailable(context, { partyIds }),
+  ]);
   const zero = toMoney('0', context.currency);
   return partyId => {
     const { balance = zero, available = zero } = onProject.get(partyId) ?? {};
