@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { fieldNoteApi } from '../../core/contracts/fieldNotes';
 import { progressApi } from '../../core/contracts/progress';
 import { reportApi } from '../../core/contracts/reports';
+import { reportTemplateApi } from '../../core/contracts/reportTemplates';
 import { stockCountApi } from '../../core/contracts/stockCounts';
 import { workerApi } from '../../core/contracts/workers';
 import { REPORT_KEYS } from '../../core/domain/reportSources';
@@ -12,6 +13,7 @@ import { newLedger } from '../support/ledger';
 import { day, newPayroll } from '../support/payroll';
 import { csvOf, pdfOf, request, xlsxOf } from '../support/reports';
 import { newStore } from '../support/stock';
+import { addCrew } from '../support/workforce';
 
 test('4 present, 3 half, 1 absent and 2 unmarked at 655: the muster shows 4, 3, 1 and the register 3,602.50', async () => {
   const site = await newPayroll();
@@ -186,6 +188,45 @@ test('a long daily report’s preview counts the rows that its file has beyond i
   expect(lines).toHaveLength(50);
   expect(lines.filter(line => !line.role).length + linesLeftOut).toBe(72);
   expect((await csvOf(site.admin, asked)).rows).toHaveLength(72);
+});
+
+test('a preview that leaves rows out has the totals of the whole file', async () => {
+  const site = await newPayroll();
+  const crew = await addCrew(site, 60);
+  await Promise.all(
+    crew.map(async (worker, at) => {
+      const status = ['present', 'half', 'absent'][at % 3];
+      const otHours = status === 'absent' ? '0' : '1.5';
+      await site.mark(worker, 36 + (at % 5), { status, otHours });
+      const { id: boqItemId } = await site.addBoqItem({ rate: `${at}.335` });
+      await site.admin.call(progressApi.log, {
+        boqItemId,
+        qty: `${at}.5`,
+        date: day(1 + (at % 40)),
+      });
+    }),
+  );
+  const columns = ['plannedQty', 'qtyBefore', 'qtyInPeriod', 'qtyToDate'];
+  const { id: quantities } = await site.admin.call(reportTemplateApi.create, {
+    name: 'Quantities',
+    source: 'progress',
+    columns: ['description', ...columns],
+    totals: columns,
+  });
+
+  for (const template of ['attendance', 'progress', quantities]) {
+    const asked = request(site, template, { to: day(39) });
+    const { lines, linesLeftOut } = await site.admin.call(
+      reportApi.preview,
+      asked,
+    );
+    const { head, rows } = await csvOf(site.admin, asked);
+    expect(linesLeftOut).toBeGreaterThan(1);
+    expect(lines.length + linesLeftOut).toBe(rows.length);
+    expect(lines.at(-1).cells.slice(1)).toEqual(
+      head.slice(1).map(label => rows.at(-1)[label] || null),
+    );
+  }
 });
 
 test('a day’s report, productivity and turnover come from the site’s records', async () => {

@@ -8,7 +8,13 @@ import { refuseStrandedMarks } from './refuseStrandedMarks';
 import { attendanceSums } from './tables';
 
 export { marksWritten } from './markAttendance';
-export { attendance, attendanceSums, tallyColumns } from './tables';
+export {
+  attendance,
+  attendanceSums,
+  hasMarks,
+  summedDays,
+  tallyColumns,
+} from './tables';
 
 export const attendanceSlice: ServerSlice = {
   routes,

@@ -98,3 +98,15 @@ export const tallyColumns = {
   absent: daysMarked('absent'),
   otHours: sql<Decimal>`coalesce(sum(${attendance.otHours}), 0)`,
 };
+
+const daysSummed = (status: AttendanceStatus): SQL<number> =>
+  sql`coalesce(sum(${attendanceSums.marks}) filter (where ${attendanceSums.status} = ${status}), 0)::int`;
+
+/** Selects the days worked in a group of running sums. */
+export const summedDays = {
+  present: daysSummed('present'),
+  half: daysSummed('half'),
+};
+
+/** A group of running sums can cancel out. */
+export const hasMarks: SQL = sql`sum(${attendanceSums.marks}) > 0`;

@@ -7,6 +7,7 @@ import { expectCash } from '../../../core/domain/cashFlow';
 import type { Decimal } from '../../../core/domain/decimal';
 import { laterOf } from '../../../core/domain/periods';
 import type { CompanyContext } from '../../shared/context';
+import { acrossCores } from '../../shared/database/acrossCores';
 import { one, owned } from '../../shared/database/records';
 import { readCashFlow, readCosts } from '../budget';
 import { clientReceipts } from '../clientReceipts';
@@ -61,6 +62,8 @@ export const readCashTrend = async (
   period: Period,
 ): Promise<CashTrend> => ({
   period,
-  months: await readCashFlow(context, project, period),
+  months: await acrossCores(context, () =>
+    readCashFlow(context, project, period),
+  ),
   ahead: await readMonthsAhead(context, project),
 });

@@ -1,7 +1,7 @@
 import { between, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import type { OutputOf } from '../../../core/contracts/operation';
 import type { trendApi } from '../../../core/contracts/trends';
-import type { Day, Period } from '../../../core/domain/calendar';
+import type { Period } from '../../../core/domain/calendar';
 import type { Decimal } from '../../../core/domain/decimal';
 import { groupBy } from '../../../core/domain/groupBy';
 import {
@@ -20,7 +20,7 @@ import {
 import { stintsOf } from '../../../core/domain/stints';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, owned } from '../../shared/database/records';
-import { attendanceSums } from '../attendance';
+import { attendanceSums, hasMarks, summedDays } from '../attendance';
 import { boqItems } from '../boq';
 import { parties } from '../parties';
 import { pieceWork } from '../pieceWork';
@@ -75,30 +75,28 @@ async function readPieceWorkers(
     .sort(mostProductiveFirst);
 }
 
-function readGangDays(
+type MarkSums = typeof attendanceSums.$inferSelect;
+
+const readDaysWorkedBy = <Key extends 'date' | 'contractorId'>(
   context: CompanyContext,
   projectId: string,
+  key: Key,
   period: Period,
-): Promise<
-  { date: Day; partyId: string | null; present: number; half: number }[]
-> {
-  const { date, contractorId, status, marks } = attendanceSums;
-  const marked = (wanted: 'present' | 'half'): SQL<number> =>
-    sql`coalesce(sum(${marks}) filter (where ${status} = ${wanted}), 0)::int`;
-  return context.tx
-    .select({
-      date,
-      partyId: contractorId,
-      present: marked('present'),
-      half: marked('half'),
-    })
+): Promise<{ key: MarkSums[Key]; present: number; half: number }[]> =>
+  context.tx
+    .select({ key: sql<MarkSums[Key]>`${attendanceSums[key]}`, ...summedDays })
     .from(attendanceSums)
     .where(
-      datedIn(context, attendanceSums, projectId, period, ne(status, 'absent')),
+      datedIn(
+        context,
+        attendanceSums,
+        projectId,
+        period,
+        ne(attendanceSums.status, 'absent'),
+      ),
     )
-    .groupBy(date, contractorId)
-    .having(sql`sum(${marks}) > 0`);
-}
+    .groupBy(attendanceSums[key])
+    .having(hasMarks);
 
 export async function readProductivity(
   context: CompanyContext,
@@ -106,13 +104,16 @@ export async function readProductivity(
   period: Period,
 ): Promise<ProductivityTrend> {
   const { tx, currency } = context;
-  const marks = await readGangDays(context, project.id, period);
+  const marks = await readDaysWorkedBy(context, project.id, 'date', period);
   const days = await readValueBy(context, project.id, 'date', period);
   const workOf = groupBy(
     await readValueBy(context, project.id, 'partyId', period),
     work => work.key,
   );
-  const marksOf = groupBy(marks, mark => mark.partyId);
+  const marksOf = groupBy(
+    await readDaysWorkedBy(context, project.id, 'contractorId', period),
+    gang => gang.key,
+  );
   const gangs = [...new Set([...workOf.keys(), ...marksOf.keys()])];
   const firms = await tx
     .select({ partyId: parties.id, name: parties.name })
@@ -132,7 +133,7 @@ export async function readProductivity(
     ...part,
     ...productivityOf(
       days.filter(day => holds(part, day.key)),
-      marks.filter(mark => holds(part, mark.date)),
+      marks.filter(mark => holds(part, mark.key)),
       currency,
     ),
   });

@@ -81,11 +81,15 @@ function startSums({ cellKeys, totals, currency }: Arrangement): {
   return {
     add: cells =>
       cells.forEach((cell, at) => {
-        if (cellKeys[at] === 'marks') {
-          tallies[at]!.present += Number(cell === MARKS.present);
-          tallies[at]!.half += Number(cell === MARKS.half);
-        } else if (cell) {
-          sums[at] &&= sums[at].plus(cell);
+        if (!sums[at] || !cell || cell === MARKS.absent) {
+          return;
+        }
+        if (cell === MARKS.present) {
+          tallies[at]!.present++;
+        } else if (cell === MARKS.half) {
+          tallies[at]!.half++;
+        } else {
+          sums[at] = sums[at].plus(cell);
         }
       }),
     cells: () =>

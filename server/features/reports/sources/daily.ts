@@ -3,7 +3,8 @@ import { chunksOf } from '../../../../core/domain/chunks';
 import { groupBy } from '../../../../core/domain/groupBy';
 import type { ReportRow } from '../../../../core/domain/reportColumns';
 import type { CompanyContext } from '../../../shared/context';
-import { attendance } from '../../attendance';
+import { acrossCores } from '../../../shared/database/acrossCores';
+import { attendanceSums, hasMarks } from '../../attendance';
 import { progressEntries } from '../../progress';
 import { stockTransactions } from '../../stock';
 import { notes, PARTS } from './dailyParts';
@@ -21,8 +22,16 @@ async function daysWithRecords(
   context: CompanyContext,
   scope: Scope,
 ): Promise<Day[]> {
-  const dated = [await notes.read(context, scope, context.t)];
-  for (const table of [attendance, progressEntries, stockTransactions]) {
+  const dated = [
+    await notes.read(context, scope, context.t),
+    await context.tx
+      .select({ date: attendanceSums.date })
+      .from(attendanceSums)
+      .where(datedIn(context, attendanceSums, scope))
+      .groupBy(attendanceSums.date)
+      .having(hasMarks),
+  ];
+  for (const table of [progressEntries, stockTransactions]) {
     dated.push(
       await context.tx
         .selectDistinct({ date: table.date })
@@ -62,7 +71,9 @@ export const readDaily: Source = async (context, scope) => {
   }
   let rowsSaved = 0;
   for (const part of days[0] ? PARTS : []) {
-    rowsSaved += await part.count(context, { ...scope, from: days[0]! });
+    rowsSaved += await acrossCores(context, () =>
+      part.count(context, { ...scope, from: days[0]! }),
+    );
   }
   return { readMore: allAtOnce(rows), rowsSaved };
 };

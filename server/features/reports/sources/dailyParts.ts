@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { TFunction } from 'i18next';
 import { dayIn } from '../../../../core/domain/calendar';
 import { toQuantity, type Decimal } from '../../../../core/domain/decimal';
@@ -30,15 +31,18 @@ interface Part {
   count(context: CompanyContext, scope: Scope): Promise<number>;
 }
 
+type Order = (AnyPgColumn | SQL)[];
+
 const partOf = <Row>(
   select: (
     context: CompanyContext,
     scope: Scope,
-  ) => SQLWrapper & PromiseLike<Row[]>,
+  ) => SQLWrapper & { orderBy(...by: Order): PromiseLike<Row[]> },
+  order: Order,
   toRow: (row: Row, t: TFunction) => ReportRow,
 ): Part => ({
   read: async (context, scope, t) =>
-    (await select(context, scope)).map(row => toRow(row, t)),
+    (await select(context, scope).orderBy(...order)).map(row => toRow(row, t)),
   count: (context, scope) =>
     context.tx.$count(sql`${select(context, scope)} as part`),
 });
@@ -55,9 +59,9 @@ const labour = partOf(
       .from(attendance)
       .innerJoin(workers, eq(workers.id, attendance.workerId))
       .where(datedIn(context, attendance, scope))
-      .groupBy(...Object.values(alike))
-      .orderBy(alike.party, alike.trade);
+      .groupBy(...Object.values(alike));
   },
+  [workers.contractorId, workers.trade],
   ({ date, party, trade, ...tally }, t) => {
     const counts = (['present', 'half', 'absent', 'otHours'] as const)
       .filter(key => Big(tally[key]).gt(0))
@@ -92,9 +96,9 @@ const work = partOf(
       .innerJoin(boqItems, eq(boqItems.id, boqItemId))
       .where(datedIn(context, progressEntries, scope))
       .groupBy(date, partyId, boqItems.companyId, boqItems.id)
-      .having(sql`sum(${qty}) <> 0`)
-      .orderBy(boqItems.position, boqItems.id, partyId);
+      .having(sql`sum(${qty}) <> 0`);
   },
+  [boqItems.position, boqItems.id, progressEntries.partyId],
   row => ({
     date: row.date,
     party: row.party,
@@ -124,15 +128,15 @@ const stock = partOf(
       .from(stockTransactions)
       .innerJoin(materials, eq(materials.id, stockTransactions.materialId))
       .where(datedIn(context, stockTransactions, scope, isStanding))
-      .groupBy(...Object.values(alike))
-      .orderBy(
-        sql`${kind} <> 'receive'`,
-        kind,
-        materials.name,
-        vendorId,
-        toPartyId,
-      );
+      .groupBy(...Object.values(alike));
   },
+  [
+    sql`${stockTransactions.kind} <> 'receive'`,
+    stockTransactions.kind,
+    materials.name,
+    stockTransactions.vendorId,
+    stockTransactions.toPartyId,
+  ],
   row => ({
     date: row.date,
     party: row.vendorId ?? row.toPartyId,

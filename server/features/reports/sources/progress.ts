@@ -6,12 +6,63 @@ import {
   percentComplete,
 } from '../../../../core/domain/completion';
 import { sum, toQuantity, type Decimal } from '../../../../core/domain/decimal';
-import { lineAmount, toMoney, totalOf } from '../../../../core/domain/money';
+import { toCoins, toMoney, totalOf } from '../../../../core/domain/money';
+import type { ReportRow } from '../../../../core/domain/reportColumns';
 import { owned } from '../../../shared/database/records';
 import { boqItems } from '../../boq';
 import { progressEntries, readValueBy } from '../../progress';
 import { chartOverTime } from './charts';
 import { allAtOnce, datedIn, type Source } from './source';
+
+type Item = Record<'plannedQty' | 'rate', Decimal | null> &
+  Record<'toDate' | 'inPeriod', Decimal>;
+
+type Figures = Record<
+  | 'plannedQty'
+  | 'qtyInPeriod'
+  | 'qtyToDate'
+  | 'planned'
+  | 'installed'
+  | 'valueInPeriod'
+  | 'valueToDate',
+  Big
+>;
+
+function figuresOf(item: Item, currency: string): Figures {
+  const rate = Big(item.rate ?? 0);
+  const plannedQty = Big(item.plannedQty ?? 0);
+  const qtyInPeriod = Big(item.inPeriod);
+  const qtyToDate = Big(item.toDate);
+  const installed = qtyToDate.times(rate);
+  return {
+    plannedQty,
+    qtyInPeriod,
+    qtyToDate,
+    installed,
+    planned: plannedQty.times(rate),
+    valueInPeriod: toCoins(qtyInPeriod.times(rate), currency),
+    valueToDate: toCoins(installed, currency),
+  };
+}
+
+const total = (figured: Figures[], key: keyof Figures): Big =>
+  sum(figured.map(each => each[key]));
+
+/** Of one item, or of all those that a preview leaves out. */
+function cellsOf(figured: Figures[], currency: string): ReportRow {
+  const [inPeriod, toDate] = [
+    total(figured, 'qtyInPeriod'),
+    total(figured, 'qtyToDate'),
+  ];
+  return {
+    plannedQty: toQuantity(total(figured, 'plannedQty')),
+    qtyBefore: toQuantity(toDate.minus(inPeriod)),
+    qtyInPeriod: toQuantity(inPeriod),
+    qtyToDate: toQuantity(toDate),
+    valueInPeriod: toMoney(total(figured, 'valueInPeriod'), currency),
+    valueToDate: toMoney(total(figured, 'valueToDate'), currency),
+  };
+}
 
 export const readProgress: Source = async (context, scope) => {
   const { tx, t, currency } = context;
@@ -41,26 +92,45 @@ export const readProgress: Source = async (context, scope) => {
     .orderBy(boqItems.position, boqItems.id);
   const days = await readValueBy(context, scope.project.id, 'date', scope);
 
-  const plannedValues = items.map(item =>
-    Big(item.plannedQty ?? 0).times(item.rate ?? 0),
-  );
-  const installedValues = items.map(item =>
-    Big(item.toDate).times(item.rate ?? 0),
-  );
-  const [planned, installed] = [sum(plannedValues), sum(installedValues)];
+  const figured = items.map(item => figuresOf(item, currency));
+  const rows = items
+    .slice(0, scope.rowsShown)
+    .map(
+      (
+        { section, code, description, unit, plannedQty, rate, toDate },
+        at,
+      ): ReportRow => ({
+        ...cellsOf([figured[at]!], currency),
+        section,
+        code,
+        description,
+        unit,
+        plannedQty,
+        rate,
+        ...(rate === null && { valueInPeriod: null, valueToDate: null }),
+        percentDone: itemPercent({ plannedQty, installedQty: toDate }),
+      }),
+    );
+  if (rows.length < items.length) {
+    rows.push(cellsOf(figured.slice(rows.length), currency));
+  }
   return {
     facts: [
       {
         label: t('reports.facts.plannedValue'),
         value: totalOf(
-          plannedValues.map(value => toMoney(value, currency)),
+          figured.map(each => toCoins(each.planned, currency)),
           currency,
         ),
         kind: 'money',
       },
       {
         label: t('reports.facts.percentComplete'),
-        value: percentComplete({ planned, installed, remaining: '0' }),
+        value: percentComplete({
+          planned: total(figured, 'planned'),
+          installed: total(figured, 'installed'),
+          remaining: '0',
+        }),
         kind: 'percent',
       },
     ],
@@ -69,38 +139,7 @@ export const readProgress: Source = async (context, scope) => {
       { label: t('reports.charts.workDone'), valueKind: 'money' },
       days.map(({ key, value }) => ({ date: key, value })),
     ),
-    readMore: allAtOnce(
-      items.map(
-        (
-          {
-            section,
-            code,
-            description,
-            unit,
-            plannedQty,
-            rate,
-            toDate,
-            inPeriod,
-          },
-          at,
-        ) => ({
-          section,
-          code,
-          description,
-          unit,
-          plannedQty,
-          rate,
-          qtyBefore: toQuantity(Big(toDate).minus(inPeriod)),
-          qtyInPeriod: toQuantity(inPeriod),
-          qtyToDate: toQuantity(toDate),
-          percentDone:
-            at < (scope.rowsShown ?? Infinity)
-              ? itemPercent({ plannedQty, installedQty: toDate })
-              : null,
-          valueInPeriod: rate && lineAmount(inPeriod, rate, currency),
-          valueToDate: rate && toMoney(installedValues[at]!, currency),
-        }),
-      ),
-    ),
+    rowsSaved: items.length - rows.length,
+    readMore: allAtOnce(rows),
   };
 };

@@ -7,6 +7,7 @@ export const readReconciliation: Source = async (context, { project, to }) => {
   const reconciled = await reconcile(context, {
     projectId: project.id,
     lastDay: to,
+    isOverallOnly: true,
   });
   const rows = reconciled.map(each => ({
     material: each.materialName,
