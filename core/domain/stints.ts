@@ -21,10 +21,11 @@ export const stintsOf = ({
 export const firstJoined = ({ pastStints, joinedAt }: Employment): Day =>
   pastStints[0]?.joinedAt ?? joinedAt;
 
+const covers = ({ joinedAt, leftAt }: Stint, day: Day): boolean =>
+  joinedAt <= day && (!leftAt || day <= leftAt);
+
 export const isOnRoll = (worker: Employment, day: Day): boolean =>
-  stintsOf(worker).some(
-    ({ joinedAt, leftAt }) => joinedAt <= day && day <= (leftAt ?? day),
-  );
+  covers(worker, day) || worker.pastStints.some(stint => covers(stint, day));
 
 export function refuseTangledStints({
   pastStints,

@@ -6,7 +6,6 @@ import { fieldNotes } from '../fieldNotes';
 import { materials } from '../stock';
 import type { Participant } from './participants';
 import { siteRecords, type ScoredSite } from './siteRecords';
-import { concerns } from './tallies';
 
 const RECENT_LINES = 20;
 const ABOUT_LENGTH = 160;
@@ -21,8 +20,8 @@ export async function readRecentActivity(
       left(coalesce(item.description, material.name, note.text), ${ABOUT_LENGTH}) as about,
       coalesce(item.unit, material.unit) as unit
     from (
-      select date, kind, about_id, count(*)::int, trim_scale(sum(qty)) as qty
-      from ${siteRecords(site)} where ${concerns(participant)}
+      select date, kind, about_id, sum(count)::int as count, trim_scale(sum(qty)) as qty
+      from ${siteRecords(site, participant)}
       group by date, kind, about_id
       order by date desc, kind desc, about_id desc limit ${RECENT_LINES}
     ) as recent

@@ -20,6 +20,7 @@ import {
 } from '../../../core/domain/scores';
 import { isOnRoll } from '../../../core/domain/stints';
 import type { MemberContext } from '../../shared/context';
+import { acrossCores } from '../../shared/database/acrossCores';
 import { refuseOtherParty } from '../parties';
 import { readParticipants, type Participant } from './participants';
 import { readRecentActivity } from './recentActivity';
@@ -108,7 +109,7 @@ export async function listProfiles(
 ): Promise<OutputOf<typeof profileApi.list>> {
   const site = await findScoredSite(context, projectId);
   const participants = await readParticipants(context, projectId);
-  const tallies = await readTallies(context, site);
+  const tallies = await acrossCores(context, () => readTallies(context, site));
   const items = participants
     .filter(each => isTakingPart(each, site, tallies))
     .map(each => summarise(each, evidenceOf(each, site, tallies)))

@@ -38,12 +38,6 @@ export const subjectIdsOf = ({ id, crew }: Participant): string[] => [
   ...crew.map(worker => worker.workerId),
 ];
 
-/** Narrows `siteRecords` to those by or for a participant. */
-export const concerns = (participant: Participant): SQL =>
-  participant.kind === 'staff'
-    ? sql`author_id = ${participant.id}`
-    : sql`subject_id = any(${sql.param(subjectIdsOf(participant))}::uuid[])`;
-
 const shareThat = (isMet: SQL): Record<keyof Share, SQL<number>> => ({
   met: sql<number>`(count(*) filter (where ${isMet}))::int`,
   of: sql<number>`count(*)::int`,
@@ -153,18 +147,24 @@ const tallyActiveDays: Tally<'activeDays'> = async ({ tx }, site, only) => {
   const { rows } = await tx.execute<{ id: string | null; days: number }>(sql`
     select coalesce(subject_id, author_id) as id,
       bit_or(1 << (array_position(${workingDays}, date) - 1)) as days
-    from ${siteRecords({ ...site, since: site.workingDays.at(-1) ?? site.today })}
-    where date = any(${workingDays}) and kind <> 'absent' and ${only ? concerns(only) : sql`true`}
+    from ${siteRecords({ ...site, since: site.workingDays.at(-1) ?? site.today }, only)}
+    where date = any(${workingDays}) and kind <> 'absent'
     group by grouping sets (subject_id, author_id)`);
   return new Map(rows.map(({ id, days }) => [id, days]));
 };
 
-const readOpenOrders: Tally<'withOpenOrder'> = async (context, site) => {
+const readOpenOrders: Tally<'withOpenOrder'> = async (context, site, only) => {
+  const { projectId, partyId, state, isClosed } = workOrders;
   const orders = await context.tx
-    .select()
+    .select({ partyId, state, isClosed })
     .from(workOrders)
     .where(
-      owned(context, workOrders, eq(workOrders.projectId, site.projectId)),
+      owned(
+        context,
+        workOrders,
+        eq(projectId, site.projectId),
+        eqIfGiven(partyId, only?.id),
+      ),
     );
   return new Set(orders.filter(isOpenOrder).map(order => order.partyId));
 };
