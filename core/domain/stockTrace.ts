@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { smaller, toQuantity, type Decimal } from './decimal';
+import { smaller, sum, toQuantity, type Decimal } from './decimal';
+import { groupBy } from './groupBy';
 import { directionOf, isWithin, type Movement } from './stock';
 
 interface Lot<Each> {
@@ -118,4 +119,44 @@ export function traceMaterial<Each extends Movement>(
       qty: toQuantity(left),
     })),
   };
+}
+
+export interface ReceiptTrace {
+  destinations: {
+    toPartyId: string | null;
+    boqItemId: string | null;
+    qty: Decimal;
+  }[];
+  wastedQty: Decimal;
+  inStoreQty: Decimal;
+}
+
+export const totalQty = (parts: readonly { qty: Decimal }[]): Decimal =>
+  toQuantity(sum(parts.map(part => part.qty)));
+
+/** One material's trace, added up by receipt and place. */
+export function traceReceipts<Each extends Movement>(
+  movements: readonly Each[],
+): { receipt: Each; trace: ReceiptTrace }[] {
+  const { draws, inStore } = traceMaterial(movements);
+  const drawsOn = groupBy(draws, draw => draw.receipt);
+  return inStore.map(({ receipt, qty }) => {
+    const drawn = drawsOn.get(receipt) ?? [];
+    const places = groupBy(
+      drawn.filter(({ by }) => by.kind === 'issue'),
+      ({ by }) => `${by.toPartyId}/${by.boqItemId}`,
+    );
+    return {
+      receipt,
+      trace: {
+        destinations: [...places.values()].map(there => ({
+          toPartyId: there[0].by.toPartyId ?? null,
+          boqItemId: there[0].by.boqItemId ?? null,
+          qty: totalQty(there),
+        })),
+        wastedQty: totalQty(drawn.filter(({ by }) => by.kind === 'wastage')),
+        inStoreQty: qty,
+      },
+    };
+  });
 }

@@ -1,4 +1,5 @@
 import { accountsSlice } from '../features/accounts';
+import { accrualsSlice } from '../features/accruals';
 import { activitySlice } from '../features/activity';
 import { advancesSlice } from '../features/advances';
 import { alertsSlice } from '../features/alerts';
@@ -61,6 +62,7 @@ export const SLICES: ServerSlice[] = withSync([
   boqImportSlice,
   changeOrdersSlice,
   closeOutSlice,
+  accrualsSlice,
   budgetSlice,
   clientReceiptsSlice,
   companiesSlice,

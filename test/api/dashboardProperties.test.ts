@@ -5,6 +5,7 @@ import { changeOrderApi } from '../../core/contracts/changeOrders';
 import { dashboardApi } from '../../core/contracts/dashboard';
 import { fieldNoteApi } from '../../core/contracts/fieldNotes';
 import { incentiveApi } from '../../core/contracts/incentives';
+import { payrollApi } from '../../core/contracts/payroll';
 import { pieceWorkApi } from '../../core/contracts/pieceWork';
 import { progressApi } from '../../core/contracts/progress';
 import { stockApi } from '../../core/contracts/stock';
@@ -226,6 +227,13 @@ test('after every write, edit and offset, the figures are those of a plain recom
       drifted: [],
       ...plain,
     });
+    // Without `to` the answer comes from stored figures, and with it from the records.
+    const [stored, workedOut] = await Promise.all(
+      [undefined, today()].map(to =>
+        site.admin.call(payrollApi.unrun, { projectId: site.projectId, to }),
+      ),
+    );
+    expect({ step, ...stored }).toEqual({ step, ...workedOut });
   }
 
   expect(accepted.size).toBeGreaterThan(0.85 * names.length);

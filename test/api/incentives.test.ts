@@ -89,3 +89,15 @@ test('a cancelled incentive is not paid, or comes back as arrears', async () => 
     { incentives: '0.00', arrears: '50.00' },
   ]);
 });
+
+test('cancelling an incentive whose line was offset takes nothing more back', async () => {
+  const [worker] = gang;
+  await site.mark(worker, 2);
+  const given = await site.reward({ workerId: worker.id });
+  await site.offset((await site.run(1, 7)).lines[0]);
+  await site.reward({ workerId: worker.id, amount: '30' });
+  await admin.call(incentiveApi.cancel, { id: given.id });
+  expect((await site.preview(1, 7)).lines).toMatchObject([
+    { gross: '800.00', incentives: '30.00', arrears: '0.00' },
+  ]);
+});

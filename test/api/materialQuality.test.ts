@@ -1,8 +1,10 @@
 import { accountApi } from '../../core/contracts/accounts';
 import { fieldNoteApi } from '../../core/contracts/fieldNotes';
 import { itemCheckApi, traceApi } from '../../core/contracts/materialQuality';
+import { stockApi } from '../../core/contracts/stock';
 import { daysAgo, PASSWORD } from '../support/company';
 import { runSql } from '../support/database';
+import { runJob } from '../support/jobs';
 import { newStore } from '../support/stock';
 
 test('issues draw on the oldest deliveries, and each side shows the other', async () => {
@@ -35,6 +37,39 @@ test('issues draw on the oldest deliveries, and each side shows the other', asyn
     wastedQty: '2',
     inStoreQty: '23',
   });
+});
+
+test('a trace that was read follows later issues, back-dated receipts and cancellations', async () => {
+  const { admin, move, addBoqItem } = await newStore();
+  const boqItemId = (await addBoqItem()).id;
+  const drawn = async () =>
+    (await admin.call(traceApi.deliveries, { id: boqItemId })).deliveries.map(
+      ({ receiptId, qty }) => [receiptId, qty],
+    );
+  const newer = await move('receive', '50', { date: daysAgo(3) });
+  await move('issue', '20', { boqItemId });
+  expect(await drawn()).toEqual([[newer.id, '20']]);
+
+  const older = await move('receive', '15', { date: daysAgo(9) });
+  await runJob('retraceMoved');
+  expect(await drawn()).toEqual([
+    [newer.id, '5'],
+    [older.id, '15'],
+  ]);
+
+  await admin.call(stockApi.cancel, { id: older.id, reason: 'Entered twice' });
+  expect(await admin.call(traceApi.destinations, { id: older.id })).toEqual({
+    destinations: [],
+    wastedQty: '0',
+    inStoreQty: '0',
+  });
+  await Promise.all(
+    Array.from({ length: 10 }, () => [
+      move('issue', '1', { boqItemId }),
+      drawn(),
+    ]).flat(),
+  );
+  expect(await drawn()).toEqual([[newer.id, '30']]);
 });
 
 test('a failed check opens a quality note and holds up the handover', async () => {

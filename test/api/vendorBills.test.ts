@@ -2,7 +2,7 @@ import { billingApi } from '../../core/contracts/billing';
 import { billApi } from '../../core/contracts/bills';
 import { stockApi } from '../../core/contracts/stock';
 import { localServices } from '../../dev/localServices';
-import { readUnbilled } from '../../server/features/bills';
+import { readUnbilled } from '../../server/features/accruals';
 import { inCompany } from '../../server/shared/database/tenancy';
 import { newBilling } from '../support/bills';
 
@@ -12,7 +12,7 @@ afterAll(() => services.database.pool.end());
 const unbilledOn = async ({ companyId, account }) =>
   (
     await inCompany(services, companyId, context =>
-      readUnbilled(context, account),
+      readUnbilled(context, { ...account, partyIds: [account.partyId] }),
     )
   )[0];
 

@@ -16,7 +16,7 @@ import { reconcileUseBy } from '../reconciliation';
 import { readOrderLines, workOrders } from '../workOrders';
 import { readBill, type FiguredBill } from './readBill';
 import { bills } from './tables';
-import { readOpenSums } from './unbilled';
+import { readOpenSums } from './openSums';
 
 type Check<Name extends keyof BillChecks> = (
   context: MemberContext,

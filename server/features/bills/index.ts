@@ -9,9 +9,9 @@ import { refuseChangeToBilledReceipt } from './receipts';
 import { billLines, bills } from './tables';
 import { freeOnOffset } from './takeBack';
 
+export { readOpenSums } from './openSums';
 export { readBill } from './readBill';
 export { bills } from './tables';
-export { readOpenSums, readUnbilled } from './unbilled';
 
 export const billsSlice: ServerSlice = {
   routes,

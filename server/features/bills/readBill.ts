@@ -11,7 +11,7 @@ import { partyRecords } from '../approvals';
 import { readLines } from './lines';
 import { readReceipts } from './receipts';
 import { bills, type BillRow } from './tables';
-import { readOpenSums } from './unbilled';
+import { readOpenSums } from './openSums';
 
 export const { read: readSummary, list: listBills } = partyRecords(bills);
 

@@ -12,7 +12,7 @@ import { billApproval } from './approval';
 import { readBill, type FiguredBill } from './readBill';
 import { receiptsOf } from './receipts';
 import { billReceipts, bills } from './tables';
-import { readOpenSums } from './unbilled';
+import { readOpenSums } from './openSums';
 
 /** Frees all that a posted bill covered, and reopens its order so that it can be billed again. */
 async function takeBack(

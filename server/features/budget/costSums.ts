@@ -6,7 +6,7 @@ import { ledgerBalances } from '../ledger';
 import { parties } from '../parties';
 import { payouts } from '../payouts';
 import { materials } from '../stock';
-import { accruals, budgetSplits } from './tables';
+import { budgetSplits } from './tables';
 
 const total = (column: AnyPgColumn): SQL<Decimal> =>
   sql`coalesce(sum(${column}), 0)`;
@@ -40,12 +40,4 @@ export const selectFees = prepared('fees_paid', tx =>
 
 export const selectSplit = prepared('budget_split', tx =>
   tx.select().from(budgetSplits).where(isInProject(budgetSplits)),
-);
-
-export const selectAccruedByParty = prepared('accrued_by_party', tx =>
-  tx
-    .select({ partyId: accruals.partyId, amount: total(accruals.amount) })
-    .from(accruals)
-    .where(isInProject(accruals))
-    .groupBy(accruals.partyId),
 );

@@ -1,7 +1,6 @@
 import { budgetApi } from '../../../core/contracts/budget';
 import { handle } from '../../shared/http/route';
 import type { ServerSlice } from '../../shared/slice';
-import { refreshStaleAccruals } from './accruals';
 import { splitBudget } from './splitBudget';
 
 export { readCashFlow } from './readCashFlow';
@@ -9,5 +8,4 @@ export { readCosts } from './readCosts';
 
 export const budgetSlice: ServerSlice = {
   routes: [handle(budgetApi.split, splitBudget)],
-  jobs: [refreshStaleAccruals],
 };

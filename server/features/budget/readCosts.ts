@@ -1,4 +1,3 @@
-import { lessOnAccount } from '../../../core/domain/bills';
 import type { WorkValues } from '../../../core/domain/completion';
 import {
   CATEGORY_OF_PARTY,
@@ -8,12 +7,10 @@ import {
 } from '../../../core/domain/cost';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, one, owned } from '../../shared/database/records';
-import { readOpenSums } from '../bills';
+import { readAccruedWages, readUnbilled } from '../accruals';
 import { parties } from '../parties';
 import type { ProjectRow } from '../projects';
-import { refreshAccruals } from './accruals';
 import {
-  selectAccruedByParty,
   selectFees,
   selectPostedByType,
   selectSplit,
@@ -35,37 +32,23 @@ async function readUnposted(
   context: CompanyContext,
   projectId: string,
 ): Promise<CostFact[]> {
-  const { tx, currency } = context;
-  const openSums = new Map(
-    (await readOpenSums(context, { projectId })).map(sums => [
-      sums.partyId,
-      sums,
-    ]),
-  );
-  const firms = await tx
+  const unbilled = await readUnbilled(context, { projectId });
+  const wages = await readAccruedWages(context, projectId);
+  const partyIds = unbilled.map(party => party.partyId);
+  const firms = await context.tx
     .select({ id: parties.id, type: parties.type })
     .from(parties)
-    .where(owned(context, parties, amongIds(parties.id, [...openSums.keys()])));
-  await refreshAccruals(context);
-  const accrued = await selectAccruedByParty(context, { projectId });
-  const accruedBy = new Map(
-    accrued.map(({ partyId, amount }) => [partyId, amount]),
-  );
-  const unbilled = firms.map(({ id, type }): CostFact => {
-    const open = openSums.get(id)!;
-    const { orders, receipts, measured } = lessOnAccount(
-      { ...open, measured: accruedBy.get(id) ?? '0' },
-      open.onAccount,
-      currency,
-    );
-    return {
-      category: CATEGORY_OF_PARTY[type],
+    .where(owned(context, parties, amongIds(parties.id, partyIds)));
+  const typeOf = new Map(firms.map(({ id, type }) => [id, type]));
+  return [
+    ...unbilled.map(({ partyId, orders, receipts, measured }) => ({
+      category: CATEGORY_OF_PARTY[typeOf.get(partyId)!],
       unbilledOrders: orders,
       unbilledReceipts: receipts,
       unbilledWork: measured,
-    };
-  });
-  return [...unbilled, { category: 'labour', unrunWages: accruedBy.get(null) }];
+    })),
+    { category: 'labour', unrunWages: wages.amount },
+  ];
 }
 
 export async function readCosts(

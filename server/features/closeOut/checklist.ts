@@ -11,13 +11,12 @@ import { sum, type Numeric } from '../../../core/domain/decimal';
 import { totalOf } from '../../../core/domain/money';
 import type { CompanyContext } from '../../shared/context';
 import { owned } from '../../shared/database/records';
+import { readAccruedWages, readUnbilled } from '../accruals';
 import { readOpenAdvances } from '../advances';
 import { readUndecided } from '../approvalQueue';
-import { readUnbilled } from '../bills';
 import { boqItems } from '../boq';
 import { fieldNotes } from '../fieldNotes';
 import { ledgerBalances } from '../ledger';
-import { readUnrunWages } from '../payroll';
 import { readStandingChecks } from '../reconciliation';
 import { materials } from '../stock';
 
@@ -60,7 +59,7 @@ export async function readChecks(
     amount: totalOf(amounts, currency),
   });
   const unbilled = await readUnbilled(context, { projectId });
-  const wages = await readUnrunWages(context, { projectId });
+  const wages = await readAccruedWages(context, projectId);
   const advances = await readOpenAdvances(context, projectId);
   const standings = await tx
     .select()

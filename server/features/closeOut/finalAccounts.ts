@@ -1,4 +1,4 @@
-import { eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { eq, isNotNull, ne, or } from 'drizzle-orm';
 import type {
   closeOutApi,
   FinalAccount,
@@ -13,8 +13,9 @@ import { toMoney, totalOf } from '../../../core/domain/money';
 import type { CompanyContext, MemberContext } from '../../shared/context';
 import { readPage } from '../../shared/database/paging';
 import { amongIds, one, owned } from '../../shared/database/records';
-import { readOpenSums, readUnbilled } from '../bills';
-import { ledgerBalances, ledgerEntries, readBalances } from '../ledger';
+import { readUnbilled } from '../accruals';
+import { readOpenSums } from '../bills';
+import { ledgerBalances, ledgerSums, readBalances } from '../ledger';
 import { parties, refuseOtherParty } from '../parties';
 import { findProject } from '../projects';
 
@@ -39,24 +40,18 @@ async function drawUp(
 ): Promise<FinalAccount[]> {
   const { currency } = context;
   const unbilled = await readUnbilledByParty(context, { projectId, partyIds });
-  const { partyId, kind, purpose } = ledgerEntries;
+  const { partyId, kind, purpose, amount } = ledgerSums;
   const figures = await context.tx
-    .select({
-      partyId,
-      kind,
-      purpose,
-      amount: sql<Decimal>`sum(${ledgerEntries.amount})`,
-    })
-    .from(ledgerEntries)
+    .select({ partyId, kind, purpose, amount })
+    .from(ledgerSums)
     .where(
       owned(
         context,
-        ledgerEntries,
-        eq(ledgerEntries.projectId, projectId),
+        ledgerSums,
+        eq(ledgerSums.projectId, projectId),
         amongIds(partyId, partyIds),
       ),
-    )
-    .groupBy(partyId, kind, purpose);
+    );
   const figuresOf = groupBy(figures, figure => figure.partyId);
   return (await readBalances(context, { projectId, partyIds })).map(party => ({
     ...party,

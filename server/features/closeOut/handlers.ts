@@ -8,7 +8,7 @@ export const routes: Route[] = [
   handle(closeOutApi.read, (context, { id }) => readCloseOut(context, id)),
   handle(closeOutApi.close, closeProject),
   handle(closeOutApi.reopen, reopenProject),
-  handle(closeOutApi.accounts, listFinalAccounts),
+  { ...handle(closeOutApi.accounts, listFinalAccounts), mayWrite: true },
   handle(closeOutApi.account, readFinalAccount),
   handle(closeOutApi.callInAdvances, async (context, account) => {
     await callInAdvances(context, account.projectId, account.partyId);

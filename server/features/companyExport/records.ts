@@ -8,10 +8,12 @@ const ROWS_AT_ONCE = 1000;
 const WORKING_TABLES = [
   'attendance_sums',
   'idempotency_keys',
+  'ledger_sums',
   'letters',
   'payout_quotes',
   'photo_files',
   'progress_sums',
+  'receipt_traces',
   'sheet_imports',
   'stock_sums',
   'sync_receipts',

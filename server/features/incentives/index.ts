@@ -7,7 +7,7 @@ import { routes } from './handlers';
 import { incentives } from './tables';
 
 export { incentives, incentiveShares } from './tables';
-export { sharesWritten } from './writeIncentive';
+export { incentiveWritten, type WrittenIncentive } from './writeIncentive';
 
 export const incentivesSlice: ServerSlice = {
   routes,

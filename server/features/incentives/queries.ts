@@ -19,7 +19,7 @@ import { users } from '../../shared/database/tables';
 import { changeOrders } from '../changeOrders';
 import { parties } from '../parties';
 import { workers } from '../workers';
-import { incentives, incentiveShares, type ShareRow } from './tables';
+import { incentives, incentiveShares } from './tables';
 
 const withNames = {
   ...getTableColumns(incentives),
@@ -28,12 +28,10 @@ const withNames = {
   createdByName: lookUp(users.name, incentives.createdBy),
 };
 
-type Share = SharedIncentive['shares'][number] & ShareRow;
-
 export async function readIncentive(
   context: CompanyContext,
   { id }: { id: string },
-): Promise<Incentive & { shares: Share[] }> {
+): Promise<SharedIncentive> {
   const incentive = await one(
     context.tx
       .select(withNames)
@@ -42,7 +40,9 @@ export async function readIncentive(
   );
   const shares = await context.tx
     .select({
-      ...getTableColumns(incentiveShares),
+      workerId: incentiveShares.workerId,
+      amount: incentiveShares.amount,
+      payrollRunId: incentiveShares.payrollRunId,
       partyId: parties.id,
       workerName: parties.name,
     })

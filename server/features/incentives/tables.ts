@@ -71,5 +71,3 @@ export const incentiveShares = pgTable(
     index().on(table.companyId, table.workerId),
   ],
 );
-
-export type ShareRow = typeof incentiveShares.$inferSelect;

@@ -30,12 +30,20 @@ import { findProject, todayOn } from '../projects';
 import { workers } from '../workers';
 import { rewardFirm, withdrawLumpSum } from './firmIncentives';
 import { readIncentive } from './queries';
-import { incentives, incentiveShares, type ShareRow } from './tables';
+import { incentives, incentiveShares } from './tables';
 
 type Award = ParsedInputOf<typeof incentiveApi.give>;
 
-/** Told with the workers locked, of the shares of an incentive that is new or cancelled. */
-export const sharesWritten = defineEvent<ShareRow[]>('sharesWritten');
+const NO_DAYS = tallyOf([]);
+
+export type WrittenIncentive = Pick<
+  SharedIncentive,
+  'id' | 'projectId' | 'date' | 'isCancelled'
+>;
+
+/** Told with the workers locked, of a shared incentive that is new or cancelled. */
+export const incentiveWritten =
+  defineEvent<WrittenIncentive>('incentiveWritten');
 
 async function lockTeam(
   context: MemberContext,
@@ -57,11 +65,11 @@ async function lockTeam(
   return team;
 }
 
-async function withDaysWorked(
+async function readTallies(
   context: MemberContext,
   team: Earner[],
   { from, to }: Period,
-): Promise<(Earner & Tally)[]> {
+): Promise<Map<string, Tally>> {
   const { workerId, date } = attendance;
   const ids = team.map(worker => worker.id);
   const rows = await context.tx
@@ -76,20 +84,15 @@ async function withDaysWorked(
       ),
     )
     .groupBy(workerId);
-  const tallies = new Map(rows.map(row => [row.workerId, row.tally]));
-  return team.map(worker => ({
-    ...worker,
-    ...(tallies.get(worker.id) ?? tallyOf([])),
-  }));
+  return new Map(rows.map(row => [row.workerId, row.tally]));
 }
 
 async function announce(
   context: MemberContext,
-  id: string,
+  incentive: WrittenIncentive,
 ): Promise<SharedIncentive> {
-  const { shares } = await readIncentive(context, { id });
-  await emit(context, sharesWritten, shares);
-  return readIncentive(context, { id });
+  await emit(context, incentiveWritten, incentive);
+  return readIncentive(context, incentive);
 }
 
 export async function giveIncentive(
@@ -110,13 +113,17 @@ export async function giveIncentive(
   }
   const split = workerId ? 'equal' : award.split;
   const from = award.from ?? periodAround(date, 'month').from;
-  const team = await withDaysWorked(context, await lockTeam(context, award), {
-    from,
-    to: date,
-  });
+  const team = await lockTeam(context, award);
+  const tallies =
+    split === 'days'
+      ? await readTallies(context, team, { from, to: date })
+      : undefined;
   const shares = shareIncentive(
     { amount, date, split },
-    team,
+    team.map(worker => ({
+      ...worker,
+      ...(tallies?.get(worker.id) ?? NO_DAYS),
+    })),
     context.currency,
   );
   // A gang is whoever qualifies, but someone who was named must not drop out unseen.
@@ -146,7 +153,7 @@ export async function giveIncentive(
     incentiveShares,
     shares.map(share => ({ ...share, incentiveId: id, projectId, date })),
   );
-  return announce(context, id);
+  return announce(context, { id, projectId, date, isCancelled: false });
 }
 
 export async function cancelIncentive(
@@ -173,5 +180,5 @@ export async function cancelIncentive(
     isCancelled: true,
     cancelledBy: context.userId,
   });
-  return announce(context, id);
+  return announce(context, { ...incentive, isCancelled: true });
 }

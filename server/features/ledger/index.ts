@@ -19,6 +19,7 @@ export {
   ledgerBalances,
   ledgerEntries,
   ledgerReasons,
+  ledgerSums,
   type EntryRow,
 } from './tables';
 

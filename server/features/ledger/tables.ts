@@ -6,6 +6,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -111,5 +112,30 @@ export const ledgerBalances = pgTable(
   table => [
     primaryKey({ columns: [table.companyId, table.partyId, table.projectId] }),
     companyWall(table),
+  ],
+);
+
+/** Each account's entries by kind and purpose, added up by a trigger. */
+export const ledgerSums = pgTable(
+  'ledger_sums',
+  {
+    companyId: companyKey.companyId,
+    projectId: uuid().notNull(),
+    partyId: uuid().notNull(),
+    kind: text({ enum: ENTRY_KINDS }).notNull(),
+    purpose: text({ enum: ENTRY_PURPOSES }),
+    amount: numeric().notNull(),
+  },
+  table => [
+    companyWall(table),
+    unique('ledger_sums_key')
+      .on(
+        table.companyId,
+        table.projectId,
+        table.partyId,
+        table.kind,
+        table.purpose,
+      )
+      .nullsNotDistinct(),
   ],
 );

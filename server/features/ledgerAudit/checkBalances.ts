@@ -6,16 +6,38 @@ import { groupBy } from '../../../core/domain/groupBy';
 import { isSameStanding, standingOf } from '../../../core/domain/ledger';
 import type { CompanyContext } from '../../shared/context';
 import { owned } from '../../shared/database/records';
-import { accountKey, ledgerEntries, type Snapshot } from '../ledger';
+import {
+  accountKey,
+  ledgerEntries,
+  ledgerSums,
+  type Snapshot,
+} from '../ledger';
 
-/** Finds the stored balances that are not what their entries add up to. */
+const { partyId, projectId, kind, purpose, amount, seq } = ledgerEntries;
+
+// PostgreSQL's numbers include NaN and infinities, which the chain's check names and nothing can add.
+const isFinite = sql`${amount} - ${amount} = 0`;
+
+type Account = { partyId: string; projectId: string };
+
+/** One statement, so that it sees the sums and the entries at the same moment. */
+async function findWrongSums(context: CompanyContext): Promise<Account[]> {
+  const key = sql`party_id, project_id, kind, purpose`;
+  const { rows } = await context.tx.execute<Account>(sql`
+    select party_id as "partyId", project_id as "projectId" from (
+      select ${key}, sum(amount) as amount from ${ledgerEntries}
+      where ${owned(context, ledgerEntries, isFinite)} group by ${key}
+      union all
+      select ${key}, -amount from ${ledgerSums} where ${owned(context, ledgerSums)}
+    ) as signed group by ${key} having sum(amount) <> 0`);
+  return rows;
+}
+
+/** Finds the stored balances and sums that are not what their entries add up to. */
 export async function checkBalances(
   context: CompanyContext,
   { balances, lastSeq }: Snapshot,
 ): Promise<ChainBreak[]> {
-  const { partyId, projectId, kind, purpose, amount, seq } = ledgerEntries;
-  // PostgreSQL's numbers include NaN and infinities, which the chain's check names and nothing can add.
-  const isFinite = sql`${amount} - ${amount} = 0`;
   const sums = groupBy(
     await context.tx
       .select({
@@ -43,7 +65,11 @@ export async function checkBalances(
   const missing = [...sums]
     .filter(([key]) => !storedKeys.has(key))
     .map(([, figures]) => figures[0]);
-  return [...wrong, ...missing].map(account => ({
+  const accounts = groupBy(
+    [...wrong, ...missing, ...(await findWrongSums(context))],
+    accountKey,
+  );
+  return [...accounts.values()].map(([account]) => ({
     reason: 'balanceDiffers',
     seq: null,
     entryId: null,

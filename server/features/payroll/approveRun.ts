@@ -15,9 +15,8 @@ import {
 import { postWithRecoveries } from '../advances';
 import { withdrawAlert } from '../alerts';
 import { lockLedger } from '../ledger';
-import { lockEarners } from '../pieceWork';
+import { lockRoll } from '../pieceWork';
 import { findProject, todayOn } from '../projects';
-import { workers } from '../workers';
 import { figureRun, haveSameFigures, type FiguredLine } from './figureRun';
 import { readLines, withLines } from './queries';
 import { unrunIn } from './readDues';
@@ -127,7 +126,7 @@ export async function approveRun(
     'approve',
     context.role,
   );
-  const roll = await lockEarners(context, eq(workers.projectId, run.projectId));
+  const roll = await lockRoll(context, run.projectId);
   const { lines: figured, summary } = await figureRun(context, run);
   if (!haveSameFigures(previewed, figured)) {
     throw new Refusal('payrollStale');
@@ -135,11 +134,7 @@ export async function approveRun(
   if (figured.length === 0) {
     throw new Refusal('payrollEmpty');
   }
-  await takeWork(
-    context,
-    run,
-    roll.map(worker => worker.id),
-  );
+  await takeWork(context, run, roll);
   await takeArrears(context, run, figured);
   const lines = await postLines(context, run, figured);
   const today = todayOn(context, await findProject(context, run.projectId));

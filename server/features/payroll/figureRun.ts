@@ -30,7 +30,7 @@ export async function figureRun(
   const { tx, currency } = context;
   const { overtimeFactor, dayHours, recoveryCapPct } =
     await readCompany(context);
-  const { dues } = await readDues(context, run, { overtimeFactor, dayHours });
+  const dues = await readDues(context, run, { overtimeFactor, dayHours });
   const advances = await readOpenAdvances(context, run.projectId);
   const roll = await tx
     .select({

@@ -3,13 +3,11 @@ import { handle, type Route } from '../../shared/http/route';
 import { approveRun } from './approveRun';
 import { discardDraft, draftRun } from './draftRun';
 import { listRuns, readRun } from './queries';
-import { readUnrunWages } from './readDues';
 import { readWorkerEarnings } from './workerEarnings';
 
 export const routes: Route[] = [
   handle(payrollApi.list, listRuns),
   handle(payrollApi.read, (context, { id }) => readRun(context, id)),
-  handle(payrollApi.unrun, readUnrunWages),
   handle(payrollApi.earnings, (context, { id }) =>
     readWorkerEarnings(context, id),
   ),

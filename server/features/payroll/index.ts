@@ -1,7 +1,7 @@
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
 import { attendance, marksWritten } from '../attendance';
-import { incentiveShares, sharesWritten } from '../incentives';
+import { incentiveWritten } from '../incentives';
 import { entriesOffset } from '../ledger';
 import { pieceWorkWritten } from '../pieceWork';
 import { payChanged } from '../workers';
@@ -9,12 +9,13 @@ import { freeOnOffset } from './freeOnOffset';
 import { routes } from './handlers';
 import {
   catchBackDatedPay,
+  catchLateIncentive,
   catchLatePieces,
   catchLateWork,
-} from './raiseArrears';
+} from './lateWork';
 
 export { restateRun } from './freeOnOffset';
-export { readDues, readUnrunWages } from './readDues';
+export { isWorthALine, readDues, readUnrunWages } from './readDues';
 export { readRun } from './queries';
 export { payrollLines, payrollRuns } from './tables';
 
@@ -23,7 +24,7 @@ export const payrollSlice: ServerSlice = {
   listeners: [
     on(marksWritten, catchLateWork(attendance, 'attendance')),
     on(pieceWorkWritten, catchLatePieces),
-    on(sharesWritten, catchLateWork(incentiveShares, 'incentive')),
+    on(incentiveWritten, catchLateIncentive),
     on(payChanged, catchBackDatedPay),
     on(entriesOffset, freeOnOffset),
   ],

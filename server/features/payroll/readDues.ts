@@ -28,7 +28,7 @@ interface Scope extends Partial<Period> {
   workerIds?: readonly string[];
 }
 
-type Due = Earnings & { working: Working };
+type Due = Earnings & { working: Working; firstDay: Day | null };
 type OpenArrears = Working['arrears'][number] & { flags: LineFlag[][] | null };
 
 export const unrunIn =
@@ -89,6 +89,7 @@ function dueFor(
   const flags = work.flags.concat(open.flatMap(row => row.flags?.flat() ?? []));
   return {
     gross,
+    firstDay: work.firstDay,
     incentives: toMoney(work.incentives, currency),
     arrears: totalOf(
       open.map(row => row.amount),
@@ -130,12 +131,8 @@ export async function readDues(
   context: CompanyContext,
   scope: Scope,
   settings: OvertimeSettings,
-): Promise<{ dues: Map<string, Due>; firstDay: Day | null }> {
-  const { byWorker, firstDay } = await readWork(
-    context,
-    unrunIn(scope),
-    scope.workerIds,
-  );
+): Promise<Map<string, Due>> {
+  const byWorker = await readWork(context, unrunIn(scope), scope.workerIds);
   const open = await readOpenArrears(context, scope);
   const dues = new Map<string, Due>();
   for (const id of new Set([...byWorker.keys(), ...open.keys()])) {
@@ -149,7 +146,7 @@ export async function readDues(
       ),
     );
   }
-  return { dues, firstDay };
+  return dues;
 }
 
 /** Gross, incentives and signed arrears that no approved run has taken yet. */
@@ -158,11 +155,7 @@ export async function readUnrunWages(
   scope: Scope,
 ): Promise<UnrunWages> {
   const { currency } = context;
-  const { dues, firstDay } = await readDues(
-    context,
-    scope,
-    await readCompany(context),
-  );
+  const dues = await readDues(context, scope, await readCompany(context));
   const all = [...dues.values()];
   return {
     amount: totalOf(
@@ -170,6 +163,6 @@ export async function readUnrunWages(
       currency,
     ),
     workerCount: all.filter(isWorthALine).length,
-    firstDay,
+    firstDay: all.flatMap(due => due.firstDay ?? []).sort()[0] ?? null,
   };
 }

@@ -22,6 +22,7 @@ export interface WorkDone extends Work {
   incentives: Decimal;
   /** One for each time that it was raised. */
   flags: LineFlag[];
+  firstDay: Day | null;
 }
 
 export const noWork = (): WorkDone => ({
@@ -29,6 +30,7 @@ export const noWork = (): WorkDone => ({
   pieces: [],
   incentives: '0',
   flags: [],
+  firstDay: null,
 });
 
 const terms = {
@@ -49,7 +51,7 @@ export async function readWork(
   context: CompanyContext,
   filter: WorkFilter,
   workerIds?: readonly string[],
-): Promise<{ byWorker: Map<string, WorkDone>; firstDay: Day | null }> {
+): Promise<Map<string, WorkDone>> {
   const { tx } = context;
   const { workerId } = payTerms;
   const isWanted = (
@@ -130,15 +132,14 @@ export async function readWork(
   );
 
   const byWorker = new Map<string, WorkDone>();
-  let firstDay: Day | null = null;
   const workOf = (row: {
     workerId: string;
     firstDay: Day | null;
   }): WorkDone => {
     const work = byWorker.get(row.workerId) ?? noWork();
     byWorker.set(row.workerId, work);
-    if (!firstDay || (row.firstDay && row.firstDay < firstDay)) {
-      firstDay = row.firstDay;
+    if (!work.firstDay || (row.firstDay && row.firstDay < work.firstDay)) {
+      work.firstDay = row.firstDay;
     }
     return work;
   };
@@ -157,5 +158,5 @@ export async function readWork(
   for (const reward of rewards) {
     workOf(reward).incentives = reward.amount;
   }
-  return { byWorker, firstDay };
+  return byWorker;
 }

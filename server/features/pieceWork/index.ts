@@ -3,7 +3,7 @@ import { blankOnClose } from '../erasure';
 import { routes } from './handlers';
 import { pieceWork } from './tables';
 
-export { lockEarners, type Earner } from './lockEarners';
+export { lockEarners, lockRoll, type Earner } from './lockEarners';
 export { itemsAboveMeasured } from './queries';
 export { pieceWork } from './tables';
 export { pieceWorkWritten } from './writePieceWork';

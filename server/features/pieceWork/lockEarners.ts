@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '../../../core/domain/groupBy';
 import type { DatedPayTerms } from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
@@ -28,4 +28,18 @@ export async function lockEarners(
     row => row.workerId,
   );
   return rows.map(row => ({ ...row, terms: terms.get(row.id) ?? [] }));
+}
+
+/** The ids of all a project's workers, locked in the same order. */
+export async function lockRoll(
+  context: CompanyContext,
+  projectId: string,
+): Promise<string[]> {
+  const rows = await context.tx
+    .select({ id: workers.id })
+    .from(workers)
+    .where(owned(context, workers, eq(workers.projectId, projectId)))
+    .orderBy(workers.id)
+    .for('no key update');
+  return rows.map(row => row.id);
 }

@@ -50,7 +50,7 @@ export const progressEntries = pgTable(
     refersTo(table, table.partyId, parties),
     index().on(table.companyId, table.projectId, table.date, table.id),
     index().on(table.companyId, table.boqItemId),
-    index().on(table.companyId, table.partyId),
+    index().on(table.companyId, table.partyId, table.date),
   ],
 );
 

@@ -3,6 +3,7 @@ import type { ReconciledMaterial } from '../../../core/contracts/reconciliation'
 import { groupBy } from '../../../core/domain/groupBy';
 import { reconcileMaterial } from '../../../core/domain/reconciliation';
 import type { CompanyContext } from '../../shared/context';
+import { acrossCores } from '../../shared/database/acrossCores';
 import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
 import { parties } from '../parties';
 import { materials } from '../stock';
@@ -17,7 +18,9 @@ export async function reconcile(
 ): Promise<ReconciledMaterial[]> {
   const { tx, currency } = context;
   const { projectId, onlyMaterialId } = scope;
-  const { moved, work, charges } = await readFacts(context, scope);
+  const { moved, work, charges } = await acrossCores(context, () =>
+    readFacts(context, scope),
+  );
   const named = await tx
     .select({ id: parties.id, name: parties.name })
     .from(parties)

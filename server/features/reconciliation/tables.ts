@@ -1,5 +1,6 @@
 import {
   index,
+  jsonb,
   numeric,
   pgTable,
   text,
@@ -10,6 +11,7 @@ import {
   CHECK_OUTCOMES,
   CHECK_STAGES,
 } from '../../../core/domain/reconciliation';
+import type { ReceiptTrace } from '../../../core/domain/stockTrace';
 import {
   companyKey,
   companyOwned,
@@ -38,6 +40,21 @@ export const norms = pgTable(
     refersTo(table, table.materialId, materials).onDelete('cascade'),
     uniqueIndex().on(table.companyId, table.boqItemId, table.materialId),
     index().on(table.companyId, table.projectId),
+  ],
+);
+
+/** Where each receipt went, under the receipt's id. Read it only after `retrace`. */
+export const receiptTraces = pgTable(
+  'receipt_traces',
+  {
+    ...companyKey,
+    materialId: uuid().notNull(),
+    trace: jsonb().$type<ReceiptTrace>().notNull(),
+  },
+  table => [
+    ...companyOwned(table),
+    refersTo(table, table.materialId, materials).onDelete('cascade'),
+    index().on(table.companyId, table.materialId),
   ],
 );
 

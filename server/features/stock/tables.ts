@@ -47,11 +47,16 @@ export const materials = pgTable(
     lastMovedOn: date(),
     lastCountedOn: date(),
     isAlertRaised: boolean().notNull().default(false),
+    /** False from any movement until its receipts have been traced again. */
+    isTraced: boolean().notNull().default(false),
   },
   table => [
     ...companyOwned(table),
     refersTo(table, table.projectId, projects),
     index().on(table.companyId, table.projectId, table.name, table.id),
+    index('materials_untraced')
+      .on(table.companyId)
+      .where(sql`not ${table.isTraced}`),
   ],
 );
 
@@ -104,7 +109,7 @@ export const stockTransactions = pgTable(
       .on(table.companyId, table.vendorId)
       .where(sql`${table.vendorId} is not null`),
     index()
-      .on(table.companyId, table.toPartyId)
+      .on(table.companyId, table.toPartyId, table.date)
       .where(sql`${table.toPartyId} is not null`),
     index('stock_transactions_delivered')
       .on(

@@ -29,11 +29,12 @@ const givenFigure = (field: (typeof RUNNING_FIGURES)[number]): SQL =>
 const write = prepared('write_stock_movements', tx => {
   const figures = tx
     .update(materials)
-    .set(
-      Object.fromEntries(
+    .set({
+      ...Object.fromEntries(
         RUNNING_FIGURES.map(field => [field, givenFigure(field)]),
       ),
-    )
+      isTraced: false,
+    })
     .from(
       sql`(select ${sql.placeholder('materials')}::jsonb as by_id) as given`,
     )

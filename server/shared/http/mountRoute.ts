@@ -17,9 +17,11 @@ const UPLOADS_AT_ONCE = 2;
 
 function transactorFor(
   { database }: Services,
-  { operation }: Route,
+  { operation, mayWrite }: Route,
 ): Database['transact'] {
-  if (operation.method === 'GET' && 'cursor' in operation.input.shape) {
+  const isPage =
+    operation.method === 'GET' && 'cursor' in operation.input.shape;
+  if (isPage && !mayWrite) {
     return database.read;
   }
   // Reading a file takes long, so uploads queue for their turn before they take a connection.

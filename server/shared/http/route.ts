@@ -14,6 +14,8 @@ type ContextFor<Op extends Operation> = Op['access'] extends 'public'
 export interface Route {
   operation: Operation;
   handler(context: never, input: never): Promise<unknown>;
+  /** For a page that first brings stored figures up to date. Other pages are read-only. */
+  mayWrite?: boolean;
 }
 
 /** The handler runs signed in, in its role, with parsed input, inside one transaction. */

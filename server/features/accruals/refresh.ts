@@ -1,5 +1,5 @@
-import Big from 'big.js';
 import { sql } from 'drizzle-orm';
+import { isZero } from '../../../core/domain/decimal';
 import { toMoney } from '../../../core/domain/money';
 import { earnedOf } from '../../../core/domain/payroll';
 import { valueOfUnbilled } from '../../../core/domain/workOrders';
@@ -10,7 +10,7 @@ import { inCompany } from '../../shared/database/tenancy';
 import type { Job } from '../../shared/jobs';
 import { boqItems } from '../boq';
 import { readCompany } from '../companies';
-import { readDues } from '../payroll';
+import { isWorthALine, readDues } from '../payroll';
 import { workers } from '../workers';
 import { readItemWork } from '../workOrders';
 import { accruals, staleAccruals } from './tables';
@@ -40,7 +40,7 @@ async function figureWages(
   context: CompanyContext,
   { projectId, ids }: Subjects,
 ): Promise<Accrual[]> {
-  const { dues } = await readDues(
+  const dues = await readDues(
     context,
     { projectId, workerIds: ids },
     await readCompany(context),
@@ -49,6 +49,8 @@ async function figureWages(
     projectId,
     subjectId,
     amount: earnedOf(due, context.currency),
+    firstDay: due.firstDay,
+    isWorthALine: isWorthALine(due),
   }));
 }
 
@@ -58,12 +60,14 @@ async function figureMeasuredWork(
 ): Promise<Accrual[]> {
   const { currency } = context;
   const work = await readItemWork(context, { projectId, boqItemIds: ids });
-  return work.map(({ partyId, boqItemId, measuredQty, lines }) => ({
-    projectId,
-    partyId,
-    subjectId: boqItemId,
-    amount: toMoney(valueOfUnbilled(measuredQty, lines, currency), currency),
-  }));
+  return work
+    .map(({ partyId, boqItemId, measuredQty, lines }) => ({
+      projectId,
+      partyId,
+      subjectId: boqItemId,
+      amount: toMoney(valueOfUnbilled(measuredQty, lines, currency), currency),
+    }))
+    .filter(({ amount }) => !isZero(amount));
 }
 
 /**
@@ -96,11 +100,7 @@ export async function refreshAccruals(context: CompanyContext): Promise<void> {
   await tx
     .delete(accruals)
     .where(owned(context, accruals, amongIds(accruals.subjectId, stale)));
-  await insertMany(
-    context,
-    accruals,
-    fresh.flat().filter(({ amount }) => !Big(amount).eq(0)),
-  );
+  await insertMany(context, accruals, fresh.flat());
 }
 
 /** So that no reader has more than a minute of the site's writes to take in. */

@@ -1,13 +1,9 @@
 import { eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { lessOnAccount, type Unbilled } from '../../../core/domain/bills';
 import type { Decimal } from '../../../core/domain/decimal';
-import { groupBy } from '../../../core/domain/groupBy';
-import { toMoney, totalOf } from '../../../core/domain/money';
-import { valueOfUnbilled } from '../../../core/domain/workOrders';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, eqIfGiven, owned } from '../../shared/database/records';
 import { isAcceptedIn, stockSums } from '../stock';
-import { readItemWork, workOrders } from '../workOrders';
+import { workOrders } from '../workOrders';
 import { bills } from './tables';
 
 interface Scope {
@@ -67,32 +63,4 @@ export async function readOpenSums(
     ) as parts("partyId", orders, receipts, on_account)
     group by "partyId"`);
   return rows;
-}
-
-type PartyUnbilled = Unbilled & Pick<OpenSums, 'partyId' | 'onAccount'>;
-
-/** What each party has yet to bill on a project, after what they have billed on account. */
-export async function readUnbilled(
-  context: CompanyContext,
-  scope: Scope,
-): Promise<PartyUnbilled[]> {
-  const { currency } = context;
-  const sums = await readOpenSums(context, scope);
-  const workOf = groupBy(
-    await readItemWork(context, scope),
-    work => work.partyId,
-  );
-  return sums.map(({ partyId, onAccount, ...gross }) => {
-    const measured = totalOf(
-      (workOf.get(partyId) ?? []).map(({ measuredQty, lines }) =>
-        valueOfUnbilled(measuredQty, lines, currency),
-      ),
-      currency,
-    );
-    return {
-      partyId,
-      onAccount: toMoney(onAccount, currency),
-      ...lessOnAccount({ ...gross, measured }, onAccount, currency),
-    };
-  });
 }
