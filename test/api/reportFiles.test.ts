@@ -150,3 +150,17 @@ test('a PDF past its limit is refused by name, and the CSV still comes', async (
   expect(problem.detail).toContain('20,000');
   expect((await csvOf(site.admin, asked)).rows).toHaveLength(20002);
 });
+
+test.each([
+  ['INR', '1234567.5', /₹12,34,567\.50/],
+  ['KWD', '1234567.505', /KWD\s1,234,567\.505/],
+])(
+  'in %s, an amount can be copied whole from a PDF',
+  async (currency, amount, written) => {
+    const site = await newLedger({ currency });
+    await site.debit(amount);
+    expect((await pdfOf(site.admin, request(site, 'ledger'))).text).toMatch(
+      written,
+    );
+  },
+);

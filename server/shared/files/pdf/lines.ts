@@ -3,14 +3,22 @@ import { isShaped, runsOf } from './runs';
 
 type Pdf = PDFKit.PDFDocument;
 
+interface Piece {
+  text: string;
+  font: string;
+  width: number;
+  wordSpacing: number;
+}
+
 /** A line that is ready to draw. Its widths are for type of size 1. */
 interface SetLine {
   width: number;
   isShaped: boolean;
-  pieces: { text: string; font: string; width: number; wordSpacing: number }[];
+  pieces: Piece[];
 }
 
-const FIGURE = /^−?[\p{Sc}A-Z]{0,4}\d[\d.,]{2,}$/u;
+const FIGURE = /^\D{0,6}\d[\d\s.,’]{2,}\D{0,5}$/;
+const FROM_A_SPACE = /(\s\D*)/;
 const TWO_DIGITS = /\D*\d{0,2}/g;
 const MOST_REMEMBERED = 5000;
 
@@ -18,21 +26,33 @@ const fontOf = (name: string): string => `assets/pdf-fonts/NotoSans${name}.ttf`;
 const REGULAR = fontOf('-Regular');
 const BOLD = fontOf('-SemiBold');
 
-function piecesOf(pdf: Pdf, line: string, main: string): SetLine['pieces'] {
-  // pdfkit shapes each new word, slowly. No two amounts are alike, so each is set as short words with no gaps.
-  if (FIGURE.test(line)) {
-    const words = line.match(TWO_DIGITS)!.filter(Boolean);
-    const text = words.join(' ');
-    const wordSpacing = -pdf.font(main, 1).widthOfString(' ');
-    const width = words.reduce((sum, word) => sum + pdf.widthOfString(word), 0);
-    return [{ text, font: main, width, wordSpacing }];
-  }
-  return runsOf(line).map(({ text, script }) => {
-    const font = script ? fontOf(`${script}-Regular`) : main;
-    const width = pdf.font(font, 1).widthOfString(text);
-    return { text, font, width, wordSpacing: 0 };
-  });
+const plainPiece = (pdf: Pdf, text: string, font: string): Piece => ({
+  text,
+  font,
+  width: pdf.font(font, 1).widthOfString(text),
+  wordSpacing: 0,
+});
+
+/** pdfkit shapes each new word, slowly. No two amounts are alike, so each is set as short words with no gaps. */
+function digitsPiece(pdf: Pdf, digits: string, font: string): Piece {
+  const words = digits.match(TWO_DIGITS)!.filter(Boolean);
+  const spaced = plainPiece(pdf, words.join(' '), font);
+  const wordSpacing = -pdf.widthOfString(' ');
+  const width = spaced.width + (words.length - 1) * wordSpacing;
+  return { ...spaced, width, wordSpacing };
 }
+
+const piecesOf = (pdf: Pdf, line: string, font: string): Piece[] =>
+  FIGURE.test(line) && !isShaped(line)
+    ? line
+        .split(FROM_A_SPACE)
+        .filter(Boolean)
+        .map(part =>
+          (/^\s/.test(part) ? plainPiece : digitsPiece)(pdf, part, font),
+        )
+    : runsOf(line).map(({ text, script }) =>
+        plainPiece(pdf, text, script ? fontOf(`${script}-Regular`) : font),
+      );
 
 /** A table repeats its dates, names and marks, and each cell is measured before it is drawn. */
 const setLines = new WeakMap<Pdf, Map<string, SetLine>[]>();
