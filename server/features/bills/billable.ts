@@ -122,7 +122,7 @@ export async function listBillable(
   const ratesOf = new Map(latest.map(bill => [bill.partyId, bill]));
   return {
     items: sources
-      .sort((a, b) => Big(b.amount).cmp(a.amount))
+      .sort((a, b) => Big(b.amount).cmp(a.amount) || a.id.localeCompare(b.id))
       .map(source => ({
         ...source,
         taxPct: null,
