@@ -9,6 +9,9 @@ import type { Job } from '../../shared/jobs';
 import { isStanding, materials, stockTransactions } from '../stock';
 import { receiptTraces } from './tables';
 
+/** Keeps a run well inside its minute. */
+const MOST_IN_A_RUN = 300;
+
 const { materialId, kind, purpose, qualityGrade } = stockTransactions;
 const { id, qty, date, toPartyId, boqItemId } = stockTransactions;
 
@@ -86,7 +89,8 @@ export const retraceMoved: Job<unknown> = {
       tx
         .select({ companyId: materials.companyId, id: materials.id })
         .from(materials)
-        .where(not(materials.isTraced)),
+        .where(not(materials.isTraced))
+        .limit(MOST_IN_A_RUN),
     );
     for (const material of moved) {
       await inCompany(services, material.companyId, context =>
