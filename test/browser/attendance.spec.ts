@@ -235,3 +235,47 @@ test('the admin’s view of all sites follows marks as they arrive', async ({
   await expect(shown(page, '1 of 2 in')).toBeVisible();
   await expect(counter(page, 'Wage cost')).toContainText('₹1,100.00');
 });
+
+test('arrows move between a worker’s choices, and only the space bar marks', async ({
+  page,
+}) => {
+  const site = await siteWith(1);
+  const [worker] = site.crew;
+  await signIn(page, site.supervisor);
+  await pill(page, worker, 'Present').focus();
+  for (const key of ['ArrowRight', 'ArrowRight', 'ArrowRight', 'ArrowLeft']) {
+    await page.keyboard.press(key);
+  }
+  await expect(pill(page, worker, 'Half')).toBeFocused();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await page.keyboard.press('Space');
+  await expect(pill(page, worker, 'Half')).toBeChecked();
+});
+
+test('a press that slides off a tab opens nothing and asks for no location', async ({
+  page,
+}) => {
+  const site = await siteWith(1);
+  const [worker] = site.crew;
+  await page.addInitScript(`
+    const locate = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
+    window.searches = 0;
+    navigator.geolocation.getCurrentPosition = (...given) => { window.searches++; locate(...given); };`);
+  await signIn(page, site.admin);
+  await page.getByRole('tab', { name: 'Workforce' }).hover();
+  const before = await page.evaluate(
+    '[location.href, history.length, searches]',
+  );
+  await page.mouse.down();
+  await page.mouse.move(5, 5);
+  await page.mouse.up();
+  await page.getByText(worker.name).waitFor({ state: 'attached' });
+  await expect(page.getByText(worker.name)).toBeHidden();
+  expect(
+    await page.evaluate('[location.href, history.length, searches]'),
+  ).toEqual(before);
+
+  await openTab(page, 'Workforce');
+  await mark(page, worker, 'Present');
+  expect(await page.evaluate('searches')).toBeGreaterThan(before[2]);
+});

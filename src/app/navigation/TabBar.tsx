@@ -28,17 +28,19 @@ function useIsKeyboardUp(): boolean {
 interface TabButtonProps {
   tab: Tab;
   isCurrent: boolean;
+  onPrepare(tab: Tab): void;
   onOpen(tab: Tab): void;
 }
 
 const TabButton = memo(
-  ({ tab, isCurrent, onOpen }: TabButtonProps): ReactElement => {
+  ({ tab, isCurrent, onPrepare, onOpen }: TabButtonProps): ReactElement => {
     const { t } = useTranslation();
     const tone = isCurrent ? 'accent' : 'muted';
     return (
       <Touchable
         role={TAB_ROLE}
         aria-selected={isCurrent}
+        onPressIn={() => onPrepare(tab)}
         onPress={() => onOpen(tab)}
         className="h-[60px] flex-1 items-center justify-center gap-0.5 web:-outline-offset-2"
       >
@@ -57,13 +59,20 @@ const TabButton = memo(
 );
 
 export function TabBar({
-  state: { routes, index },
+  state: { routes, index, history },
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement | null {
   const open = useLatest((tab: Tab) =>
     navigation.navigate(tab, undefined, { merge: true }),
   );
+  // A tab's first drawing starts while the finger is still down.
+  const prepare = useLatest((tab: Tab) => {
+    const route = routes.find(({ name }) => name === tab);
+    if (!history.some(({ key }) => key === route?.key)) {
+      navigation.preload(tab, route?.params);
+    }
+  });
   return useIsKeyboardUp() ? null : (
     <View
       role="tablist"
@@ -75,6 +84,7 @@ export function TabBar({
           key={key}
           tab={name as Tab}
           isCurrent={at === index}
+          onPrepare={prepare}
           onOpen={open}
         />
       ))}

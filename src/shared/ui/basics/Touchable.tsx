@@ -10,6 +10,33 @@ interface Props extends Omit<PressableProps, 'onPress'> {
 // There the pressed look comes from CSS, so Pressable's own redraw can wait for the press to be answered.
 const IN_A_BROWSER = Platform.select<object>({ web: { delayPressOut: 300 } });
 
+// A browser would otherwise tell of a press 50 ms late.
+const AT_ONCE = Platform.select<object>({ web: { delayPressIn: 0 } });
+
+const NEIGHBOURS: Record<
+  string,
+  'previousElementSibling' | 'nextElementSibling'
+> = {
+  ArrowLeft: 'previousElementSibling',
+  ArrowRight: 'nextElementSibling',
+};
+
+/** A browser gives choices and tabs neither the space bar nor the arrows. An arrow only moves, since choosing can mark a worker. */
+function answerKey(event: KeyboardEvent, onPress?: () => void): void {
+  const control = event.currentTarget as HTMLElement;
+  // With Alt or Command, an arrow means Back or Forward.
+  const side =
+    event.altKey || event.metaKey ? undefined : NEIGHBOURS[event.key];
+  const neighbour = side && (control[side] as HTMLElement | null);
+  if (event.key === ' ') {
+    event.preventDefault();
+    onPress?.();
+  } else if (neighbour && neighbour.role === control.role) {
+    event.preventDefault();
+    neighbour.focus();
+  }
+}
+
 /** What every control is built on: a role, a pressed look and keyboard use. */
 export function Touchable({
   role = 'button',
@@ -18,18 +45,12 @@ export function Touchable({
   pressedLook = 'active:opacity-70',
   ...rest
 }: Props): ReactElement {
-  // In a browser the space bar presses buttons only; choices and tabs need it too.
-  const spaceBar =
+  const keys =
     Platform.OS === 'web' &&
     role !== 'button' &&
     !rest.disabled &&
     ({
-      onKeyDown: (event: KeyboardEvent): void => {
-        if (event.key === ' ') {
-          event.preventDefault();
-          onPress?.();
-        }
-      },
+      onKeyDown: (event: KeyboardEvent) => answerKey(event, onPress),
     } as object);
   return (
     <Pressable
@@ -37,7 +58,8 @@ export function Touchable({
       className={`${pressedLook} ${className}`}
       onPress={() => onPress?.()}
       {...IN_A_BROWSER}
-      {...spaceBar}
+      {...(rest.onPressIn && AT_ONCE)}
+      {...keys}
       {...rest}
     />
   );
