@@ -6,7 +6,12 @@ export { BoqItemField } from './components/BoqItemField';
 export { BoqItemPicker } from './components/BoqItemPicker';
 export { BoqItemSheet } from './components/BoqItemSheet';
 export { BoqItemSummary } from './components/BoqItemSummary';
-export { useBoqItem, useBoqItems, useServerItem } from './hooks/useBoqItems';
+export {
+  useBoqItem,
+  useBoqItems,
+  useServerItem,
+  useServerItems,
+} from './hooks/useBoqItems';
 
 export const boqSlice: AppSlice = {
   sections: [

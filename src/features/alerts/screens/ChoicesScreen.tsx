@@ -5,6 +5,7 @@ import {
 } from '../../../../core/contracts/alerts';
 import { useTranslation } from '../../../shared/application/translation';
 import {
+  BelowTheFold,
   DetailHeader,
   Loaded,
   Notice,
@@ -58,7 +59,9 @@ export function ChoicesScreen(): ReactElement {
                     text={t('alerts.choices.unconfirmed')}
                   />
                 )}
-                {switches(choices, 'shouldMail')}
+                <BelowTheFold after={1}>
+                  {switches(choices, 'shouldMail')}
+                </BelowTheFold>
               </Section>
               {vm.hasSecurityAlerts && (
                 <Notice tone="neutral" text={t('alerts.choices.security')} />

@@ -49,7 +49,7 @@ export function SitesTodayScreen(): ReactElement {
               </Grid>
             </Section>
             <Section title={t('attendance.sites.bySite')}>
-              <Grid columns={{ phone: 1, desk: 2 }}>
+              <Grid columns={{ phone: 1, desk: 2 }} rowsInSight={1}>
                 {sites.map(site => (
                   <SiteCard key={site.projectId} site={site} />
                 ))}

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { SCORES_OF } from '../../../../core/domain/scores';
 import { useTranslation } from '../../../shared/application/translation';
-import { Grid, HeroBanner, Loaded, ScrollBody } from '../../../shared/ui';
+import {
+  BelowTheFold,
+  Grid,
+  HeroBanner,
+  Loaded,
+  ScrollBody,
+} from '../../../shared/ui';
 import type { ProfileViewModel } from '../hooks/useProfile';
 import { useProfileTexts } from '../hooks/useProfileTexts';
 import { RecentDays } from './RecentDays';
@@ -32,7 +38,9 @@ export function ProfileBody({ vm }: { vm: ProfileViewModel }): ReactElement {
                 <ScoreCard key={name} profile={profile} name={name} />
               ))}
             </Grid>
-            <RecentDays profile={profile} onOpenNote={vm.openNote} />
+            <BelowTheFold>
+              <RecentDays profile={profile} onOpenNote={vm.openNote} />
+            </BelowTheFold>
           </>
         )}
       </Loaded>

@@ -56,7 +56,7 @@ export function ProfilesScreen(): ReactElement {
           </Toolbar>
         )
       }
-      rowsInSight={4}
+      rowsInSight={3}
       empty={{
         icon: Gauge,
         title: t('profiles.emptyTitle'),

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Loadable } from '../../../shared/application/loadable';
 import {
+  BelowTheFold,
   RowCard,
   Section,
   Spinner,
@@ -28,9 +29,11 @@ export function ItemPanel({
   return (
     <View className={`lg:flex-1 ${action ? '' : 'lg:pt-1'}`}>
       <Section title={title} action={action}>
-        {data?.map(row => (
-          <RowCard key={row.id} {...row} />
-        ))}
+        <BelowTheFold after={2}>
+          {data?.map(row => (
+            <RowCard key={row.id} {...row} />
+          ))}
+        </BelowTheFold>
         {data?.length === 0 && <Text tone="muted">{emptyText}</Text>}
         {!data &&
           (problem ? <Text tone="muted">{problem.detail}</Text> : <Spinner />)}

@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import type { Destination } from '../../../../core/domain/stock';
-import { useBoqItems } from '../../boq';
+import { findById } from '../../../shared/application/findById';
+import { useServerItems } from '../../boq';
 import { useFirms } from '../../parties';
 
 interface Place extends Destination {
@@ -12,21 +12,15 @@ interface Place extends Destination {
 /** Names a movement's vendor, contractor and BOQ item from what the device holds. */
 export function usePlaceNames(): (place: Place) => string {
   const { data: firms } = useFirms();
-  const { data: items } = useBoqItems();
-  const names = useMemo(
-    () =>
-      new Map<unknown, string>([
-        ...(firms ?? []).map(({ id, name }) => [id, name] as const),
-        ...(items ?? []).map(item => [item.id, itemTitle(item)] as const),
-      ]),
-    [firms, items],
-  );
-  return ({ vendorId, toPartyId, toPartyName, boqItemId }) =>
-    [
-      names.get(vendorId),
-      toPartyName ?? names.get(toPartyId),
-      names.get(boqItemId),
+  const { data: items } = useServerItems();
+  return ({ vendorId, toPartyId, toPartyName, boqItemId }) => {
+    const item = findById(items, boqItemId);
+    return [
+      findById(firms, vendorId)?.name,
+      toPartyName ?? findById(firms, toPartyId)?.name,
+      item && itemTitle(item),
     ]
       .filter(Boolean)
       .join(' · ');
+  };
 }

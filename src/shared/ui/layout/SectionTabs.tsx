@@ -15,12 +15,15 @@ import { Sheet } from '../dialogs/Sheet';
 import { useDisclosure } from '../dialogs/useDisclosure';
 import type { ChipsProps } from '../inputs/Chips';
 import { OptionRow } from '../inputs/OptionRow';
+import { useIsDesk } from '../theme/windowShape';
+import { BelowTheFold } from './BelowTheFold';
 import { useGutter } from './gutter';
 import { SectionTab } from './SectionTab';
 
 /** The row's last gutter, which may lie out of sight with no tab in it. */
 const END_SLACK = 24;
 const MENU_WIDTH = 48;
+const TABS_IN_SIGHT = 5;
 
 export function SectionTabs<Value>({
   options,
@@ -30,6 +33,7 @@ export function SectionTabs<Value>({
 }: ChipsProps<Value>): ReactElement {
   const { t } = useTranslation();
   const gutter = useGutter();
+  const isDesk = useIsDesk();
   const row = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<number, number>>({});
   const [width, setWidth] = useState(Infinity);
@@ -77,17 +81,19 @@ export function SectionTabs<Value>({
           aria-label={label}
           className={`flex-row gap-6 ${gutter.inset}`}
         >
-          {options.map((option, index) => (
-            <SectionTab
-              key={String(option.value)}
-              index={index}
-              label={option.label}
-              count={option.count}
-              isChosen={index === chosen}
-              onChoose={choose}
-              onPlaced={place}
-            />
-          ))}
+          <BelowTheFold after={isDesk ? options.length : TABS_IN_SIGHT}>
+            {options.map((option, index) => (
+              <SectionTab
+                key={String(option.value)}
+                index={index}
+                label={option.label}
+                count={option.count}
+                isChosen={index === chosen}
+                onChoose={choose}
+                onPlaced={place}
+              />
+            ))}
+          </BelowTheFold>
         </View>
       </ScrollView>
       {hasMore && (
