@@ -5,7 +5,7 @@ import { readUnrunWages } from '../payroll';
 import { readAccruedWages } from './readAccrued';
 import { refreshStaleAccruals } from './refresh';
 
-export { readAccruedWages, readUnbilled } from './readAccrued';
+export { readAccrued, readUnbilled } from './readAccrued';
 
 export const accrualsSlice: ServerSlice = {
   routes: [

@@ -59,12 +59,28 @@ export async function readUnbilled(
   }));
 }
 
+async function sumWages(
+  context: CompanyContext,
+  projectId: string,
+): Promise<UnrunWages> {
+  const wages = await one(selectWages(context, { projectId }));
+  return { ...wages, amount: toMoney(wages.amount, context.currency) };
+}
+
 /** All of a project's wages that no approved run has taken yet. */
 export async function readAccruedWages(
   context: CompanyContext,
   projectId: string,
 ): Promise<UnrunWages> {
   await refreshAccruals(context);
-  const wages = await one(selectWages(context, { projectId }));
-  return { ...wages, amount: toMoney(wages.amount, context.currency) };
+  return sumWages(context, projectId);
 }
+
+/** Both of those, after a single refresh. */
+export const readAccrued = async (
+  context: CompanyContext,
+  projectId: string,
+): Promise<{ unbilled: PartyUnbilled[]; wages: UnrunWages }> => ({
+  unbilled: await readUnbilled(context, { projectId }),
+  wages: await sumWages(context, projectId),
+});

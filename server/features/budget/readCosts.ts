@@ -7,7 +7,7 @@ import {
 } from '../../../core/domain/cost';
 import type { CompanyContext } from '../../shared/context';
 import { amongIds, one, owned } from '../../shared/database/records';
-import { readAccruedWages, readUnbilled } from '../accruals';
+import { readAccrued } from '../accruals';
 import { parties } from '../parties';
 import type { ProjectRow } from '../projects';
 import {
@@ -32,8 +32,7 @@ async function readUnposted(
   context: CompanyContext,
   projectId: string,
 ): Promise<CostFact[]> {
-  const unbilled = await readUnbilled(context, { projectId });
-  const wages = await readAccruedWages(context, projectId);
+  const { unbilled, wages } = await readAccrued(context, projectId);
   const partyIds = unbilled.map(party => party.partyId);
   const firms = await context.tx
     .select({ id: parties.id, type: parties.type })

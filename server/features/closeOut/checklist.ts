@@ -11,7 +11,7 @@ import { sum, type Numeric } from '../../../core/domain/decimal';
 import { totalOf } from '../../../core/domain/money';
 import type { CompanyContext } from '../../shared/context';
 import { owned } from '../../shared/database/records';
-import { readAccruedWages, readUnbilled } from '../accruals';
+import { readAccrued } from '../accruals';
 import { readOpenAdvances } from '../advances';
 import { readUndecided } from '../approvalQueue';
 import { boqItems } from '../boq';
@@ -58,8 +58,7 @@ export async function readChecks(
     count: amounts.filter(amount => !Big(amount).eq(0)).length,
     amount: totalOf(amounts, currency),
   });
-  const unbilled = await readUnbilled(context, { projectId });
-  const wages = await readAccruedWages(context, projectId);
+  const { unbilled, wages } = await readAccrued(context, projectId);
   const advances = await readOpenAdvances(context, projectId);
   const standings = await tx
     .select()
