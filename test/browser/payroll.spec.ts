@@ -10,7 +10,7 @@ import {
   signIn,
   submit,
 } from '../support/browser';
-import { newPayroll, ON_PIECE_RATE } from '../support/payroll';
+import { day, newPayroll, ON_PIECE_RATE } from '../support/payroll';
 
 async function approve(page) {
   await press(page, 'Approve');
@@ -91,6 +91,28 @@ test('a supervisor logs piece work offline, is warned, and corrects it later', a
   });
   await expect(shown(page, '12 m³')).toBeVisible();
   expect(await site.earnings(plasterer)).toMatchObject({ earned: '840.00' });
+});
+
+test('an incentive dated in an earlier month is split by that month’s days', async ({
+  page,
+}) => {
+  const site = await newPayroll();
+  const contractorId = (await site.addParty()).id;
+  const anil = await site.hire({ name: 'Anil', contractorId });
+  await site.hire({ name: 'Bala', contractorId });
+  await site.mark(anil, 1);
+  await signIn(page, site.admin, 'workforce/incentives');
+  await press(page, 'Give incentive');
+  await page.getByRole('radio', { name: 'A gang' }).click();
+  await choose(page, 'Contractor’s gang', 'Contractor A');
+  await page.getByRole('radio', { name: 'By days worked' }).click();
+  await submit(
+    page,
+    'Give incentive',
+    { Amount: '1000', Reason: 'Slab cast early', Date: day(1) },
+    'Give incentive',
+  );
+  expect(await site.earnings(anil)).toMatchObject({ earned: '1800.00' });
 });
 
 test('an advance and a gang’s incentive show on the worker’s page', async ({

@@ -21,6 +21,7 @@ export const incentives = {
     days: 'By days worked',
   },
   from: 'Count days from',
+  fromHint: 'Left empty, from the first of the incentive’s month.',
   shares: 'Shares',
   dateHint: 'The payroll run that covers this day pays it.',
   lumpSumHint:

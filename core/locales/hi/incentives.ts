@@ -23,6 +23,7 @@ export const incentives: typeof english.incentives = {
     days: 'काम के दिनों से',
   },
   from: 'दिन कब से गिनें',
+  fromHint: 'खाली छोड़ें तो प्रोत्साहन वाले महीने की पहली तारीख से।',
   shares: 'हिस्से',
   dateHint: 'जिस पेरोल में यह दिन आता है, वही इसका भुगतान करेगा।',
   lumpSumHint:

@@ -66,7 +66,13 @@ function RecipientFields({ vm }: { vm: GiveIncentiveViewModel }): ReactElement {
         }))}
       />
       {isByDays && (
-        <DateField name="from" label={t('incentives.from')} latest={vm.today} />
+        <DateField
+          isOptional
+          name="from"
+          label={t('incentives.from')}
+          hint={t('incentives.fromHint')}
+          latest={vm.today}
+        />
       )}
     </>
   );

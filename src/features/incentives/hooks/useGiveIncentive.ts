@@ -1,5 +1,5 @@
 import { incentiveApi } from '../../../../core/contracts/incentives';
-import { periodAround, type Day } from '../../../../core/domain/calendar';
+import type { Day } from '../../../../core/domain/calendar';
 import { groupBy } from '../../../../core/domain/groupBy';
 import {
   useProject,
@@ -48,7 +48,6 @@ export function useGiveIncentive(): GiveIncentiveViewModel {
       to: 'workerId',
       date: today,
       split: 'equal',
-      from: periodAround(today, 'month').from,
     },
     toInput: ({
       projectId,
