@@ -42,7 +42,7 @@ const TabButton = memo(
         aria-selected={isCurrent}
         onPressIn={() => onPrepare(tab)}
         onPress={() => onOpen(tab)}
-        className="h-[60px] flex-1 items-center justify-center gap-0.5 web:-outline-offset-2"
+        className="h-[60px] flex-1 items-center justify-center gap-0.5 web:select-none web:-outline-offset-2"
       >
         <Icon icon={TAB_ICONS[tab]} size={24} tone={tone} />
         <Text

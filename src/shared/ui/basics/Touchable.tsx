@@ -34,6 +34,7 @@ function answerKey(event: KeyboardEvent, onPress?: () => void): void {
   } else if (neighbour && neighbour.role === control.role) {
     event.preventDefault();
     neighbour.focus();
+    neighbour.scrollIntoView({ block: 'nearest', inline: 'nearest' });
   }
 }
 
