@@ -5,6 +5,7 @@ import { payrollApi } from '../../core/contracts/payroll';
 import { profileApi } from '../../core/contracts/profiles';
 import { progressApi } from '../../core/contracts/progress';
 import { stockApi } from '../../core/contracts/stock';
+import { stockCountApi } from '../../core/contracts/stockCounts';
 import { daysAgo, newCompany, today } from '../support/company';
 import { siteWithContractor } from '../support/fieldNotes';
 import { newStore } from '../support/stock';
@@ -17,6 +18,23 @@ const listed = async ({ admin, projectId }) =>
   (await admin.call(profileApi.list, { projectId })).items;
 
 describe('profiles', () => {
+  it('does not show a count’s difference as the wastage of whoever made a late entry', async () => {
+    const store = await newStore();
+    const storekeeper = await store.addMember('storekeeper');
+    await store.move('receive', '50', { date: daysAgo(9) });
+    await store.admin.call(
+      stockCountApi.approve,
+      await store.count('50', daysAgo(2)),
+    );
+    await storekeeper.call(
+      stockApi.record,
+      store.entry('receive', '10', { date: daysAgo(5) }),
+    );
+    expect((await profileOf(store, storekeeper.user.id)).recent).toMatchObject([
+      { kind: 'receive', qty: '10' },
+    ]);
+  });
+
   it('judges punctuality by the site’s clock when a mark was captured, not when it was synced', async () => {
     const site = await newCompany();
     const { admin, projectId } = site;

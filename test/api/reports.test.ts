@@ -119,6 +119,9 @@ test('stock runs from opening to closing, and its cost is the admin’s alone', 
     'Closing value': '44000.00',
   });
   expect(
+    (await csvOf(admin, request(store, 'daily', period))).rows.at(-1),
+  ).toMatchObject({ Record: 'Count difference', Quantity: '-3' });
+  expect(
     (await csvOf(admin, request(store, 'reconciliation', period))).rows[0],
   ).toMatchObject({
     Received: '150',

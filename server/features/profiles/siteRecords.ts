@@ -104,7 +104,7 @@ export function siteRecords(site: ScoredSite, only?: Participant): SQL {
     from ${pieceWork} where ${isScored} and qty > 0 and ${concerns(only, isForCrew)}
     union all
     select case quality_grade when 'reject' then 'reject' else kind end, date, coalesce(vendor_id, to_party_id), created_by, material_id, qty, 1
-    from ${stockTransactions} where ${isScored} and ${isStanding} and ${concerns(only, isFromOrTo)}
+    from ${stockTransactions} where ${isScored} and ${isStanding} and purpose is distinct from 'count' and ${concerns(only, isFromOrTo)}
     union all
     select 'note', ${capturedOn}, party_id, created_by, id, null, 1
     from ${fieldNotes} where ${isOnSite(site)} and captured_at >= ${midnights[0]} and ${concerns(only, isForParty)}

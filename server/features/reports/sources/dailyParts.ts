@@ -7,6 +7,7 @@ import { toQuantity, type Decimal } from '../../../../core/domain/decimal';
 import { itemTitle } from '../../../../core/domain/itemTitle';
 import { daysWorked } from '../../../../core/domain/payroll';
 import type { ReportRow } from '../../../../core/domain/reportColumns';
+import { storeChange } from '../../../../core/domain/stock';
 import type { CompanyContext } from '../../../shared/context';
 import { attendance, tallyColumns } from '../../attendance';
 import { boqItems } from '../../boq';
@@ -124,7 +125,7 @@ const stock = partOf(
       unit: materials.unit,
     };
     return context.tx
-      .select({ ...alike, quantity: movementTotals.qty })
+      .select({ ...alike, qty: movementTotals.qty })
       .from(stockTransactions)
       .innerJoin(materials, eq(materials.id, stockTransactions.materialId))
       .where(datedIn(context, stockTransactions, scope, isStanding))
@@ -142,7 +143,7 @@ const stock = partOf(
     party: row.vendorId ?? row.toPartyId,
     record: headOf(row),
     description: row.description,
-    quantity: row.quantity,
+    quantity: row.purpose === 'count' ? toQuantity(storeChange(row)) : row.qty,
     unit: row.unit,
   }),
 );
