@@ -1,3 +1,4 @@
+import { fontOf, type Font } from './fonts';
 import type { TextStyle } from './look';
 import { isShaped, runsOf } from './runs';
 
@@ -5,7 +6,7 @@ type Pdf = PDFKit.PDFDocument;
 
 interface Piece {
   text: string;
-  font: string;
+  font: Font;
   width: number;
   wordSpacing: number;
 }
@@ -22,11 +23,7 @@ const FROM_A_SPACE = /(\s\D*)/;
 const TWO_DIGITS = /\D*\d{0,2}/g;
 const MOST_REMEMBERED = 5000;
 
-const fontOf = (name: string): string => `assets/pdf-fonts/NotoSans${name}.ttf`;
-const REGULAR = fontOf('-Regular');
-const BOLD = fontOf('-SemiBold');
-
-const plainPiece = (pdf: Pdf, text: string, font: string): Piece => ({
+const plainPiece = (pdf: Pdf, text: string, font: Font): Piece => ({
   text,
   font,
   width: pdf.font(font, 1).widthOfString(text),
@@ -34,24 +31,27 @@ const plainPiece = (pdf: Pdf, text: string, font: string): Piece => ({
 });
 
 /** pdfkit shapes each new word, slowly. No two amounts are alike, so each is set as short words with no gaps. */
-function digitsPiece(pdf: Pdf, digits: string, font: string): Piece {
+function digitsPiece(pdf: Pdf, digits: string, font: Font): Piece {
   const words = digits.match(TWO_DIGITS)!.filter(Boolean);
-  const spaced = plainPiece(pdf, words.join(' '), font);
-  const wordSpacing = -pdf.widthOfString(' ');
-  const width = spaced.width + (words.length - 1) * wordSpacing;
-  return { ...spaced, width, wordSpacing };
+  const wordSpacing = -pdf.font(font, 1).widthOfString(' ');
+  const width = words.reduce((sum, word) => sum + pdf.widthOfString(word), 0);
+  return { text: words.join(' '), font, width, wordSpacing };
 }
 
-const piecesOf = (pdf: Pdf, line: string, font: string): Piece[] =>
+const piecesOf = (pdf: Pdf, line: string, isBold?: boolean): Piece[] =>
   FIGURE.test(line) && !isShaped(line)
     ? line
         .split(FROM_A_SPACE)
         .filter(Boolean)
         .map(part =>
-          (/^\s/.test(part) ? plainPiece : digitsPiece)(pdf, part, font),
+          (/^\s/.test(part) ? plainPiece : digitsPiece)(
+            pdf,
+            part,
+            fontOf(undefined, isBold),
+          ),
         )
     : runsOf(line).map(({ text, script }) =>
-        plainPiece(pdf, text, script ? fontOf(`${script}-Regular`) : font),
+        plainPiece(pdf, text, fontOf(script, isBold)),
       );
 
 /** A table repeats its dates, names and marks, and each cell is measured before it is drawn. */
@@ -64,7 +64,7 @@ function setLine(pdf: Pdf, text: string, { isBold }: TextStyle): SetLine {
   const known = setLines.get(pdf)![isBold ? 1 : 0]!;
   let line = known.get(text);
   if (!line) {
-    const pieces = piecesOf(pdf, text, isBold ? BOLD : REGULAR);
+    const pieces = piecesOf(pdf, text, isBold);
     const width = pieces.reduce((sum, piece) => sum + piece.width, 0);
     line = { width, pieces, isShaped: isShaped(text) };
     if (known.size >= MOST_REMEMBERED) {
