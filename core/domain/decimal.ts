@@ -10,6 +10,7 @@ export const QUANTITY_DECIMALS = 6;
 export const NUMBER_LIMIT = '1e15';
 
 const ZERO = Big(0);
+const HUNDRED = Big(100);
 
 /** A Big never changes, so it needs no copy. Most figures on a line are zero, which needs no parsing. */
 function asBig(value: Numeric): Big {
@@ -28,6 +29,11 @@ export function sum(values: Iterable<Numeric>): Big {
     }
   }
   return total;
+}
+
+export function less(value: Numeric, part: Numeric): Big {
+  const taken = asBig(part);
+  return taken === ZERO ? asBig(value) : asBig(value).minus(taken);
 }
 
 export const isZero = (value: Numeric): boolean => asBig(value).eq(ZERO);
@@ -66,4 +72,6 @@ export function divideTo(value: Big, by: Numeric, decimals: number): Big {
 
 /** `part` as a percentage of `whole`, or null with nothing under the line. */
 export const percentage = (part: Numeric, whole: Numeric): Decimal | null =>
-  isZero(whole) ? null : divideTo(asBig(part).times(100), whole, 2).toFixed();
+  isZero(whole)
+    ? null
+    : divideTo(asBig(part).times(HUNDRED), whole, 2).toFixed();

@@ -1,5 +1,16 @@
 import Big from 'big.js';
-import { larger, percentage, sum, toQuantity, type Decimal } from './decimal';
+import {
+  isPositive,
+  isZero,
+  larger,
+  less,
+  percentage,
+  QUANTITY_DECIMALS,
+  roundTo,
+  sum,
+  toQuantity,
+  type Decimal,
+} from './decimal';
 import { groupBy } from './groupBy';
 import { toMoney, totalOf } from './money';
 import { isBetweenStoreAndSite, type Movement } from './stock';
@@ -7,6 +18,8 @@ import { costOfPart, outOfStore } from './stockBook';
 
 export const CHECK_STAGES = ['installation', 'handover'] as const;
 export const CHECK_OUTCOMES = ['passed', 'failed'] as const;
+
+const ONE_PERCENT = Big('0.01');
 
 interface OfParty {
   partyId: string | null;
@@ -59,33 +72,41 @@ function compareWithNorm(
   const expected = work.map(each =>
     Big(each.installedQty).times(each.qtyPerUnit),
   );
-  const expectedQty = toQuantity(sum(expected));
-  const allowedWasteQty = toQuantity(
+  const expectedQty = roundTo(sum(expected), QUANTITY_DECIMALS);
+  const allowedWaste = roundTo(
     sum(
       work.map((each, at) => expected[at]!.times(each.allowedWastePct)),
-    ).times('0.01'),
+    ).times(ONE_PERCENT),
+    QUANTITY_DECIMALS,
   );
   const traffic = moved.filter(isBetweenStoreAndSite);
   const issued = outOfStore(traffic);
   const judged = traffic.some(each => each.isOutsideNorms)
     ? outOfStore(traffic.filter(each => !each.isOutsideNorms))
     : issued;
-  const excess = Big(expectedQty).gt(0)
-    ? larger(judged.qty.minus(expectedQty).minus(allowedWasteQty), '0')
-    : Big(0);
+  const excess = larger(
+    isPositive(expectedQty)
+      ? judged.qty.minus(expectedQty).minus(allowedWaste)
+      : '0',
+    '0',
+  );
+  const excessCost = costOfPart(excess, judged, currency);
   const charged = sum(charges.map(charge => charge.qty));
-  const chargeable = larger(excess.minus(charged), '0');
+  const chargeable = larger(less(excess, charged), '0');
   return {
     issuedQty: toQuantity(issued.qty),
-    outsideNormsQty: toQuantity(issued.qty.minus(judged.qty)),
-    expectedQty,
-    allowedWasteQty,
+    outsideNormsQty:
+      judged === issued ? '0' : toQuantity(issued.qty.minus(judged.qty)),
+    expectedQty: toQuantity(expectedQty),
+    allowedWasteQty: toQuantity(allowedWaste),
     excessQty: toQuantity(excess),
     excessPct: percentage(excess, expectedQty),
-    excessCost: costOfPart(excess, judged, currency),
+    excessCost,
     chargedQty: toQuantity(charged),
     chargeableQty: toQuantity(chargeable),
-    chargeableCost: costOfPart(chargeable, judged, currency),
+    chargeableCost: isZero(charged)
+      ? excessCost
+      : costOfPart(chargeable, judged, currency),
   };
 }
 

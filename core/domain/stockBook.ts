@@ -5,6 +5,7 @@ import {
   isPositive,
   isZero,
   larger,
+  less,
   smaller,
   sum,
   toQuantity,
@@ -71,7 +72,8 @@ export const outOfStore = (
   const outward = movements.filter(each => directionOf(each) < 0);
   const inward = movements.filter(each => directionOf(each) > 0);
   const net = (figure: 'qty' | 'cost'): Big =>
-    sum(outward.map(each => each[figure])).minus(
+    less(
+      sum(outward.map(each => each[figure])),
       sum(inward.map(each => each[figure])),
     );
   return { qty: net('qty'), cost: net('cost') };

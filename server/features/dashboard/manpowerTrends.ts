@@ -19,6 +19,7 @@ import {
 } from '../../../core/domain/periods';
 import { stintsOf } from '../../../core/domain/stints';
 import type { CompanyContext } from '../../shared/context';
+import { acrossCores } from '../../shared/database/acrossCores';
 import { amongIds, owned } from '../../shared/database/records';
 import { attendanceSums, hasMarks, summedDays } from '../attendance';
 import { boqItems } from '../boq';
@@ -104,16 +105,16 @@ export async function readProductivity(
   period: Period,
 ): Promise<ProductivityTrend> {
   const { tx, currency } = context;
-  const marks = await readDaysWorkedBy(context, project.id, 'date', period);
-  const days = await readValueBy(context, project.id, 'date', period);
-  const workOf = groupBy(
-    await readValueBy(context, project.id, 'partyId', period),
-    work => work.key,
+  const [marks, days, gangMarks, gangWork] = await acrossCores(context, () =>
+    Promise.all([
+      readDaysWorkedBy(context, project.id, 'date', period),
+      readValueBy(context, project.id, 'date', period),
+      readDaysWorkedBy(context, project.id, 'contractorId', period),
+      readValueBy(context, project.id, 'partyId', period),
+    ]),
   );
-  const marksOf = groupBy(
-    await readDaysWorkedBy(context, project.id, 'contractorId', period),
-    gang => gang.key,
-  );
+  const workOf = groupBy(gangWork, gang => gang.key);
+  const marksOf = groupBy(gangMarks, gang => gang.key);
   const gangs = [...new Set([...workOf.keys(), ...marksOf.keys()])];
   const firms = await tx
     .select({ partyId: parties.id, name: parties.name })

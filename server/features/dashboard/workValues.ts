@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import {
   and,
   eq,
@@ -71,7 +72,7 @@ export const readWorkValues = (
   );
 
 /** Today's plan, with only the work that was done by the end of that day. */
-export function readWorkValuesOn(
+export async function readWorkValuesOn(
   context: CompanyContext,
   projectId: string,
   day: Day,
@@ -103,18 +104,20 @@ export function readWorkValuesOn(
   const planned = sql<Decimal>`coalesce(sum(${valueOf(plannedQty)}), 0)`;
   const planOrZero = sql`coalesce(${plannedQty}, 0)`;
   // A correction takes its mistake's date, so an item within its plan today has always been.
-  const abovePlan = sql`coalesce(sum(${valueOf(sql`greatest(${logged} - ${planOrZero}, 0)`)})
+  const abovePlan = sql<Decimal>`coalesce(sum(${valueOf(sql`greatest(${logged} - ${planOrZero}, 0)`)})
     filter (where ${gt(boqItems.installedQty, planOrZero)}), 0)`;
-  return one(
+  const { abovePlan: excess, ...values } = await one(
     tx
       .select({
         planned,
         installed: sql<Decimal>`${installed}`,
-        remaining: sql<Decimal>`${planned} - ${installed} + ${abovePlan}`,
+        abovePlan,
       })
       .from(boqItems)
       .where(owned(context, boqItems, eq(boqItems.projectId, projectId))),
   );
+  const remaining = Big(values.planned).minus(values.installed).plus(excess);
+  return { ...values, remaining: remaining.toFixed() };
 }
 
 const selectFirstEntries = prepared('first_entries', tx =>

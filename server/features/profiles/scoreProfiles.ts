@@ -108,8 +108,10 @@ export async function listProfiles(
   { projectId }: ParsedInputOf<typeof profileApi.list>,
 ): Promise<OutputOf<typeof profileApi.list>> {
   const site = await findScoredSite(context, projectId);
-  const participants = await readParticipants(context, projectId);
-  const tallies = await acrossCores(context, () => readTallies(context, site));
+  const [participants, tallies] = await Promise.all([
+    readParticipants(context, projectId),
+    acrossCores(context, () => readTallies(context, site)),
+  ]);
   const items = participants
     .filter(each => isTakingPart(each, site, tallies))
     .map(each => summarise(each, evidenceOf(each, site, tallies)))

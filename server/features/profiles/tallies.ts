@@ -145,11 +145,12 @@ const readNotes: Tally<'notes'> = async (context, site, only) => {
 const tallyActiveDays: Tally<'activeDays'> = async ({ tx }, site, only) => {
   const workingDays = sql`${sql.param(site.workingDays)}::date[]`;
   const { rows } = await tx.execute<{ id: string | null; days: number }>(sql`
-    select coalesce(subject_id, author_id) as id,
-      bit_or(1 << (array_position(${workingDays}, date) - 1)) as days
-    from ${siteRecords({ ...site, since: site.workingDays.at(-1) ?? site.today }, only)}
-    where date = any(${workingDays}) and kind <> 'absent'
-    group by grouping sets (subject_id, author_id)`);
+    select id, bit_or(days) as days from (
+      select subject_id, author_id, bit_or(1 << (array_position(${workingDays}, date) - 1)) as days
+      from ${siteRecords({ ...site, since: site.workingDays.at(-1) ?? site.today }, only)}
+      where kind <> 'absent' group by 1, 2
+    ) as pairs, unnest(array[subject_id, author_id]) as id
+    where days is not null group by id`);
   return new Map(rows.map(({ id, days }) => [id, days]));
 };
 

@@ -76,7 +76,7 @@ export async function readFacts(
     partyId: partyIn(toPartyId),
     isOutsideNorms: sql<boolean>`${boqItemId} is not null and ${norms.id} is null`,
   };
-  const moved = await tx
+  const selectMoved = tx
     .select({ ...alike, ...totals })
     .from(
       asOf(
@@ -108,7 +108,7 @@ export async function readFacts(
     qtyPerUnit: norms.qtyPerUnit,
     allowedWastePct: norms.allowedWastePct,
   };
-  const work = await tx
+  const selectWork = tx
     .select({
       ...sameNorm,
       installedQty: sql<Decimal>`sum(${progressTotals.qty})`,
@@ -133,7 +133,7 @@ export async function readFacts(
     )
     .groupBy(...Object.values(sameNorm));
 
-  const charges = await tx
+  const selectCharges = tx
     .select({
       materialId: excessCharges.materialId,
       partyId: excessCharges.partyId,
@@ -150,5 +150,10 @@ export async function readFacts(
       ),
     );
 
+  const [moved, work, charges] = await Promise.all([
+    selectMoved,
+    selectWork,
+    selectCharges,
+  ]);
   return { moved, work, charges };
 }

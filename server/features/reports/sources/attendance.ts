@@ -1,4 +1,4 @@
-import { between, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Cell } from '../../../../core/contracts/table';
 import {
   ATTENDANCE_STATUSES,
@@ -13,6 +13,7 @@ import { MARKS, type ReportRow } from '../../../../core/domain/reportColumns';
 import { stintsOf } from '../../../../core/domain/stints';
 import type { Tally } from '../../../../core/domain/wages';
 import type { CompanyContext } from '../../../shared/context';
+import { acrossCores } from '../../../shared/database/acrossCores';
 import {
   amongIds,
   eqIfGiven,
@@ -32,7 +33,7 @@ import { chartOverTime, daysToShow } from './charts';
 import { datedIn, partByPart, type Scope, type Source } from './source';
 
 const MOST_DAYS = 2000;
-const MARKS_TO_A_BATCH = 20_000;
+const MARKS_TO_A_BATCH = 64_000;
 
 type Worker = Pick<WorkerRow, 'id' | 'partyId' | 'trade' | 'contractorId'>;
 
@@ -55,12 +56,12 @@ const figuresOf = (tally: Tally): ReportRow => ({
 async function readMarks(
   context: CompanyContext,
   crew: Worker[],
-  { from, to }: Scope,
+  scope: Scope,
   days: Day[],
 ): Promise<ReportRow[]> {
   const placesOf = (wanted: AttendanceStatus): SQL<number[] | null> =>
-    sql`json_agg(${date} - ${days[0] ?? from}::date) filter (where ${status} = ${wanted})`;
-  const marked = await context.tx
+    sql`json_agg(${date} - ${days[0] ?? scope.from}::date) filter (where ${status} = ${wanted})`;
+  const selectMarked = context.tx
     .select({
       workerId,
       present: placesOf('present'),
@@ -69,8 +70,9 @@ async function readMarks(
       otHours: tallyColumns.otHours,
     })
     .from(attendance)
-    .where(owned(context, attendance, isOfCrew(crew), between(date, from, to)))
+    .where(datedIn(context, attendance, scope, isOfCrew(crew)))
     .groupBy(workerId);
+  const marked = await acrossCores(context, () => selectMarked);
   const marksOf = new Map(marked.map(each => [each.workerId, each]));
   return crew.map(worker => {
     const own = marksOf.get(worker.id);

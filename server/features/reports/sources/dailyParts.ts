@@ -9,6 +9,7 @@ import { daysWorked } from '../../../../core/domain/payroll';
 import type { ReportRow } from '../../../../core/domain/reportColumns';
 import { storeChange } from '../../../../core/domain/stock';
 import type { CompanyContext } from '../../../shared/context';
+import { lookUp } from '../../../shared/database/records';
 import { attendance, tallyColumns } from '../../attendance';
 import { boqItems } from '../../boq';
 import { progressEntries } from '../../progress';
@@ -83,23 +84,25 @@ const labour = partOf(
 const work = partOf(
   (context, scope) => {
     const { date, partyId, qty, boqItemId } = progressEntries;
-    const { code, description, unit } = boqItems;
     return context.tx
       .select({
         date,
         party: partyId,
-        code,
-        description,
-        unit,
+        code: lookUp(boqItems.code, boqItemId),
+        description: lookUp(boqItems.description, boqItemId),
+        unit: lookUp(boqItems.unit, boqItemId),
         quantity: sql<Decimal>`trim_scale(sum(${qty}))`,
       })
       .from(progressEntries)
-      .innerJoin(boqItems, eq(boqItems.id, boqItemId))
       .where(datedIn(context, progressEntries, scope))
-      .groupBy(date, partyId, boqItems.companyId, boqItems.id)
+      .groupBy(date, partyId, boqItemId)
       .having(sql`sum(${qty}) <> 0`);
   },
-  [boqItems.position, boqItems.id, progressEntries.partyId],
+  [
+    lookUp(boqItems.position, progressEntries.boqItemId),
+    progressEntries.boqItemId,
+    progressEntries.partyId,
+  ],
   row => ({
     date: row.date,
     party: row.party,

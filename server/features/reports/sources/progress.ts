@@ -6,10 +6,11 @@ import {
   percentComplete,
 } from '../../../../core/domain/completion';
 import { sum, toQuantity, type Decimal } from '../../../../core/domain/decimal';
-import { toCoins, toMoney, totalOf } from '../../../../core/domain/money';
+import { toCoins, toMoney } from '../../../../core/domain/money';
 import type { ReportRow } from '../../../../core/domain/reportColumns';
 import { owned } from '../../../shared/database/records';
 import { boqItems } from '../../boq';
+import { readWorkValues } from '../../dashboard';
 import { progressEntries, readValueBy } from '../../progress';
 import { chartOverTime } from './charts';
 import { allAtOnce, datedIn, type Source } from './source';
@@ -21,7 +22,6 @@ type Figures = Record<
   | 'plannedQty'
   | 'qtyInPeriod'
   | 'qtyToDate'
-  | 'planned'
   | 'installed'
   | 'valueInPeriod'
   | 'valueToDate',
@@ -30,16 +30,14 @@ type Figures = Record<
 
 function figuresOf(item: Item, currency: string): Figures {
   const rate = Big(item.rate ?? 0);
-  const plannedQty = Big(item.plannedQty ?? 0);
   const qtyInPeriod = Big(item.inPeriod);
   const qtyToDate = Big(item.toDate);
   const installed = qtyToDate.times(rate);
   return {
-    plannedQty,
+    plannedQty: Big(item.plannedQty ?? 0),
     qtyInPeriod,
     qtyToDate,
     installed,
-    planned: plannedQty.times(rate),
     valueInPeriod: toCoins(qtyInPeriod.times(rate), currency),
     valueToDate: toCoins(installed, currency),
   };
@@ -92,6 +90,10 @@ export const readProgress: Source = async (context, scope) => {
     .orderBy(boqItems.position, boqItems.id);
   const days = await readValueBy(context, scope.project.id, 'date', scope);
 
+  const { planned, plannedValue } = await readWorkValues(
+    context,
+    scope.project.id,
+  );
   const figured = items.map(item => figuresOf(item, currency));
   const rows = items
     .slice(0, scope.rowsShown)
@@ -118,16 +120,13 @@ export const readProgress: Source = async (context, scope) => {
     facts: [
       {
         label: t('reports.facts.plannedValue'),
-        value: totalOf(
-          figured.map(each => toCoins(each.planned, currency)),
-          currency,
-        ),
+        value: toMoney(plannedValue, currency),
         kind: 'money',
       },
       {
         label: t('reports.facts.percentComplete'),
         value: percentComplete({
-          planned: total(figured, 'planned'),
+          planned,
           installed: total(figured, 'installed'),
           remaining: '0',
         }),
