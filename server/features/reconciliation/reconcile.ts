@@ -17,10 +17,10 @@ export async function reconcile(
   scope: Scope,
 ): Promise<ReconciledMaterial[]> {
   const { tx, currency } = context;
-  const { projectId, onlyMaterialId } = scope;
-  const { moved, work, charges } = await acrossCores(context, () =>
-    readFacts(context, scope),
-  );
+  const { projectId, onlyMaterialId, onlyPartyId } = scope;
+  const { moved, work, charges } = await (onlyMaterialId || onlyPartyId
+    ? readFacts(context, scope)
+    : acrossCores(context, () => readFacts(context, scope)));
   const named = await tx
     .select({ id: parties.id, name: parties.name })
     .from(parties)
