@@ -5,7 +5,6 @@ import {
 } from '../../../../core/contracts/alerts';
 import { useTranslation } from '../../../shared/application/translation';
 import {
-  BelowTheFold,
   DetailHeader,
   Loaded,
   Notice,
@@ -59,9 +58,7 @@ export function ChoicesScreen(): ReactElement {
                     text={t('alerts.choices.unconfirmed')}
                   />
                 )}
-                <BelowTheFold after={1}>
-                  {switches(choices, 'shouldMail')}
-                </BelowTheFold>
+                {switches(choices, 'shouldMail')}
               </Section>
               {vm.hasSecurityAlerts && (
                 <Notice tone="neutral" text={t('alerts.choices.security')} />
