@@ -1,8 +1,8 @@
 /** One party on one project: what a stored balance belongs to. */
-export interface Account {
+export type Account = {
   partyId: string;
   projectId: string;
-}
+};
 
 export const accountKey = ({ partyId, projectId }: Account): string =>
   partyId + projectId;

@@ -2,7 +2,7 @@ import type { ServerSlice } from '../../shared/slice';
 import { listeners } from './erasure';
 import { routes } from './handlers';
 
-export { accountKey } from './accounts';
+export { accountKey, type Account } from './accounts';
 export {
   readAvailable,
   readBalance,

@@ -10,6 +10,7 @@ import {
   accountKey,
   ledgerEntries,
   ledgerSums,
+  type Account,
   type Snapshot,
 } from '../ledger';
 
@@ -17,8 +18,6 @@ const { partyId, projectId, kind, purpose, amount, seq } = ledgerEntries;
 
 // PostgreSQL's numbers include NaN and infinities, which the chain's check names and nothing can add.
 const isFinite = sql`${amount} - ${amount} = 0`;
-
-type Account = { partyId: string; projectId: string };
 
 /** One statement, so that it sees the sums and the entries at the same moment. */
 async function findWrongSums(context: CompanyContext): Promise<Account[]> {
