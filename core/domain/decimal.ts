@@ -62,6 +62,9 @@ export function roundTo(value: Numeric, decimals: number): Big {
 export const toQuantity = (value: Numeric): Decimal =>
   roundTo(value, QUANTITY_DECIMALS).toFixed();
 
+export const totalQty = (parts: readonly { qty: Decimal }[]): Decimal =>
+  toQuantity(sum(parts.map(part => part.qty)));
+
 const Divider = Object.assign(Big(), { RM: Big.roundHalfUp });
 
 /** Big would work out twenty places, which is slow, only for them to be rounded away. */

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { smaller, sum, toQuantity, type Decimal } from './decimal';
+import { smaller, toQuantity, totalQty, type Decimal } from './decimal';
 import { groupBy } from './groupBy';
 import { directionOf, isWithin, type Movement } from './stock';
 
@@ -130,9 +130,6 @@ export interface ReceiptTrace {
   wastedQty: Decimal;
   inStoreQty: Decimal;
 }
-
-export const totalQty = (parts: readonly { qty: Decimal }[]): Decimal =>
-  toQuantity(sum(parts.map(part => part.qty)));
 
 /** One material's trace, added up by receipt and place. */
 export function traceReceipts<Each extends Movement>(

@@ -1,6 +1,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { traceApi } from '../../../core/contracts/materialQuality';
-import { totalQty, type ReceiptTrace } from '../../../core/domain/stockTrace';
+import { totalQty } from '../../../core/domain/decimal';
+import type { ReceiptTrace } from '../../../core/domain/stockTrace';
 import { findOwned, owned, ownedById } from '../../shared/database/records';
 import { handle, type Route } from '../../shared/http/route';
 import { boqItems } from '../boq';

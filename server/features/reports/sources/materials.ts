@@ -1,5 +1,9 @@
 import { eq, lt, lte, sql } from 'drizzle-orm';
-import { sum, toQuantity, type Decimal } from '../../../../core/domain/decimal';
+import {
+  toQuantity,
+  totalQty,
+  type Decimal,
+} from '../../../../core/domain/decimal';
 import { groupBy } from '../../../../core/domain/groupBy';
 import { outOfStore } from '../../../../core/domain/stockBook';
 import { toMoney } from '../../../../core/domain/money';
@@ -43,17 +47,18 @@ function figuresOf(moved: Moved[], currency: string): ReportRow {
   const inPeriod = moved.filter(each => !each.isBefore);
   const under = (head: ReturnType<typeof headOf>): Moved[] =>
     inPeriod.filter(each => headOf(each) === head);
-  const qtyOf = (some: Moved[]): Decimal =>
-    toQuantity(sum(some.map(each => each.qty)));
   const gainFrom = (some: Moved[]): Decimal =>
     toQuantity(outOfStore(some).qty.neg());
-  const [issued, wasted] = [qtyOf(under('issue')), qtyOf(under('wastage'))];
+  const [issued, wasted] = [
+    totalQty(under('issue')),
+    totalQty(under('wastage')),
+  ];
   return {
     opening: gainFrom(moved.filter(each => each.isBefore)),
-    received: qtyOf(under('receive')),
-    rejected: qtyOf(under('reject')),
+    received: totalQty(under('receive')),
+    rejected: totalQty(under('reject')),
     issued,
-    returned: qtyOf(under('return')),
+    returned: totalQty(under('return')),
     wasted,
     countDifference: gainFrom(under('count')),
     closing: gainFrom(moved),

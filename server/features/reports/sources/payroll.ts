@@ -1,5 +1,5 @@
 import { between, eq, not } from 'drizzle-orm';
-import { sum, toQuantity } from '../../../../core/domain/decimal';
+import { sum, toQuantity, totalQty } from '../../../../core/domain/decimal';
 import { daysWorked } from '../../../../core/domain/payroll';
 import type { ReportRow } from '../../../../core/domain/reportColumns';
 import type { CompanyContext } from '../../../shared/context';
@@ -38,7 +38,7 @@ async function readWages(
     to: run.to,
     daysWorked: toQuantity(sum(working.days.map(daysWorked))),
     otHours: toQuantity(sum(working.days.map(days => days.otHours))),
-    pieces: toQuantity(sum(working.pieces.map(pieces => pieces.qty))),
+    pieces: totalQty(working.pieces),
     gross: line.gross,
     incentives: line.incentives,
     arrears: line.arrears,
