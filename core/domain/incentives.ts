@@ -35,8 +35,10 @@ export function shareIncentive(
   team: readonly Member[],
   currency: string,
 ): { workerId: string; amount: Decimal }[] {
-  const sharers = team.filter(member => weightOf(member, award).gt(0));
-  const weights = sharers.map(member => weightOf(member, award));
+  const sharers = team
+    .map(member => ({ id: member.id, weight: weightOf(member, award) }))
+    .filter(({ weight }) => weight.gt(0));
+  const weights = sharers.map(({ weight }) => weight);
   return splitMoney(award.amount, weights, currency).map((amount, index) => ({
     workerId: sharers[index]!.id,
     amount,

@@ -101,3 +101,29 @@ test('cancelling an incentive whose line was offset takes nothing more back', as
     { gross: '800.00', incentives: '30.00', arrears: '0.00' },
   ]);
 });
+
+test('a late share corrects the first run of its day in which its worker was not offset', async () => {
+  for (const worker of gang) {
+    await site.mark(worker, 2);
+  }
+  const lineOf = (run, worker) =>
+    run.lines.find(line => line.workerId === worker.id);
+  const first = await site.run(1, 7);
+  await site.offset(lineOf(first, gang[1]));
+  const second = await site.run(1, 7);
+  await site.offset(lineOf(first, gang[2]));
+
+  const { shares } = await site.reward({ gangId, amount: '300' });
+
+  expect(shares.map(share => share.payrollRunId)).toEqual([
+    first.id,
+    second.id,
+    second.id,
+  ]);
+  const next = await site.preview(1, 7);
+  expect(gang.map(worker => lineOf(next, worker))).toMatchObject([
+    { incentives: '0.00', arrears: '100.00' },
+    { incentives: '0.00', arrears: '100.00' },
+    { gross: '800.00', incentives: '0.00', arrears: '100.00' },
+  ]);
+});

@@ -7,7 +7,11 @@ import { routes } from './handlers';
 import { incentives } from './tables';
 
 export { incentives, incentiveShares } from './tables';
-export { incentiveWritten, type WrittenIncentive } from './writeIncentive';
+export {
+  closingRunsAsked,
+  incentiveWritten,
+  type SharedDay,
+} from './writeIncentive';
 
 export const incentivesSlice: ServerSlice = {
   routes,

@@ -8,6 +8,7 @@ import type { ParsedInputOf } from '../../../core/contracts/operation';
 import {
   periodAround,
   refuseFutureDay,
+  type Day,
   type Period,
 } from '../../../core/domain/calendar';
 import { shareIncentive } from '../../../core/domain/incentives';
@@ -36,14 +37,20 @@ type Award = ParsedInputOf<typeof incentiveApi.give>;
 
 const NO_DAYS = tallyOf([]);
 
-export type WrittenIncentive = Pick<
-  SharedIncentive,
-  'id' | 'projectId' | 'date' | 'isCancelled'
->;
+export interface SharedDay {
+  projectId: string;
+  date: Day;
+  workerIds: string[];
+}
+
+/** Asks, with the workers locked, for the approved run that has closed each one's day. */
+export const closingRunsAsked = defineEvent<SharedDay, Map<string, string>>(
+  'closingRunsAsked',
+);
 
 /** Told with the workers locked, of a shared incentive that is new or cancelled. */
 export const incentiveWritten =
-  defineEvent<WrittenIncentive>('incentiveWritten');
+  defineEvent<SharedIncentive>('incentiveWritten');
 
 async function lockTeam(
   context: MemberContext,
@@ -89,10 +96,11 @@ async function readTallies(
 
 async function announce(
   context: MemberContext,
-  incentive: WrittenIncentive,
+  id: string,
 ): Promise<SharedIncentive> {
+  const incentive = await readIncentive(context, { id });
   await emit(context, incentiveWritten, incentive);
-  return readIncentive(context, incentive);
+  return incentive;
 }
 
 export async function giveIncentive(
@@ -148,12 +156,23 @@ export async function giveIncentive(
     createdBy: context.userId,
     createdAt: context.now,
   });
+  const [runOf] = await emit(context, closingRunsAsked, {
+    projectId,
+    date,
+    workerIds: shares.map(share => share.workerId),
+  });
   await insertMany(
     context,
     incentiveShares,
-    shares.map(share => ({ ...share, incentiveId: id, projectId, date })),
+    shares.map(share => ({
+      ...share,
+      incentiveId: id,
+      projectId,
+      date,
+      payrollRunId: runOf?.get(share.workerId),
+    })),
   );
-  return announce(context, { id, projectId, date, isCancelled: false });
+  return announce(context, id);
 }
 
 export async function cancelIncentive(
@@ -180,5 +199,5 @@ export async function cancelIncentive(
     isCancelled: true,
     cancelledBy: context.userId,
   });
-  return announce(context, { ...incentive, isCancelled: true });
+  return announce(context, id);
 }

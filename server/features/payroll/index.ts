@@ -1,7 +1,7 @@
 import { on } from '../../shared/events';
 import type { ServerSlice } from '../../shared/slice';
 import { attendance, marksWritten } from '../attendance';
-import { incentiveWritten } from '../incentives';
+import { closingRunsAsked, incentiveWritten } from '../incentives';
 import { entriesOffset } from '../ledger';
 import { pieceWorkWritten } from '../pieceWork';
 import { payChanged } from '../workers';
@@ -12,6 +12,7 @@ import {
   catchLateIncentive,
   catchLatePieces,
   catchLateWork,
+  findClosingRuns,
 } from './lateWork';
 
 export { restateRun } from './freeOnOffset';
@@ -24,6 +25,7 @@ export const payrollSlice: ServerSlice = {
   listeners: [
     on(marksWritten, catchLateWork(attendance, 'attendance')),
     on(pieceWorkWritten, catchLatePieces),
+    on(closingRunsAsked, findClosingRuns),
     on(incentiveWritten, catchLateIncentive),
     on(payChanged, catchBackDatedPay),
     on(entriesOffset, freeOnOffset),

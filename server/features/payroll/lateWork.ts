@@ -1,14 +1,6 @@
 import Big from 'big.js';
-import {
-  eq,
-  gt,
-  gte,
-  isNotNull,
-  isNull,
-  lte,
-  notExists,
-  type SQL,
-} from 'drizzle-orm';
+import { eq, gte, isNull, lte } from 'drizzle-orm';
+import type { SharedIncentive } from '../../../core/contracts/incentives';
 import type { Worker } from '../../../core/contracts/workers';
 import type { Day } from '../../../core/domain/calendar';
 import { groupBy } from '../../../core/domain/groupBy';
@@ -17,7 +9,7 @@ import type { ArrearsCause } from '../../../core/domain/payroll';
 import type { CompanyContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
 import { amongIds, owned } from '../../shared/database/records';
-import { incentiveShares, type WrittenIncentive } from '../incentives';
+import type { SharedDay } from '../incentives';
 import { itemsAboveMeasured, pieceWork } from '../pieceWork';
 import { raiseArrears, type Change } from './raiseArrears';
 import type { WorkTable } from './readWork';
@@ -45,25 +37,42 @@ const readClosedRuns = (
     )
     .orderBy(payrollRuns.approvedAt, payrollRuns.id);
 
-/** A record that is in no run joins this one, unless the worker's line was offset and their days are free. */
-async function joinRun(
+/** Those whose line in the run was offset. Their days are free, so no record of theirs joins it. */
+async function freedFrom(
   context: CompanyContext,
-  table: WorkTable,
   run: RunRow,
-  records: SQL,
-): Promise<void> {
-  const offsetLine = context.tx
-    .select({ id: payrollLines.id })
+  workerIds: string[],
+): Promise<Set<string>> {
+  const { runId, workerId, isOffset } = payrollLines;
+  const lines = await context.tx
+    .select({ workerId })
     .from(payrollLines)
     .where(
       owned(
         context,
         payrollLines,
-        eq(payrollLines.runId, run.id),
-        eq(payrollLines.workerId, table.workerId),
-        eq(payrollLines.isOffset, true),
+        eq(runId, run.id),
+        amongIds(workerId, workerIds),
+        eq(isOffset, true),
       ),
     );
+  return new Set(lines.map(line => line.workerId));
+}
+
+async function joinRun(
+  context: CompanyContext,
+  table: WorkTable,
+  run: RunRow,
+  records: WorkRecord[],
+): Promise<void> {
+  const freed = await freedFrom(
+    context,
+    run,
+    records.map(record => record.workerId),
+  );
+  const ids = records
+    .filter(record => !freed.has(record.workerId))
+    .map(record => record.id);
   await context.tx
     .update(table)
     .set({ payrollRunId: run.id })
@@ -71,9 +80,8 @@ async function joinRun(
       owned(
         context,
         table,
-        records,
+        amongIds(table.id, ids),
         isNull(table.payrollRunId),
-        notExists(offsetLine),
       ),
     );
 }
@@ -99,15 +107,7 @@ export const catchLateWork =
         const late = records.filter(
           ({ date }) => run.from <= date && date <= run.closedTo!,
         );
-        await joinRun(
-          context,
-          table,
-          run,
-          amongIds(
-            table.id,
-            late.map(record => record.id),
-          ),
-        );
+        await joinRun(context, table, run, late);
         await raiseArrears(context, run, late, cause);
       }
     }
@@ -128,47 +128,42 @@ export async function catchLatePieces(
   await catchLateWork(pieceWork, 'pieceWork')(context, flagged);
 }
 
-/** A share is worth its amount whatever else the run paid, so no day is priced again. */
-export async function catchLateIncentive(
+export async function findClosingRuns(
   context: CompanyContext,
-  { id, projectId, date, isCancelled }: WrittenIncentive,
-): Promise<void> {
-  const { incentiveId, workerId, payrollRunId, amount } = incentiveShares;
-  // A cancelled share joins no run, or what was never paid would be taken back.
-  const runs = isCancelled
-    ? []
-    : await readClosedRuns(context, projectId, date, date);
-  for (const run of runs) {
-    await joinRun(context, incentiveShares, run, eq(incentiveId, id));
+  { projectId, date, workerIds }: SharedDay,
+): Promise<Map<string, string>> {
+  const runOf = new Map<string, string>();
+  for (const run of await readClosedRuns(context, projectId, date, date)) {
+    const freed = await freedFrom(context, run, workerIds);
+    workerIds
+      .filter(id => !runOf.has(id) && !freed.has(id))
+      .forEach(id => runOf.set(id, run.id));
   }
-  const late = await context.tx
-    .select({ workerId, payrollRunId, amount })
-    .from(incentiveShares)
-    .where(
-      owned(
-        context,
-        incentiveShares,
-        eq(incentiveId, id),
-        isNotNull(payrollRunId),
-        gt(amount, '0'),
-      ),
-    );
-  await insertMany(
+  return runOf;
+}
+
+/** A share is worth its amount whatever else the run paid, so no day is priced again. */
+export const catchLateIncentive = (
+  context: CompanyContext,
+  { projectId, shares, isCancelled }: SharedIncentive,
+): Promise<void> =>
+  insertMany(
     context,
     arrears,
-    late.map(share => ({
-      projectId,
-      workerId: share.workerId,
-      correctsRunId: share.payrollRunId!,
-      cause: 'incentive' as const,
-      amount: toMoney(
-        Big(share.amount).times(isCancelled ? -1 : 1),
-        context.currency,
-      ),
-      createdAt: context.now,
-    })),
+    shares
+      .filter(share => share.payrollRunId && Big(share.amount).gt(0))
+      .map(share => ({
+        projectId,
+        workerId: share.workerId,
+        correctsRunId: share.payrollRunId!,
+        cause: 'incentive' as const,
+        amount: toMoney(
+          Big(share.amount).times(isCancelled ? -1 : 1),
+          context.currency,
+        ),
+        createdAt: context.now,
+      })),
   );
-}
 
 export async function catchBackDatedPay(
   context: CompanyContext,

@@ -19,12 +19,13 @@ export async function lockEarners(
     .orderBy(workers.id)
     .for('no key update');
   const ids = rows.map(row => row.id);
+  const { workerId, startsOn, kind, rate, paidBy } = payTerms;
   const terms = groupBy(
     await context.tx
-      .select()
+      .select({ workerId, startsOn, kind, rate, paidBy })
       .from(payTerms)
-      .where(owned(context, payTerms, amongIds(payTerms.workerId, ids)))
-      .orderBy(sql`${payTerms.startsOn} nulls first`),
+      .where(owned(context, payTerms, amongIds(workerId, ids)))
+      .orderBy(sql`${startsOn} nulls first`),
     row => row.workerId,
   );
   return rows.map(row => ({ ...row, terms: terms.get(row.id) ?? [] }));
