@@ -73,6 +73,42 @@ test('acceptance: marks made offline show Pending sync until they are sent', asy
   );
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  async function swipeUpFrom(target) {
+    const page = target.page();
+    const devTools = await page.context().newCDPSession(page);
+    const { x, y } = await target.boundingBox();
+    const touch = (type, ...rises) =>
+      devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: rises.map(rise => ({ x: x + 20, y: y + 20 - rise })),
+      });
+    await touch('touchStart', 0);
+    for (let rise = 30; rise <= 300; rise += 30) {
+      await touch('touchMove', rise);
+    }
+    await touch('touchEnd');
+  }
+
+  test('a tap marks a worker, and a swipe from a choice only scrolls', async ({
+    page,
+  }) => {
+    const site = await siteWith(12);
+    await openSheetThenLoseSignal(page, site.supervisor);
+    await pill(page, site.crew[0], 'Half').tap();
+    await expect(pill(page, site.crew[0], 'Half')).toBeChecked();
+
+    await swipeUpFrom(pill(page, site.crew[2], 'Absent'));
+    await expect(pill(page, site.crew[0], 'Half')).not.toBeInViewport();
+
+    await mark(page, site.crew[4], 'Present');
+    await expect(counter(page, 'Present')).toContainText('1');
+    await expect(counter(page, 'Not marked')).toContainText('10');
+  });
+});
+
 test('a crew of 50 is present in three taps from the Dashboard', async ({
   page,
 }) => {

@@ -13,6 +13,14 @@ const IN_A_BROWSER = Platform.select<object>({ web: { delayPressOut: 300 } });
 // A browser would otherwise tell of a press 50 ms late.
 const AT_ONCE = Platform.select<object>({ web: { delayPressIn: 0 } });
 
+// Spares the mouse press and the move of focus that a browser plays between a touch and its click.
+const STRAIGHT_TO_CLICK = Platform.select<object>({
+  web: {
+    onPointerDown: (event: PointerEvent) =>
+      event.pointerType === 'touch' && event.preventDefault(),
+  },
+});
+
 const NEIGHBOURS: Record<
   string,
   'previousElementSibling' | 'nextElementSibling'
@@ -60,6 +68,7 @@ export function Touchable({
       onPress={() => onPress?.()}
       {...IN_A_BROWSER}
       {...(rest.onPressIn && AT_ONCE)}
+      {...(role === 'radio' && STRAIGHT_TO_CLICK)}
       {...keys}
       {...rest}
     />
