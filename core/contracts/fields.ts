@@ -12,6 +12,15 @@ export const because = (
   path,
 });
 
+/** For a field that another makes necessary. It is told together with the other faults, not after them. */
+export const becauseMissing = (
+  code: ProblemCode,
+  field: string,
+): z.core.$ZodCustomParams => ({
+  ...because(code, field),
+  when: ({ value }) => typeof value === 'object' && value !== null,
+});
+
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 export const nothing = z.object({});

@@ -11,7 +11,7 @@ import { pin } from './accounts';
 import { maskedAccount } from './beneficiaries';
 import {
   aboveZero,
-  because,
+  becauseMissing,
   byId,
   decimal,
   id,
@@ -42,7 +42,7 @@ const paidBy = z
   })
   .refine(
     ({ method, providerRef }) => method === 'bank' || providerRef,
-    because('referenceNeeded', 'providerRef'),
+    becauseMissing('referenceNeeded', 'providerRef'),
   );
 
 /** A payment by any method, before it is quoted or recorded. */
@@ -209,7 +209,7 @@ export const payoutApi = {
       })
       .refine(
         ({ outcome, providerRef }) => outcome === 'failed' || providerRef,
-        because('referenceNeeded', 'providerRef'),
+        becauseMissing('referenceNeeded', 'providerRef'),
       ),
   }),
   quoteRun: defineOperation({

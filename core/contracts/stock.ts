@@ -7,7 +7,7 @@ import {
 } from '../domain/stock';
 import {
   aboveZero,
-  because,
+  becauseMissing,
   byId,
   day,
   decimal,
@@ -83,19 +83,19 @@ const stockEntry = movementFields
   })
   .refine(
     entry => entry.kind !== 'receive' || entry.vendorId,
-    because('vendorMissing', 'vendorId'),
+    becauseMissing('vendorMissing', 'vendorId'),
   )
   .refine(
     entry => entry.kind !== 'receive' || entry.rate,
-    because('receiptRateMissing', 'rate'),
+    becauseMissing('receiptRateMissing', 'rate'),
   )
   .refine(
     entry => entry.kind !== 'receive' || entry.qualityGrade,
-    because('gradeMissing', 'qualityGrade'),
+    becauseMissing('gradeMissing', 'qualityGrade'),
   )
   .refine(
     entry => entry.kind !== 'issue' || entry.toPartyId || entry.boqItemId,
-    because('destinationMissing', 'toPartyId'),
+    becauseMissing('destinationMissing', 'toPartyId'),
   );
 export type StockEntryInput = z.input<typeof stockEntry>;
 

@@ -13,6 +13,15 @@ export interface PayTerms {
   paidBy: (typeof PAYERS)[number];
 }
 
+/** What forms and requests call the rate of each kind. */
+export const RATE_FIELDS = { muster: 'dailyWage', piece: 'pieceRate' } as const;
+
+/** Only a contractor who pays may leave the rate untold. */
+export const lacksRate = (
+  paidBy: PayTerms['paidBy'] | undefined,
+  rate: Decimal | null | undefined,
+): boolean => paidBy !== 'contractor' && !Number(rate);
+
 export interface DatedPayTerms extends PayTerms {
   /** Null for a worker's first terms, which cover every earlier day. */
   startsOn: Day | null;

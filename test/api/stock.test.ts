@@ -280,3 +280,16 @@ test('a material keeps its unit for as long as a movement stands', async () => {
     await admin.call(materialApi.update, { id, unit: 'tonnes' }),
   ).toMatchObject({ unit: 'tonnes', onHand: '0' });
 });
+
+test('a receipt is told of all its missing fields at once', async () => {
+  const { admin } = await newStore();
+  const answer = await admin.send(stockApi.record, { kind: 'receive' });
+  expect(Object.keys((await answer.json()).errors).sort()).toEqual([
+    'date',
+    'materialId',
+    'qty',
+    'qualityGrade',
+    'rate',
+    'vendorId',
+  ]);
+});

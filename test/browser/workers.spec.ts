@@ -23,6 +23,7 @@ test('a supervisor adds a worker, who gets a rise, leaves, rejoins and is marked
   const field = name => page.getByRole('textbox', { name });
   await press(page, 'Save');
   await expect(field('Name')).toBeFocused();
+  await expect(shown(page, 'Enter the daily wage.')).toBeVisible();
   await fill(sheet(page, 'Add worker'), {
     Name: 'Anil More',
     Trade: 'Mason',
@@ -30,7 +31,6 @@ test('a supervisor adds a worker, who gets a rise, leaves, rejoins and is marked
   });
   await choose(page, 'Contractor', contractor.name);
   await press(page, 'Save');
-  await expect(shown(page, 'Enter the daily wage.')).toBeVisible();
   await expect(field('Daily wage')).toBeFocused();
   await submit(page, 'Add worker', { 'Daily wage': '800' });
 

@@ -5,6 +5,7 @@ import { firstJoined } from '../../../core/domain/stints';
 import {
   areSameTerms,
   companyRate,
+  RATE_FIELDS,
   termsOn,
   withTerms,
   WORKER_KINDS,
@@ -52,7 +53,7 @@ export async function changePay(
   );
   for (const kind of WORKER_KINDS) {
     await recordActivity(context, {
-      kind: kind === 'muster' ? 'dailyWage' : 'pieceRate',
+      kind: RATE_FIELDS[kind],
       subjectId: worker.partyId,
       before: companyRate(before, kind),
       after: companyRate(after, kind),

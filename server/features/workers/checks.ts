@@ -6,7 +6,11 @@ import {
   refuseTangledStints,
   type Employment,
 } from '../../../core/domain/stints';
-import type { PayTerms } from '../../../core/domain/wages';
+import {
+  lacksRate,
+  RATE_FIELDS,
+  type PayTerms,
+} from '../../../core/domain/wages';
 import type { CompanyContext } from '../../shared/context';
 import { findOwned, owned } from '../../shared/database/records';
 import { parties } from '../parties';
@@ -35,14 +39,12 @@ export function payFieldsOf({
 export function askedTerms(fields: PayFields, before?: PayTerms): PayTerms {
   const kind = fields.kind ?? before?.kind ?? 'muster';
   const paidBy = fields.paidBy ?? before?.paidBy ?? 'company';
-  const [field, otherField] =
-    kind === 'muster'
-      ? (['dailyWage', 'pieceRate'] as const)
-      : (['pieceRate', 'dailyWage'] as const);
+  const field = RATE_FIELDS[kind];
+  const otherField = RATE_FIELDS[kind === 'muster' ? 'piece' : 'muster'];
   const isRateKept =
     fields[field] === undefined && !fields[otherField] && before?.kind === kind;
   const rate = toQuantity(isRateKept ? before.rate : (fields[field] ?? '0'));
-  if (rate === '0' && paidBy === 'company') {
+  if (lacksRate(paidBy, rate)) {
     throw new Refusal(`${field}Missing`, { field });
   }
   return { kind, rate, paidBy };

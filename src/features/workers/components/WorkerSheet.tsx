@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
+import { becauseMissing } from '../../../../core/contracts/fields';
 import type { InputOf } from '../../../../core/contracts/operation';
 import { workerApi } from '../../../../core/contracts/workers';
 import type { Day } from '../../../../core/domain/calendar';
+import {
+  lacksRate,
+  RATE_FIELDS,
+  WORKER_KINDS,
+} from '../../../../core/domain/wages';
 import { useTranslation } from '../../../shared/application/translation';
 import {
   useProject,
@@ -19,6 +25,14 @@ interface Props {
   onClose(): void;
 }
 
+const WITH_A_RATE = WORKER_KINDS.reduce((schema, kind) => {
+  const field = RATE_FIELDS[kind];
+  return schema.refine(
+    worker => worker.kind !== kind || !lacksRate(worker.paidBy, worker[field]),
+    becauseMissing(`${field}Missing`, field),
+  );
+}, workerApi.create.input);
+
 export function WorkerSheet({ joinedAt, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkspace();
@@ -33,7 +47,7 @@ export function WorkerSheet({ joinedAt, onClose }: Props): ReactElement {
     <FormSheet
       title={t('workers.add')}
       submitLabel={t('common.save')}
-      schema={workerApi.create.input}
+      schema={WITH_A_RATE}
       initialValues={initialValues}
       toInput={values => ({ ...values, ...shownPay(values) })}
       onSubmit={create}
