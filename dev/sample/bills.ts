@@ -145,8 +145,35 @@ async function raise(
   }
 }
 
+/** An order that never started is closed by a final bill of nothing. */
+async function dropOrder({
+  admin,
+  engineer,
+  firms,
+  sites,
+}: Sample): Promise<void> {
+  const { project, items } = sites[0]!;
+  const account = { projectId: project.id, partyId: firms.finishes.id };
+  const date = project.startDate;
+  const time = siteTime(date, '09:00');
+  const order = await admin.at(time).call(workOrderApi.create, {
+    ...account,
+    title: 'Sample flat, not taken up',
+    lines: [{ boqItemId: items.at(-1)!.id, qty: '1', rate: '100' }],
+  });
+  const { id } = await engineer.at(time).call(billApi.create, {
+    ...account,
+    date,
+    workOrderId: order.id,
+    isFinal: true,
+  });
+  await engineer.at(time).call(billApi.verify, { id });
+  await admin.at(time).call(billApi.approve, { id });
+}
+
 export async function planBills(sample: Sample): Promise<Happening[]> {
   const { sites, firms } = sample;
+  await dropOrder(sample);
   const planned: Planned[] = [
     {
       firm: 'masonry',

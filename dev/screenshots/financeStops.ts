@@ -67,6 +67,12 @@ export const FINANCE_STOPS: Stop[] = [
   },
   {
     path: 'bills/:id',
+    variant: 'nil',
+    params: [first(billApi.list, { state: 'posted', ledgerEntryId: null })],
+    sheets: ['bills.cancel'],
+  },
+  {
+    path: 'bills/:id',
     as: 'contractor',
     params: [first(billApi.list, { state: 'draft', basis: 'measured' })],
     sheets: [[...BILL_LINE, 'bills.changeClaim']],

@@ -146,6 +146,11 @@ export const STOPS: Stop[] = [
     path: 'workforce/incentives',
     sheets: [
       'incentives.give',
+      [
+        'incentives.give',
+        { press: 'incentives.recipients.gangId', role: 'radio' },
+        { press: 'incentives.splits.days', role: 'radio' },
+      ],
       { press: 'incentives.teamOf', values: { size: '5' } },
     ],
   },

@@ -84,6 +84,7 @@ export const bills = {
   remove: 'Delete bill',
   removeText: 'What it covers can then be billed again.',
   cancel: 'Take back',
+  cancelHint: 'Whatever this bill held or closed can then be billed again.',
   checks: {
     title: 'Checks',
     toSee: '{{number}} to look at',

@@ -85,6 +85,7 @@ export const bills: typeof english.bills = {
   remove: 'बिल हटाएँ',
   removeText: 'इसके बाद इसमें शामिल काम का बिल फिर बन सकेगा।',
   cancel: 'वापस लें',
+  cancelHint: 'इस बिल में जो था या इससे जो बंद हुआ, उसका बिल फिर से बन सकेगा।',
   checks: {
     title: 'जाँच',
     toSee: '{{number}} देखने हैं',

@@ -46,6 +46,7 @@ export function BillActions({ bill, vm }: BillActionsProps): ReactElement {
       {cancelling.isOpen && vm.cancel && (
         <ReasonSheet
           title={t('bills.cancel')}
+          hint={t('bills.cancelHint')}
           onSubmit={vm.cancel}
           onClose={cancelling.close}
         />

@@ -10,12 +10,18 @@ const withReason = z.object({ reason });
 interface Props {
   /** Names the button too. */
   title: string;
+  hint?: string;
   onSubmit(reason: string): Promise<unknown>;
   onClose(): void;
 }
 
 /** Asks why, before something is rejected or cancelled. */
-export function ReasonSheet({ title, onSubmit, onClose }: Props): ReactElement {
+export function ReasonSheet({
+  title,
+  hint,
+  onSubmit,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <FormSheet
@@ -27,7 +33,12 @@ export function ReasonSheet({ title, onSubmit, onClose }: Props): ReactElement {
       onSubmit={input => onSubmit(input.reason)}
       onClose={onClose}
     >
-      <TextField name="reason" kind="multiline" label={t('common.reason')} />
+      <TextField
+        name="reason"
+        kind="multiline"
+        label={t('common.reason')}
+        hint={hint}
+      />
     </FormSheet>
   );
 }
