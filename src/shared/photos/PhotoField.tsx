@@ -26,7 +26,7 @@ export function PhotoField({ name, label }: Props): ReactElement {
   const { t } = useTranslation();
   const photos = useService(PHOTOS);
   const form = useForm();
-  const { value, error, change } = useBoundField<string[]>(name);
+  const { value, error, change, frameRef } = useBoundField<string[]>(name);
   const [failure, setFailure] = useState<string>();
   const ids = value ?? [];
   const room = PHOTOS_PER_RECORD - ids.length;
@@ -48,6 +48,7 @@ export function PhotoField({ name, label }: Props): ReactElement {
     <FieldFrame
       isOptional
       label={label ?? t('photos.label')}
+      frameRef={frameRef}
       error={failure ?? error}
     >
       <PhotoStrip

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useTranslation } from '../../application/translation';
@@ -15,6 +15,7 @@ import { useIsDesk } from '../theme/windowShape';
 import { DialogOutlet } from './DialogOutlet';
 import { useDialogStore } from './dialogStore';
 import { Overlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 import { SlideIn } from './SlideIn';
 
 interface Props {
@@ -101,13 +102,7 @@ export function Sheet({
           {hasOwnScroll ? (
             children
           ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              className={`web:-outline-offset-2 ${isTall ? '' : 'grow-0'}`}
-            >
-              <View className="gap-4 px-[24px] pb-6 pt-2">{children}</View>
-            </ScrollView>
+            <SheetBody isTall={isTall}>{children}</SheetBody>
           )}
           {footer ? (
             <View className="gap-3 border-t border-line px-[24px] py-[16px]">

@@ -12,9 +12,9 @@ export function ChoiceField<Value>({
   options,
   ...labels
 }: Props<Value>): ReactElement {
-  const { value, error, change } = useBoundField<Value>(name);
+  const { value, error, change, frameRef } = useBoundField<Value>(name);
   return (
-    <FieldFrame {...labels} error={error}>
+    <FieldFrame {...labels} frameRef={frameRef} error={error}>
       <ChoicePills
         label={labels.label}
         options={options}

@@ -9,11 +9,12 @@ interface Props extends FieldProps {
 }
 
 export function DateField({ name, ...rest }: Props): ReactElement {
-  const { value, error, change } = useBoundField<Day>(name);
+  const { value, error, change, frameRef } = useBoundField<Day>(name);
   return (
     <DayPicker
       {...rest}
       value={value}
+      frameRef={frameRef}
       error={error}
       onChange={change}
       onClear={() => change(null)}

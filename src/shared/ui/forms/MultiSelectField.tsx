@@ -21,7 +21,7 @@ export function MultiSelectField<Value = string>({
   ...box
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
-  const { value, error, change } = useBoundField<Value[]>(name);
+  const { value, error, change, frameRef } = useBoundField<Value[]>(name);
   const list = useDisclosure();
   const chosen = value ?? [];
   const text =
@@ -36,6 +36,7 @@ export function MultiSelectField<Value = string>({
     <View>
       <SelectBox
         {...box}
+        frameRef={frameRef}
         error={error}
         text={text}
         isOpen={list.isOpen}

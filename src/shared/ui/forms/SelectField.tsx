@@ -6,6 +6,14 @@ export function SelectField<Value = string>({
   name,
   ...rest
 }: FieldProps & SelectChoices<Value>): ReactElement {
-  const { value, error, change } = useBoundField<Value>(name);
-  return <Select {...rest} value={value} error={error} onChange={change} />;
+  const { value, error, change, frameRef } = useBoundField<Value>(name);
+  return (
+    <Select
+      {...rest}
+      value={value}
+      frameRef={frameRef}
+      error={error}
+      onChange={change}
+    />
+  );
 }

@@ -4,9 +4,9 @@ import { FieldFrame } from '../inputs/FieldFrame';
 import { useBoundField, type FieldProps } from './useBoundField';
 
 export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
-  const { value, error, change } = useBoundField<boolean>(name);
+  const { value, error, change, frameRef } = useBoundField<boolean>(name);
   return (
-    <FieldFrame isLabelHidden label={label} error={error}>
+    <FieldFrame isLabelHidden label={label} frameRef={frameRef} error={error}>
       <SwitchRow
         label={label}
         hint={hint}

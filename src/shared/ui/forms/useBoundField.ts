@@ -1,12 +1,19 @@
 import { getIn } from 'final-form';
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef, type Ref } from 'react';
 import { useForm } from 'react-final-form';
-import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  type TextInput,
+  type TextInputProps,
+  type View,
+} from 'react-native';
+import { afterFrame } from '../../application/afterFrame';
+import { RevealContext } from '../dialogs/SheetBody';
 import type { FieldLabels } from '../inputs/FieldFrame';
 import { errorAt, useFormStatus } from './formStatus';
 import { useSubmit, type FieldData } from './useSubmit';
 
-export interface FieldProps extends Omit<FieldLabels, 'error'> {
+export interface FieldProps extends Omit<FieldLabels, 'error' | 'frameRef'> {
   /** A dotted path into the form's values, such as `lines.0.qty`. */
   name: string;
 }
@@ -14,10 +21,13 @@ export interface FieldProps extends Omit<FieldLabels, 'error'> {
 // final-form checks the form again as a field comes or goes only if that field has a validator.
 const RECHECKING = { getValidator: () => (): undefined => undefined };
 
-interface BoundField<Value> extends FieldData {
+interface BoundField<Value> {
   value: Value | null;
   error: string | undefined;
   change(value: Value | null): void;
+  /** A typed field gives this to its input, and any other gives `frameRef` to its frame. */
+  inputRef: Ref<TextInput>;
+  frameRef: Ref<View>;
   /** Makes Enter submit the form. */
   enterKey: TextInputProps;
 }
@@ -30,23 +40,26 @@ export function useBoundField<Value>(name: string): BoundField<Value> {
   const form = useForm();
   const submit = useSubmit();
   const inputRef = useRef<TextInput>(null);
+  const frameRef = useRef<View>(null);
+  const reveal = useContext(RevealContext);
   const path = name.replace(/\[(\d+)\]/g, '.$1');
-  useEffect(
-    () =>
-      form.registerField(
-        path,
-        () => {},
-        {},
-        { ...RECHECKING, data: { inputRef } },
-      ),
-    [form, path],
-  );
+  useEffect(() => {
+    const data: FieldData = {
+      bringIntoSight() {
+        inputRef.current?.focus();
+        // The error's own line must be drawn first.
+        afterFrame(() => frameRef.current && reveal?.(frameRef.current));
+      },
+    };
+    return form.registerField(path, () => {}, {}, { ...RECHECKING, data });
+  }, [form, path, reveal]);
   return {
     value: useFormStatus(
       ({ values }) => (getIn(values, path) as Value | undefined) ?? null,
     ),
     error: useFormStatus(status => errorAt(path, status)),
     inputRef,
+    frameRef,
     change: value => form.change(path, value),
     enterKey: {
       onSubmitEditing: () => void submit(),

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../application/translation';
 import { Text } from '../basics/Text';
@@ -13,6 +13,7 @@ export interface FieldLabels {
   error?: string;
   /** Leaves the label to screen readers, where the row around the input already says what it is. */
   isLabelHidden?: boolean;
+  frameRef?: Ref<View>;
 }
 
 /** The classes of an input's bordered box. */
@@ -39,13 +40,14 @@ export function FieldFrame({
   aside,
   error,
   isLabelHidden,
+  frameRef,
   noteId,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const textScale = useTextScale();
   return (
-    <View className="gap-1.5">
+    <View ref={frameRef} className="gap-1.5">
       {!isLabelHidden && (
         <View className="flex-row items-baseline justify-between gap-2">
           <Text variant="label" className="shrink">
