@@ -99,7 +99,7 @@ export const incentiveApi = {
       )
       .refine(
         ({ from, date }) => (from ?? date) <= date,
-        because('endsBeforeStart', 'date'),
+        because('beforeCountStarts', 'date'),
       ),
     output: withSharesSchema,
     changes: ['payroll', 'orders'],

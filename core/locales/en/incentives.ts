@@ -33,6 +33,7 @@ export const incentives = {
     'It will not be paid. Any share that payroll has already approved comes off the next run.',
   problems: {
     oneRecipient: 'Choose one worker, one gang, one team or one firm.',
+    beforeCountStarts: 'This can’t be before the day in “Count days from”.',
     incentiveIsPosted:
       'This incentive is on the firm’s ledger. An admin can offset its entry.',
     notOnCompanyPay:

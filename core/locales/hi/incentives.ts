@@ -35,6 +35,7 @@ export const incentives: typeof english.incentives = {
     'इसका भुगतान नहीं होगा। जो हिस्सा पेरोल में मंज़ूर हो चुका है, वह अगले पेरोल से कटेगा।',
   problems: {
     oneRecipient: 'एक मज़दूर, एक टोली, एक टीम या एक फ़र्म चुनें।',
+    beforeCountStarts: 'यह तारीख़ “दिन कब से गिनें” वाली तारीख़ से पहले नहीं हो सकती।',
     incentiveIsPosted:
       'यह प्रोत्साहन फ़र्म के खाते में दर्ज है। एडमिन इसकी एंट्री उलट सकते हैं।',
     notOnCompanyPay:

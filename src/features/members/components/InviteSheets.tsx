@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { inviteApi } from '../../../../core/contracts/members';
+import { inviteApi, type Place } from '../../../../core/contracts/members';
 import { useFormats } from '../../../shared/application/formats';
 import { useTranslation } from '../../../shared/application/translation';
 import {
@@ -30,6 +30,11 @@ export function InviteSheets({
         submitLabel={t('members.send')}
         schema={inviteApi.create.input}
         initialValues={{}}
+        toInput={(place: Partial<Place>) =>
+          place.role === 'contractor'
+            ? { ...place, partyId: place.partyId ?? '' }
+            : place
+        }
         onSubmit={send}
         onClose={form.close}
       >

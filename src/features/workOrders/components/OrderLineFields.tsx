@@ -43,7 +43,12 @@ export function OrderLineFields({
   ];
   return (
     <>
-      <FieldFrame isLabelHidden label={label} error={vm.error}>
+      <FieldFrame
+        isLabelHidden
+        label={label}
+        frameRef={vm.frameRef}
+        error={vm.error}
+      >
         <MultiSelectField name="itemIds" label={label} options={options} />
       </FieldFrame>
       {turns.some(turn => turn.onPress) && (

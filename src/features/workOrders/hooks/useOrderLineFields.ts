@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type Ref } from 'react';
+import type { View } from 'react-native';
 import type { Decimal } from '../../../../core/domain/decimal';
 import { lineAmount, totalOf } from '../../../../core/domain/money';
 import { qtyLeftToOrder } from '../../../../core/domain/workOrders';
@@ -19,6 +20,7 @@ interface LineFieldsViewModel {
   shown: { name: string; item: OrderableItem; qty?: Decimal | null }[];
   range: { from: number; to: number; total: number };
   error: string | undefined;
+  frameRef: Ref<View>;
   total: Decimal;
   showPrevious?(): void;
   showNext?(): void;
@@ -31,7 +33,7 @@ export function useOrderLineFields(
   isUnpriced: boolean,
 ): LineFieldsViewModel {
   const { currency } = useWorkspace();
-  const { change, error } = useBoundField<TypedLine[]>('lines');
+  const { change, error, frameRef } = useBoundField<TypedLine[]>('lines');
   const lines = useFieldValue<TypedLine[]>('lines');
   const itemIds = useFieldValue<string[]>('itemIds');
   const [wantedPage, setPage] = useState(0);
@@ -63,6 +65,7 @@ export function useOrderLineFields(
     }),
     range: { from: start + 1, to: start + onPage.length, total: lines.length },
     error,
+    frameRef,
     total: totalOf(
       lines.map(({ qty, rate }) =>
         lineAmount(qty ?? '0', rate ?? '0', currency),

@@ -7,12 +7,13 @@ export function DecimalField({
   name,
   ...look
 }: FieldProps & DecimalLook): ReactElement {
-  const { value, error, change, enterKey, inputRef } =
+  const { value, error, change, enterKey, frameRef, inputRef } =
     useBoundField<TypedDecimal>(name);
   return (
     <DecimalBox
       {...look}
       value={value}
+      frameRef={frameRef}
       error={error}
       inputRef={inputRef}
       onChange={change}

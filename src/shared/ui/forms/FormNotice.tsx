@@ -30,7 +30,12 @@ export function FormNotice(): ReactElement | null {
   const unplaced = new Set(
     errors
       .filter(([path]) => !shownFields.includes(path))
-      .map(([, message]) => message),
+      // Away from its field, "Fill this in" points at nothing.
+      .map(([, message]) =>
+        message === t('validation.required')
+          ? t('problems.invalidInput')
+          : message,
+      ),
   );
   if (unplaced.size > 0) {
     return <Notice tone="problem" text={[...unplaced].join('\n')} />;

@@ -12,13 +12,14 @@ export function NumberField({
   name,
   ...look
 }: FieldProps & DecimalLook): ReactElement {
-  const { value, error, change, enterKey, inputRef } = useBoundField<
+  const { value, error, change, enterKey, frameRef, inputRef } = useBoundField<
     number | Unreadable
   >(name);
   return (
     <DecimalBox
       {...look}
       value={typeof value === 'number' ? Big(String(value)).toFixed() : value}
+      frameRef={frameRef}
       error={error}
       inputRef={inputRef}
       onChange={typed =>

@@ -51,13 +51,14 @@ export function TextField({
   ...labels
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { value, error, change, enterKey, inputRef } =
+  const { value, error, change, enterKey, frameRef, inputRef } =
     useBoundField<string>(name);
   const [isRevealed, setIsRevealed] = useState(false);
   const traits: TextInputProps = KINDS[kind];
   return (
     <TextBox
       {...labels}
+      frameRef={frameRef}
       error={error}
       inputRef={inputRef}
       input={{

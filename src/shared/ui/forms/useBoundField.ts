@@ -25,9 +25,8 @@ interface BoundField<Value> {
   value: Value | null;
   error: string | undefined;
   change(value: Value | null): void;
-  /** A typed field gives this to its input, and any other gives `frameRef` to its frame. */
-  inputRef: Ref<TextInput>;
   frameRef: Ref<View>;
+  inputRef: Ref<TextInput>;
   /** Makes Enter submit the form. */
   enterKey: TextInputProps;
 }
@@ -45,8 +44,9 @@ export function useBoundField<Value>(name: string): BoundField<Value> {
   const path = name.replace(/\[(\d+)\]/g, '.$1');
   useEffect(() => {
     const data: FieldData = {
+      top: () => frameRef.current?.getBoundingClientRect().top ?? Infinity,
       bringIntoSight() {
-        inputRef.current?.focus();
+        (inputRef.current ?? frameRef.current)?.focus();
         // The error's own line must be drawn first.
         afterFrame(() => frameRef.current && reveal?.(frameRef.current));
       },

@@ -4,20 +4,21 @@ import { errorAt, FormStatusContext } from './formStatus';
 
 /** What a field keeps with final-form. */
 export interface FieldData {
+  top(): number;
   bringIntoSight(): void;
 }
 
-/** If the form is refused, it moves to the first field at fault. */
+/** If the form is refused, it moves to the highest field at fault. */
 export function useSubmit(): () => Promise<void> {
   const form = useForm();
   const status = useContext(FormStatusContext)!;
   return async () => {
     await form.submit();
-    const atFault = form
+    form
       .getRegisteredFields()
-      .find(path => errorAt(path, status.getState()));
-    if (atFault) {
-      (form.getFieldState(atFault)?.data as FieldData).bringIntoSight();
-    }
+      .filter(path => errorAt(path, status.getState()))
+      .map(path => form.getFieldState(path)?.data as FieldData)
+      .sort((a, b) => a.top() - b.top())[0]
+      ?.bringIntoSight();
   };
 }

@@ -47,7 +47,7 @@ export function FieldFrame({
   const { t } = useTranslation();
   const textScale = useTextScale();
   return (
-    <View ref={frameRef} className="gap-1.5">
+    <View ref={frameRef} tabIndex={-1} className="gap-1.5">
       {!isLabelHidden && (
         <View className="flex-row items-baseline justify-between gap-2">
           <Text variant="label" className="shrink">
