@@ -3,10 +3,13 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function chromiumOptions(): LaunchOptions {
+/** The shell runs tests in two thirds of the time, but shows no notification. */
+export const SHELL_FIRST = ['chromium-headless-shell', ...NAMES];
+
+export function chromiumOptions(names: string[] = NAMES): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+    names.map(name => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new Error(
       'Chromium is not on PATH: install it, or set CHROMIUM_PATH.',

@@ -1,11 +1,15 @@
 import { expect, test } from '@playwright/test';
 import { alertApi } from '../../core/contracts/alerts';
 import { projectApi } from '../../core/contracts/projects';
+import { chromiumOptions } from '../../dev/chromium';
 import { devBrowserApp } from '../../dev/browserApp';
 import { inboxOf, newAlertingCompany } from '../support/alerts';
 import { fill, press, shown } from '../support/browser';
 import { PASSWORD } from '../support/company';
 import { newStore } from '../support/stock';
+
+// Notifications need the whole browser.
+test.use({ launchOptions: chromiumOptions() });
 
 const bell = (page, count = 0) =>
   page.getByRole('button', {
