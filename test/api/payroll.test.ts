@@ -5,6 +5,7 @@ import { payrollApi } from '../../core/contracts/payroll';
 import { workerApi } from '../../core/contracts/workers';
 import { runSql } from '../support/database';
 import { day, newPayroll } from '../support/payroll';
+import { addCrew } from '../support/workforce';
 
 let site, admin, worker, projectId;
 beforeEach(async () => {
@@ -227,4 +228,25 @@ test('days that every run missed are still shown as not yet run', async () => {
   expect(await admin.call(payrollApi.unrun, { projectId, to: day(1) })).toEqual(
     { amount: '0.00', workerCount: 0, firstDay: null },
   );
+});
+
+test('a roll of several hundred gives each worker one line, in order of name', async () => {
+  await addCrew(site, 600);
+  const first = await admin.call(workerApi.list, { projectId, limit: 500 });
+  const rest = await admin.call(workerApi.list, {
+    projectId,
+    limit: 500,
+    cursor: first.nextCursor,
+  });
+  const workerIds = [...first.items, ...rest.items].map(({ id }) => id);
+  await site.reward({ workerIds, amount: '6010' });
+
+  const draft = await site.preview(1, 7);
+
+  expect(draft.lines.map(line => line.workerId)).toEqual(workerIds);
+  expect(await admin.call(payrollApi.read, { id: draft.id })).toEqual(draft);
+  expect(await site.approve(draft)).toMatchObject({
+    workerCount: 601,
+    totals: { incentives: '6010.00' },
+  });
 });

@@ -1,11 +1,16 @@
 import { v7 as newId } from 'uuid';
 import type { ParsedInputOf } from '../../../core/contracts/operation';
 import type { payrollApi, PayrollRun } from '../../../core/contracts/payroll';
+import { totalsOf } from '../../../core/domain/payroll';
 import { conflict } from '../../../core/domain/refusal';
 import { ADMINS } from '../../../core/domain/roles';
 import type { MemberContext } from '../../shared/context';
 import { insertMany } from '../../shared/database/bulk';
-import { deleteOwned, findOwned } from '../../shared/database/records';
+import {
+  deleteOwned,
+  findOwned,
+  updateOwned,
+} from '../../shared/database/records';
 import { raiseAlert, withdrawAlert } from '../alerts';
 import { figureRun } from './figureRun';
 import { readRun, withLines } from './queries';
@@ -31,15 +36,21 @@ export async function draftRun(
     await discardDraft(context, replaces);
   }
   const run = { ...scope, id: newId() };
-  const { lines, summary } = await figureRun(context, run);
+  // Its lines refer to it, so it is stored before its figures are known.
   await context.tx.insert(payrollRuns).values({
     ...run,
-    ...summary,
+    totals: totalsOf([], context.currency),
+    workerCount: 0,
+    overtimeFactor: '0',
+    dayHours: '0',
     state: 'draft',
     createdBy: context.userId,
     createdAt: context.now,
   });
-  await insertMany(context, payrollLines, lines);
+  const { lines, summary } = await figureRun(context, run, some =>
+    insertMany(context, payrollLines, some),
+  );
+  await updateOwned(context, payrollRuns, run.id, summary);
   if (lines.length > 0 && context.role !== 'admin') {
     await raiseAlert(context, {
       kind: 'payrollToApprove',

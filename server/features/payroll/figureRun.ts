@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { PayrollLine } from '../../../core/contracts/payroll';
 import type { RecoveryPlan } from '../../../core/domain/advances';
+import { chunksOf } from '../../../core/domain/chunks';
 import { settleLine, totalsOf } from '../../../core/domain/payroll';
 import type { CompanyContext } from '../../shared/context';
 import { owned } from '../../shared/database/records';
@@ -22,15 +23,18 @@ interface Figured {
   >;
 }
 
-/** What a run would pay as things stand, by name. It writes nothing. */
+/** Crews take turns on the connection, so that PostgreSQL and the server work at the same time. */
+const CREW_SIZE = 500;
+
+/** What a run would pay as things stand, by name. It writes nothing but through `keep`. */
 export async function figureRun(
   context: CompanyContext,
   run: Pick<RunRow, 'id' | 'projectId' | 'from' | 'to'>,
+  keep?: (lines: FiguredLine[]) => Promise<void>,
 ): Promise<Figured> {
   const { tx, currency } = context;
   const { overtimeFactor, dayHours, recoveryCapPct } =
     await readCompany(context);
-  const dues = await readDues(context, run, { overtimeFactor, dayHours });
   const advances = await readOpenAdvances(context, run.projectId);
   const roll = await tx
     .select({
@@ -44,37 +48,61 @@ export async function figureRun(
     .where(owned(context, workers, eq(workers.projectId, run.projectId)))
     .orderBy(parties.name, parties.id);
 
-  const lines = roll.flatMap(({ workerId, partyId, workerName, leftAt }) => {
-    const due = dues.get(workerId);
-    if (!due || !isWorthALine(due)) {
-      return [];
-    }
-    const debts = {
-      advances: advances.get(partyId) ?? [],
-      capPct: recoveryCapPct,
-      hasLeft: leftAt !== null,
-    };
-    const { gross, incentives, arrears, carried, advanceRecovery, net, plan } =
-      settleLine(due, debts, currency);
-    return {
-      id: newId(),
-      runId: run.id,
-      workerId,
-      partyId,
-      workerName,
-      working: due.working,
-      ledgerEntryId: null,
-      isOffset: false,
-      settledAt: null,
-      gross,
-      incentives,
-      arrears,
-      carried,
-      advanceRecovery,
-      net,
-      plan,
-    };
-  });
+  async function figureCrew(crew: typeof roll): Promise<FiguredLine[]> {
+    const dues = await readDues(
+      context,
+      { ...run, workerIds: crew.map(worker => worker.workerId) },
+      { overtimeFactor, dayHours },
+    );
+    const figured = crew.flatMap(
+      ({ workerId, partyId, workerName, leftAt }) => {
+        const due = dues.get(workerId);
+        if (!due || !isWorthALine(due)) {
+          return [];
+        }
+        const debts = {
+          advances: advances.get(partyId) ?? [],
+          capPct: recoveryCapPct,
+          hasLeft: leftAt !== null,
+        };
+        const {
+          gross,
+          incentives,
+          arrears,
+          carried,
+          advanceRecovery,
+          net,
+          plan,
+        } = settleLine(due, debts, currency);
+        return {
+          id: newId(),
+          runId: run.id,
+          workerId,
+          partyId,
+          workerName,
+          working: due.working,
+          ledgerEntryId: null,
+          isOffset: false,
+          settledAt: null,
+          gross,
+          incentives,
+          arrears,
+          carried,
+          advanceRecovery,
+          net,
+          plan,
+        };
+      },
+    );
+    await keep?.(figured);
+    return figured;
+  }
+
+  const crews = chunksOf(roll, CREW_SIZE).map(figureCrew);
+  // After a failure, no crew may go on using the connection once it is given back.
+  const lines = (
+    await Promise.all(crews).finally(() => Promise.allSettled(crews))
+  ).flat();
   return {
     lines,
     summary: {

@@ -132,8 +132,8 @@ export async function readDues(
   scope: Scope,
   settings: OvertimeSettings,
 ): Promise<Map<string, Due>> {
-  const byWorker = await readWork(context, unrunIn(scope), scope.workerIds);
   const open = await readOpenArrears(context, scope);
+  const byWorker = await readWork(context, unrunIn(scope), scope.workerIds);
   const dues = new Map<string, Due>();
   for (const id of new Set([...byWorker.keys(), ...open.keys()])) {
     dues.set(

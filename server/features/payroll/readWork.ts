@@ -64,39 +64,6 @@ export async function readWork(
       workerIds && amongIds(table.workerId, workerIds),
       ...conditions,
     );
-  const { present, half, absent, otHours } = tallyColumns;
-  // Added up terms by terms, which spares sorting the marks.
-  const marks = tx
-    .select({
-      firstDay:
-        sql<Day | null>`${firstDayOf(attendance)} filter (where ${attendance.status} <> 'absent')`.as(
-          'first_day',
-        ),
-      flags: flagsIn(attendance.flags).as('flags'),
-      present: present.as('present'),
-      half: half.as('half'),
-      absent: absent.as('absent'),
-      otHours: otHours.as('ot_hours'),
-    })
-    .from(attendance)
-    .where(and(termsFor(attendance), filter(attendance)))
-    .having(gt(count(), 0))
-    .as('marks');
-  const days = await tx
-    .select({
-      workerId,
-      ...terms,
-      firstDay: marks.firstDay,
-      flags: marks.flags,
-      present: marks.present,
-      half: marks.half,
-      absent: marks.absent,
-      otHours: marks.otHours,
-    })
-    .from(payTerms)
-    .crossJoinLateral(marks)
-    .where(isWanted(payTerms))
-    .orderBy(sql`${payTerms.startsOn} nulls first`);
   const pieces = await tx
     .select({
       workerId,
@@ -130,6 +97,40 @@ export async function readWork(
     context,
     pieces.flatMap(part => part.itemIds),
   );
+  const { present, half, absent, otHours } = tallyColumns;
+  // Added up terms by terms, which spares sorting the marks.
+  const marks = tx
+    .select({
+      firstDay:
+        sql<Day | null>`${firstDayOf(attendance)} filter (where ${attendance.status} <> 'absent')`.as(
+          'first_day',
+        ),
+      flags: flagsIn(attendance.flags).as('flags'),
+      present: present.as('present'),
+      half: half.as('half'),
+      absent: absent.as('absent'),
+      otHours: otHours.as('ot_hours'),
+    })
+    .from(attendance)
+    .where(and(termsFor(attendance), filter(attendance)))
+    .having(gt(count(), 0))
+    .as('marks');
+  // The long read comes last, so that one crew can be priced while the next one's is running.
+  const days = await tx
+    .select({
+      workerId,
+      ...terms,
+      firstDay: marks.firstDay,
+      flags: marks.flags,
+      present: marks.present,
+      half: marks.half,
+      absent: marks.absent,
+      otHours: marks.otHours,
+    })
+    .from(payTerms)
+    .crossJoinLateral(marks)
+    .where(isWanted(payTerms))
+    .orderBy(sql`${payTerms.startsOn} nulls first`);
 
   const byWorker = new Map<string, WorkDone>();
   const workOf = (row: {
