@@ -107,6 +107,14 @@ test.describe('on a touch screen', () => {
     await expect(counter(page, 'Present')).toContainText('1');
     await expect(counter(page, 'Not marked')).toContainText('10');
   });
+
+  test('a tap on Save keeps what is still being typed', async ({ page }) => {
+    await openSheetThenLoseSignal(page, (await siteWith(1)).supervisor);
+    await page.getByRole('button', { name: '+ OT' }).tap();
+    await page.getByRole('textbox', { name: 'Overtime hours' }).fill('2.5');
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await expect(counter(page, 'OT hours')).toContainText('2.5');
+  });
 });
 
 test('a crew of 50 is present in three taps from the Dashboard', async ({

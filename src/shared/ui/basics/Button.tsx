@@ -27,6 +27,7 @@ interface Props extends Action {
   variant?: keyof typeof VARIANTS;
   isBusy?: boolean;
   isDisabled?: boolean;
+  shouldKeepFocus?: boolean;
 }
 
 export const Button = memo(
@@ -37,6 +38,7 @@ export const Button = memo(
     icon,
     isBusy,
     isDisabled,
+    shouldKeepFocus,
   }: Props): ReactElement => {
     const colours = useColours();
     const { box, tone } = VARIANTS[variant];
@@ -47,6 +49,7 @@ export const Button = memo(
         aria-busy={isBusy}
         disabled={isBusy || isDisabled}
         onPress={onPress}
+        shouldKeepFocus={shouldKeepFocus}
         pressedLook={variant === 'primary' ? 'active:bg-primary/70' : undefined}
         className={`min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${height} ${box} ${isDisabled ? 'opacity-50' : ''}`}
       >

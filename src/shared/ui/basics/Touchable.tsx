@@ -5,6 +5,8 @@ interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?(): void;
   /** A control with a shape of its own gives a fill, which is quicker to draw than fading. */
   pressedLook?: string;
+  /** A touch then leaves a browser's focus and keyboard as they are, and is answered sooner. */
+  shouldKeepFocus?: boolean;
 }
 
 // There the pressed look comes from CSS, so Pressable's own redraw can wait for the press to be answered.
@@ -52,6 +54,7 @@ export function Touchable({
   className = '',
   onPress,
   pressedLook = 'active:opacity-70',
+  shouldKeepFocus = role === 'radio',
   ...rest
 }: Props): ReactElement {
   const keys =
@@ -68,7 +71,7 @@ export function Touchable({
       onPress={() => onPress?.()}
       {...IN_A_BROWSER}
       {...(rest.onPressIn && AT_ONCE)}
-      {...(role === 'radio' && STRAIGHT_TO_CLICK)}
+      {...(shouldKeepFocus && STRAIGHT_TO_CLICK)}
       {...keys}
       {...rest}
     />

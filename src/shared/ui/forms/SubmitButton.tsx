@@ -41,6 +41,7 @@ export function SubmitButton({
       variant={isDanger ? 'danger' : 'primary'}
       label={submitLabel}
       isBusy={isBusy}
+      shouldKeepFocus
       onPress={useSubmit()}
     />
   );
