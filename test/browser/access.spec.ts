@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { accessFaults } from '../../dev/screenshots/access';
-import { open, press, see, sheet, signIn } from '../support/browser';
+import {
+  open,
+  press,
+  reloadOnceStored,
+  see,
+  sheet,
+  signIn,
+} from '../support/browser';
 import { newCompany } from '../support/company';
 
 const MAIN_SCREENS = {
@@ -44,7 +51,7 @@ test('the page declares the chosen language, also after a reload', async ({
   await open(page);
   await page.getByRole('radio', { name: 'हिन्दी' }).click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'hi');
-  await page.reload();
+  await reloadOnceStored(page);
   await expect(page.locator('html')).toHaveAttribute('lang', 'hi');
 });
 

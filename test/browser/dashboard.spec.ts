@@ -3,6 +3,7 @@ import { newBilling } from '../support/bills';
 import {
   openTab,
   press,
+  reloadOnceStored,
   sheet,
   shown,
   signIn,
@@ -33,7 +34,7 @@ test('a new company gets first steps, and no alarm', async ({ page }) => {
   await expect(page).toHaveURL(/site\/boq/);
   await openTab(page, 'Dashboard');
   await press(page, 'Hide this list');
-  await page.reload();
+  await reloadOnceStored(page);
   await expect(shown(page, 'Nothing needs your attention')).toBeVisible();
   await expect(shown(page, 'First steps')).toBeHidden();
 });

@@ -61,3 +61,13 @@ export async function signIn(page, member, path = undefined) {
     await open(page, path);
   }
 }
+
+/** A preference shows just before it is stored. A read of the same table waits for that write. */
+export async function reloadOnceStored(page) {
+  await page.evaluate(`new Promise(done => {
+    indexedDB.open('plinthbook').onsuccess = ({ target: { result: database } }) => {
+      database.transaction('entries').objectStore('entries').count().onsuccess = () => done();
+    };
+  })`);
+  await page.reload();
+}
