@@ -15,6 +15,9 @@ export interface Period {
   to: Day;
 }
 
+// Date reads a day many times faster than moment does.
+const read = (day: Day): moment.Moment => moment.utc(Date.parse(day));
+
 // Some of moment's locales would write these with their own digits.
 const write = (time: moment.Moment, pattern: string = 'YYYY-MM-DD'): string =>
   time.locale('en').format(pattern);
@@ -38,13 +41,13 @@ export const instantAt = (
 ): Instant => moment.tz(`${day}T${clockTime}`, timeZone).toISOString();
 
 export const addDays = (day: Day, days: number): Day =>
-  write(moment.utc(day).add(days, 'days'));
+  write(read(day).add(days, 'days'));
 
 export const addMonths = (day: Day, months: number): Day =>
-  write(moment.utc(day).add(months, 'months'));
+  write(read(day).add(months, 'months'));
 
 export const daysBetween = (from: Day, to: Day): number =>
-  moment.utc(to).diff(moment.utc(from), 'days');
+  read(to).diff(read(from), 'days');
 
 export const daysOf = ({ from, to }: Period): Day[] =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) =>
@@ -53,8 +56,8 @@ export const daysOf = ({ from, to }: Period): Day[] =>
 
 /** The Monday-to-Sunday week, or the month, that holds the day. */
 export const periodAround = (day: Day, unit: 'isoWeek' | 'month'): Period => ({
-  from: write(moment.utc(day).startOf(unit)),
-  to: write(moment.utc(day).endOf(unit)),
+  from: write(read(day).startOf(unit)),
+  to: write(read(day).endOf(unit)),
 });
 
 export function refuseFutureDay(

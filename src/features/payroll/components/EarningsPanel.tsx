@@ -40,7 +40,7 @@ export function EarningsPanel({
     >
       <Loaded source={vm.earnings}>
         {({ earned, unrun, advanceOutstanding, latestRuns }) => (
-          <>
+          <BelowTheFold>
             <Grid columns={{ phone: 2, desk: 2 }}>
               <KpiTile
                 icon={Wallet}
@@ -55,18 +55,16 @@ export function EarningsPanel({
               />
             </Grid>
             {latestRuns.length > 0 && (
-              <BelowTheFold>
-                <DetailCard
-                  title={t('payroll.latestRuns')}
-                  rows={latestRuns.map(run => ({
-                    label: periodOf(run),
-                    value: money(run.net),
-                    onPress: () => vm.openRun(run.id),
-                  }))}
-                />
-              </BelowTheFold>
+              <DetailCard
+                title={t('payroll.latestRuns')}
+                rows={latestRuns.map(run => ({
+                  label: periodOf(run),
+                  value: money(run.net),
+                  onPress: () => vm.openRun(run.id),
+                }))}
+              />
             )}
-          </>
+          </BelowTheFold>
         )}
       </Loaded>
       {giving.isOpen && (
