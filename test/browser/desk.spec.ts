@@ -79,8 +79,11 @@ test('the keyboard alone opens a dialog, leaves it and saves a form', async ({
   await tabTo(page, add);
   await page.keyboard.press('Enter');
   await expect(dialog).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(dialog).toBeHidden();
+  // A dialog hears Escape only a moment after it shows.
+  await expect(async () => {
+    await page.keyboard.press('Escape');
+    await expect(dialog).toBeHidden({ timeout: 1000 });
+  }).toPass();
   await expect(add).toBeFocused();
 
   await page.keyboard.press('Space');

@@ -24,6 +24,15 @@ export async function confirm(page, action) {
   await press(sheet(page, action), action);
 }
 
+/** Closes a message by its button, since a dialog hears Escape only a moment after it shows. */
+export const dismiss = (page, text) =>
+  page
+    .getByRole('dialog')
+    .filter({ hasText: text })
+    .getByRole('button')
+    .last()
+    .click();
+
 export async function fill(within, values) {
   for (const [label, value] of Object.entries(values)) {
     await within.getByRole('textbox', { name: label }).first().fill(value);
