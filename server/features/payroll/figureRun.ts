@@ -65,15 +65,6 @@ export async function figureRun(
           capPct: recoveryCapPct,
           hasLeft: leftAt !== null,
         };
-        const {
-          gross,
-          incentives,
-          arrears,
-          carried,
-          advanceRecovery,
-          net,
-          plan,
-        } = settleLine(due, debts, currency);
         return {
           id: newId(),
           runId: run.id,
@@ -84,13 +75,7 @@ export async function figureRun(
           ledgerEntryId: null,
           isOffset: false,
           settledAt: null,
-          gross,
-          incentives,
-          arrears,
-          carried,
-          advanceRecovery,
-          net,
-          plan,
+          ...settleLine(due, debts, currency),
         };
       },
     );

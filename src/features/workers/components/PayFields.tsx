@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { PAYERS, WORKER_KINDS } from '../../../../core/domain/wages';
+import {
+  PAYERS,
+  RATE_FIELDS,
+  WORKER_KINDS,
+  type PayTerms,
+} from '../../../../core/domain/wages';
 import { useTranslation } from '../../../shared/application/translation';
 import { useWorkspace } from '../../../shared/application/workspace';
 import { ChoiceField, DecimalField, useFieldValue } from '../../../shared/ui';
@@ -7,7 +12,7 @@ import { ChoiceField, DecimalField, useFieldValue } from '../../../shared/ui';
 export function PayFields(): ReactElement {
   const { t } = useTranslation();
   const { currency } = useWorkspace();
-  const rate = useFieldValue('kind') === 'piece' ? 'pieceRate' : 'dailyWage';
+  const rate = RATE_FIELDS[useFieldValue<PayTerms['kind']>('kind')];
   const isInGang = !!useFieldValue('contractorId');
   const isPaidByContractor =
     useFieldValue('paidBy') === 'contractor' && isInGang;
